@@ -1,0 +1,9 @@
+import type { IsoTime } from './records';
+
+export function toIso(time: number | Date): IsoTime {
+  return new Date(time).toISOString();
+}
+
+export function toMillis(time: IsoTime): number {
+  return Date.parse(time);
+}
