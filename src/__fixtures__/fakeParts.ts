@@ -1,0 +1,61 @@
+import type { Reminder } from '../domain/reminders';
+import type { FileSharer } from '../services/export/fileSharer';
+import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
+import type { Secrets } from '../services/secrets';
+
+const IOS_PENDING_LIMIT = 64;
+
+export function memorySecrets(
+  values = new Map<string, string>()
+): Secrets & { values: typeof values } {
+  return {
+    values,
+    read: async (name) => values.get(name) ?? null,
+    async write(name, value) {
+      if (!/^[\w.-]+$/.test(name)) throw new Error(`Invalid key provided to SecureStore: ${name}`);
+      values.set(name, value);
+    },
+    remove: async (name) => void values.delete(name),
+  };
+}
+
+export class FakeNotifier implements Notifier {
+  current: NotificationPermission = 'undecided';
+  /** What the user answers when prompted. */
+  answer: NotificationPermission | Promise<NotificationPermission> = 'granted';
+  prompts = 0;
+  calls = 0;
+  pending = new Map<string, Reminder>();
+  tapListeners = new Set<(urgeId: string) => void>();
+
+  permission = async () => this.current;
+  scheduled = async () => [...this.pending.values()];
+  dismissShown = async () => undefined;
+
+  requestPermission = async () => {
+    this.prompts += 1;
+    return (this.current = await this.answer);
+  };
+
+  schedule = async (reminder: Reminder) => {
+    this.calls += 1;
+    this.pending.set(reminder.urgeId, reminder);
+    if (this.pending.size > IOS_PENDING_LIMIT) throw new Error('iOS keeps only 64 notifications');
+  };
+
+  cancel = async (urgeId: string) => {
+    this.calls += 1;
+    this.pending.delete(urgeId);
+  };
+
+  onTap = (listener: (urgeId: string) => void) => {
+    this.tapListeners.add(listener);
+    return () => void this.tapListeners.delete(listener);
+  };
+}
+
+export class FakeFiles implements FileSharer {
+  csv: string | null = null;
+  shareCsv = async (parts: readonly string[]) => void (this.csv = parts.join(''));
+  discard = async () => void (this.csv = null);
+}

@@ -1,0 +1,84 @@
+import { addHours } from 'date-fns/addHours';
+
+import { MAX_COOL_HOURS, MIN_COOL_HOURS } from '../../shared/limits';
+import type { IsoTime, Urge, UrgeStatus } from '../../shared/records';
+import { toIso, toMillis } from '../../shared/time';
+import { ensure } from './refusal';
+import { revise } from './revisions';
+
+const UNDO_HOURS = 24;
+
+export type Decision = 'kept' | 'bought';
+export type DecidedUrge = Urge & { status: Decision; decidedAt: IsoTime };
+export type UrgeDetails = Pick<Urge, 'name' | 'priceMinor' | 'categoryId' | 'note' | 'coolHours'>;
+export type NewUrge = UrgeDetails & Pick<Urge, 'id' | 'currency'>;
+
+export function isDecided(urge: Urge): urge is DecidedUrge {
+  return urge.decidedAt !== null;
+}
+
+export function statusAt(urge: Urge, now: number): UrgeStatus {
+  return urge.status === 'cooling' && toMillis(urge.endsAt) <= now ? 'ready' : urge.status;
+}
+
+export function endOfWait(parkedAt: number, coolHours: number): number {
+  return addHours(parkedAt, coolHours).getTime();
+}
+
+export function isCoolHours(hours: number): boolean {
+  return Number.isInteger(hours) && hours >= MIN_COOL_HOURS && hours <= MAX_COOL_HOURS;
+}
+
+function timer(
+  parkedAt: number,
+  coolHours: number
+): Pick<Urge, 'parkedAt' | 'coolHours' | 'endsAt'> {
+  ensure(isCoolHours(coolHours), 'coolHoursRange');
+  return { parkedAt: toIso(parkedAt), coolHours, endsAt: toIso(endOfWait(parkedAt, coolHours)) };
+}
+
+export function park(urge: NewUrge, now: number): Urge {
+  return {
+    ...urge,
+    ...timer(now, urge.coolHours),
+    status: 'cooling',
+    decidedAt: null,
+    updatedAt: toIso(now),
+    deleted: false,
+  };
+}
+
+export function edit(urge: Urge, changes: Partial<UrgeDetails>, now: number): Urge {
+  ensure(!isDecided(urge), 'changed');
+  const coolHours = changes.coolHours ?? urge.coolHours;
+  return revise(urge, { ...changes, ...timer(toMillis(urge.parkedAt), coolHours) }, now);
+}
+
+/** Letting go is open at any time; buying only once the wait is over. */
+export function decide(urge: Urge, decision: Decision, now: number): Urge {
+  ensure(decision === 'kept' ? !isDecided(urge) : statusAt(urge, now) === 'ready', 'changed');
+  return revise(urge, { status: decision, decidedAt: toIso(now) }, now);
+}
+
+/** True for an urge that an undo made ready before its own timer ran out. */
+export function hasTimeLeft(urge: Urge, now: number): boolean {
+  return toMillis(urge.endsAt) > now;
+}
+
+export function waitAgain(urge: Urge, defaultCoolHours: number, now: number): Urge {
+  ensure(statusAt(urge, now) === 'ready', 'changed');
+  const restart = hasTimeLeft(urge, now) ? {} : timer(now, defaultCoolHours);
+  return revise(urge, { ...restart, status: 'cooling' }, now);
+}
+
+export function isWithinUndoWindow(decidedAt: number, now: number): boolean {
+  return now <= addHours(decidedAt, UNDO_HOURS).getTime();
+}
+
+export function canUndo(urge: Urge, now: number): boolean {
+  return isDecided(urge) && isWithinUndoWindow(toMillis(urge.decidedAt), now);
+}
+
+export function reopen(urge: Urge, now: number): Urge {
+  return revise(urge, { status: 'ready', decidedAt: null }, now);
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  celebrate(): void;
+  acknowledge(): void;
+}

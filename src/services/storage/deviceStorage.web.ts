@@ -1,0 +1,32 @@
+import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
+
+import type { KeyValueStore } from './keyValueStore';
+
+const NAME = 'impulse-spending-pause';
+
+/** IndexedDB, because AsyncStorage on the web is localStorage and fills at about 5 MB. */
+export function createDeviceStorage(): KeyValueStore {
+  const store = createStore(NAME, 'values');
+  const tabs = new BroadcastChannel(NAME);
+  return {
+    keys: () => allKeys<string>(store),
+    async read(keys) {
+      const values = await getMany<unknown>([...keys], store);
+      return values.map((value) => (value === undefined ? null : String(value)));
+    },
+    async write(key, value) {
+      await set(key, value, store);
+      tabs.postMessage([key]);
+    },
+    async remove(keys) {
+      await delMany([...keys], store);
+      tabs.postMessage(keys);
+    },
+    exclusive: (name, work) => navigator.locks.request(`${NAME}/${name}`, work),
+    onOutsideChange(listener) {
+      const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
+      tabs.addEventListener('message', onMessage);
+      return () => tabs.removeEventListener('message', onMessage);
+    },
+  };
+}

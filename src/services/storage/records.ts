@@ -1,0 +1,65 @@
+import type { Settings } from '../../../shared/records';
+import type { Tally } from '../../domain/tally';
+import type { Entry } from './entries';
+
+export interface RecordsStatus {
+  /** In `unreadable` and `newerFormat`, nothing is written until `open` succeeds. */
+  phase: 'opening' | 'open' | 'unreadable' | 'newerFormat';
+  /** What the old urges that are still being read add up to. Null once all are in memory. */
+  unread: Tally | null;
+  /** Some changes are only in memory, because storage refused them. */
+  unsaved: boolean;
+  /** One name for each copy of a damaged bucket that has been set aside. */
+  damage: readonly string[];
+}
+
+export interface EraseRequest {
+  at: number;
+  keepTombstones: boolean;
+  settings: Settings;
+  /** The documents to keep, by name, worked out from the current ones. The others go. */
+  documents(read: (name: string) => unknown): Record<string, unknown>;
+}
+
+/** Everything stored on the device. Screens, sync and reminders all go through this. */
+export interface Records {
+  /** Reads what Home needs, then the rest in the background. Never rejects: see `status`. */
+  open(): Promise<void>;
+  close(): void;
+  status(): RecordsStatus;
+  /** Resolves once every record is in memory, and rejects if they cannot be read. */
+  whole(): Promise<void>;
+
+  /** Sees a `write` at once, even before it is saved. */
+  get(id: string): Entry | undefined;
+  all(): Entry[];
+  /** The ids marked for the sync queue, as of the last call to the listeners. */
+  queuedIds(): ReadonlySet<string>;
+
+  /**
+   * Stores entries and takes `removedIds` off the device. Listeners hear of it once storage has
+   * answered. Resolves to false if it is not saved yet; it stays in memory and goes with the next
+   * `write` or `save`. With `linked`, a stop midway leaves all of the entries or none.
+   */
+  write(entries: readonly Entry[], options?: WriteOptions): Promise<boolean>;
+  /** Tries again to save what is only in memory. */
+  save(): Promise<boolean>;
+  /** Reads whatever other tabs have written, without waiting to hear from them. */
+  catchUp(): Promise<void>;
+
+  readDocument(name: string): unknown;
+  /** Reads, changes and saves a document as one step across tabs. Rejects if it is not saved. */
+  updateDocument(name: string, update: (current: unknown) => unknown): Promise<void>;
+  /** Keeps a download that could not be read. */
+  keepUnreadable(name: string, text: string): Promise<void>;
+  /** Removes all content, or rejects having removed none. A stop midway is finished at launch. */
+  erase(request: EraseRequest): Promise<void>;
+
+  /** Called after any change to records, documents or status, with the records' ids. */
+  subscribe(listener: (changedIds: readonly string[]) => void): () => void;
+}
+
+export interface WriteOptions {
+  removedIds?: readonly string[];
+  linked?: boolean;
+}

@@ -1,0 +1,270 @@
+import { EMPTY_TALLY, isSameTally, subtractTally, type Tally } from '../../domain/tally';
+import { Buckets } from './buckets';
+import { commit } from './commit';
+import { documentEntry, idOf, type Entry } from './entries';
+import { beginErasure, finishErasure } from './erasure';
+import { readJournal } from './journal';
+import {
+  byBucketNumber,
+  documentKey,
+  ERASURE_KEY,
+  isBucketKey,
+  JOURNAL_KEY,
+  SUMMARY_KEY,
+} from './keys';
+import type { KeyValueStore } from './keyValueStore';
+import type { Change } from './placement';
+import type { EraseRequest, Records, RecordsStatus, WriteOptions } from './records';
+import { damagedCopies, setAside } from './setAside';
+import { covers, extendSummary, isWorthExtending, readSummary, tallyOfEntries } from './summary';
+import { NewerFormatError } from './valueFormat';
+
+const LOCK = 'records';
+/** Few enough that a tap during the background read is answered between two steps. */
+const BUCKETS_PER_STEP = 8;
+
+export class StoredRecords implements Records {
+  private readonly buckets: Buckets;
+  private readonly pending = new Map<string, Change>();
+  private readonly queued = new Set<string>();
+  private readonly listeners = new Set<(changedIds: readonly string[]) => void>();
+  private unreadKeys = new Set<string>();
+  private state: RecordsStatus = { phase: 'opening', unread: null, unsaved: false, damage: [] };
+  private reading: Promise<void> = Promise.resolve();
+  private stopWatching: (() => void) | undefined;
+
+  constructor(private readonly storage: KeyValueStore) {
+    this.buckets = new Buckets(storage);
+  }
+
+  async open(): Promise<void> {
+    this.stopWatching ??= this.watchOtherTabs();
+    const opening = this.readOrStop(() => this.readFirstScreen());
+    this.reading = opening.then(() => this.readOrStop(() => this.readTheRest()));
+    await opening;
+  }
+
+  close(): void {
+    this.stopWatching?.();
+    this.stopWatching = undefined;
+  }
+
+  status(): RecordsStatus {
+    return this.state;
+  }
+
+  async whole(): Promise<void> {
+    await this.reading;
+    this.ensureOpen();
+  }
+
+  get(id: string): Entry | undefined {
+    const change = this.pending.get(id);
+    const entry = change ? change.next : this.buckets.entry(id);
+    return entry && entry.kind !== 'document' ? entry : undefined;
+  }
+
+  all(): Entry[] {
+    const ids = new Set([...this.buckets.ids(), ...this.pending.keys()]);
+    return [...ids].map((id) => this.get(id)).filter((entry) => entry !== undefined);
+  }
+
+  queuedIds(): ReadonlySet<string> {
+    return this.queued;
+  }
+
+  write(
+    entries: readonly Entry[],
+    { removedIds = [], linked = false }: WriteOptions = {}
+  ): Promise<boolean> {
+    for (const entry of entries) this.hold(idOf(entry), entry, linked);
+    for (const id of removedIds) this.hold(id, null, false);
+    return this.save();
+  }
+
+  async save(): Promise<boolean> {
+    try {
+      await this.locked((keys) => this.savePending(keys));
+      return true;
+    } catch {
+      for (const id of this.pending.keys()) this.buckets.changedIds.add(id);
+      this.publish({ unsaved: this.pending.size > 0 });
+      return false;
+    }
+  }
+
+  catchUp(): Promise<void> {
+    return this.locked((keys) => this.reread([...keys, ...this.buckets.keys()]));
+  }
+
+  readDocument(name: string): unknown {
+    const entry = this.buckets.entry(name);
+    return entry?.kind === 'document' ? entry.record.value : undefined;
+  }
+
+  updateDocument(name: string, update: (current: unknown) => unknown): Promise<void> {
+    return this.locked(async () => {
+      await this.buckets.refresh([documentKey(name)]);
+      const entry = documentEntry(name, update(this.readDocument(name)));
+      await this.buckets.write(documentKey(name), [entry]);
+    });
+  }
+
+  keepUnreadable(name: string, text: string): Promise<void> {
+    return this.locked(() => setAside(this.storage, `download/${name}`, text));
+  }
+
+  async erase({ settings, documents, ...terms }: EraseRequest): Promise<void> {
+    await this.whole();
+    await this.locked(async (keys) => {
+      await this.reread(keys.filter((key) => key.startsWith(documentKey(''))));
+      const kept = Object.entries(documents((name) => this.readDocument(name)));
+      const survivors = kept.map(([name, value]) => documentEntry(name, value));
+      await beginErasure(this.storage, {
+        ...terms,
+        survivors: [{ kind: 'settings', record: settings, queued: true }, ...survivors],
+      });
+      for (const id of this.pending.keys()) this.buckets.changedIds.add(id);
+      this.pending.clear();
+      await this.readOrStop(() => this.completeErasure());
+    });
+  }
+
+  subscribe(listener: (changedIds: readonly string[]) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private hold(id: string, next: Entry | null, linked: boolean): void {
+    const earlier = this.pending.get(id);
+    const base = earlier ? earlier.base : this.buckets.entry(id);
+    this.pending.set(id, { next, base, linked: linked || earlier?.linked === true });
+  }
+
+  private async savePending(storedKeys: readonly string[]): Promise<void> {
+    const { storage, buckets, unreadKeys } = this;
+    const hadDamage = buckets.damaged.size > 0;
+    if (this.pending.size === 0 && !hadDamage) return;
+    const changes = new Map(this.pending);
+    const summary = await commit({ storage, buckets, storedKeys, unreadKeys, changes });
+    for (const [id, change] of changes) {
+      const latest = this.pending.get(id);
+      if (latest === change) this.pending.delete(id);
+      else if (latest) latest.base = buckets.entry(id);
+      buckets.changedIds.add(id);
+    }
+    const damage = hadDamage ? damagedCopies(await storage.keys()) : this.state.damage;
+    this.state = { ...this.state, unsaved: false, damage };
+    if (isWorthExtending(summary, buckets)) {
+      void this.updateSummary(() => extendSummary(storage, buckets));
+    }
+  }
+
+  /** The summary is a cache that every launch checks, so failing to update it loses nothing. */
+  private updateSummary(update: () => Promise<void>): Promise<void> {
+    return this.locked(update).catch(() => undefined);
+  }
+
+  private readFirstScreen(): Promise<void> {
+    return this.storage.exclusive(LOCK, async () => {
+      if ((await this.storage.keys()).includes(ERASURE_KEY)) await this.completeErasure();
+      const [keys, summary] = await Promise.all([this.storage.keys(), readSummary(this.storage)]);
+      this.unreadKeys = new Set(
+        keys.filter((key) => covers(summary, key) && !this.buckets.has(key))
+      );
+      await this.reread([...keys, ...this.buckets.keys()]);
+      if (keys.includes(JOURNAL_KEY)) {
+        for (const [id, change] of await readJournal(this.storage)) this.pending.set(id, change);
+      }
+      const alreadyRead = this.buckets.keys().filter((key) => covers(summary, key));
+      const unread = subtractTally(summary.tally, this.tallyOfBuckets(alreadyRead));
+      this.publish({ phase: 'open', unread, damage: damagedCopies(keys) });
+    });
+  }
+
+  private async readTheRest(): Promise<void> {
+    if (this.state.phase !== 'open') return;
+    const keys = [...this.unreadKeys].sort(byBucketNumber);
+    for (let first = 0; first < keys.length; first += BUCKETS_PER_STEP) {
+      const step = keys.slice(first, first + BUCKETS_PER_STEP);
+      await this.storage.exclusive(LOCK, async () => {
+        await this.buckets.refresh(step);
+        for (const key of step) this.unreadKeys.delete(key);
+        const { unread } = this.state;
+        this.publish({ unread: unread && subtractTally(unread, this.tallyOfBuckets(step)) });
+      });
+    }
+    const summaryWasWrong = !isSameTally(this.state.unread ?? EMPTY_TALLY, EMPTY_TALLY);
+    this.publish({ unread: null });
+    if (summaryWasWrong) await this.updateSummary(() => this.storage.remove([SUMMARY_KEY]));
+    if (this.pending.size > 0 || this.buckets.damaged.size > 0) await this.save();
+  }
+
+  private tallyOfBuckets(keys: readonly string[]): Tally {
+    return tallyOfEntries(keys.flatMap((key) => this.buckets.entriesIn(key)));
+  }
+
+  private async completeErasure(): Promise<void> {
+    await finishErasure(this.storage);
+    this.unreadKeys.clear();
+    await this.reread([...(await this.storage.keys()), ...this.buckets.keys()]);
+    this.state = { ...this.state, unread: null, unsaved: false, damage: [] };
+  }
+
+  private reread(keys: readonly string[]): Promise<void> {
+    return this.buckets.refresh(
+      keys.filter((key) => isBucketKey(key) && !this.unreadKeys.has(key))
+    );
+  }
+
+  private watchOtherTabs(): () => void {
+    return this.storage.onOutsideChange((keys) => {
+      if (this.state.phase === 'open' || this.state.phase === 'opening') {
+        void this.readOrStop(() => this.locked(() => this.reread(keys)));
+      }
+    });
+  }
+
+  /** Runs `work` alone across tabs, after any erasure that a stopped tab left half done. */
+  private async locked(work: (storedKeys: readonly string[]) => Promise<void>): Promise<void> {
+    try {
+      await this.storage.exclusive(LOCK, async () => {
+        this.ensureOpen();
+        let keys = await this.storage.keys();
+        if (keys.includes(ERASURE_KEY)) {
+          await this.completeErasure();
+          keys = await this.storage.keys();
+        }
+        await work(keys);
+        this.publish();
+      });
+    } catch (error) {
+      if (error instanceof NewerFormatError) this.publish({ phase: 'newerFormat' });
+      throw error;
+    }
+  }
+
+  private async readOrStop(read: () => Promise<void>): Promise<void> {
+    try {
+      await read();
+    } catch (error) {
+      this.publish({ phase: error instanceof NewerFormatError ? 'newerFormat' : 'unreadable' });
+    }
+  }
+
+  private ensureOpen(): void {
+    if (this.state.phase === 'newerFormat') throw new NewerFormatError('The records are too new');
+    if (this.state.phase !== 'open') throw new Error('The records are not open');
+  }
+
+  private publish(changes: Partial<RecordsStatus> = {}): void {
+    this.state = { ...this.state, ...changes };
+    const ids = [...this.buckets.changedIds];
+    this.buckets.changedIds.clear();
+    for (const id of ids) {
+      if (this.get(id)?.queued) this.queued.add(id);
+      else this.queued.delete(id);
+    }
+    for (const listener of this.listeners) listener(ids);
+  }
+}

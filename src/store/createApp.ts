@@ -1,0 +1,151 @@
+import { Mutex } from 'async-mutex';
+
+import type { Currency } from '../../shared/currencies';
+import { SETTINGS_ID } from '../../shared/records';
+import { ensure } from '../domain/refusal';
+import { untouchedSettings } from '../domain/settings';
+import type { OnResume } from '../services/appResume';
+import type { Billing } from '../services/billing/billing';
+import type { Clock } from '../services/clock';
+import type { FileSharer } from '../services/export/fileSharer';
+import type { Haptics } from '../services/haptics';
+import type { Notifier } from '../services/reminders/notifier';
+import type { Secrets } from '../services/secrets';
+import type { KeyValueStore } from '../services/storage/keyValueStore';
+import type { Records } from '../services/storage/records';
+import { StoredRecords } from '../services/storage/storedRecords';
+import type { BackupLink } from '../services/sync/backupLink';
+import type { ActionContext } from './actionContext';
+import { createBackup } from './backup/createBackup';
+import type { Backup } from './backup/types';
+import { createCategoryActions, type CategoryActions } from './categoryActions';
+import { createDecisions, type Decisions } from './decisions';
+import { createLibrary, type Library } from './library';
+import { createPro, type Pro } from './pro';
+import { createReminders, type Reminders } from './reminders';
+import { retryUnsaved } from './retryUnsaved';
+import { createChangeSettings, type ChangeSettings } from './settingsActions';
+import { createTicker, type Ticker } from './ticker';
+import { createUrgeActions, type UrgeActions } from './urgeActions';
+
+/** Everything that differs between a phone, a browser and a test. */
+export interface AppParts {
+  storage: KeyValueStore;
+  secrets: Secrets;
+  billing: Billing;
+  notifier: Notifier;
+  files: FileSharer;
+  haptics: Haptics;
+  clock: Clock;
+  onResume: OnResume;
+  regionCurrency: Currency;
+  newId(): string;
+  loadBackupLink(): Promise<BackupLink>;
+}
+
+export interface App {
+  clock: Clock;
+  ticker: Ticker;
+  records: Records;
+  library: Library;
+  pro: Pro;
+  urges: UrgeActions;
+  decisions: Decisions;
+  categories: CategoryActions;
+  changeSettings: ChangeSettings;
+  reminders: Reminders;
+  onReminderTap: Notifier['onTap'];
+  backup: Backup;
+  exportCsv(): Promise<void>;
+  deleteAllData(): Promise<void>;
+  /** Opens the records and starts what follows them. Call it again to retry a failed opening. */
+  start(): Promise<void>;
+  stop(): void;
+}
+
+export function createApp(parts: AppParts): App {
+  const { storage, secrets, notifier, files, haptics, clock, onResume, newId } = parts;
+  const firstSettings = untouchedSettings(parts.regionCurrency);
+  const records = new StoredRecords(storage);
+  const ticker = createTicker(clock);
+  // Ahead of the library's listener, so that a new record is never drawn against an older time.
+  records.subscribe((changedIds) => changedIds.length > 0 && ticker.tick());
+  const library = createLibrary(records, firstSettings);
+  const pro = createPro(parts.billing);
+  const reminders = createReminders(notifier, library, clock);
+  const backup = createBackup({
+    records,
+    exclusive: storage.exclusive,
+    secrets,
+    pro,
+    clock,
+    onResume,
+    firstSettings,
+    loadLink: parts.loadBackupLink,
+  });
+
+  const oneAtATime = new Mutex();
+  const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
+  const context: ActionContext = { records, library, pro, newId, act };
+  const urges = createUrgeActions(context);
+
+  let running: (() => void)[] = [];
+
+  function stop(): void {
+    for (const stopPart of running) stopPart();
+    running = [];
+    records.close();
+  }
+
+  async function start(): Promise<void> {
+    stop();
+    // Pro first, so that the first frame already has the user's theme.
+    await pro.refresh();
+    await records.open();
+    if (records.status().phase !== 'open') return;
+    running = [
+      ticker.start(),
+      reminders.start(),
+      backup.start(),
+      retryUnsaved(records, onResume),
+      storage.onOutsideChange(() => void pro.refresh()),
+      onResume(() => {
+        ticker.tick();
+        void pro.refresh();
+        void reminders.reconcile();
+      }),
+    ];
+    // Stored now, so that a later change of region does not move the total to another currency.
+    if (!records.get(SETTINGS_ID)) {
+      await records.write([{ kind: 'settings', record: firstSettings, queued: true }]);
+    }
+  }
+
+  return {
+    clock,
+    ticker,
+    records,
+    library,
+    pro,
+    urges,
+    decisions: createDecisions({ urges, library, haptics, clock }),
+    categories: createCategoryActions(context),
+    changeSettings: createChangeSettings(context),
+    reminders,
+    onReminderTap: notifier.onTap,
+    backup,
+    async exportCsv() {
+      ensure(pro.allows({ to: 'export' }), 'needsPro');
+      const [{ shareCsv }] = await Promise.all([import('./csvExport'), records.whole()]);
+      await shareCsv(library.getState(), files, clock.now());
+    },
+    deleteAllData: () =>
+      act(async () => {
+        // Copies go first, so that stopping midway never leaves them behind an empty app.
+        await Promise.all([files.discard(), notifier.dismissShown()]);
+        await backup.deleteAllData();
+      }),
+    start,
+    stop,
+  };
+}

@@ -1,0 +1,91 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Urge } from '../../shared/records';
+import { levelProgress, xpForKeeping } from '../domain/levels';
+import type { Decision } from '../domain/urges';
+import type { Clock } from '../services/clock';
+import type { Haptics } from '../services/haptics';
+import type { Library } from './library';
+import type { UrgeActions } from './urgeActions';
+
+/** Longer than a double tap, and shorter than it takes to read the next card. */
+const SETTLE_MS = 500;
+
+export interface RecentDecision {
+  urge: Urge;
+  madeAt: number;
+  xpGained: number;
+  levelReached: number | null;
+}
+
+export interface DecisionsState {
+  /** What the undo bar shows. */
+  recent: RecentDecision | null;
+  /** While true, buttons that may have moved under the finger take no taps. */
+  settling: boolean;
+}
+
+/** Deciding as the screens do it: one urge per gesture, with feedback and a way back. */
+export interface Decisions {
+  store: StoreApi<DecisionsState>;
+  decide(shown: Urge, decision: Decision): Promise<void>;
+  /** Gives a purchase recorded by a form the same feedback as a decision. */
+  announce(decided: Urge): void;
+  undo(shown: Urge): Promise<void>;
+  dismiss(): void;
+}
+
+interface Needs {
+  urges: UrgeActions;
+  library: Library;
+  haptics: Haptics;
+  clock: Clock;
+}
+
+export function createDecisions({ urges, library, haptics, clock }: Needs): Decisions {
+  const store = createStore<DecisionsState>(() => ({ recent: null, settling: false }));
+  const dismiss = (): void => store.setState({ recent: null });
+  let gestureUnderWay = false;
+
+  async function oneGesture(action: () => Promise<void>): Promise<void> {
+    if (gestureUnderWay || store.getState().settling) return;
+    gestureUnderWay = true;
+    try {
+      await action();
+      store.setState({ settling: true });
+      setTimeout(() => store.setState({ settling: false }), SETTLE_MS);
+    } finally {
+      gestureUnderWay = false;
+    }
+  }
+
+  function announce(urge: Urge): void {
+    const xpGained = urge.status === 'kept' ? xpForKeeping(urge) : 0;
+    const { xp } = library.getState().totals;
+    const { level } = levelProgress(xp);
+    const levelReached = level > levelProgress(xp - xpGained).level ? level : null;
+    store.setState({ recent: { urge, madeAt: clock.now(), xpGained, levelReached } });
+    if (urge.status === 'kept') haptics.celebrate();
+    else haptics.acknowledge();
+  }
+
+  // The bar goes when its decision does, whether by undo, deletion, sync or another tab.
+  library.subscribe((state) => {
+    const { recent } = store.getState();
+    if (recent && state.urges.get(recent.urge.id)?.decidedAt !== recent.urge.decidedAt) dismiss();
+  });
+
+  return {
+    store,
+    announce,
+    dismiss,
+    decide: (shown, decision) =>
+      oneGesture(async () => announce(await urges.decide(shown, decision))),
+    undo: (shown) =>
+      oneGesture(async () => {
+        const { recent } = store.getState();
+        await urges.undo(shown, recent?.urge.id === shown.id ? recent.madeAt : undefined);
+        haptics.acknowledge();
+      }),
+  };
+}

@@ -1,0 +1,73 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { reminderChanges } from '../domain/reminders';
+import type { Clock } from '../services/clock';
+import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
+import type { Library } from './library';
+
+export interface RemindersState {
+  permission: NotificationPermission;
+  /** The platform refused to schedule or cancel. The next change or resume tries again. */
+  failed: boolean;
+}
+
+export interface Reminders {
+  store: StoreApi<RemindersState>;
+  /** Makes the scheduled reminders match the cooling urges, touching only what differs. */
+  reconcile(): Promise<void>;
+  /** Prompts only if reminders are on and the user has not answered before. */
+  askPermission(): Promise<void>;
+  /** Follows the records until the returned function is called. */
+  start(): () => void;
+}
+
+export function createReminders(notifier: Notifier, library: Library, clock: Clock): Reminders {
+  const store = createStore<RemindersState>(() => ({ permission: 'undecided', failed: false }));
+  const oneAtATime = new Mutex();
+
+  async function matchUrges(): Promise<void> {
+    const [permission, scheduled] = await Promise.all([
+      notifier.permission(),
+      notifier.scheduled(),
+    ]);
+    store.setState({ permission });
+    const { ledger, settings, status } = library.getState();
+    // Records that could not be read are no reason to cancel their reminders.
+    if (status.phase !== 'open') return;
+    const waiting = permission === 'granted' && settings.notificationsOn ? ledger.waiting : [];
+    const { cancel, schedule } = reminderChanges(scheduled, waiting, clock.now());
+    for (const urgeId of cancel) await notifier.cancel(urgeId);
+    for (const reminder of schedule) await notifier.schedule(reminder);
+  }
+
+  const noteOutcome = (work: Promise<void>): Promise<void> =>
+    work.then(
+      () => store.setState({ failed: false }),
+      () => store.setState({ failed: true })
+    );
+
+  const reconcile = (): Promise<void> => noteOutcome(oneAtATime.runExclusive(matchUrges));
+
+  async function prompt(): Promise<void> {
+    if (!library.getState().settings.notificationsOn) return;
+    if ((await notifier.permission()) === 'undecided') await notifier.requestPermission();
+    await oneAtATime.runExclusive(matchUrges);
+  }
+
+  return {
+    store,
+    reconcile,
+    askPermission: () => noteOutcome(prompt()),
+    start() {
+      void reconcile();
+      return library.subscribe((state, previous) => {
+        const changed =
+          state.ledger.waiting !== previous.ledger.waiting ||
+          state.settings !== previous.settings ||
+          state.status.phase !== previous.status.phase;
+        if (changed) void reconcile();
+      });
+    },
+  };
+}
