@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+
+import { hash, verify } from '@node-rs/argon2';
+import type { UpdateObject } from 'kysely';
+
+import type { Database, Tables } from '../db/tables';
+import { digestRecoveryCode, newRecoveryCode } from './secrets';
+
+/** An account as it was when its owner proved who they are. */
+export interface Account {
+  id: string;
+  email: string;
+  generation: number;
+}
+
+export interface AccountWithCode {
+  account: Account;
+  recoveryCode: string;
+}
+
+/** Each call gives null when its proof is wrong, or has been overtaken by another change. */
+export interface Accounts {
+  /** Null when the email is taken. */
+  create(email: string, password: string): Promise<AccountWithCode | null>;
+  verify(email: string, password: string): Promise<Account | null>;
+  /** Uses up the code, and ends every sign-in. */
+  recover(email: string, code: string, password: string): Promise<AccountWithCode | null>;
+  /** Ends every sign-in. */
+  changePassword(account: Account, password: string): Promise<Account | null>;
+  replaceRecoveryCode(account: Account): Promise<AccountWithCode | null>;
+  endSignIns(account: Account): Promise<Account | null>;
+  /** Takes the account's records and grants with it. */
+  remove(accountId: string): Promise<void>;
+}
+
+/** OWASP's recommended cost for argon2id, which is the library's default algorithm. */
+const ARGON2_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+const ACCOUNT_COLUMNS = ['id', 'email', 'generation'] as const;
+
+type Update = UpdateObject<Tables, 'accounts'>;
+
+export function createAccounts(db: Database): Accounts {
+  const nextGeneration: Update = { generation: (eb) => eb('generation', '+', 1) };
+
+  async function update(
+    proof: Partial<Account & { recovery_hash: string }>,
+    values: Update
+  ): Promise<Account | null> {
+    const account = await db
+      .updateTable('accounts')
+      .set(values)
+      .where((eb) => eb.and(proof))
+      .returning(ACCOUNT_COLUMNS)
+      .executeTakeFirst();
+    return account ?? null;
+  }
+
+  async function withNewCode(
+    save: (recoveryHash: string) => Promise<Account | null | undefined>
+  ): Promise<AccountWithCode | null> {
+    const recoveryCode = newRecoveryCode();
+    const account = await save(digestRecoveryCode(recoveryCode));
+    return account ? { account, recoveryCode } : null;
+  }
+
+  return {
+    async create(email, password) {
+      const password_hash = await hash(password, ARGON2_COST);
+      return withNewCode((recovery_hash) =>
+        db
+          .insertInto('accounts')
+          .values({ id: randomUUID(), email, password_hash, recovery_hash })
+          .onConflict((conflict) => conflict.column('email').doNothing())
+          .returning(ACCOUNT_COLUMNS)
+          .executeTakeFirst()
+      );
+    },
+
+    async verify(email, password) {
+      const row = await db
+        .selectFrom('accounts')
+        .select([...ACCOUNT_COLUMNS, 'password_hash'])
+        .where('email', '=', email)
+        .executeTakeFirst();
+      if (!row) {
+        // The same work as for a wrong password, so that the answer takes as long.
+        await hash(password, ARGON2_COST);
+        return null;
+      }
+      const { password_hash, ...account } = row;
+      return (await verify(password_hash, password)) ? account : null;
+    },
+
+    async recover(email, code, password) {
+      const proof = { email, recovery_hash: digestRecoveryCode(code) };
+      const password_hash = await hash(password, ARGON2_COST);
+      return withNewCode((recovery_hash) =>
+        update(proof, { ...nextGeneration, password_hash, recovery_hash })
+      );
+    },
+
+    async changePassword(account, password) {
+      const password_hash = await hash(password, ARGON2_COST);
+      return update(account, { ...nextGeneration, password_hash });
+    },
+
+    replaceRecoveryCode: (account) =>
+      withNewCode((recovery_hash) => update(account, { recovery_hash })),
+
+    endSignIns: (account) => update(account, nextGeneration),
+
+    async remove(accountId) {
+      await db.deleteFrom('accounts').where('id', '=', accountId).execute();
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import { isIPv6 } from 'node:net';
+
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Clock } from '../clock';
+import type { Database } from '../db/tables';
+import { digest } from './secrets';
+
+export const ATTEMPT_WINDOW = 15 * millisecondsInMinute;
+
+export const ATTEMPT_LIMITS = {
+  /** High, because a carrier can put thousands of phones behind one address. */
+  perNetwork: 300,
+  perEmailAndNetwork: 10,
+  /** Above the last, so that one stranger cannot lock an owner out. */
+  perEmail: 50,
+};
+
+export interface Attempt {
+  email: string;
+  ip: string;
+}
+
+/** Counts tries at a password or a recovery code in the database, which all processes share. */
+export interface Attempts {
+  /**
+   * Call before checking the secret, so that parallel guesses are counted too.
+   * Gives the milliseconds to wait, or 0 if the attempt may go ahead.
+   */
+  admit(attempt: Attempt): Promise<number>;
+  /** Takes back an attempt that proved right, and the mistypes that led up to it. */
+  forgive(attempt: Attempt): Promise<void>;
+  forget(email: string): Promise<void>;
+  dropExpired(): Promise<void>;
+}
+
+/** An IPv6 customer holds a whole /64, so its addresses count as one. */
+export function networkOf(ip: string): string {
+  const address = ip.replace(/^::ffff:(?=.*\.)/i, '');
+  if (!isIPv6(address)) return address;
+  const [head = [], tail = []] = address.split('::').map((half) => half.match(/[^:]+/g) ?? []);
+  const zeros = Array<string>(8 - head.length - tail.length).fill('0');
+  const prefix = [...head, ...zeros, ...tail].slice(0, 4);
+  return prefix.map((group) => parseInt(group, 16).toString(16)).join(':');
+}
+
+interface Counter {
+  hash: string;
+  email_hash: string | null;
+}
+
+function countersOf({ email, ip }: Attempt): Record<keyof typeof ATTEMPT_LIMITS, Counter> {
+  const network = networkOf(ip);
+  const email_hash = digest(email);
+  return {
+    perNetwork: { hash: digest(`network ${network}`), email_hash: null },
+    perEmailAndNetwork: { hash: digest(`both ${email} ${network}`), email_hash },
+    perEmail: { hash: digest(`email ${email}`), email_hash },
+  };
+}
+
+export function createAttempts(db: Database, clock: Clock): Attempts {
+  async function count(counter: Counter, limit: number): Promise<number> {
+    const now = clock();
+    const row = await db
+      .insertInto('attempts')
+      .values({ ...counter, count: 1, expires_at: now + ATTEMPT_WINDOW })
+      .onConflict((conflict) =>
+        conflict.column('hash').doUpdateSet((eb) => {
+          const ifExpired = eb.case().when('attempts.expires_at', '<=', now);
+          return {
+            count: ifExpired
+              .then(1)
+              .else(eb('attempts.count', '+', 1))
+              .end(),
+            expires_at: ifExpired
+              .then(eb.ref('excluded.expires_at'))
+              .else(eb.ref('attempts.expires_at'))
+              .end(),
+          };
+        })
+      )
+      .returning(['count', 'expires_at'])
+      .executeTakeFirstOrThrow();
+    return row.count > limit ? row.expires_at - now : 0;
+  }
+
+  return {
+    async admit(attempt) {
+      const counters = countersOf(attempt);
+      // An attempt that one counter refuses does not use up the next.
+      return (
+        (await count(counters.perNetwork, ATTEMPT_LIMITS.perNetwork)) ||
+        (await count(counters.perEmailAndNetwork, ATTEMPT_LIMITS.perEmailAndNetwork)) ||
+        (await count(counters.perEmail, ATTEMPT_LIMITS.perEmail))
+      );
+    },
+
+    async forgive(attempt) {
+      const { perEmailAndNetwork, perEmail } = countersOf(attempt);
+      await db.deleteFrom('attempts').where('hash', '=', perEmailAndNetwork.hash).execute();
+      await db
+        .updateTable('attempts')
+        .set((eb) => ({ count: eb('count', '-', 1) }))
+        .where('hash', '=', perEmail.hash)
+        .execute();
+    },
+
+    async forget(email) {
+      await db.deleteFrom('attempts').where('email_hash', '=', digest(email)).execute();
+    },
+
+    async dropExpired() {
+      await db.deleteFrom('attempts').where('expires_at', '<=', clock()).execute();
+    },
+  };
+}

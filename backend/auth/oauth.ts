@@ -1,0 +1,119 @@
+import OAuth2Server from '@node-oauth/oauth2-server';
+import { maxTime } from 'date-fns/constants';
+import * as z from 'zod';
+
+import { CLIENT_ID } from '../../shared/oauth';
+import type { TokenAnswer } from '../../shared/wire';
+import { signInRequired } from '../refusal';
+import type { Account } from './accounts';
+import type { Grants } from './grants';
+
+const authorizationSchema = z.object({
+  client_id: z.literal(CLIENT_ID),
+  response_type: z.literal('code'),
+  redirect_uri: z.string(),
+  code_challenge: z.string().regex(/^[\w-]{43}$/, 'must be a SHA-256 hash in base64url'),
+  code_challenge_method: z.literal('S256'),
+  state: z
+    .string()
+    .regex(/^[ -~]{1,512}$/, 'must be 1 to 512 ASCII characters')
+    .optional(),
+});
+
+/** An app's request to be signed in, which the hosted pages carry in their address. */
+export type Authorization = z.output<typeof authorizationSchema>;
+
+export interface TokenRequest {
+  headers: object;
+  body: Record<string, string>;
+}
+
+/** The code flow with PKCE, for the one public client. */
+export interface OAuth {
+  /** Checked before any form is shown; the library would check only after the password. */
+  authorizationSchema: z.ZodType<Authorization>;
+  /** Gives the address that takes a new code back to the app. */
+  authorize(authorization: Authorization, account: Account): Promise<string>;
+  exchange(request: TokenRequest): Promise<TokenAnswer>;
+  authenticate(authorizationHeader: string | undefined): Promise<Account>;
+}
+
+// Grants expire by the server's clock, so the library's own check is given nothing to do.
+const NEVER = new Date(maxTime);
+
+function createModel(
+  grants: Grants,
+  redirectUris: () => string[]
+): OAuth2Server.AuthorizationCodeModel {
+  const client = { id: CLIENT_ID, grants: ['authorization_code'] };
+  // The library types a user as any object; it only hands back the accounts given to it here.
+  return {
+    getClient: async (id) => id === CLIENT_ID && { ...client, redirectUris: redirectUris() },
+
+    async saveAuthorizationCode(code, _client, user) {
+      const authorizationCode = await grants.issue('code', user as Account, code);
+      return { ...code, authorizationCode, client, user };
+    },
+
+    async getAuthorizationCode(authorizationCode) {
+      const grant = await grants.find('code', authorizationCode);
+      if (!grant?.redirectUri) return null;
+      const { account: user, redirectUri, codeChallenge } = grant;
+      return { authorizationCode, expiresAt: NEVER, redirectUri, codeChallenge, client, user };
+    },
+
+    revokeAuthorizationCode: (code) => grants.revoke('code', code.authorizationCode),
+
+    async saveToken(_token, _client, user) {
+      return { accessToken: await grants.issue('token', user as Account), client, user };
+    },
+
+    async getAccessToken(accessToken) {
+      const grant = await grants.find('token', accessToken);
+      return grant && { accessToken, accessTokenExpiresAt: NEVER, client, user: grant.account };
+    },
+  };
+}
+
+export function createOAuth(grants: Grants, redirectUris: () => string[]): OAuth {
+  const { Request, Response, OAuthError } = OAuth2Server;
+  const server = new OAuth2Server({
+    model: createModel(grants, redirectUris),
+    requirePKCE: true,
+    // PKCE already ties the answer to the request.
+    allowEmptyState: true,
+    requireClientAuthentication: { authorization_code: false },
+  });
+
+  return {
+    authorizationSchema: authorizationSchema.refine(
+      ({ redirect_uri }) => redirectUris().includes(redirect_uri),
+      { path: ['redirect_uri'], error: 'is not an address that this server returns to' }
+    ),
+
+    async authorize(authorization, account) {
+      const request = new Request({ method: 'GET', headers: {}, query: authorization });
+      const response = new Response();
+      await server.authorize(request, response, { authenticateHandler: { handle: () => account } });
+      return response.get('location');
+    },
+
+    async exchange({ headers, body }) {
+      const request = new Request({ method: 'POST', headers, query: {}, body });
+      const { accessToken, user } = await server.token(request, new Response());
+      const { id, email } = user as Account;
+      return { access_token: accessToken, token_type: 'Bearer', user_id: id, email };
+    },
+
+    async authenticate(authorization) {
+      const request = new Request({ method: 'GET', headers: { authorization }, query: {} });
+      try {
+        const { user } = await server.authenticate(request, new Response());
+        return user as Account;
+      } catch (error) {
+        // A database failure must not look like a sign-out.
+        throw error instanceof OAuthError && error.code < 500 ? signInRequired() : error;
+      }
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import compress from '@fastify/compress';
+import formbody from '@fastify/formbody';
+import rateLimit from '@fastify/rate-limit';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+
+import { MAX_PUSH_BYTES } from '../../shared/limits';
+import { timeSchema } from '../../shared/schemas';
+import { toIso } from '../../shared/time';
+import { changesEnvelopeSchema, type Health } from '../../shared/wire';
+import type { Account } from '../auth/accounts';
+import { parseOrRefuse } from '../refusal';
+import type { Services } from '../services';
+import { logFault } from './failures';
+
+/** For each account, in each process. A full backup or restore takes about 50 calls. */
+export const CALLS_PER_MINUTE = 1_200;
+
+const pullQuerySchema = z.object({ since: timeSchema.optional() });
+// Strict, because a misspelt `before` would wipe everything.
+const wipeQuerySchema = z.strictObject({ before: timeSchema.optional() });
+const tokenBodySchema = z.record(z.string(), z.string());
+const revokeBodySchema = z.object({ token: z.string() });
+
+function accountOf(request: FastifyRequest): Account {
+  return request.getDecorator<Account>('account');
+}
+
+async function accountRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  const { accounts, attempts, backups, oauth } = services;
+
+  app.decorateRequest('account');
+  // Before the body is read, so that only an account can make the server hold a large one.
+  app.addHook('onRequest', async (request) => {
+    request.setDecorator('account', await oauth.authenticate(request.headers.authorization));
+  });
+  await app.register(rateLimit, {
+    max: CALLS_PER_MINUTE,
+    timeWindow: millisecondsInMinute,
+    keyGenerator: (request) => accountOf(request).id,
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  app.get('/sync', (request) => {
+    const { since } = parseOrRefuse(pullQuerySchema, request.query);
+    return backups.pull(accountOf(request).id, since);
+  });
+
+  app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) =>
+    backups.push(accountOf(request).id, parseOrRefuse(changesEnvelopeSchema, request.body))
+  );
+
+  app.delete('/account/data', async (request, reply) => {
+    const { before } = parseOrRefuse(wipeQuerySchema, request.query);
+    await backups.wipe(accountOf(request).id, before);
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', async (request, reply) => {
+    const { id, email } = accountOf(request);
+    await attempts.forget(email);
+    await accounts.remove(id);
+    return reply.code(204).send();
+  });
+}
+
+async function tokenRoutes(app: FastifyInstance, { grants, oauth }: Services): Promise<void> {
+  await app.register(formbody);
+
+  app.post('/auth/token', ({ headers, body }) =>
+    oauth.exchange({ headers, body: parseOrRefuse(tokenBodySchema, body) })
+  );
+
+  // An unknown token is a success, as RFC 7009 asks: signing out twice is not an error.
+  app.post('/auth/revoke', async ({ headers, body }) => {
+    const bearer = headers.authorization?.replace(/^Bearer /, '');
+    const { token } = parseOrRefuse(revokeBodySchema, Object.assign({ token: bearer }, body));
+    await grants.revoke('token', token);
+    return {};
+  });
+}
+
+/** The calls that programs make. */
+export async function apiRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
+
+  app.get('/health', async (request, reply): Promise<Health> => {
+    try {
+      await services.db.selectFrom('accounts').select('id').limit(1).execute();
+    } catch (fault) {
+      logFault(request, fault as Error);
+      reply.code(503);
+    }
+    return { ok: reply.statusCode === 200, serverNow: toIso(services.clock()) };
+  });
+
+  await app.register(accountRoutes, services);
+  await app.register(tokenRoutes, services);
+}

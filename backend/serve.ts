@@ -1,0 +1,70 @@
+import closeWithGrace from 'close-with-grace';
+import { millisecondsInHour } from 'date-fns/constants';
+import type { FastifyInstance } from 'fastify';
+
+import { ownOrigins } from './addresses';
+import { buildApp } from './app';
+import { createAttempts } from './auth/attempts';
+import { createGrants } from './auth/grants';
+import { openDatabase } from './db/open';
+import type { Database } from './db/tables';
+import { readSettings, type Environment, type ServerSettings } from './settings';
+
+export interface ServeOptions {
+  env: Environment;
+  /** The web build to serve. Without it there are only the API and the hosted pages. */
+  webDir?: string;
+  /** Where SQLite lives when DATA_DIR is not set. */
+  defaultDataDir: string;
+}
+
+async function dropExpired(db: Database): Promise<void> {
+  await createGrants(db, Date.now).dropExpired();
+  await createAttempts(db, Date.now).dropExpired();
+}
+
+async function listen(app: FastifyInstance, { host, port }: ServerSettings): Promise<void> {
+  try {
+    await app.listen({ host, port });
+  } catch (cause) {
+    await app.close();
+    const { code, message } = cause as NodeJS.ErrnoException;
+    const advice =
+      code === 'EADDRINUSE'
+        ? 'the port is in use. Set PORT to another one.'
+        : `${message}. Check HOST and PORT.`;
+    throw new Error(`Cannot listen on ${host}, port ${port}: ${advice}`, { cause });
+  }
+}
+
+/**
+ * Runs the server until a signal ends the process, and gives the address that a person opens.
+ * If it cannot start, it rejects with a message written for that person.
+ */
+export async function serve(options: ServeOptions): Promise<{ url: string }> {
+  const settings = readSettings(options.env, options.defaultDataDir);
+  const db = await openDatabase(settings);
+  if (settings.restoreId && (await createGrants(db, Date.now).revokeAllOnce(settings.restoreId))) {
+    console.log('RESTORE_ID is new, so every sign-in has been ended.');
+  }
+  await dropExpired(db);
+
+  const app = await buildApp({ db, settings, webDir: options.webDir });
+  const sweeper = setInterval(() => {
+    dropExpired(db).catch(({ stack }: Error) => app.log.error({ stack }));
+  }, millisecondsInHour);
+  app.addHook('onClose', async () => {
+    clearInterval(sweeper);
+    await db.destroy();
+  });
+  await listen(app, settings);
+
+  closeWithGrace(async ({ err }) => {
+    if (err) app.log.fatal({ stack: err.stack });
+    await app.close();
+  });
+
+  const [url] = ownOrigins(app, settings);
+  console.log(`Impulse Spending Pause is running at ${url}`);
+  return { url };
+}

@@ -1,0 +1,139 @@
+import type { Transaction } from 'kysely';
+
+import { supersedes, type Version } from '../../shared/merge';
+import { UNTOUCHED } from '../../shared/records';
+import type { RecordKind, RecordsTable, Tables } from '../db/tables';
+import { signInRequired } from '../refusal';
+import type { Change, Rejection } from './changes';
+
+export interface Capacity {
+  maxRecords: number;
+  maxRemoved: number;
+}
+
+/** The account's row, held locked while its backup is written. */
+export interface Ledger {
+  id: string;
+  stamp: number;
+  live_count: number;
+  removed_count: number;
+  wiped_at: number | null;
+}
+
+type Held = Pick<RecordsTable, 'id' | 'kind' | 'updated_at' | 'received_at'>;
+
+/**
+ * Writers to one account queue here until the one ahead commits, so stamps rise in commit order
+ * across processes. An update takes the lock because SQLite has no `for update`.
+ */
+export async function lockLedger(trx: Transaction<Tables>, accountId: string): Promise<Ledger> {
+  const ledger = await trx
+    .updateTable('accounts')
+    .set(({ ref }) => ({ stamp: ref('stamp') }))
+    .where('id', '=', accountId)
+    .returning(['id', 'stamp', 'live_count', 'removed_count', 'wiped_at'])
+    .executeTakeFirst();
+  if (!ledger) throw signInRequired();
+  return ledger;
+}
+
+export async function saveLedger(trx: Transaction<Tables>, ledger: Ledger): Promise<void> {
+  const { id, ...values } = ledger;
+  await trx.updateTable('accounts').set(values).where('id', '=', id).execute();
+}
+
+function versionOf({ kind, updated_at }: Pick<Held, 'kind' | 'updated_at'>): Version {
+  return { updatedAt: updated_at ?? UNTOUCHED, deleted: kind === 'removed' };
+}
+
+function isLive(kind: RecordKind | undefined): boolean {
+  return kind === 'urge' || kind === 'category';
+}
+
+function objectionTo(
+  { kind }: Change,
+  held: Held | undefined,
+  ledger: Ledger,
+  { maxRecords, maxRemoved }: Capacity
+): string | null {
+  if (held) {
+    return isLive(kind) && kind !== held.kind ? 'id: belongs to another kind of record' : null;
+  }
+  if (isLive(kind) && ledger.live_count >= maxRecords) {
+    return `the backup is full: it holds at most ${maxRecords} records`;
+  }
+  if (kind !== 'settings' && ledger.removed_count >= maxRemoved) {
+    return `the backup is full: it remembers at most ${maxRemoved} deleted records`;
+  }
+  return null;
+}
+
+function receivedAt({ kind }: Change, held: Held | undefined, now: number): number | null {
+  if (kind === 'removed') return null;
+  return kind === 'settings' ? now : (held?.received_at ?? now);
+}
+
+/** Merges at most a push's worth of changes, and brings `ledger` up to date for `saveLedger`. */
+export async function writeChanges(
+  trx: Transaction<Tables>,
+  ledger: Ledger,
+  changes: Change[],
+  { now, ...capacity }: Capacity & { now: number }
+): Promise<Rejection[]> {
+  const ids = changes.map(({ id }) => id);
+  const heldRows = await trx
+    .selectFrom('records')
+    .select(['id', 'kind', 'updated_at', 'received_at'])
+    .where('account_id', '=', ledger.id)
+    .where('id', 'in', ids)
+    .execute();
+  const heldById = new Map<string, Held>(heldRows.map((row) => [row.id, row]));
+  const accepted = new Map<string, RecordsTable>();
+  const rejected: Rejection[] = [];
+
+  // Removals go first, to make room in a full backup.
+  const removalsFirst = [...changes].sort((a, b) => Number(!!a.record) - Number(!!b.record));
+  for (const change of removalsFirst) {
+    const { id, kind, record } = change;
+    const held = accepted.get(id) ?? heldById.get(id);
+    const updated_at = record?.updatedAt ?? null;
+    if (held && !supersedes(versionOf({ kind, updated_at }), versionOf(held))) continue;
+
+    const reason = objectionTo(change, held, ledger, capacity);
+    if (reason) {
+      rejected.push({ id, reason });
+      continue;
+    }
+    ledger.stamp = Math.max(now, ledger.stamp + 1);
+    ledger.live_count += Number(isLive(kind)) - Number(isLive(held?.kind));
+    ledger.removed_count += Number(kind === 'removed');
+    accepted.set(id, {
+      account_id: ledger.id,
+      id,
+      stamp: ledger.stamp,
+      kind,
+      body: record && JSON.stringify(record),
+      updated_at,
+      received_at: receivedAt(change, held, now),
+    });
+  }
+
+  if (accepted.size > 0) await upsert(trx, [...accepted.values()]);
+  return rejected;
+}
+
+async function upsert(trx: Transaction<Tables>, rows: RecordsTable[]): Promise<void> {
+  await trx
+    .insertInto('records')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['account_id', 'id']).doUpdateSet(({ ref }) => ({
+        stamp: ref('excluded.stamp'),
+        kind: ref('excluded.kind'),
+        body: ref('excluded.body'),
+        updated_at: ref('excluded.updated_at'),
+        received_at: ref('excluded.received_at'),
+      }))
+    )
+    .execute();
+}
