@@ -3,7 +3,7 @@ import type { Tombstone } from '../../shared/records';
 
 export function revise<Revised extends Version>(
   record: Revised,
-  changes: Partial<Revised>,
+  changes: Partial<NoInfer<Revised>>,
   now: number
 ): Revised {
   return { ...record, ...changes, updatedAt: nextUpdatedAt(record, now) };
