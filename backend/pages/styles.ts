@@ -65,7 +65,7 @@ button, .button {
 button.quiet { border-color: var(--outline); background: none; color: var(--ink); }
 button:hover, a:hover { opacity: 0.9; }
 button:active, a:active { opacity: 0.7; }
-a { display: flex; align-items: center; color: var(--accent); font-weight: 600; }
+a { display: flex; align-items: center; padding: 8px 0; color: var(--accent); font-weight: 600; }
 
 .code {
   padding: 24px 8px;
