@@ -4,9 +4,14 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { description, name as slug, version } from './package.json';
+import { withFewestPermissions } from './scripts/configPlugins/withFewestPermissions';
+import { withRecordStorage } from './scripts/configPlugins/withRecordStorage';
 import { LINK_SCHEME } from './shared/oauth';
+import { paletteFor } from './shared/palette';
 
 const APP_ID = 'app.impulsespendingpause';
+const light = paletteFor('lime', 'light');
+const dark = paletteFor('lime', 'dark');
 
 const config: ExpoConfig = {
   name: 'Impulse Spending Pause',
@@ -14,10 +19,39 @@ const config: ExpoConfig = {
   description,
   version,
   scheme: LINK_SCHEME,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: dark.page,
+    },
+    allowBackup: true,
+    softwareKeyboardLayoutMode: 'resize',
+    // Back must reach the navigator, which asks before a form with unsaved text is left.
+    predictiveBackGestureEnabled: false,
+  },
   web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: light.accent }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 112,
+        backgroundColor: light.page,
+        dark: { image: './assets/splash-dark.png', backgroundColor: dark.page },
+      },
+    ],
+  ],
 };
 
-export default config;
+export default withFewestPermissions(withRecordStorage(config));

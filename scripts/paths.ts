@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const ROOT = path.resolve(__dirname, '..');
+export const WEB_DIR = path.join(ROOT, 'dist', 'web');
+export const DATA_DIR = path.join(ROOT, 'data');

@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import path from 'node:path';
+
+import { build, type BuildOptions } from 'esbuild';
+import { getManifest } from 'workbox-build';
+
+import { WORKER_FILE } from '../../src/services/offline/workerFile';
+import { ROOT } from '../paths';
+
+const FOR_BROWSERS = {
+  absWorkingDir: ROOT,
+  bundle: true,
+  minify: true,
+  target: 'es2020',
+  resolveExtensions: ['.web.ts', '.web.js', '.ts', '.js'],
+} satisfies BuildOptions;
+
+/** The script of public/auth-callback.html, where the sign-in popup lands. */
+export async function writeSignInScript(webDir: string): Promise<void> {
+  await build({
+    ...FOR_BROWSERS,
+    entryPoints: ['src/services/auth/completeSignIn.web.ts'],
+    outfile: path.join(webDir, 'auth-callback.js'),
+  });
+}
+
+/** Lists every file now in the folder for the worker to cache. */
+export async function writeServiceWorker(webDir: string): Promise<void> {
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: webDir,
+    globPatterns: ['**/*'],
+    // The default ignores node_modules, which is in the path of libraries' images.
+    globIgnores: ['auth-callback.*', `${WORKER_FILE}*`, '**/*.{br,gz}'],
+    dontCacheBustURLsMatching: /^_expo\/static\//,
+    maximumFileSizeToCacheInBytes: Infinity,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  const files = JSON.stringify(manifestEntries);
+  const buildId = createHash('sha256').update(files).digest('hex').slice(0, 16);
+  await build({
+    ...FOR_BROWSERS,
+    entryPoints: ['src/services/offline/serviceWorker.ts'],
+    outfile: path.join(webDir, WORKER_FILE),
+    define: { BUILD_FILES: files, BUILD_ID: JSON.stringify(buildId) },
+  });
+}
