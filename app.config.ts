@@ -4,8 +4,6 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { description, name as slug, version } from './package.json';
-import { withFewestPermissions } from './scripts/configPlugins/withFewestPermissions';
-import { withRecordStorage } from './scripts/configPlugins/withRecordStorage';
 import { LINK_SCHEME } from './shared/oauth';
 import { paletteFor } from './shared/palette';
 
@@ -40,6 +38,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    './scripts/configPlugins/withFewestPermissions.ts',
+    './scripts/configPlugins/withRecordStorage.ts',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.accent }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
@@ -54,4 +54,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withFewestPermissions(withRecordStorage(config));
+export default config;

@@ -38,9 +38,11 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Apply it before expo-notifications: the changes of earlier plugins run last. */
-export const withFewestPermissions: ConfigPlugin = (config) =>
+/** List it before expo-notifications: the changes of earlier plugins run last. */
+const withFewestPermissions: ConfigPlugin = (config) =>
   AndroidConfig.Permissions.withBlockedPermissions(
     withoutPushEntitlement(config),
     Object.values(NEEDLESS).flat()
   );
+
+export default withFewestPermissions;

@@ -72,5 +72,7 @@ const withIosBackup: ConfigPlugin = (config) =>
   });
 
 /** Makes room for the records and puts them in the phone's own backup, a free user's only copy. */
-export const withRecordStorage: ConfigPlugin = (config) =>
+const withRecordStorage: ConfigPlugin = (config) =>
   withPlugins(config, [withAndroidCap, withBackupRuleFiles, withAndroidBackup, withIosBackup]);
+
+export default withRecordStorage;
