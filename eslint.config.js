@@ -1,0 +1,82 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier/flat');
+
+/** Each may import only those after it. */
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'services', 'domain'];
+/** Any layer above domain/ may import these, and they import no layer. */
+const LEAVES = ['theme', 'i18n', 'config'];
+const ROUTE_TYPES = './routes.ts';
+
+const TESTS = ['**/*.test.*', '**/*.postgres.ts', '**/__fixtures__/**', 'e2e/**'];
+
+const inSrc = (folder) => `./src/${folder}`;
+
+const oneWayImports = [
+  { target: './src', from: ['./backend', './scripts', './bench', './e2e', './App.tsx'] },
+  { target: [...LAYERS, ...LEAVES].map(inSrc), from: './src/deviceParts.ts' },
+  ...LAYERS.slice(0, -1).map((layer, index) => ({
+    target: [...LAYERS.slice(index + 1), ...LEAVES].map(inSrc),
+    from: inSrc(layer),
+    except: layer === 'navigation' ? [ROUTE_TYPES] : [],
+  })),
+  { target: LEAVES.map(inSrc), from: inSrc('domain') },
+  { target: inSrc('domain'), from: [...LEAVES, 'navigation'].map(inSrc) },
+  { target: './backend', from: ['./src', './scripts', './bench', './e2e'] },
+  { target: './shared', from: ['./src', './backend', './scripts', './bench', './e2e'] },
+];
+
+const PURE = 'The rules know nothing of React, storage, the network or the clock.';
+const PURE_LIBRARIES = 'bignumber\\.js|date-fns|papaparse|unicode-segmenter|zod';
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'ios', 'android', '.expo', 'coverage', 'test-results']),
+  expo,
+  prettier,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // Many libraries export the same thing both ways.
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-extraneous-dependencies': 'error',
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: oneWayImports }],
+    },
+  },
+  {
+    files: ['src/domain/**', 'shared/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: `^(?!\\.|(${PURE_LIBRARIES})(/|$))`, message: PURE }] },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'XMLHttpRequest', 'localStorage', 'indexedDB', 'window', 'navigator'].map(
+          (name) => ({ name, message: PURE })
+        ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'MemberExpression[object.name="Date"][property.name="now"]', message: PURE },
+        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: PURE },
+      ],
+    },
+  },
+  {
+    // These run in Node, where Expo does not inline the environment.
+    files: ['{backend,bench,e2e,scripts}/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+
+import { globSync } from 'tinyglobby';
+
+import { name, version } from '../package.json';
+import { WORKER_FILE } from '../src/services/offline/workerFile';
+import { ROOT } from './paths';
+import { runCommand } from './runCommand';
+
+const SERVER_TIMEOUT_MS = 60_000;
+
+function npm(args: string[], cwd: string): void {
+  // Without the settings that `npm run` hands down, as in a user's own shell.
+  const env = { ...process.env, npm_config_local_prefix: undefined, HUSKY: '0' };
+  execFileSync('npm', args, { cwd, env, stdio: 'inherit' });
+}
+
+async function textAt(url: string): Promise<string> {
+  const response = await fetch(url, { headers: { accept: 'text/html' } });
+  assert.equal(response.status, 200, `${url} answered ${response.status}`);
+  return response.text();
+}
+
+async function checkServes(command: string, home: string): Promise<void> {
+  const server = spawn(command, {
+    cwd: tmpdir(),
+    env: { NODE_ENV: 'production', PATH: process.env.PATH, HOME: home, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+    timeout: SERVER_TIMEOUT_MS,
+  });
+  const closed = once(server, 'close');
+  try {
+    const [firstLine] = await Promise.race([once(createInterface(server.stdout), 'line'), closed]);
+    const url = /http:\S+/.exec(String(firstLine))?.[0];
+    assert.ok(url, 'The command printed no address.');
+    const script = /<script src="([^"]+)"/.exec(await textAt(`${url}/settings`))?.[1];
+    assert.ok(script, 'The page loads no script.');
+    for (const file of [script, `/${WORKER_FILE}`, '/auth/callback', '/health']) {
+      await textAt(`${url}${file}`);
+    }
+  } finally {
+    server.kill();
+  }
+  assert.deepEqual(await closed, [0, null], 'The server did not stop cleanly.');
+  const databases = globSync(`**/${name}/*.sqlite`, { cwd: home, dot: true });
+  assert.equal(databases.length, 1, "The data is not in the user's data folder.");
+}
+
+async function checkInstall(source: string[], home: string): Promise<void> {
+  console.log(`Installing ${source.join(' ')}`);
+  const prefix = path.join(home, 'programs');
+  mkdirSync(prefix, { recursive: true });
+  npm(['install', '--global', '--prefix', prefix, ...source], home);
+  const phoneCode = globSync('**/node_modules/{expo,react-native}/package.json', { cwd: prefix });
+  assert.deepEqual(phoneCode, [], 'The install brought Expo or React Native with it.');
+
+  const command = path.join(prefix, 'bin', name);
+  assert.equal(execFileSync(command, ['--version'], { encoding: 'utf8' }), `${version}\n`);
+  assert.match(execFileSync(command, ['--help'], { encoding: 'utf8' }), /^Usage: /);
+  assert.equal(spawnSync(command, ['--no-such-option']).status, 1);
+  await checkServes(command, home);
+}
+
+runCommand(async () => {
+  const scratch = mkdtempSync(path.join(tmpdir(), 'pause-package-'));
+  try {
+    npm(['pack', '--pack-destination', scratch], ROOT);
+    const tarball = path.join(scratch, `${name}-${version}.tgz`);
+    await checkInstall([tarball], path.join(scratch, 'from-tarball'));
+    await checkInstall([`git+${pathToFileURL(ROOT)}`], path.join(scratch, 'from-git'));
+  } finally {
+    rmSync(scratch, { recursive: true });
+  }
+  console.log('Both installs give a working command.');
+});

@@ -1,0 +1,27 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { convertPathToPattern } from 'tinyglobby';
+
+import { BUNDLES_DIR, WEB_DIR } from '../paths';
+
+const web = convertPathToPattern(WEB_DIR);
+const bundles = convertPathToPattern(BUNDLES_DIR);
+
+const page = readFileSync(path.join(WEB_DIR, 'index.html'), 'utf8');
+const firstScripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, src]) => `${web}${src}`);
+
+const UNCOMPRESSED = { gzip: false, brotli: false };
+
+/** size-limit's settings. The first limit is a goal; the others sit just above today's sizes. */
+export default [
+  { name: 'Web, script before first paint', path: firstScripts, gzip: true, limit: '350 kB' },
+  { name: 'Web, all script and style', path: `${web}/**/*.{js,css}`, gzip: true, limit: '600 kB' },
+  { name: 'iOS, Hermes bytecode', path: `${bundles}/**/ios/*.hbc`, ...UNCOMPRESSED, limit: '5 MB' },
+  {
+    name: 'Android, Hermes bytecode',
+    path: `${bundles}/**/android/*.hbc`,
+    ...UNCOMPRESSED,
+    limit: '5 MB',
+  },
+];
