@@ -69,7 +69,11 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'MemberExpression[object.name="Date"][property.name="now"]', message: PURE },
-        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: PURE },
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0]:not([property.name="getTimezoneOffset"] > *)',
+          message: PURE,
+        },
       ],
     },
   },

@@ -32,7 +32,7 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
     // The default ignores node_modules, which is in the path of libraries' images.
     globIgnores: ['auth-callback.*', `${WORKER_FILE}*`, '**/*.{br,gz}'],
     dontCacheBustURLsMatching: /^_expo\/static\//,
-    maximumFileSizeToCacheInBytes: Infinity,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
   const files = JSON.stringify(manifestEntries);
