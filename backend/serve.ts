@@ -10,6 +10,9 @@ import { openDatabase } from './db/open';
 import type { Database } from './db/tables';
 import { readSettings, type Environment, type ServerSettings } from './settings';
 
+/** How long a shutdown waits for requests in progress. */
+const TIME_TO_FINISH_MS = 3_000;
+
 export interface ServeOptions {
   env: Environment;
   /** The web build to serve. Without it there are only the API and the hosted pages. */
@@ -37,6 +40,17 @@ async function listen(app: FastifyInstance, { host, port }: ServerSettings): Pro
   }
 }
 
+function closeOnSignals(app: FastifyInstance): void {
+  const { close } = closeWithGrace({ skip: ['SIGINT'] }, async ({ err }) => {
+    if (err) app.log.fatal({ stack: err.stack });
+    // A connection that a browser opened ahead of need would otherwise hold the server open.
+    setTimeout(() => app.server.closeAllConnections(), TIME_TO_FINISH_MS);
+    await app.close();
+  });
+  // Under npm one Ctrl+C arrives twice, and the library takes a second signal as an order to abort.
+  process.once('SIGINT', close).on('SIGINT', () => {});
+}
+
 /**
  * Runs the server until a signal ends the process, and gives the address that a person opens.
  * If it cannot start, it rejects with a message written for that person.
@@ -58,11 +72,7 @@ export async function serve(options: ServeOptions): Promise<{ url: string }> {
     await db.destroy();
   });
   await listen(app, settings);
-
-  closeWithGrace(async ({ err }) => {
-    if (err) app.log.fatal({ stack: err.stack });
-    await app.close();
-  });
+  closeOnSignals(app);
 
   const [url] = ownOrigins(app, settings);
   console.log(`Impulse Spending Pause is running at ${url}`);

@@ -17,6 +17,8 @@ export const ATTEMPT_LIMITS = {
 };
 
 export interface Attempt {
+  /** Counted apart, so that someone who has mistyped a password too often can still reset it. */
+  secret: 'password' | 'recoveryCode';
   email: string;
   ip: string;
 }
@@ -49,13 +51,13 @@ interface Counter {
   email_hash: string | null;
 }
 
-function countersOf({ email, ip }: Attempt): Record<keyof typeof ATTEMPT_LIMITS, Counter> {
+function countersOf({ secret, email, ip }: Attempt): Record<keyof typeof ATTEMPT_LIMITS, Counter> {
   const network = networkOf(ip);
   const email_hash = digest(email);
   return {
     perNetwork: { hash: digest(`network ${network}`), email_hash: null },
-    perEmailAndNetwork: { hash: digest(`both ${email} ${network}`), email_hash },
-    perEmail: { hash: digest(`email ${email}`), email_hash },
+    perEmailAndNetwork: { hash: digest(`${secret} ${email} ${network}`), email_hash },
+    perEmail: { hash: digest(`${secret} ${email}`), email_hash },
   };
 }
 

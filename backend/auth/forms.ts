@@ -2,7 +2,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import * as z from 'zod';
 
 import type { Account, Accounts } from './accounts';
-import type { Attempts } from './attempts';
+import type { Attempt, Attempts } from './attempts';
 import { emailField, newPasswordField, passwordField, recoveryCodeField } from './fields';
 
 /** Messages by field name. `form` is for one that belongs to no field. */
@@ -84,15 +84,15 @@ function tooManyAttempts(wait: number): FormProblem {
 /** Runs a check of a secret, within the limits on attempts. */
 async function attempt<Proof>(
   { attempts, ip }: Submission,
-  email: string,
+  target: Omit<Attempt, 'ip'>,
   errors: FormErrors,
   check: () => Promise<Proof | null>
 ): Promise<Proof> {
-  const wait = await attempts.admit({ email, ip });
+  const wait = await attempts.admit({ ...target, ip });
   if (wait > 0) throw tooManyAttempts(wait);
   const proof = await check();
   if (!proof) throw new FormProblem(errors);
-  await attempts.forgive({ email, ip });
+  await attempts.forgive({ ...target, ip });
   return proof;
 }
 
@@ -100,7 +100,7 @@ export async function submitSignIn(submission: Submission): Promise<Outcome> {
   const { accounts, body } = submission;
   const { intent, email, password } = readForm(signInSchema, body);
   if (intent === 'create') {
-    const created = await attempt(submission, email, EMAIL_TAKEN, () =>
+    const created = await attempt(submission, { secret: 'password', email }, EMAIL_TAKEN, () =>
       accounts.create(email, password)
     );
     return { ...created, deed: 'created' };
@@ -109,16 +109,17 @@ export async function submitSignIn(submission: Submission): Promise<Outcome> {
 }
 
 function provePassword(submission: Submission, email: string, password: string): Promise<Account> {
-  return attempt(submission, email, WRONG_PASSWORD, () =>
+  return attempt(submission, { secret: 'password', email }, WRONG_PASSWORD, () =>
     submission.accounts.verify(email, password)
   );
 }
 
 export async function submitRecovery(submission: Submission): Promise<Outcome> {
   const { email, recoveryCode, newPassword } = readForm(recoverySchema, submission.body);
-  const recovered = await attempt(submission, email, WRONG_CODE, () =>
+  const recovered = await attempt(submission, { secret: 'recoveryCode', email }, WRONG_CODE, () =>
     submission.accounts.recover(email, recoveryCode, newPassword)
   );
+  await submission.attempts.forget(email);
   return { ...recovered, deed: 'recovered' };
 }
 

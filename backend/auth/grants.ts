@@ -6,6 +6,7 @@ import {
 } from 'date-fns/constants';
 
 import type { Clock } from '../clock';
+import { precompile } from '../db/precompile';
 import type { Database, GrantKind } from '../db/tables';
 import type { Account } from './accounts';
 import { digest, newSecret } from './secrets';
@@ -45,6 +46,24 @@ export interface Grants {
 }
 
 export function createGrants(db: Database, clock: Clock): Grants {
+  const selectCurrent = precompile(db, (hash: string, kind: GrantKind, now: number) =>
+    db
+      .selectFrom('grants')
+      .innerJoin('accounts', 'accounts.id', 'account_id')
+      .select([
+        'id',
+        'email',
+        'accounts.generation',
+        'expires_at',
+        'redirect_uri',
+        'code_challenge',
+      ])
+      .where('hash', '=', hash)
+      .where('kind', '=', kind)
+      .where('expires_at', '>', now)
+      .whereRef('grants.generation', '=', 'accounts.generation')
+  );
+
   return {
     async issue(kind, account, binding = {}) {
       const secret = newSecret();
@@ -66,16 +85,7 @@ export function createGrants(db: Database, clock: Clock): Grants {
     async find(kind, secret) {
       const hash = digest(secret);
       const now = clock();
-      const row = await db
-        .selectFrom('grants')
-        .innerJoin('accounts', 'accounts.id', 'account_id')
-        .select(['id', 'email', 'accounts.generation'])
-        .select(['expires_at', 'redirect_uri', 'code_challenge'])
-        .where('hash', '=', hash)
-        .where('kind', '=', kind)
-        .where('expires_at', '>', now)
-        .whereRef('grants.generation', '=', 'accounts.generation')
-        .executeTakeFirst();
+      const [row] = await selectCurrent(hash, kind, now);
       if (!row) return null;
 
       const { expires_at, redirect_uri, code_challenge, ...account } = row;

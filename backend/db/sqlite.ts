@@ -1,5 +1,6 @@
 import BetterSqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, type DialectAdapter } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import type { DialectAdapter, SqliteDatabase, SqliteStatement } from 'kysely';
 
 import type { Database } from './tables';
 
@@ -16,6 +17,22 @@ class TransactionalDialect extends SqliteDialect {
   }
 }
 
+/** Longer statements are batches, which come in too many sizes to keep. */
+const MAX_KEPT_SQL_LENGTH = 1_000;
+
+/** Kysely prepares a statement on every run, which costs more than running it. */
+function keepingStatements(database: BetterSqlite.Database): SqliteDatabase {
+  const kept = new Map<string, SqliteStatement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      if (sql.length <= MAX_KEPT_SQL_LENGTH) kept.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 /** `file` may be `:memory:`. */
 export function connectSqlite(file: string): Database {
   const database = new BetterSqlite(file);
@@ -26,5 +43,7 @@ export function connectSqlite(file: string): Database {
   database.pragma('fullfsync = ON');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  return new Kysely({ dialect: new TransactionalDialect({ database }) });
+  return new Kysely({
+    dialect: new TransactionalDialect({ database: keepingStatements(database) }),
+  });
 }

@@ -30,7 +30,7 @@ export function explain(thrown: Thrown, request: FastifyRequest): Failure {
     if (thrown.inner) return explain(thrown.inner, request);
     const { code: status, name: error, message: description } = thrown;
     if (status < 500) return { status, error, description };
-  } else if (thrown.statusCode && (thrown.statusCode < 500 || thrown instanceof Refusal)) {
+  } else if (thrown.statusCode && thrown.statusCode < 500) {
     const limit = request.routeOptions.bodyLimit;
     const isTooLarge = thrown.statusCode === 413;
     const description = isTooLarge ? `The body can be at most ${limit} bytes.` : thrown.message;

@@ -90,7 +90,8 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
   app.decorateRequest('authorization', null);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    if (STANDALONE_PATHS.includes(request.routeOptions.url) && !request.url.includes('?')) return;
+    const isFromApp = request.url.includes('client_id=');
+    if (!isFromApp && STANDALONE_PATHS.includes(request.routeOptions.url)) return;
     const { data, error } = oauth.authorizationSchema.safeParse(request.query);
     if (!error) return request.setDecorator('authorization', data);
     // Never a redirect: the address that it would go to is not to be trusted.

@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
+
 import { MAX_RECORDS, MAX_RECORDS_PER_PUSH } from '../../shared/limits';
 import { SETTINGS_ID, type IsoTime } from '../../shared/records';
 import { toIso, toMillis } from '../../shared/time';
 import type { Page, PushResult } from '../../shared/wire';
 import type { Clock } from '../clock';
+import { precompile } from '../db/precompile';
 import type { Database } from '../db/tables';
 import { signInRequired } from '../refusal';
 import { readChanges, removalOf, type ChangesEnvelope } from './changes';
@@ -32,22 +35,26 @@ export function createBackups(
 ): Backups {
   const { pageSize, ...capacity } = { ...DEFAULT_LIMITS, ...limits };
 
-  async function pull(accountId: string, since: IsoTime = toIso(0)): Promise<Page> {
+  // One statement, so that a wipe cannot fall between the records and `wiped_at`.
+  const selectChanged = precompile(db, (accountId: string, stamp: number) => {
     const changed = db
       .selectFrom('records')
       .select(['id', 'stamp', 'kind', 'body'])
       .where('account_id', '=', accountId)
-      .where('stamp', '>', toMillis(since))
+      .where('stamp', '>', stamp)
       .orderBy('stamp')
-      .limit(pageSize + 1);
-    // One statement, so that a wipe cannot fall between the records and `wiped_at`.
-    const rows = await db
+      // SQLite plans a statement anew whenever a bound limit is set.
+      .limit(sql.lit(pageSize + 1));
+    return db
       .selectFrom('accounts')
       .leftJoin(changed.as('changed'), (join) => join.onTrue())
       .select(['wiped_at', 'changed.id', 'changed.stamp', 'kind', 'body'])
       .where('accounts.id', '=', accountId)
-      .orderBy('changed.stamp')
-      .execute();
+      .orderBy('changed.stamp');
+  });
+
+  async function pull(accountId: string, since: IsoTime = toIso(0)): Promise<Page> {
+    const rows = await selectChanged(accountId, toMillis(since));
     if (!rows[0]) throw signInRequired();
 
     const { wiped_at } = rows[0];

@@ -57,7 +57,8 @@ function objectionTo(
   { maxRecords, maxRemoved }: Capacity
 ): string | null {
   if (held) {
-    return isLive(kind) && kind !== held.kind ? 'id: belongs to another kind of record' : null;
+    const isMismatch = isLive(kind) && isLive(held.kind) && kind !== held.kind;
+    return isMismatch ? 'id: belongs to another kind of record' : null;
   }
   if (isLive(kind) && ledger.live_count >= maxRecords) {
     return `the backup is full: it holds at most ${maxRecords} records`;
@@ -96,14 +97,14 @@ export async function writeChanges(
   for (const change of removalsFirst) {
     const { id, kind, record } = change;
     const held = accepted.get(id) ?? heldById.get(id);
-    const updated_at = record?.updatedAt ?? null;
-    if (held && !supersedes(versionOf({ kind, updated_at }), versionOf(held))) continue;
-
     const reason = objectionTo(change, held, ledger, capacity);
     if (reason) {
       rejected.push({ id, reason });
       continue;
     }
+    const updated_at = record?.updatedAt ?? null;
+    if (held && !supersedes(versionOf({ kind, updated_at }), versionOf(held))) continue;
+
     ledger.stamp = Math.max(now, ledger.stamp + 1);
     ledger.live_count += Number(isLive(kind)) - Number(isLive(held?.kind));
     ledger.removed_count += Number(kind === 'removed');

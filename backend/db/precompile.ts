@@ -1,0 +1,27 @@
+import type { Compilable } from 'kysely';
+
+import type { Database } from './tables';
+
+/** Stands in for the argument at `index` while the query is built. */
+class Slot {
+  constructor(readonly index: number) {}
+}
+
+/**
+ * Builds a query's SQL once, for the few that run on every sync, where building it each time is a
+ * fifth of the server's work. `build` must only hand its arguments to the query, never read them.
+ */
+export function precompile<Args extends unknown[], Row>(
+  db: Database,
+  build: (...args: Args) => Compilable<Row>
+): (...args: Args) => Promise<Row[]> {
+  const slots = Array.from({ length: build.length }, (_, index) => new Slot(index));
+  const query = build(...(slots as Args)).compile();
+  return async (...args) => {
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? args[value.index] : value
+    );
+    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
+    return rows;
+  };
+}
