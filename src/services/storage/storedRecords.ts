@@ -105,8 +105,10 @@ export class StoredRecords implements Records {
   updateDocument(name: string, update: (current: unknown) => unknown): Promise<void> {
     return this.locked(async () => {
       await this.buckets.refresh([documentKey(name)]);
-      const entry = documentEntry(name, update(this.readDocument(name)));
-      await this.buckets.write(documentKey(name), [entry]);
+      const current = this.readDocument(name);
+      const next = update(current);
+      if (next !== current)
+        await this.buckets.write(documentKey(name), [documentEntry(name, next)]);
     });
   }
 
