@@ -6,8 +6,16 @@ import type { Clock } from '../../services/clock';
 import type { Secrets } from '../../services/secrets';
 import type { KeyValueStore } from '../../services/storage/keyValueStore';
 import type { Records } from '../../services/storage/records';
-import type { BackupLink } from '../../services/sync/backupLink';
+import type {
+  AccountAnswer,
+  BackupLink,
+  DeleteAccountOutcome,
+  SignInOutcome,
+} from '../../services/sync/backupLink';
+import type { SignInPurpose } from '../../services/sync/backupNotes';
 import type { Pro } from '../pro';
+
+export type { AccountAnswer, DeleteAccountOutcome, SignInOutcome, SignInPurpose };
 
 export type BackupNotice = { id: string } & (
   | {
@@ -37,12 +45,6 @@ export interface BackupState {
   accountQuestion: { email: string; previousEmail: string } | null;
   notices: readonly BackupNotice[];
 }
-
-/** Signing in to delete needs no Pro, and uploads nothing. */
-export type SignInPurpose = 'backUp' | 'delete';
-export type SignInOutcome = 'signedIn' | 'asking' | 'cancelled' | 'needsPro' | 'failed';
-export type AccountAnswer = 'add' | 'replace' | 'cancel';
-export type DeleteAccountOutcome = 'deleted' | 'needsSignIn' | 'failed';
 
 export interface Backup {
   store: StoreApi<BackupState>;

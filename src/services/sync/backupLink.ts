@@ -1,0 +1,50 @@
+import type { Settings } from '../../../shared/records';
+import type { Clock } from '../clock';
+import type { Records } from '../storage/records';
+import type { SignInPurpose } from './backupNotes';
+import type { Notebook } from './notebook';
+
+export type SignInOutcome = 'signedIn' | 'asking' | 'cancelled' | 'needsPro' | 'failed';
+export type AccountAnswer = 'add' | 'replace' | 'cancel';
+export type DeleteAccountOutcome = 'deleted' | 'needsSignIn' | 'failed';
+
+/** What the engine is doing in this tab. None of it is stored. */
+export interface Activity {
+  phase: 'idle' | 'syncing' | 'error';
+  needsSignIn: boolean;
+  progress: { direction: 'up' | 'down'; done: number; total: number | null } | null;
+  accountQuestion: { email: string; previousEmail: string } | null;
+}
+
+export interface EngineNeeds {
+  records: Records;
+  notebook: Notebook;
+  clock: Clock;
+  firstSettings: Settings;
+  mayBackUp(): boolean;
+  report(changes: Partial<Activity>): void;
+}
+
+/** Everything in backup that talks to the server. */
+export interface Engine {
+  /** Resolves after an attempt that began after the call, whatever came of it. */
+  sync(): Promise<void>;
+  /** Waits a moment first, so that a burst of changes goes up together. */
+  syncSoon(): void;
+  /** Abandons the request under way and any open question, then syncs. */
+  restart(): Promise<void>;
+  signIn(purpose: SignInPurpose): Promise<SignInOutcome>;
+  /** Turns a sign-in that was only for deleting into one that backs up. */
+  beginBackingUp(): Promise<void>;
+  answer(answer: AccountAnswer): Promise<void>;
+  deleteAccount(): Promise<DeleteAccountOutcome>;
+  stop(): void;
+}
+
+/**
+ * The part of backup that is loaded late: the engine, already joined to a `SyncApi`, the browser
+ * sign-in and network changes. Nothing else may import it, or it lands in the first-paint bundle.
+ */
+export interface BackupLink {
+  startEngine(needs: EngineNeeds): Engine;
+}

@@ -1,0 +1,92 @@
+import type { IsoTime, Urge } from '../../../shared/records';
+
+export interface Account {
+  userId: string;
+  email: string;
+}
+
+/** Signing in to delete needs no Pro, and uploads nothing. */
+export type SignInPurpose = 'backUp' | 'delete';
+
+/** A "Delete all data" that has not reached its account yet. */
+export interface QueuedWipe {
+  userId: string;
+  /** By this device's clock. */
+  tappedAt: number;
+  /** The tap by the server's clock. Fixed once, so that a retry removes nothing newer. */
+  before: IsoTime | null;
+  /** Its deletions, once the device has moved on and no longer holds them as records. */
+  carriedIds: string[];
+}
+
+/** Holds no text of the user's, so that none outlives its urge. */
+export type StoredNotice = { id: string } & (
+  | { kind: 'decisionReplaced'; urgeId: string; decision: Pick<Urge, 'status' | 'decidedAt'> }
+  | { kind: 'wipedElsewhere' }
+  | { kind: 'rejected'; count: number }
+  | { kind: 'unreadable'; count: number }
+);
+
+/** All that backup stores on the device, apart from tokens and the queue marks on records. */
+export interface BackupNotes {
+  /** Rises at each sign-in, sign-out and wipe. An answer from an earlier era is dropped. */
+  era: number;
+  account: Account | null;
+  purpose: SignInPurpose;
+  /** The account that the device's records belong to. Signing out leaves it. */
+  owner: Account | null;
+  wipes: QueuedWipe[];
+
+  /** The queued deletions were made under the previous owner, and must not be sent. */
+  holdsForeignDeletions: boolean;
+  /** The two steps of the repair: queue every record, then pull everything before pushing. */
+  repair: 'queue' | 'pull' | null;
+  /** The backup's settings replace the device's, until the first full pull is over. */
+  joining: boolean;
+  /** The damaged copies that have already had their repair. */
+  repairedDamage: readonly string[];
+
+  cursor: IsoTime | null;
+  /** The latest wipe that the device knows of. Null until it has pulled from this owner. */
+  knownWipe: IsoTime | null;
+  lastSyncAt: IsoTime | null;
+  /** How many records the last push had refused, so that the same ones raise one notice. */
+  rejectedCount: number;
+  notices: StoredNotice[];
+}
+
+export const BLANK_NOTES: BackupNotes = {
+  era: 0,
+  account: null,
+  purpose: 'backUp',
+  owner: null,
+  wipes: [],
+  holdsForeignDeletions: false,
+  repair: null,
+  joining: false,
+  repairedDamage: [],
+  cursor: null,
+  knownWipe: null,
+  lastSyncAt: null,
+  rejectedCount: 0,
+  notices: [],
+};
+
+export function isBackingUp({ account, purpose }: BackupNotes): boolean {
+  return account !== null && purpose === 'backUp';
+}
+
+export function wipeFor({ wipes }: BackupNotes, userId: string): QueuedWipe | undefined {
+  return wipes.find((wipe) => wipe.userId === userId);
+}
+
+export function wipesApartFrom({ wipes }: BackupNotes, userId: string): QueuedWipe[] {
+  return wipes.filter((wipe) => wipe.userId !== userId);
+}
+
+export function withWipeKnown(
+  { knownWipe }: BackupNotes,
+  wipedAt: IsoTime
+): Pick<BackupNotes, 'knownWipe'> {
+  return { knownWipe: knownWipe !== null && knownWipe > wipedAt ? knownWipe : wipedAt };
+}

@@ -1,0 +1,17 @@
+import { readApiUrl } from '../../config/apiUrl';
+import { authorizeInBrowser } from '../auth/authorizeInBrowser';
+import type { BackupLink } from './backupLink';
+import { startEngine, type Outside } from './engine';
+import { createHttpSyncApi } from './httpSyncApi';
+import { onReconnect } from './onReconnect';
+
+/** Throws in a phone build that was given no server address, so that sign-in fails at once. */
+export function createDeviceBackupLink(): BackupLink {
+  const apiUrl = readApiUrl();
+  const outside: Outside = {
+    api: createHttpSyncApi(apiUrl),
+    authorize: () => authorizeInBrowser(apiUrl),
+    onReconnect,
+  };
+  return { startEngine: (needs) => startEngine(outside, needs) };
+}

@@ -1,0 +1,73 @@
+import type { Settings } from '../../../shared/records';
+import { createTokenVault, type TokenVault } from '../auth/tokenVault';
+import type { Secrets } from '../secrets';
+import type { KeyValueStore } from '../storage/keyValueStore';
+import type { Records } from '../storage/records';
+import { BLANK_NOTES, type BackupNotes } from './backupNotes';
+
+const DOCUMENT = 'backup';
+
+type Revision = (notes: BackupNotes) => Partial<BackupNotes>;
+
+/** Backup's notes and tokens, shared by every tab. */
+export interface Notebook {
+  tokens: TokenVault;
+  /** As last heard. Inside `hold`, as stored. */
+  read(): BackupNotes;
+  /** True until the first sign-in on this install. */
+  isBlank(): boolean;
+  /** Rejects if the change is not saved. */
+  revise(revision: Revision): Promise<void>;
+  /** Erases every record and revises the notes, as one step. */
+  erase(at: number, keepTombstones: boolean, revision: Revision): Promise<void>;
+  /** Runs `work` while no tab can change era. It must never wait for the network. */
+  hold<Result>(work: (notes: BackupNotes) => Promise<Result> | Result): Promise<Result>;
+  /** Runs `work` while no other tab syncs. */
+  syncAlone(work: () => Promise<void>): Promise<void>;
+}
+
+interface NotebookParts {
+  records: Records;
+  exclusive: KeyValueStore['exclusive'];
+  secrets: Secrets;
+  firstSettings: Settings;
+}
+
+function notesIn(stored: unknown): BackupNotes {
+  return { ...BLANK_NOTES, ...(stored as Partial<BackupNotes> | undefined) };
+}
+
+function revised(stored: unknown, revision: Revision): BackupNotes {
+  const notes = notesIn(stored);
+  return { ...notes, ...revision(notes) };
+}
+
+export function createNotebook(parts: NotebookParts): Notebook {
+  const { records, exclusive, secrets, firstSettings } = parts;
+  const read = (): BackupNotes => notesIn(records.readDocument(DOCUMENT));
+
+  return {
+    read,
+    tokens: createTokenVault(secrets),
+    isBlank: () => records.readDocument(DOCUMENT) === undefined,
+    revise: (revision) => records.updateDocument(DOCUMENT, (stored) => revised(stored, revision)),
+    erase: (at, keepTombstones, revision) =>
+      records.erase({
+        at,
+        keepTombstones,
+        settings: firstSettings,
+        documents(stored) {
+          const notes = revised(stored(DOCUMENT), revision);
+          const isNeeded = stored(DOCUMENT) !== undefined || notes.account !== null;
+          return isNeeded ? { [DOCUMENT]: notes } : {};
+        },
+      }),
+    hold: (work) =>
+      exclusive('backup-notes', async () => {
+        // An update that changes nothing rereads the document and writes nothing.
+        await records.updateDocument(DOCUMENT, (stored) => stored);
+        return work(read());
+      }),
+    syncAlone: (work) => exclusive('backup-sync', work),
+  };
+}

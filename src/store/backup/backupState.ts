@@ -1,0 +1,51 @@
+import type { Records } from '../../services/storage/records';
+import type { Activity } from '../../services/sync/backupLink';
+import {
+  isBackingUp,
+  wipeFor,
+  type BackupNotes,
+  type StoredNotice,
+} from '../../services/sync/backupNotes';
+import { urgeToRestore } from '../../services/sync/notices';
+import { countWaiting } from '../../services/sync/queue';
+import type { BackupNotice, BackupState } from './types';
+
+export const AT_REST: Activity = {
+  phase: 'idle',
+  needsSignIn: false,
+  progress: null,
+  accountQuestion: null,
+};
+
+function shown(notice: StoredNotice, records: Records): BackupNotice[] {
+  if (notice.kind !== 'decisionReplaced') return [notice];
+  const urge = urgeToRestore(notice, records);
+  return urge ? [{ ...notice, name: urge.name }] : [];
+}
+
+export function backupStateOf(
+  notes: BackupNotes,
+  { phase, ...activity }: Activity,
+  records: Records,
+  mayBackUp: boolean
+): BackupState {
+  const { account, wipes } = notes;
+  const backsUp = isBackingUp(notes);
+  return {
+    ...activity,
+    account,
+    syncState: backsUp && mayBackUp ? phase : 'off',
+    lastSyncAt: backsUp ? notes.lastSyncAt : null,
+    waitingChanges: backsUp ? countWaiting(records) : 0,
+    cloudWipeWaiting: account ? wipeFor(notes, account.userId) !== undefined : wipes.length > 0,
+    notices: notes.notices.flatMap((notice) => shown(notice, records)),
+  };
+}
+
+/** Only the fields that differ, so that a screen redraws only for what it reads. */
+export function changedFields(before: BackupState, after: BackupState): Partial<BackupState> {
+  const changed = Object.entries(after).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof BackupState])
+  );
+  return Object.fromEntries(changed);
+}

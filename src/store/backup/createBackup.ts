@@ -1,0 +1,109 @@
+import { createStore } from 'zustand/vanilla';
+
+import { revise } from '../../domain/revisions';
+import type { Activity } from '../../services/sync/backupLink';
+import { isBackingUp } from '../../services/sync/backupNotes';
+import { eraseDevice } from '../../services/sync/eraseDevice';
+import { createNotebook } from '../../services/sync/notebook';
+import { urgeToRestore, withoutNotice } from '../../services/sync/notices';
+import { AT_REST, backupStateOf, changedFields } from './backupState';
+import { createLazyEngine } from './lazyEngine';
+import type { Backup, BackupNeeds, BackupState } from './types';
+
+/** The part of backup that every launch loads. Whatever needs the network is in the engine. */
+export function createBackup(needs: BackupNeeds): Backup {
+  const { records, pro, clock, onResume, firstSettings, loadLink } = needs;
+  const notebook = createNotebook(needs);
+  const mayBackUp = (): boolean => pro.allows({ to: 'backUp' });
+
+  let activity = AT_REST;
+  const stateNow = (): BackupState =>
+    backupStateOf(notebook.read(), activity, records, mayBackUp());
+  const store = createStore<BackupState>(stateNow);
+
+  function report(changes: Partial<Activity> = {}): void {
+    activity = { ...activity, ...changes };
+    const changed = changedFields(store.getState(), stateNow());
+    if (Object.keys(changed).length > 0) store.setState(changed);
+  }
+
+  const engineNeeds = { records, notebook, clock, firstSettings, mayBackUp, report };
+  const lazy = createLazyEngine(loadLink, engineNeeds);
+  const sync = (): void => void lazy.ifNeeded((engine) => engine.sync());
+
+  function restart(): void {
+    report(AT_REST);
+    void lazy.ifNeeded((engine) => engine.restart());
+  }
+
+  /** Following the stored notes is what makes a sign-out or wipe in another tab hold here. */
+  function followRecords(): () => void {
+    let { era } = notebook.read();
+    return records.subscribe((changedIds) => {
+      const notes = notebook.read();
+      if (notes.era !== era) {
+        era = notes.era;
+        return restart();
+      }
+      report();
+      if (isBackingUp(notes) && changedIds.some((id) => records.queuedIds().has(id))) {
+        void lazy.ifNeeded((engine) => engine.syncSoon());
+      }
+    });
+  }
+
+  /** The iOS keychain outlives an uninstall, and a new install must start signed out. */
+  async function dropOrphanedTokens(): Promise<void> {
+    if (!notebook.isBlank() || (await notebook.tokens.all()).length === 0) return;
+    await notebook.hold(() => (notebook.isBlank() ? notebook.tokens.clear() : undefined));
+  }
+
+  const dismissNotice = (id: string): Promise<void> =>
+    notebook.revise(({ notices }) => ({ notices: withoutNotice(notices, id) }));
+
+  return {
+    store,
+    dismissNotice,
+    start() {
+      const stops = [followRecords(), pro.store.subscribe(restart), onResume(sync), lazy.stop];
+      report(AT_REST);
+      // Nothing can use such a token, so one that cannot be dropped now waits for the next launch.
+      dropOrphanedTokens().catch(() => undefined);
+      sync();
+      return () => stops.forEach((stop) => stop());
+    },
+    // A failure shows at the tap, when `signIn` tries again.
+    prepare: async () => void (await lazy.load().catch(() => undefined)),
+    async signIn(purpose) {
+      if (purpose === 'backUp' && !mayBackUp()) return 'needsPro';
+      return lazy.load().then(
+        (engine) => engine.signIn(purpose),
+        () => 'failed'
+      );
+    },
+    answerAccountQuestion: async (answer) => (await lazy.load()).answer(answer),
+    signOut: () =>
+      notebook.hold(async ({ account, era }) => {
+        if (account) await notebook.revise(() => ({ account: null, era: era + 1 }));
+      }),
+    syncNow: () =>
+      lazy.ifNeeded(async (engine) => {
+        await engine.beginBackingUp();
+        await engine.sync();
+      }),
+    deleteAllData: () => eraseDevice(records, notebook, clock.now()),
+    deleteAccount: () =>
+      lazy.load().then(
+        (engine) => engine.deleteAccount(),
+        () => 'failed'
+      ),
+    async restoreDecision(noticeId) {
+      const notice = notebook.read().notices.find(({ id }) => id === noticeId);
+      if (notice?.kind !== 'decisionReplaced') return;
+      const urge = urgeToRestore(notice, records);
+      const restored = urge ? [revise(urge, notice.decision, clock.now())] : [];
+      const entries = restored.map((record) => ({ kind: 'urge' as const, record, queued: true }));
+      if (await records.write(entries)) await dismissNotice(noticeId);
+    },
+  };
+}

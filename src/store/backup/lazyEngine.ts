@@ -1,0 +1,49 @@
+import type { BackupLink, Engine, EngineNeeds } from '../../services/sync/backupLink';
+
+export interface LazyEngine {
+  load(): Promise<Engine>;
+  /** Does nothing, and loads nothing, on a device that has no business with the server. */
+  ifNeeded(work: (engine: Engine) => Promise<void> | void): Promise<void>;
+  stop(): void;
+}
+
+export function createLazyEngine(
+  loadLink: () => Promise<BackupLink>,
+  needs: EngineNeeds
+): LazyEngine {
+  const { records, notebook, report } = needs;
+  let engine: Engine | undefined;
+  let stops = 0;
+
+  async function load(stopsAtCall = stops): Promise<Engine> {
+    if (engine) return engine;
+    const link = await loadLink();
+    if (stops !== stopsAtCall) throw new Error('Backup was stopped while it loaded');
+    return (engine ??= link.startEngine(needs));
+  }
+
+  async function isNeeded(): Promise<boolean> {
+    if (notebook.isBlank()) return false;
+    const { account, wipes } = notebook.read();
+    return account !== null || wipes.length > 0 || (await notebook.tokens.all()).length > 0;
+  }
+
+  return {
+    load: () => load(),
+    async ifNeeded(work) {
+      const stopsAtCall = stops;
+      try {
+        if (engine) return await work(engine);
+        await records.whole();
+        if (await isNeeded()) await work(await load(stopsAtCall));
+      } catch {
+        if (stops === stopsAtCall) report({ phase: 'error' });
+      }
+    },
+    stop() {
+      stops += 1;
+      engine?.stop();
+      engine = undefined;
+    },
+  };
+}
