@@ -2,6 +2,7 @@ import { unparse } from 'papaparse';
 
 import type { Urge } from '../../shared/records';
 import { toMajorText } from './money/amounts';
+import { priceOf } from './tally';
 import { statusAt } from './urges';
 
 const COLUMNS = [
@@ -37,7 +38,7 @@ export function csvLines(
   if (urges.length === 0) return '';
   const rows = urges.map((urge): Row => ({
     ...urge,
-    price: toMajorText({ minor: urge.priceMinor, currency: urge.currency }),
+    price: toMajorText(priceOf(urge)),
     category: (urge.categoryId && categoryName(urge.categoryId)) ?? null,
     status: statusAt(urge, now),
   }));

@@ -23,7 +23,7 @@ export interface Ledger extends Book {
 }
 
 const EMPTY_BOOK: Book = { waiting: [], decided: [], tally: EMPTY_TALLY };
-export const EMPTY_CATEGORY_BOOK: CategoryBook = { ...EMPTY_BOOK, purchaseTimes: [] };
+const EMPTY_CATEGORY_BOOK: CategoryBook = { ...EMPTY_BOOK, purchaseTimes: [] };
 export const EMPTY_LEDGER: Ledger = { ...EMPTY_BOOK, byCategory: new Map() };
 
 /** An edit removes the old version of an urge and adds the new one. */
@@ -90,14 +90,22 @@ export function updateLedger(ledger: Ledger, changes: UrgeChanges): Ledger {
   return { ...updateBook(ledger, changes), byCategory };
 }
 
-/** The urges of several categories as one book. */
-export function bookOf(ledger: Ledger, categoryIds: readonly string[]): CategoryBook {
-  const [first = EMPTY_CATEGORY_BOOK, ...others] = categoryIds.flatMap(
-    (id) => ledger.byCategory.get(id) ?? []
-  );
+export function booksOf(ledger: Ledger, categoryIds: readonly string[]): CategoryBook[] {
+  return categoryIds.flatMap((id) => ledger.byCategory.get(id) ?? []);
+}
+
+export function mergeBooks([
+  first = EMPTY_CATEGORY_BOOK,
+  ...others
+]: readonly CategoryBook[]): CategoryBook {
   return others.reduce(
     (book, other) =>
       updateCategoryBook(book, { removed: [], added: [...other.waiting, ...other.decided] }),
     first
   );
+}
+
+/** The urges of several categories as one book. */
+export function bookOf(ledger: Ledger, categoryIds: readonly string[]): CategoryBook {
+  return mergeBooks(booksOf(ledger, categoryIds));
 }

@@ -12,3 +12,14 @@ export function revise<Revised extends Version>(
 export function tombstoneOf(record: Version & { id: string }, now: number): Tombstone {
   return { id: record.id, updatedAt: nextUpdatedAt(record, now), deleted: true };
 }
+
+/** Saving only what the user changed leaves alone what another device changed meanwhile. */
+export function changedFields<Fields extends object>(
+  edited: Fields,
+  original: Fields
+): Partial<Fields> {
+  const entries = Object.entries(edited).filter(
+    ([name, value]) => value !== original[name as keyof Fields]
+  );
+  return Object.fromEntries(entries) as Partial<Fields>;
+}

@@ -17,11 +17,6 @@ export interface Span {
   hours: number;
 }
 
-export interface Streak extends Span {
-  since: number;
-  bestDays: number;
-}
-
 export interface Run {
   from: number;
   to: number;
@@ -48,17 +43,26 @@ export function earlierRuns(start: StreakStart, purchaseTimes: readonly number[]
   return runs;
 }
 
-export function streakAt(
-  start: StreakStart,
-  purchaseTimes: readonly number[],
-  now: number
-): Streak {
+/** The part of a streak that does not move with the clock. */
+export interface Standing {
+  since: number;
+  bestDays: number;
+}
+
+export function standingOf(start: StreakStart, purchaseTimes: readonly number[]): Standing {
   const runs = earlierRuns(start, purchaseTimes);
-  const since = runs[runs.length - 1]?.to ?? toMillis(start.cleanSince);
-  const running = spanBetween(since, now);
   const longest = runs.reduce((length, { from, to }) => Math.max(length, to - from), 0);
-  const bestDays = Math.max(start.bestStreakDays, spanBetween(0, longest).days, running.days);
-  return { ...running, since, bestDays };
+  return {
+    since: runs[runs.length - 1]?.to ?? toMillis(start.cleanSince),
+    bestDays: Math.max(start.bestStreakDays, spanBetween(0, longest).days),
+  };
+}
+
+export type Streak = Span & Standing;
+
+export function streakAt({ since, bestDays }: Standing, now: number): Streak {
+  const running = spanBetween(since, now);
+  return { ...running, since, bestDays: Math.max(bestDays, running.days) };
 }
 
 export interface Milestones {

@@ -54,6 +54,14 @@ export interface Money {
   currency: Currency;
 }
 
+export function priceOf({ priceMinor, currency }: Urge): Money {
+  return { minor: priceMinor, currency };
+}
+
+export function amountIn(amounts: Amounts, currency: Currency): Money {
+  return { minor: amounts[currency] ?? 0, currency };
+}
+
 export function inOtherCurrencies(amounts: Amounts, main: Currency): Money[] {
   return CURRENCIES.flatMap((currency) => {
     const minor = amounts[currency];

@@ -65,6 +65,11 @@ export function hasTimeLeft(urge: Urge, now: number): boolean {
   return toMillis(urge.endsAt) > now;
 }
 
+export function endOfNextWait(urge: Urge, defaultCoolHours: number, now: number): number {
+  return hasTimeLeft(urge, now) ? toMillis(urge.endsAt) : endOfWait(now, defaultCoolHours);
+}
+
+/** Resumes a timer that has time left, and otherwise parks the urge anew. */
 export function waitAgain(urge: Urge, defaultCoolHours: number, now: number): Urge {
   ensure(statusAt(urge, now) === 'ready', 'changed');
   const restart = hasTimeLeft(urge, now) ? {} : timer(now, defaultCoolHours);

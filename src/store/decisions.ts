@@ -31,6 +31,7 @@ export interface Decisions {
   decide(shown: Urge, decision: Decision): Promise<void>;
   /** Gives a purchase recorded by a form the same feedback as a decision. */
   announce(decided: Urge): void;
+  waitAgain(shown: Urge): Promise<void>;
   undo(shown: Urge): Promise<void>;
   dismiss(): void;
 }
@@ -47,7 +48,7 @@ export function createDecisions({ urges, library, haptics, clock }: Needs): Deci
   const dismiss = (): void => store.setState({ recent: null });
   let gestureUnderWay = false;
 
-  async function oneGesture(action: () => Promise<void>): Promise<void> {
+  async function oneGesture(action: () => Promise<unknown>): Promise<void> {
     if (gestureUnderWay || store.getState().settling) return;
     gestureUnderWay = true;
     try {
@@ -81,6 +82,7 @@ export function createDecisions({ urges, library, haptics, clock }: Needs): Deci
     dismiss,
     decide: (shown, decision) =>
       oneGesture(async () => announce(await urges.decide(shown, decision))),
+    waitAgain: (shown) => oneGesture(() => urges.waitAgain(shown)),
     undo: (shown) =>
       oneGesture(async () => {
         const { recent } = store.getState();

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { useApp } from '../../hooks/useApp';
+import { useBackup } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import type { AccountAnswer } from '../../store/backup/types';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { Text } from '../common/Text';
+
+export function AccountQuestion(): ReactElement | null {
+  const { backup } = useApp();
+  const attempt = useAttempt();
+  const question = useBackup((state) => state.accountQuestion);
+  if (!question) return null;
+  const answer = (choice: AccountAnswer): void =>
+    void attempt(backup.answerAccountQuestion(choice));
+  return (
+    <Dialog
+      title={t('backup.question.title')}
+      body={t('backup.question.body', question)}
+      onClose={() => answer('cancel')}>
+      <Button kind="secondary" label={t('common.cancel')} onPress={() => answer('cancel')} />
+      <Button label={t('backup.question.add')} onPress={() => answer('add')} />
+      <Button
+        kind="danger"
+        label={t('backup.question.replace')}
+        onPress={() => answer('replace')}
+      />
+      <Text variant="small" tone="muted" className="text-center">
+        {t('backup.question.replaceHelp')}
+      </Text>
+    </Dialog>
+  );
+}

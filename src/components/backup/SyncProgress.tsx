@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useFormats } from '../../hooks/useApp';
+import { useBackup } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import { Card } from '../common/Card';
+import { Meter } from '../common/Meter';
+import { Text } from '../common/Text';
+
+export function SyncProgress(): ReactElement | null {
+  const formats = useFormats();
+  const progress = useBackup((state) => state.progress);
+  if (!progress) return null;
+  const { direction, done, total } = progress;
+  return (
+    <Card className="gap-sm">
+      <Text variant="caption" tabular>
+        {t(direction === 'up' ? 'backup.uploading' : 'backup.downloading', {
+          done: formats.number(done),
+          total: formats.number(total ?? done),
+        })}
+      </Text>
+      {total !== null && <Meter thin percent={(100 * done) / total} />}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { CategoryGroup } from '../../domain/categories';
+import { amountIn, inOtherCurrencies } from '../../domain/tally';
+import { useFormats } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useAppState';
+import { useCategoryBook, useStreak } from '../../hooks/useStreak';
+import { t } from '../../i18n';
+import { Card } from '../common/Card';
+import { EmojiTile } from '../common/EmojiTile';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+export const CategoryCard = memo(function CategoryCard({
+  category,
+}: {
+  category: CategoryGroup;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { currency } = useSettings();
+  const { kept } = useCategoryBook(category).tally;
+  const streak = useStreak(category);
+  if (!streak) return null;
+
+  const keptText = t('categories.kept', { amount: formats.money(amountIn(kept, currency)) });
+  const others = inOtherCurrencies(kept, currency).map(formats.money).join(', ');
+  const othersText = others && t('categories.keptInOthers', { amounts: others });
+  const spoken = t('categories.spoken', {
+    name: category.name,
+    days: t('time.days', { count: streak.days }),
+    best: t('time.days', { count: streak.bestDays }),
+    kept: `${keptText} ${othersText}`.trim(),
+  });
+
+  return (
+    <Card flush testID="category-row" className="mb-sm">
+      <Touchable
+        aria-label={spoken}
+        className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs rounded-card p-md"
+        onPress={() => navigation.navigate('Category', { id: category.id })}>
+        <EmojiTile emoji={category.emoji} />
+        <View className="shrink grow basis-[6rem]">
+          <Text variant="strong">{category.name}</Text>
+          <Text variant="caption" tone="muted" tabular>
+            {keptText}
+          </Text>
+          {othersText !== '' && (
+            <Text variant="small" tone="muted" tabular>
+              {othersText}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted">
+            {t('categories.best')}{' '}
+            <Text variant="caption" tone="muted" testID="best-streak">
+              {streak.bestDays}
+            </Text>{' '}
+            {t('categories.dayUnit', { count: streak.bestDays })}
+          </Text>
+        </View>
+        <View className="ml-auto items-end">
+          <Text variant="display" tone="accent" tabular testID="streak-days">
+            {streak.days}
+          </Text>
+          <Text variant="small" tone="muted">
+            {t('categories.daysClean', { count: streak.days })}
+          </Text>
+        </View>
+      </Touchable>
+    </Card>
+  );
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { toMillis } from '../../../shared/time';
+import type { CategoryGroup } from '../../domain/categories';
+import { amountIn } from '../../domain/tally';
+import { useFormats } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useAppState';
+import { useCategoryBook, useStreak } from '../../hooks/useStreak';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { OtherCurrencies } from '../common/OtherCurrencies';
+import { SectionTitle } from '../common/SectionTitle';
+import { StatTile } from '../common/StatTile';
+import { Calendar } from './Calendar';
+import { EarlierRuns } from './EarlierRuns';
+import { StreakCard } from './StreakCard';
+
+export function CategoryOverview({ category }: { category: CategoryGroup }): ReactElement | null {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { currency } = useSettings();
+  const { tally, decided, purchaseTimes } = useCategoryBook(category);
+  const streak = useStreak(category);
+  const { id } = category;
+  if (!streak) return null;
+  return (
+    <View className="gap-sm pt-sm">
+      <StreakCard emoji={category.emoji} streak={streak} />
+      <View className="flex-row flex-wrap gap-sm">
+        <Button
+          className="grow"
+          label={t('home.park')}
+          onPress={() => navigation.navigate('Park', { categoryId: id })}
+        />
+        <Button
+          className="grow"
+          kind="secondary"
+          label={t('category.bought')}
+          onPress={() => navigation.navigate('Purchase', { id })}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-sm">
+        <StatTile
+          label={t('category.bestStreak')}
+          value={t('time.days', { count: streak.bestDays })}
+        />
+        <StatTile label={t('category.kept')} value={formats.money(amountIn(tally.kept, currency))}>
+          <OtherCurrencies amounts={tally.kept} />
+        </StatTile>
+      </View>
+      <Calendar cleanSince={toMillis(category.cleanSince)} decided={decided} />
+      <EarlierRuns start={category} purchaseTimes={purchaseTimes} />
+      {tally.urges > 0 && <SectionTitle title={t('category.urges')} count={tally.urges} />}
+    </View>
+  );
+}

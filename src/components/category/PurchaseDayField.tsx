@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { toMillis } from '../../../shared/time';
+import type { CategoryGroup } from '../../domain/categories';
+import type { PurchaseFields } from '../../domain/formSchemas';
+import { readDays } from '../../domain/readDays';
+import { daysBefore } from '../../domain/streaks';
+import { useFormats } from '../../hooks/useApp';
+import { useNow } from '../../hooks/useNow';
+import { useStreak } from '../../hooks/useStreak';
+import { t } from '../../i18n';
+import { ChoiceGroup } from '../common/ChoiceGroup';
+import { Field } from '../common/Field';
+import { Pill } from '../common/Pill';
+import { DaysField } from '../forms/DaysField';
+
+const DAYS_AGO = { today: '0', yesterday: '1', earlier: '2' };
+type Day = keyof typeof DAYS_AGO;
+
+function useStreakEffect(category: CategoryGroup, days: number | null): string | undefined {
+  const formats = useFormats();
+  const since = useStreak(category)?.since;
+  return useNow((now) => {
+    if (days === null || since === undefined) return undefined;
+    const boughtAt = daysBefore(now, days);
+    const words = { category: category.name, date: formats.time(boughtAt, 'date') };
+    if (boughtAt < toMillis(category.cleanSince)) return t('purchase.beforeStart', words);
+    return t(boughtAt < since ? 'purchase.splitsRun' : 'purchase.newRun', words);
+  });
+}
+
+export function PurchaseDayField({ category }: { category: CategoryGroup }): ReactElement {
+  const { field, fieldState } = useController<PurchaseFields, 'daysAgo'>({ name: 'daysAgo' });
+  const [day, setDay] = useState<Day>('today');
+  const effect = useStreakEffect(category, readDays(field.value));
+  const isTyped = day === 'earlier';
+  return (
+    <View className="gap-md">
+      <Field
+        label={t('purchase.when')}
+        hint={isTyped ? undefined : effect}
+        error={isTyped ? undefined : fieldState.error?.message}>
+        <ChoiceGroup label={t('purchase.when')}>
+          {(Object.keys(DAYS_AGO) as Day[]).map((choice) => (
+            <Pill
+              key={choice}
+              label={t(`purchase.${choice}`)}
+              selected={choice === day}
+              onPress={() => {
+                setDay(choice);
+                field.onChange(DAYS_AGO[choice]);
+              }}
+            />
+          ))}
+        </ChoiceGroup>
+      </Field>
+      {isTyped && (
+        <DaysField
+          name="daysAgo"
+          label={t('purchase.daysAgo')}
+          hint={effect}
+          autoFocus
+          selectTextOnFocus
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { t } from '../../i18n';
+import { usePalette } from '../../theme/ThemeScope';
+import { Icon, type Glyph } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const KINDS = {
+  primary: { box: 'bg-accent px-md', tone: 'onAccent' },
+  secondary: { box: 'bg-raised px-md', tone: 'ink' },
+  danger: { box: 'border border-danger px-md', tone: 'danger' },
+  link: { box: 'px-sm', tone: 'accent' },
+  dangerLink: { box: 'px-sm', tone: 'danger' },
+} satisfies Record<string, { box: string; tone: Tone }>;
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  /** What the button acts on, added to its name for screen readers. */
+  about?: string;
+  kind?: keyof typeof KINDS;
+  glyph?: Glyph;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  about,
+  kind = 'primary',
+  glyph,
+  busy,
+  className = '',
+  onPress,
+  ...props
+}: Props): ReactElement {
+  const { box, tone } = KINDS[kind];
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label={
+        about === undefined ? label : t('common.actionOn', { action: label, name: about })
+      }
+      aria-busy={busy}
+      className={`max-w-full flex-row items-center justify-center gap-sm rounded-button py-sm ${box} ${className}`}
+      onPress={() => !busy && onPress()}
+      {...props}>
+      {busy && <ActivityIndicator color={palette[tone]} aria-hidden />}
+      {glyph && !busy && <Icon glyph={glyph} tone={tone} />}
+      <Text variant="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

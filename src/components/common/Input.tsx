@@ -1,0 +1,42 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette } from '../../theme/ThemeScope';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  prefix?: ReactNode;
+}
+
+export function Input({
+  prefix,
+  onFocus,
+  onBlur,
+  className = 'text-body',
+  ...props
+}: InputProps): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const restingBorder = isFocused ? 'border-accent' : 'border-outline';
+  return (
+    <View
+      className={`flex-row items-center gap-sm rounded-button bg-card ${props['aria-invalid'] ? 'border-danger' : restingBorder} ${isFocused ? 'border-2 px-[15px]' : 'border px-md py-[1px]'}`}>
+      {prefix}
+      <TextInput
+        className={`min-h-touch min-w-0 flex-1 py-[12px] text-ink web:outline-none ${className}`}
+        placeholderTextColor={palette.outline}
+        selectionColor={palette.accent}
+        autoComplete="off"
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useId, type ReactElement } from 'react';
+
+import { Field, type FieldProps } from './Field';
+import { Input, type InputProps } from './Input';
+
+export type TextFieldProps = FieldProps & InputProps;
+
+export function TextField({
+  label,
+  optional,
+  hint,
+  error,
+  errorTestID,
+  ...input
+}: TextFieldProps): ReactElement {
+  const messageId = useId();
+  return (
+    <Field {...{ label, optional, hint, error, errorTestID, messageId }}>
+      <Input
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        aria-describedby={error || hint ? messageId : undefined}
+        accessibilityHint={error ?? hint}
+        {...input}
+      />
+    </Field>
+  );
+}

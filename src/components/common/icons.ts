@@ -1,0 +1,20 @@
+// One import each, because the package's index would put every icon in the bundle.
+export { default as BagIcon } from 'lucide-react-native/icons/shopping-bag';
+export { default as BackIcon } from 'lucide-react-native/icons/chevron-left';
+export { default as ChartIcon } from 'lucide-react-native/icons/chart-column';
+export { default as CheckIcon } from 'lucide-react-native/icons/check';
+export { default as CloseIcon } from 'lucide-react-native/icons/x';
+export { default as ForwardIcon } from 'lucide-react-native/icons/chevron-right';
+export { default as HistoryIcon } from 'lucide-react-native/icons/history';
+export { default as HomeIcon } from 'lucide-react-native/icons/house';
+export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
+export { default as InfoIcon } from 'lucide-react-native/icons/info';
+export { default as LockIcon } from 'lucide-react-native/icons/lock';
+export { default as PlusIcon } from 'lucide-react-native/icons/plus';
+export { default as SearchIcon } from 'lucide-react-native/icons/search';
+export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
+export { default as SnowflakeIcon } from 'lucide-react-native/icons/snowflake';
+export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
+export { default as TagsIcon } from 'lucide-react-native/icons/tags';
+export { default as TrashIcon } from 'lucide-react-native/icons/trash-2';
+export { default as WarningIcon } from 'lucide-react-native/icons/triangle-alert';

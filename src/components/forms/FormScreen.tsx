@@ -1,0 +1,61 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useClose } from '../../hooks/useClose';
+import { useLeavePageWarning } from '../../hooks/useLeavePageWarning';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { HeaderBar } from '../common/HeaderBar';
+import { Screen } from '../common/Screen';
+import { ScrollBody } from '../common/ScrollBody';
+import { AboveKeyboard } from './AboveKeyboard';
+
+interface Props {
+  title: string;
+  isDirty: boolean;
+  /** Closes the form without asking. */
+  isFinished: boolean;
+  onSave(): void;
+  children: ReactNode;
+}
+
+export function FormScreen({ title, isDirty, isFinished, onSave, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const close = useClose();
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  const hasUnsavedText = isDirty && !isFinished;
+
+  usePreventRemove(hasUnsavedText, ({ data }) => setHeldBack(data.action));
+  useLeavePageWarning(hasUnsavedText);
+  useEffect(() => {
+    if (isFinished) close();
+  }, [isFinished, close]);
+
+  return (
+    <AboveKeyboard>
+      <Screen
+        header={<HeaderBar title={title} closeLabel={t('common.cancel')} />}
+        footer={
+          <View className="border-t border-raised px-lg py-md">
+            <Button label={t('common.save')} onPress={onSave} />
+          </View>
+        }>
+        <ScrollBody>
+          <View className="gap-lg">{children}</View>
+        </ScrollBody>
+      </Screen>
+      {heldBack && (
+        <ConfirmDialog
+          title={t('unsaved.title')}
+          body={t('unsaved.body')}
+          cancelLabel={t('unsaved.keep')}
+          confirmLabel={t('unsaved.discard')}
+          onConfirm={() => navigation.dispatch(heldBack)}
+          onClose={() => setHeldBack(null)}
+        />
+      )}
+    </AboveKeyboard>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { endOfWait, isCoolHours } from '../../domain/urges';
+import { useFormats } from '../../hooks/useApp';
+import { useAllows } from '../../hooks/useAppState';
+import { useNowInSteps } from '../../hooks/useNow';
+import { t } from '../../i18n';
+import { Field } from '../common/Field';
+import { Icon } from '../common/Icon';
+import { LockIcon } from '../common/icons';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { LengthPicker } from './LengthPicker';
+
+interface Props {
+  value: number;
+  /** Left out, the wait starts now. */
+  parkedAt?: number;
+  onChange(hours: number): void;
+}
+
+export function LengthField({ value, parkedAt, onChange }: Props): ReactElement {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const canChoose = useAllows({ to: 'chooseLength' });
+  const now = useNowInSteps(millisecondsInMinute);
+  const endsAt = endOfWait(parkedAt ?? now, value);
+  const time = formats.time(endsAt, 'moment');
+  return (
+    <Field
+      label={t('length.label')}
+      hint={t(endsAt > now ? 'length.readyAt' : 'length.alreadyOver', { time })}
+      error={isCoolHours(value) ? undefined : t('refusal.coolHoursRange')}>
+      {canChoose ? (
+        <LengthPicker value={value} onChange={onChange} />
+      ) : (
+        <Touchable
+          className="flex-row items-center gap-md rounded-button border border-raised bg-card px-md py-sm"
+          onPress={() => navigation.navigate('Pro')}>
+          <View className="flex-1">
+            <Text variant="strong">{t('time.hours', { count: value })}</Text>
+            <Text variant="caption" tone="muted">
+              {t('length.locked')}
+            </Text>
+          </View>
+          <Icon glyph={LockIcon} />
+        </Touchable>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,65 @@
+import { Picker } from '@react-native-picker/picker';
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+
+import { MAX_COOL_HOURS } from '../../../shared/limits';
+import { t } from '../../i18n';
+import { usePalette } from '../../theme/ThemeScope';
+
+const HOURS_IN_DAY = 24;
+
+interface WheelProps {
+  unit: 'days' | 'hours';
+  highest: number;
+  value: number;
+  onChange(value: number): void;
+}
+
+function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
+  const { ink, card, muted } = usePalette();
+  const webBox = Platform.select({
+    web: { fontSize: '1rem' as never, borderWidth: 0, borderRadius: 8, paddingHorizontal: 12 },
+  });
+  return (
+    <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card">
+      <Picker
+        aria-label={t(`length.${unit}`)}
+        selectedValue={value}
+        // The web's picker answers with a string.
+        onValueChange={(picked) => onChange(Number(picked))}
+        mode="dropdown"
+        dropdownIconColor={muted}
+        style={[{ minHeight: 48, color: ink, backgroundColor: card }, webBox]}
+        itemStyle={{ color: ink, height: 132 }}>
+        {Array.from({ length: highest + 1 }, (_, count) => (
+          <Picker.Item key={count} value={count} label={t(`time.${unit}`, { count })} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+/** A cooling length in days and hours. */
+export function LengthPicker({
+  value,
+  onChange,
+}: Pick<WheelProps, 'value' | 'onChange'>): ReactElement {
+  const days = Math.floor(value / HOURS_IN_DAY);
+  const hours = value % HOURS_IN_DAY;
+  return (
+    <View className="flex-row flex-wrap gap-sm">
+      <Wheel
+        unit="days"
+        highest={MAX_COOL_HOURS / HOURS_IN_DAY}
+        value={days}
+        onChange={(picked) => onChange(picked * HOURS_IN_DAY + hours)}
+      />
+      <Wheel
+        unit="hours"
+        highest={HOURS_IN_DAY - 1}
+        value={hours}
+        onChange={(picked) => onChange(days * HOURS_IN_DAY + picked)}
+      />
+    </View>
+  );
+}

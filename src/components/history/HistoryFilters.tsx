@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Decision } from '../../domain/urges';
+import { t } from '../../i18n';
+import { ChoiceGroup } from '../common/ChoiceGroup';
+import { Icon } from '../common/Icon';
+import { SearchIcon } from '../common/icons';
+import { Input } from '../common/Input';
+import { Pill } from '../common/Pill';
+
+const FILTERS = [null, 'kept', 'bought'] as const;
+
+interface Props {
+  search: string;
+  only: Decision | null;
+  onSearch(text: string): void;
+  onFilter(only: Decision | null): void;
+}
+
+export function HistoryFilters({ search, only, onSearch, onFilter }: Props): ReactElement {
+  return (
+    <View className="gap-sm pt-sm">
+      <Input
+        aria-label={t('history.search')}
+        placeholder={t('history.searchPlaceholder')}
+        prefix={<Icon glyph={SearchIcon} />}
+        enterKeyHint="search"
+        autoCorrect={false}
+        value={search}
+        onChangeText={onSearch}
+      />
+      <ChoiceGroup label={t('history.filter')}>
+        {FILTERS.map((filter) => (
+          <Pill
+            key={filter}
+            label={t(`history.${filter ?? 'all'}`)}
+            selected={filter === only}
+            onPress={() => onFilter(filter)}
+          />
+        ))}
+      </ChoiceGroup>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useAllows, useBackup, useLibrary } from '../../hooks/useAppState';
+import { useSignIn } from '../../hooks/useSignIn';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { SnowflakeIcon } from '../common/icons';
+
+function SignInLink(): ReactElement {
+  const signIn = useSignIn();
+  return (
+    <Button kind="link" label={t('home.signInToRestore')} onPress={() => void signIn('backUp')} />
+  );
+}
+
+function ReturningUserLink(): ReactElement {
+  const navigation = useNavigation();
+  if (useAllows({ to: 'backUp' })) return <SignInLink />;
+  return (
+    <Button kind="link" label={t('home.restoreFirst')} onPress={() => navigation.navigate('Pro')} />
+  );
+}
+
+export function EmptyHome(): ReactElement {
+  const isNew = useLibrary((state) => state.totals.urges === 0);
+  const isSignedOut = useBackup((state) => state.account === null);
+  return (
+    <EmptyState
+      glyph={SnowflakeIcon}
+      title={t('home.empty')}
+      help={isNew ? t('home.howItWorks') : undefined}>
+      {isNew && isSignedOut && <ReturningUserLink />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { levelProgress } from '../../domain/levels';
+import { useLibrary } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { HistoryIcon } from '../common/icons';
+import { TabTitle } from '../common/TabTitle';
+import { HomeNotices } from './HomeNotices';
+import { KeptTotal } from './KeptTotal';
+
+export function HomeHeader(): ReactElement {
+  const navigation = useNavigation();
+  const level = useLibrary((state) => levelProgress(state.totals.xp).level);
+  return (
+    <View className="pb-sm">
+      <TabTitle
+        title={t('home.title')}
+        badge={<Badge label={t('level.name', { level })} />}
+        action={
+          <Button
+            kind="link"
+            glyph={HistoryIcon}
+            label={t('home.history')}
+            onPress={() => navigation.navigate('History')}
+          />
+        }
+      />
+      <View className="gap-sm">
+        <HomeNotices />
+        <KeptTotal />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { useBackup } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useDamageNotice } from '../../hooks/useDamageNotice';
+import { t } from '../../i18n';
+import { BackupNotices } from '../backup/BackupNotices';
+import { SignInAgain } from '../backup/SignInAgain';
+import { SyncProgress } from '../backup/SyncProgress';
+import { Banner } from '../common/Banner';
+
+export function HomeNotices(): ReactElement {
+  const attempt = useAttempt();
+  const [hasDamage, acknowledgeDamage] = useDamageNotice();
+  const needsSignIn = useBackup((state) => state.needsSignIn);
+  return (
+    <>
+      {hasDamage && (
+        <Banner
+          isError
+          text={t('storage.damaged')}
+          onDismiss={() => void attempt(acknowledgeDamage())}
+        />
+      )}
+      {needsSignIn && <SignInAgain />}
+      <BackupNotices />
+      <SyncProgress />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { amountIn, type Money } from '../../domain/tally';
+import { useFormats } from '../../hooks/useApp';
+import { useLibrary, useSettings } from '../../hooks/useAppState';
+import { useCountUp } from '../../hooks/useCountUp';
+import { t } from '../../i18n';
+import { BigFigure } from '../common/BigFigure';
+import { Card } from '../common/Card';
+import { LevelMeter } from '../common/LevelMeter';
+import { OtherCurrencies } from '../common/OtherCurrencies';
+import { Text } from '../common/Text';
+
+/** The true amount is always there for screen readers; the rising one is drawn over it. */
+function RisingAmount({ minor, currency }: Money): ReactElement {
+  const formats = useFormats();
+  const rising = useCountUp(minor);
+  const total = formats.money({ minor, currency });
+  return (
+    <View>
+      <BigFigure testID="kept-total" tone="accent" className={rising === null ? '' : 'opacity-0'}>
+        {total}
+      </BigFigure>
+      {rising !== null && (
+        <BigFigure aria-hidden tone="accent" className="absolute" sizeFor={total}>
+          {formats.money({ minor: rising, currency })}
+        </BigFigure>
+      )}
+    </View>
+  );
+}
+
+export function KeptTotal(): ReactElement {
+  const { kept, xp } = useLibrary((state) => state.totals);
+  const { currency } = useSettings();
+  return (
+    <Card className="gap-md">
+      <View accessible className="gap-xs">
+        <Text variant="label" tone="muted">
+          {t('home.kept')}
+        </Text>
+        <RisingAmount key={currency} {...amountIn(kept, currency)} />
+        <OtherCurrencies amounts={kept} />
+      </View>
+      <LevelMeter xp={xp} />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { useAddCategory } from '../../hooks/useAddCategory';
+import { useCategory, useLibrary } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import { ChoiceGroup } from '../common/ChoiceGroup';
+import { Field } from '../common/Field';
+import { PlusIcon } from '../common/icons';
+import { Pill } from '../common/Pill';
+
+interface Props {
+  value: string | null;
+  onChange(categoryId: string | null): void;
+}
+
+export function CategoryChoice({ value, onChange }: Props): ReactElement {
+  const categories = useLibrary((state) => state.categories);
+  const chosen = useCategory(value);
+  const addCategory = useAddCategory();
+  const knownBeforeAdding = useRef<Set<string> | null>(null);
+
+  // A category added from here is the one the user means.
+  useEffect(() => {
+    const added = categories.find(({ id }) => knownBeforeAdding.current?.has(id) === false);
+    if (!added) return;
+    knownBeforeAdding.current = null;
+    onChange(added.id);
+  }, [categories, onChange]);
+
+  return (
+    <Field label={t('park.category')} optional>
+      <ChoiceGroup label={t('park.category')}>
+        {categories.length > 0 && (
+          <Pill label={t('park.noCategory')} selected={!chosen} onPress={() => onChange(null)} />
+        )}
+        {categories.map(({ id, name, emoji }) => (
+          <Pill
+            key={id}
+            label={name}
+            emoji={emoji}
+            selected={id === chosen?.id}
+            onPress={() => onChange(id)}
+          />
+        ))}
+        <Pill
+          label={t('categories.add')}
+          glyph={PlusIcon}
+          onPress={() => {
+            knownBeforeAdding.current = new Set(categories.map(({ id }) => id));
+            addCategory();
+          }}
+        />
+      </ChoiceGroup>
+    </Field>
+  );
+}

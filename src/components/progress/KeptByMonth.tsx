@@ -1,0 +1,48 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { keptByMonth } from '../../domain/history';
+import { amountIn } from '../../domain/tally';
+import { useFormats } from '../../hooks/useApp';
+import { useLibrary, useSettings } from '../../hooks/useAppState';
+import { usePages } from '../../hooks/usePages';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Meter } from '../common/Meter';
+import { OtherCurrencies } from '../common/OtherCurrencies';
+import { Text } from '../common/Text';
+
+const MONTHS_PER_PAGE = 6;
+
+export function KeptByMonth(): ReactElement {
+  const formats = useFormats();
+  const { currency } = useSettings();
+  const decided = useLibrary((state) => state.ledger.decided);
+  const [limit, showMore] = usePages(MONTHS_PER_PAGE);
+  // One more than is shown, to know whether there are earlier ones.
+  const months = useMemo(() => keptByMonth(decided, limit + 1), [decided, limit]);
+  const shown = months.slice(0, limit);
+  const tallest = Math.max(1, ...shown.map(({ kept }) => amountIn(kept, currency).minor));
+
+  return (
+    <Card className="gap-md">
+      {shown.length === 0 && <Text tone="muted">{t('progress.empty')}</Text>}
+      {shown.map(({ month, kept }) => (
+        <View key={month} accessible testID="month-row" className="gap-xs">
+          <View className="flex-row flex-wrap justify-between gap-x-md">
+            <Text tone="muted">{formats.time(month, 'month')}</Text>
+            <Text variant="strong" tabular>
+              {formats.money(amountIn(kept, currency))}
+            </Text>
+          </View>
+          <Meter percent={(100 * amountIn(kept, currency).minor) / tallest} />
+          <OtherCurrencies amounts={kept} />
+        </View>
+      ))}
+      {months.length > limit && (
+        <Button kind="secondary" label={t('common.showEarlier')} onPress={showMore} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+
+import { ScreenProblemContext } from '../../hooks/useAttempt';
+import { useKeyboardFocus } from '../../hooks/useKeyboardFocus';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { TroubleScreen } from './TroubleScreen';
+
+function ScreenCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <TroubleScreen title={t('crash.title')} help={t('crash.help')} onRetry={resetErrorBoundary}>
+      <Button
+        kind="link"
+        label={t('crash.home')}
+        onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+      />
+    </TroubleScreen>
+  );
+}
+
+interface Props {
+  /** False for a tab, where focus stays on the tab bar. */
+  takesFocus: boolean;
+  children: ReactNode;
+}
+
+/** Wraps every screen: it contains a crash, and holds the screen's latest problem. */
+export function ScreenFrame({ takesFocus, children }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  const isInFront = useIsFocused();
+  const [text, show] = useState<string | null>(null);
+  const problem = useMemo(() => ({ text, show }), [text]);
+  useKeyboardFocus(frame, takesFocus && isInFront);
+  if (!isInFront && text !== null) show(null);
+
+  // A covered web screen keeps its layout, or its list would lose its place and mount every row.
+  return (
+    <View
+      ref={frame}
+      tabIndex={-1}
+      className={`flex-1 bg-page ${isInFront ? '' : 'web:invisible'}`}>
+      <ScreenProblemContext value={problem}>
+        <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>
+      </ScreenProblemContext>
+    </View>
+  );
+}

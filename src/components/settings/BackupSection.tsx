@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useApp } from '../../hooks/useApp';
+import { useAllows, useBackup } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useSignIn } from '../../hooks/useSignIn';
+import { t } from '../../i18n';
+import { AccountQuestion } from '../backup/AccountQuestion';
+import { BackupNotices } from '../backup/BackupNotices';
+import { SignInAgain } from '../backup/SignInAgain';
+import { SyncProgress } from '../backup/SyncProgress';
+import { Row } from './Row';
+import { Section } from './Section';
+import { SyncStatus } from './SyncStatus';
+
+export function BackupSection(): ReactElement {
+  const { backup } = useApp();
+  const attempt = useAttempt();
+  const signIn = useSignIn();
+  const canBackUp = useAllows({ to: 'backUp' });
+  const isSignedIn = useBackup((state) => state.account !== null);
+  const needsSignIn = useBackup((state) => state.needsSignIn);
+  return (
+    <View className="gap-sm">
+      <Section title={t('backup.title')}>
+        <SyncStatus />
+        {!isSignedIn && (
+          <Row
+            label={t('backup.signIn')}
+            help={t('backup.signInHelp')}
+            locked={!canBackUp}
+            onPress={() => void signIn('backUp')}
+          />
+        )}
+        {isSignedIn && canBackUp && (
+          <Row label={t('backup.syncNow')} onPress={() => void backup.syncNow()} />
+        )}
+        {isSignedIn && (
+          <Row
+            label={t('backup.signOut')}
+            help={t('backup.signOutHelp')}
+            onPress={() => void attempt(backup.signOut())}
+          />
+        )}
+      </Section>
+      <SyncProgress />
+      {needsSignIn && <SignInAgain />}
+      <BackupNotices />
+      <AccountQuestion />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CURRENCIES } from '../../../shared/currencies';
+import { useApp } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { Icon } from '../common/Icon';
+import { CheckIcon } from '../common/icons';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row } from './Row';
+
+export function CurrencyRow(): ReactElement {
+  const { changeSettings } = useApp();
+  const attempt = useAttempt();
+  const chosen = useSettings().currency;
+  const [isOpen, setIsOpen] = useState(false);
+  const close = (): void => setIsOpen(false);
+  return (
+    <>
+      <Row label={t('settings.currency')} value={chosen} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Dialog title={t('settings.currency')} body={t('settings.currencyHelp')} onClose={close}>
+          <View role="radiogroup" aria-label={t('settings.currency')}>
+            {CURRENCIES.map((currency) => (
+              <Touchable
+                key={currency}
+                role="radio"
+                aria-checked={currency === chosen}
+                aria-label={`${currency}, ${t(`currencies.${currency}`)}`}
+                className={`flex-row items-center gap-sm rounded-button px-sm ${currency === chosen ? 'bg-wash' : ''}`}
+                onPress={() => void attempt(changeSettings({ currency })).then(close)}>
+                <Text variant="strong" className="w-[3rem]">
+                  {currency}
+                </Text>
+                <Text tone="muted" className="flex-1">
+                  {t(`currencies.${currency}`)}
+                </Text>
+                {currency === chosen && <Icon glyph={CheckIcon} tone="accent" />}
+              </Touchable>
+            ))}
+          </View>
+          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}

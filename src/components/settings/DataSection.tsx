@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { useBackup } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import { Text } from '../common/Text';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { DeleteAllRow } from './DeleteAllRow';
+import { ExportRow } from './ExportRow';
+import { Section } from './Section';
+
+export function DataSection(): ReactElement {
+  const isBackedUp = useBackup((state) => state.account !== null && state.lastSyncAt !== null);
+  const onDevice = Platform.OS === 'web' ? 'settings.livesInBrowser' : 'settings.livesOnPhone';
+  return (
+    <Section title={t('settings.data')}>
+      <Text tone="muted" className="px-md py-[12px]">
+        {t(isBackedUp ? 'settings.livesInCloud' : onDevice)}
+      </Text>
+      <ExportRow />
+      <DeleteAllRow />
+      <DeleteAccountRow />
+    </Section>
+  );
+}

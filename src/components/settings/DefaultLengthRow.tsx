@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { millisecondsInHour } from 'date-fns/constants';
+import { useState, type ReactElement } from 'react';
+
+import { isCoolHours } from '../../domain/urges';
+import { useApp } from '../../hooks/useApp';
+import { useAllows, useSettings } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { durationText } from '../../i18n/durations';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { LengthField } from '../forms/LengthField';
+import { Row } from './Row';
+
+export function DefaultLengthRow(): ReactElement {
+  const { changeSettings } = useApp();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const canChoose = useAllows({ to: 'chooseLength' });
+  const { defaultCoolHours } = useSettings();
+  const [draft, setDraft] = useState<number | null>(null);
+  const close = (): void => setDraft(null);
+  return (
+    <>
+      <Row
+        label={t('settings.defaultLength')}
+        value={durationText(defaultCoolHours * millisecondsInHour)}
+        locked={!canChoose}
+        onPress={() => (canChoose ? setDraft(defaultCoolHours) : navigation.navigate('Pro'))}
+      />
+      {draft !== null && (
+        <Dialog
+          title={t('settings.defaultLength')}
+          body={t('settings.defaultLengthHelp')}
+          onClose={close}>
+          <LengthField value={draft} onChange={setDraft} />
+          <Button
+            label={t('common.save')}
+            className="mt-sm"
+            onPress={() =>
+              isCoolHours(draft) &&
+              void attempt(changeSettings({ defaultCoolHours: draft })).then(close)
+            }
+          />
+          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}

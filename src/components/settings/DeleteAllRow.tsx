@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useApp } from '../../hooks/useApp';
+import { useBackup } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { TextField } from '../common/TextField';
+import { Row } from './Row';
+
+function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
+  const { deleteAllData } = useApp();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const isSignedIn = useBackup((state) => state.account !== null);
+  const [typed, setTyped] = useState('');
+  const [wasTried, setWasTried] = useState(false);
+  const [isWorking, setIsWorking] = useState(false);
+  const matches = typed.trim() === t('deleteAll.word');
+
+  async function confirm(): Promise<void> {
+    setWasTried(true);
+    if (!matches || isWorking) return;
+    setIsWorking(true);
+    const isDeleted = await attempt(deleteAllData());
+    onClose();
+    if (isDeleted) navigation.navigate('Tabs', { screen: 'Home' });
+  }
+
+  return (
+    <Dialog
+      title={t('deleteAll.title')}
+      body={t(isSignedIn ? 'deleteAll.bodySignedIn' : 'deleteAll.body')}
+      onClose={onClose}>
+      <TextField
+        label={t('deleteAll.label')}
+        error={wasTried && !matches ? t('deleteAll.mismatch') : undefined}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => void confirm()}
+      />
+      <Button kind="secondary" className="mt-sm" label={t('common.cancel')} onPress={onClose} />
+      <Button
+        kind="danger"
+        label={t('deleteAll.confirm')}
+        busy={isWorking}
+        onPress={() => void confirm()}
+      />
+    </Dialog>
+  );
+}
+
+export function DeleteAllRow(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Row tone="danger" label={t('settings.deleteAll')} onPress={() => setIsOpen(true)} />
+      {isOpen && <DeleteAllDialog onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+
+import { useApp } from '../../hooks/useApp';
+import { useAllows } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { Row } from './Row';
+
+export function ExportRow(): ReactElement {
+  const { exportCsv } = useApp();
+  const attempt = useAttempt();
+  const [isWorking, setIsWorking] = useState(false);
+
+  async function run(): Promise<void> {
+    setIsWorking(true);
+    await attempt(exportCsv());
+    setIsWorking(false);
+  }
+
+  return (
+    <Row
+      label={t('settings.export')}
+      value={isWorking ? t('settings.exporting') : undefined}
+      locked={!useAllows({ to: 'export' })}
+      onPress={() => !isWorking && void run()}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '../../hooks/useApp';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+
+export function NotificationBanner(): ReactElement | null {
+  const attempt = useAttempt();
+  const { permission, failed } = useStore(useApp().reminders.store);
+  if (permission !== 'denied')
+    return failed ? <Banner text={t('settings.remindersFailed')} /> : null;
+  return (
+    <Banner text={t('settings.notificationsDenied')}>
+      {Platform.OS === 'web' ? (
+        <Text variant="caption" tone="muted">
+          {t('settings.notificationsDeniedWeb')}
+        </Text>
+      ) : (
+        <Button
+          kind="secondary"
+          label={t('settings.openSystemSettings')}
+          onPress={() => void attempt(Linking.openSettings())}
+        />
+      )}
+    </Banner>
+  );
+}

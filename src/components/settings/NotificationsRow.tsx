@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+
+import { useApp } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+/** The whole row is the switch, since a platform switch alone is too small a target. */
+export function NotificationsRow(): ReactElement {
+  const { changeSettings, reminders } = useApp();
+  const attempt = useAttempt();
+  const isOn = useSettings().notificationsOn;
+  const help = t(
+    Platform.OS === 'web' ? 'settings.notificationsHelpWeb' : 'settings.notificationsHelp'
+  );
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      className="flex-row items-center gap-md rounded-card px-md py-[12px]"
+      onPress={() =>
+        void attempt(changeSettings({ notificationsOn: !isOn }).then(reminders.askPermission))
+      }>
+      <View className="flex-1">
+        <Text>{t('settings.notifications')}</Text>
+        <Text variant="caption" tone="muted">
+          {help}
+        </Text>
+      </View>
+      <View
+        className={`h-xl w-[52px] justify-center rounded-pill px-xs ${isOn ? 'items-end bg-accent' : 'items-start bg-outline'}`}>
+        <View className="h-lg w-lg rounded-pill bg-onAccent" />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Formats } from '../../domain/formats';
+import { useFormats } from '../../hooks/useApp';
+import { useBackup } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import type { BackupState } from '../../store/backup/types';
+import { Text } from '../common/Text';
+
+function lastBackupText({ lastSyncAt }: BackupState, formats: Formats): string {
+  return lastSyncAt
+    ? t('backup.lastBackup', { time: formats.time(lastSyncAt, 'moment') })
+    : t('backup.never');
+}
+
+function statusText(backup: BackupState, formats: Formats): string {
+  if (!backup.account) return t('backup.off');
+  if (backup.syncState === 'idle') return lastBackupText(backup, formats);
+  return t(backup.syncState === 'off' ? 'backup.needsPro' : `backup.${backup.syncState}`);
+}
+
+export function SyncStatus(): ReactElement {
+  const formats = useFormats();
+  const backup = useBackup((state) => state);
+  const { account, syncState, waitingChanges, cloudWipeWaiting } = backup;
+  const details = [
+    account && syncState !== 'idle' && syncState !== 'syncing' && lastBackupText(backup, formats),
+    account && waitingChanges > 0 && t('backup.waiting', { count: waitingChanges }),
+    cloudWipeWaiting && t('backup.wipeWaiting'),
+  ].filter((line) => typeof line === 'string');
+  return (
+    <View className="px-md py-[12px]">
+      {account && <Text variant="strong">{account.email}</Text>}
+      <Text testID="sync-status" role="status" tone="muted">
+        {statusText(backup, formats)}
+      </Text>
+      {details.map((line) => (
+        <Text key={line} variant="caption" tone="muted">
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}

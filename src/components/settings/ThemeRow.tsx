@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { paletteFor } from '../../../shared/palette';
+import { THEME_IDS, type ThemeId } from '../../../shared/records';
+import { useApp } from '../../hooks/useApp';
+import { useAllows, useSettings } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { useColorMode } from '../../theme/ThemeScope';
+import { Icon } from '../common/Icon';
+import { CheckIcon, LockIcon } from '../common/icons';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+function Swatch({ themeId, selected }: { themeId: ThemeId; selected: boolean }): ReactElement {
+  const { changeSettings } = useApp();
+  const attempt = useAttempt();
+  const isLocked = !useAllows({ to: 'useTheme', themeId });
+  const { accent } = paletteFor(themeId, useColorMode());
+  const name = t(`themes.${themeId}`);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={isLocked ? `${name}, ${t('settings.locked')}` : name}
+      className="w-1/5 items-center justify-center rounded-button"
+      onPress={() => void attempt(changeSettings({ themeId }))}>
+      <View
+        className="h-[40px] w-[40px] items-center justify-center rounded-pill"
+        style={{ backgroundColor: accent }}>
+        {(selected || isLocked) && (
+          <Icon glyph={selected ? CheckIcon : LockIcon} tone="onAccent" size={selected ? 24 : 16} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ThemeRow(): ReactElement {
+  const chosen = useSettings().themeId;
+  return (
+    <View className="gap-sm p-md">
+      <View className="flex-row flex-wrap justify-between gap-x-md">
+        <Text>{t('settings.theme')}</Text>
+        <Text tone="muted">{t(`themes.${chosen}`)}</Text>
+      </View>
+      <View
+        role="radiogroup"
+        aria-label={t('settings.theme')}
+        className="flex-row flex-wrap gap-y-xs">
+        {THEME_IDS.map((themeId) => (
+          <Swatch key={themeId} themeId={themeId} selected={themeId === chosen} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSettling } from '../../hooks/useAppState';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+
+interface Props extends ComponentProps<typeof Button> {
+  /** What the choice does, said before it is made. */
+  effect: string;
+}
+
+export function Choice({ effect, className = '', ...button }: Props): ReactElement {
+  return (
+    <View className={`gap-xs ${className}`}>
+      <Button disabled={useSettling()} accessibilityHint={effect} {...button} />
+      <Text variant="small" tone="muted" className="text-center">
+        {effect}
+      </Text>
+    </View>
+  );
+}

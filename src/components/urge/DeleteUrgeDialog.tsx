@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import type { Urge } from '../../../shared/records';
+import { xpForKeeping } from '../../domain/levels';
+import { priceOf } from '../../domain/tally';
+import { isDecided } from '../../domain/urges';
+import { useApp, useFormats } from '../../hooks/useApp';
+import { useCategory } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+
+function useDeletingEffect(urge: Urge): string {
+  const formats = useFormats();
+  const category = useCategory(urge.categoryId);
+  if (!isDecided(urge)) return t('deleteUrge.waiting');
+  if (urge.status === 'kept') {
+    return t('deleteUrge.kept', { amount: formats.money(priceOf(urge)), xp: xpForKeeping(urge) });
+  }
+  return category && urge.decidedAt >= category.cleanSince
+    ? t('deleteUrge.boughtInStreak', { category: category.name })
+    : t('deleteUrge.bought');
+}
+
+interface Props {
+  urge: Urge;
+  onClose(): void;
+  onDeleted?(): void;
+}
+
+export function DeleteUrgeDialog({ urge, onClose, onDeleted }: Props): ReactElement {
+  const { urges } = useApp();
+  const attempt = useAttempt();
+  return (
+    <ConfirmDialog
+      title={t('deleteUrge.title', { name: urge.name })}
+      body={useDeletingEffect(urge)}
+      onConfirm={() => void attempt(urges.remove(urge).then(onDeleted))}
+      onClose={onClose}
+    />
+  );
+}

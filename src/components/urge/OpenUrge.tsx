@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Urge } from '../../../shared/records';
+import { priceOf } from '../../domain/tally';
+import { useApp, useFormats } from '../../hooks/useApp';
+import { useCategory } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import { Touchable } from '../common/Touchable';
+
+interface Props {
+  urge: Urge;
+  /** Ends the card's one spoken label, such as "2 days 23 hours left". */
+  state: string;
+  className?: string;
+  children: ReactNode;
+}
+
+/** The part of a card that opens its urge. */
+export function OpenUrge({ urge, state, className = '', children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { decisions } = useApp();
+  const formats = useFormats();
+  const category = useCategory(urge.categoryId);
+  const spoken = [
+    urge.name,
+    formats.money(priceOf(urge)),
+    category?.name ?? t('common.uncategorised'),
+    state,
+  ];
+  return (
+    <Touchable
+      aria-label={spoken.join(', ')}
+      className={`gap-[12px] rounded-card p-md ${className}`}
+      onPress={() =>
+        !decisions.store.getState().settling && navigation.navigate('Urge', { id: urge.id })
+      }>
+      {children}
+    </Touchable>
+  );
+}

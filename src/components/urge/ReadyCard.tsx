@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Urge } from '../../../shared/records';
+import { priceOf } from '../../domain/tally';
+import { useApp, useFormats } from '../../hooks/useApp';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useBuyingEffect } from '../../hooks/useBuyingEffect';
+import { t } from '../../i18n';
+import { Card } from '../common/Card';
+import { Choice } from './Choice';
+import { OpenUrge } from './OpenUrge';
+import { UrgeSummary } from './UrgeSummary';
+
+export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): ReactElement {
+  const { decisions } = useApp();
+  const formats = useFormats();
+  const attempt = useAttempt();
+  return (
+    <Card flush accented testID="urge-row" className="mb-sm">
+      <OpenUrge urge={urge} state={t('urge.status.ready')}>
+        <UrgeSummary urge={urge} />
+      </OpenUrge>
+      {/* The list reuses cards. The key stops a press begun on one urge from ending on another. */}
+      <View key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
+        <Choice
+          className="shrink grow basis-[7rem]"
+          label={t('decide.letGo')}
+          about={urge.name}
+          effect={t('decide.keeps', { amount: formats.money(priceOf(urge)) })}
+          onPress={() => void attempt(decisions.decide(urge, 'kept'))}
+        />
+        <Choice
+          className="shrink grow basis-[7rem]"
+          kind="secondary"
+          label={t('decide.buy')}
+          about={urge.name}
+          effect={useBuyingEffect(urge)}
+          onPress={() => void attempt(decisions.decide(urge, 'bought'))}
+        />
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Urge, UrgeStatus } from '../../../shared/records';
+import { xpForKeeping } from '../../domain/levels';
+import { wasNeverParked } from '../../domain/purchases';
+import { priceOf } from '../../domain/tally';
+import { canUndo, endOfNextWait, type Decision } from '../../domain/urges';
+import { useApp, useFormats } from '../../hooks/useApp';
+import { useSettings } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useBuyingEffect } from '../../hooks/useBuyingEffect';
+import { useClose } from '../../hooks/useClose';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
+import { Choice } from './Choice';
+
+function WaitAgainChoice({ urge }: { urge: Urge }): ReactElement {
+  const { decisions } = useApp();
+  const formats = useFormats();
+  const attempt = useAttempt();
+  const { defaultCoolHours } = useSettings();
+  const time = useNow((now) => formats.time(endOfNextWait(urge, defaultCoolHours, now), 'moment'));
+  return (
+    <Choice
+      className="shrink grow basis-[7rem]"
+      kind="secondary"
+      label={t('decide.waitAgain')}
+      effect={t('decide.waitsUntil', { time })}
+      onPress={() => void attempt(decisions.waitAgain(urge))}
+    />
+  );
+}
+
+function UndoChoice({ urge }: { urge: Urge }): ReactElement | null {
+  const { decisions } = useApp();
+  const attempt = useAttempt();
+  const close = useClose();
+  const isRemoved = wasNeverParked(urge);
+  if (!useNow((now) => canUndo(urge, now))) return null;
+  return (
+    <Choice
+      kind="secondary"
+      label={t('decide.undo')}
+      effect={t(isRemoved ? 'decide.undoRemoves' : 'decide.undoReopens')}
+      onPress={() => void attempt(decisions.undo(urge).then(() => isRemoved && close()))}
+    />
+  );
+}
+
+export function UrgeChoices({ urge, status }: { urge: Urge; status: UrgeStatus }): ReactElement {
+  const { decisions } = useApp();
+  const formats = useFormats();
+  const attempt = useAttempt();
+  const close = useClose();
+  const buyingEffect = useBuyingEffect(urge);
+  const decide = (decision: Decision): void =>
+    void attempt(decisions.decide(urge, decision).then(close));
+
+  if (status === 'kept' || status === 'bought') return <UndoChoice urge={urge} />;
+  return (
+    // The key stops a press begun while cooling from ending on a ready urge's button.
+    <View key={status} className="flex-row flex-wrap gap-x-sm gap-y-md">
+      <Choice
+        className="w-full"
+        label={t(status === 'ready' ? 'decide.letGo' : 'decide.letGoNow')}
+        effect={t('decide.keepsWithXp', {
+          amount: formats.money(priceOf(urge)),
+          xp: xpForKeeping(urge),
+        })}
+        onPress={() => decide('kept')}
+      />
+      {status === 'ready' && (
+        <>
+          <Choice
+            className="shrink grow basis-[7rem]"
+            kind="secondary"
+            label={t('decide.buy')}
+            effect={buyingEffect}
+            onPress={() => decide('bought')}
+          />
+          <WaitAgainChoice urge={urge} />
+        </>
+      )}
+    </View>
+  );
+}

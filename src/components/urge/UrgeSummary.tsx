@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Urge } from '../../../shared/records';
+import { priceOf } from '../../domain/tally';
+import { useFormats } from '../../hooks/useApp';
+import { useCategory } from '../../hooks/useAppState';
+import { t } from '../../i18n';
+import { EmojiTile } from '../common/EmojiTile';
+import { Text } from '../common/Text';
+
+interface Props {
+  urge: Urge;
+  /** Shown under the name in place of the category. */
+  caption?: string;
+  compact?: boolean;
+}
+
+/** The top line of every urge card. With large text the price drops below the name. */
+export function UrgeSummary({ urge, caption, compact }: Props): ReactElement {
+  const formats = useFormats();
+  const category = useCategory(urge.categoryId);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs">
+      <EmojiTile emoji={category?.emoji} />
+      <View className="shrink grow basis-[5rem]">
+        <Text variant="strong" numberOfLines={2}>
+          {urge.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {caption ?? category?.name ?? t('common.uncategorised')}
+        </Text>
+      </View>
+      <Text variant={compact ? 'strong' : 'heading'} tabular className="ml-auto">
+        {formats.money(priceOf(urge))}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { createFormats } from './domain/formats';
+import { currencyOfRegion } from './domain/money/regionCurrency';
+import { t } from './i18n';
+import type { RootProps } from './navigation/Root';
+import { onAppResume } from './services/appResume';
+import { createLocalBilling } from './services/billing/localBilling';
+import { systemClock } from './services/clock';
+import { deviceHaptics } from './services/deviceHaptics';
+import { readDeviceLocale } from './services/deviceLocale';
+import { deviceSecrets } from './services/deviceSecrets';
+import { deviceFiles } from './services/export/deviceFiles';
+import { newId } from './services/newId';
+import { createDeviceNotifier } from './services/reminders/deviceNotifier';
+import { createDeviceStorage } from './services/storage/deviceStorage';
+import { createApp } from './store/createApp';
+
+const loadLaterParts = (): Promise<typeof import('./laterParts')> => import('./laterParts');
+
+/** The app, built from the parts of the phone or browser that it is running on. */
+export function assembleForDevice(): RootProps {
+  const storage = createDeviceStorage();
+  const { region, ...locale } = readDeviceLocale();
+  return {
+    formats: createFormats(locale),
+    loadScreens: async () => (await loadLaterParts()).screens,
+    app: createApp({
+      storage,
+      secrets: deviceSecrets,
+      billing: createLocalBilling(storage, deviceSecrets),
+      notifier: createDeviceNotifier({
+        channelName: t('reminder.channel'),
+        title: t('reminder.title'),
+        body: (name) => t('reminder.body', { name }),
+      }),
+      files: deviceFiles,
+      haptics: deviceHaptics,
+      clock: systemClock,
+      onResume: onAppResume,
+      regionCurrency: currencyOfRegion(region),
+      newId,
+      loadBackupLink: async () => (await loadLaterParts()).createDeviceBackupLink(),
+    }),
+  };
+}

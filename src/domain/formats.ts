@@ -1,0 +1,78 @@
+import { decimalPlaces, type Currency } from '../../shared/currencies';
+import { toMajorText } from './money/amounts';
+import type { Money } from './tally';
+
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+export interface DeviceLocale {
+  languageTag: string;
+  decimalMark: string;
+  /** 0 is Sunday. */
+  weekStartsOn: Weekday;
+}
+
+const DATE_STYLES = {
+  moment: { weekday: 'short', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  momentWithYear: {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  day: { month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
+  weekday: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface Formats extends DeviceLocale {
+  money(amount: Money): string;
+  /** The amount as the price field would have it typed. */
+  priceText(amount: Money): string;
+  number(value: number): string;
+  time(at: number | string, style: keyof typeof DATE_STYLES): string;
+}
+
+/** Making an `Intl` formatter costs far more than using one. */
+function cached<Formatter>(): (key: string, create: () => Formatter) => Formatter {
+  const formatters = new Map<string, Formatter>();
+  return (key, create) => {
+    const formatter = formatters.get(key) ?? create();
+    formatters.set(key, formatter);
+    return formatter;
+  };
+}
+
+function currencyOptions(currency: Currency): Intl.NumberFormatOptions {
+  const places = decimalPlaces(currency);
+  return {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: places,
+    maximumFractionDigits: places,
+  };
+}
+
+export function createFormats(locale: DeviceLocale): Formats {
+  const { languageTag, decimalMark } = locale;
+  const numbers = cached<Intl.NumberFormat>();
+  const dates = cached<Intl.DateTimeFormat>();
+  return {
+    ...locale,
+    // Hermes formats only numbers. No total has over 15 digits, so each one converts exactly.
+    money: (amount) =>
+      numbers(
+        amount.currency,
+        () => new Intl.NumberFormat(languageTag, currencyOptions(amount.currency))
+      ).format(Number(toMajorText(amount))),
+    priceText: (amount) => toMajorText(amount).replace('.', decimalMark === ',' ? ',' : '.'),
+    number: (value) => numbers('plain', () => new Intl.NumberFormat(languageTag)).format(value),
+    // A formatter keeps the zone it was made in, so travel needs a new one.
+    time: (at, style) =>
+      dates(
+        `${style} ${new Date().getTimezoneOffset()}`,
+        () => new Intl.DateTimeFormat(languageTag, DATE_STYLES[style])
+      ).format(new Date(at)),
+  };
+}

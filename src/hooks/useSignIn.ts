@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+
+import { t } from '../i18n';
+import type { SignInOutcome, SignInPurpose } from '../store/backup/types';
+import { useApp } from './useApp';
+import { ScreenProblemContext } from './useAttempt';
+
+export function useSignIn(): (purpose: SignInPurpose) => Promise<SignInOutcome> {
+  const { backup } = useApp();
+  const navigation = useNavigation();
+  const { show } = useContext(ScreenProblemContext);
+
+  useEffect(() => {
+    // If this fails, the tap loads the code again and reports it.
+    backup.prepare().catch(() => undefined);
+  }, [backup]);
+
+  return async (purpose) => {
+    const outcome = await backup.signIn(purpose);
+    show(outcome === 'failed' ? t('backup.signInFailed') : null);
+    if (outcome === 'needsPro') navigation.navigate('Pro');
+    if (outcome === 'asking') navigation.navigate('Tabs', { screen: 'Settings' });
+    return outcome;
+  };
+}

@@ -1,0 +1,47 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { StorageGate } from '../components/root/StorageGate';
+import { TroubleScreen } from '../components/root/TroubleScreen';
+import { AppContext, type AppHandle } from '../hooks/useApp';
+import { useSettings } from '../hooks/useAppState';
+import { t } from '../i18n';
+import { ThemeScope } from '../theme/ThemeScope';
+import { LaterScreensProvider, type LaterScreens } from './LaterScreen';
+import { Navigation } from './Navigation';
+
+function ChosenTheme({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeScope themeId={useSettings().themeId}>{children}</ThemeScope>;
+}
+
+function AppCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <TroubleScreen title={t('crash.title')} help={t('crash.help')} onRetry={resetErrorBoundary} />
+  );
+}
+
+export interface RootProps extends AppHandle {
+  loadScreens(): Promise<LaterScreens>;
+}
+
+export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
+  const handle = useMemo(() => ({ app, formats }), [app, formats]);
+  return (
+    <AppContext value={handle}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ChosenTheme>
+          <StatusBar style="auto" />
+          <ErrorBoundary FallbackComponent={AppCrash}>
+            <StorageGate>
+              <LaterScreensProvider load={loadScreens}>
+                <Navigation />
+              </LaterScreensProvider>
+            </StorageGate>
+          </ErrorBoundary>
+        </ChosenTheme>
+      </SafeAreaProvider>
+    </AppContext>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ScreenFrame } from '../components/root/ScreenFrame';
+import { t } from '../i18n';
+import { HomeScreen } from '../screens/HomeScreen';
+import { LaterScreen } from './LaterScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+const frame = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenFrame takesFocus={false}>{children}</ScreenFrame>
+);
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={frame}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Categories" component={LaterScreen} />
+      <Tab.Screen name="Progress" component={LaterScreen} />
+      <Tab.Screen name="Settings" component={LaterScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,28 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { CALLBACK_PATH, LINK_SCHEME } from '../../shared/oauth';
+import type { StackRoutes } from './routes';
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: [`${LINK_SCHEME}://`],
+  // The return from sign-in is for the sign-in code, not for a screen.
+  filter: (url) => !url.includes(CALLBACK_PATH),
+  config: {
+    // Puts the tabs under any linked screen, so that it has somewhere to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Home: '', Categories: 'categories', Progress: 'progress', Settings: 'settings' },
+      },
+      Park: 'park',
+      Urge: 'urge/:id',
+      EditUrge: 'urge/:id/edit',
+      History: 'history',
+      AddCategory: 'categories/new',
+      Category: 'category/:id',
+      EditCategory: 'category/:id/edit',
+      Purchase: 'category/:id/bought',
+      Pro: 'pro',
+    },
+  },
+};

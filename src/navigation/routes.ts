@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Categories: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Park: { categoryId?: string } | undefined;
+  Urge: { id: string };
+  EditUrge: { id: string };
+  History: undefined;
+  Category: { id: string };
+  AddCategory: undefined;
+  EditCategory: { id: string };
+  Purchase: { id: string };
+  Pro: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how `useNavigation` learns the routes
+    interface RootParamList extends StackRoutes {}
+  }
+}

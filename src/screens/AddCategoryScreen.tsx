@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { CategoryForm } from '../components/categories/CategoryForm';
+import { DEFAULT_EMOJI } from '../components/categories/EmojiField';
+import { daysBefore } from '../domain/streaks';
+import { useApp, useFormats } from '../hooks/useApp';
+import { t } from '../i18n';
+
+export function AddCategoryScreen(): ReactElement {
+  const { categories, clock } = useApp();
+  const formats = useFormats();
+  return (
+    <CategoryForm
+      title={t('categoryForm.addTitle')}
+      initial={{ name: '', emoji: DEFAULT_EMOJI, daysClean: '' }}
+      describeStart={(days) =>
+        days === 0
+          ? t('categoryForm.startsNow')
+          : t('categoryForm.startsOn', {
+              date: formats.time(daysBefore(clock.now(), days), 'date'),
+            })
+      }
+      save={({ name, emoji, daysClean }) =>
+        categories.add({ name, emoji, cleanSince: daysBefore(clock.now(), daysClean) })
+      }
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CategoryCard } from '../components/categories/CategoryCard';
+import { Suggestions } from '../components/categories/Suggestions';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { PlusIcon, TagsIcon } from '../components/common/icons';
+import { List } from '../components/common/List';
+import { Loading } from '../components/common/Loading';
+import { Screen } from '../components/common/Screen';
+import { TabTitle } from '../components/common/TabTitle';
+import { Text } from '../components/common/Text';
+import { UndoBar } from '../components/urge/UndoBar';
+import type { CategoryGroup } from '../domain/categories';
+import { FREE_CATEGORY_LIMIT } from '../domain/tiers';
+import { useAddCategory } from '../hooks/useAddCategory';
+import { useIsPro, useLibrary } from '../hooks/useAppState';
+import { t } from '../i18n';
+
+type Row = { type: 'category'; id: string; category: CategoryGroup };
+
+const renderRow = ({ item }: { item: Row }): ReactElement => (
+  <CategoryCard category={item.category} />
+);
+
+function Header(): ReactElement {
+  const addCategory = useAddCategory();
+  return (
+    <TabTitle
+      title={t('tabs.Categories')}
+      action={
+        <Button
+          kind="link"
+          glyph={PlusIcon}
+          label={t('categories.addShort')}
+          aria-label={t('categories.add')}
+          onPress={addCategory}
+        />
+      }
+    />
+  );
+}
+
+function Footer(): ReactElement {
+  const used = useLibrary((state) => state.categories.length);
+  const isPro = useIsPro();
+  return (
+    <View className="gap-lg pt-sm">
+      {used === 0 && <EmptyState glyph={TagsIcon} title={t('categories.empty')} />}
+      {used < FREE_CATEGORY_LIMIT && <Suggestions />}
+      {used > 0 && !isPro && (
+        <Text variant="small" tone="muted" className="text-center">
+          {used > FREE_CATEGORY_LIMIT
+            ? t('categories.overFreeLimit')
+            : t('categories.freePlaces', { used, limit: FREE_CATEGORY_LIMIT })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function CategoriesScreen(): ReactElement {
+  const categories = useLibrary((state) => state.categories);
+  const isWhole = useLibrary((state) => state.isWhole);
+  const rows = useMemo(
+    () => categories.map((category): Row => ({ type: 'category', id: category.id, category })),
+    [categories]
+  );
+  return (
+    <Screen footer={<UndoBar />}>
+      {isWhole ? (
+        <List
+          data={rows}
+          renderItem={renderRow}
+          ListHeaderComponent={Header}
+          ListFooterComponent={Footer}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+
+import type { Urge } from '../../shared/records';
+import { CategoryOverview } from '../components/category/CategoryOverview';
+import { GoneScreen } from '../components/common/GoneScreen';
+import { HeaderBar } from '../components/common/HeaderBar';
+import { List } from '../components/common/List';
+import { Screen } from '../components/common/Screen';
+import { CoolingCard } from '../components/urge/CoolingCard';
+import { DecidedCard } from '../components/urge/DecidedCard';
+import { ReadyCard } from '../components/urge/ReadyCard';
+import { UndoBar } from '../components/urge/UndoBar';
+import type { DecidedUrge } from '../domain/urges';
+import { useCategory, useLibrary } from '../hooks/useAppState';
+import { useClose } from '../hooks/useClose';
+import { usePages } from '../hooks/usePages';
+import { useCategoryBook } from '../hooks/useStreak';
+import { useReadyAndCooling } from '../hooks/useWaitingUrges';
+import { t } from '../i18n';
+import type { ScreenProps } from '../navigation/routes';
+
+const URGES_PER_PAGE = 40;
+
+type Row = { id: string } & (
+  { type: 'ready' | 'cooling'; urge: Urge } | { type: 'decided'; urge: DecidedUrge }
+);
+
+function renderRow({ item }: { item: Row }): ReactElement {
+  if (item.type === 'decided') return <DecidedCard urge={item.urge} />;
+  return item.type === 'ready' ? <ReadyCard urge={item.urge} /> : <CoolingCard urge={item.urge} />;
+}
+
+export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): ReactElement {
+  const category = useCategory(route.params.id);
+  const isWhole = useLibrary((state) => state.isWhole);
+  const { waiting, decided } = useCategoryBook(category);
+  const { ready, cooling } = useReadyAndCooling(waiting);
+  const [limit, showMore] = usePages(URGES_PER_PAGE);
+  const rows = useMemo(
+    (): Row[] => [
+      ...ready.map((urge): Row => ({ type: 'ready', id: urge.id, urge })),
+      ...cooling.map((urge): Row => ({ type: 'cooling', id: urge.id, urge })),
+      ...decided
+        .slice(-limit)
+        .reverse()
+        .map((urge): Row => ({ type: 'decided', id: urge.id, urge })),
+    ],
+    [ready, cooling, decided, limit]
+  );
+
+  // Back from deleting the category, there is nothing left to show.
+  const [wasFound] = useState(category !== undefined);
+  const isDeleted = useIsFocused() && wasFound && !category;
+  const close = useClose();
+  useEffect(() => {
+    if (isDeleted) close();
+  }, [isDeleted, close]);
+
+  if (!category || !isWhole) return <GoneScreen subject="category" />;
+
+  return (
+    <Screen
+      header={
+        <HeaderBar
+          title={category.name}
+          onEdit={() => navigation.navigate('EditCategory', { id: category.id })}
+        />
+      }
+      footer={<UndoBar />}>
+      <List
+        data={rows}
+        renderItem={renderRow}
+        onEndReached={decided.length > limit ? showMore : undefined}
+        ListHeaderComponent={<CategoryOverview category={category} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Urge } from '../../shared/records';
+import { toMillis } from '../../shared/time';
+import { GoneScreen } from '../components/common/GoneScreen';
+import { UrgeForm } from '../components/park/UrgeForm';
+import { changedFields } from '../domain/revisions';
+import { priceOf } from '../domain/tally';
+import { isDecided, statusAt } from '../domain/urges';
+import { useApp, useFormats } from '../hooks/useApp';
+import { useUrge } from '../hooks/useAppState';
+import { t } from '../i18n';
+import type { ScreenProps } from '../navigation/routes';
+
+function EditForm({ opened }: { opened: Urge }): ReactElement {
+  const { urges, clock } = useApp();
+  const formats = useFormats();
+  // A timer that ends mid-edit must not take a field away.
+  const [wasCooling] = useState(() => statusAt(opened, clock.now()) === 'cooling');
+  const { name, categoryId, note, coolHours } = opened;
+  return (
+    <UrgeForm
+      title={t('park.editTitle')}
+      currency={opened.currency}
+      initial={{
+        name,
+        categoryId,
+        coolHours,
+        note: note ?? '',
+        priceMinor: formats.priceText(priceOf(opened)),
+      }}
+      parkedAt={toMillis(opened.parkedAt)}
+      hasLength={wasCooling}
+      save={(details) => urges.edit(opened, changedFields(details, opened))}
+    />
+  );
+}
+
+export function EditUrgeScreen({ route }: ScreenProps<'EditUrge'>): ReactElement {
+  // The form keeps the urge as it was opened, and its typing, whatever happens to it elsewhere.
+  const [opened] = useState(useUrge(route.params.id));
+  return opened && !isDecided(opened) ? (
+    <EditForm opened={opened} />
+  ) : (
+    <GoneScreen subject="urge" />
+  );
+}

@@ -1,0 +1,52 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { Urge } from '../../shared/records';
+import { List } from '../components/common/List';
+import { Screen } from '../components/common/Screen';
+import { SectionTitle } from '../components/common/SectionTitle';
+import { EmptyHome } from '../components/home/EmptyHome';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { ParkButton, ParkButtonClearance } from '../components/home/ParkButton';
+import { CoolingCard } from '../components/urge/CoolingCard';
+import { ReadyCard } from '../components/urge/ReadyCard';
+import { UndoBar } from '../components/urge/UndoBar';
+import { useWaitingUrges } from '../hooks/useWaitingUrges';
+import { t } from '../i18n';
+
+type Section = 'ready' | 'cooling';
+type Row =
+  { type: 'title'; id: Section; count: number } | { type: Section; id: string; urge: Urge };
+
+function section(type: Section, urges: readonly Urge[]): Row[] {
+  if (urges.length === 0) return [];
+  return [
+    { type: 'title', id: type, count: urges.length },
+    ...urges.map((urge) => ({ type, id: urge.id, urge })),
+  ];
+}
+
+function renderRow({ item }: { item: Row }): ReactElement {
+  if (item.type === 'title')
+    return <SectionTitle title={t(`urge.status.${item.id}`)} count={item.count} />;
+  return item.type === 'ready' ? <ReadyCard urge={item.urge} /> : <CoolingCard urge={item.urge} />;
+}
+
+export function HomeScreen(): ReactElement {
+  const { ready, cooling } = useWaitingUrges();
+  const rows = useMemo(
+    () => [...section('ready', ready), ...section('cooling', cooling)],
+    [ready, cooling]
+  );
+  return (
+    <Screen footer={<UndoBar />}>
+      <List
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={HomeHeader}
+        ListEmptyComponent={EmptyHome}
+        ListFooterComponent={ParkButtonClearance}
+      />
+      <ParkButton />
+    </Screen>
+  );
+}

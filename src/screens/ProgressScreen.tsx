@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Loading } from '../components/common/Loading';
+import { Screen } from '../components/common/Screen';
+import { SectionTitle } from '../components/common/SectionTitle';
+import { TabTitle } from '../components/common/TabTitle';
+import { KeptByMonth } from '../components/progress/KeptByMonth';
+import { ProgressStats } from '../components/progress/ProgressStats';
+import { useLibrary } from '../hooks/useAppState';
+import { t } from '../i18n';
+
+export function ProgressScreen(): ReactElement {
+  const isWhole = useLibrary((state) => state.isWhole);
+  return (
+    <Screen>
+      {/* It may hold no button, and the keyboard must still be able to scroll it. */}
+      <ScrollView tabIndex={0} contentContainerClassName="px-lg pb-lg">
+        <TabTitle title={t('tabs.Progress')} />
+        {isWhole ? (
+          <>
+            <ProgressStats />
+            <SectionTitle title={t('progress.byMonth')} />
+            <KeptByMonth />
+          </>
+        ) : (
+          <Loading />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Screen } from '../components/common/Screen';
+import { TabTitle } from '../components/common/TabTitle';
+import { BackupSection } from '../components/settings/BackupSection';
+import { CurrencyRow } from '../components/settings/CurrencyRow';
+import { DataSection } from '../components/settings/DataSection';
+import { DefaultLengthRow } from '../components/settings/DefaultLengthRow';
+import { NotificationBanner } from '../components/settings/NotificationBanner';
+import { NotificationsRow } from '../components/settings/NotificationsRow';
+import { ProSection } from '../components/settings/ProSection';
+import { Section } from '../components/settings/Section';
+import { ThemeRow } from '../components/settings/ThemeRow';
+import { t } from '../i18n';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-lg pb-lg">
+        <TabTitle title={t('tabs.Settings')} />
+        <NotificationBanner />
+        <Section title={t('settings.preferences')}>
+          <CurrencyRow />
+          <ThemeRow />
+          <DefaultLengthRow />
+          <NotificationsRow />
+        </Section>
+        <ProSection />
+        <BackupSection />
+        <DataSection />
+      </ScrollView>
+    </Screen>
+  );
+}

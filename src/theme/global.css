@@ -1,0 +1,35 @@
+@tailwind base;
+@tailwind utilities;
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+/* Lists scroll, not the page. The ground matches the app's so that loading does not flash. */
+body {
+  overflow: hidden;
+  background: #f8fafc;
+  color-scheme: light dark;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #0f172a;
+  }
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+
+/* These take focus only so that the keyboard carries on from them. */
+[tabindex='-1']:focus-visible {
+  outline: none;
+}

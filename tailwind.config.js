@@ -1,0 +1,40 @@
+const COLORS = [
+  'page',
+  'card',
+  'raised',
+  'outline',
+  'ink',
+  'muted',
+  'danger',
+  'accent',
+  'onAccent',
+  'wash',
+];
+
+// Type is in rem, so it follows the browser's text size. Spacing is in px, so that it does not.
+const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/{components,screens,navigation}/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    // ThemeScope sets these variables from shared/palette.ts.
+    colors: {
+      ...Object.fromEntries(COLORS.map((name) => [name, `var(--${name})`])),
+      transparent: 'transparent',
+      scrim: 'rgba(2, 6, 23, 0.7)',
+    },
+    spacing: { 0: '0px', xs: '4px', sm: '8px', md: '16px', lg: '24px', xl: '32px', touch: '48px' },
+    borderRadius: { badge: '4px', button: '8px', card: '12px', pill: '9999px' },
+    fontSize: {
+      display: type(32, 40),
+      title: type(24, 32),
+      heading: type(20, 28),
+      body: type(16, 24),
+      caption: type(14, 20),
+      small: type(12, 16),
+    },
+    extend: { maxWidth: { column: '640px', dialog: '420px' } },
+  },
+};
