@@ -17,11 +17,16 @@ const UNCOMPRESSED = { gzip: false, brotli: false };
 export default [
   { name: 'Web, script before first paint', path: firstScripts, gzip: true, limit: '350 kB' },
   { name: 'Web, all script and style', path: `${web}/**/*.{js,css}`, gzip: true, limit: '600 kB' },
-  { name: 'iOS, Hermes bytecode', path: `${bundles}/**/ios/*.hbc`, ...UNCOMPRESSED, limit: '5 MB' },
+  {
+    name: 'iOS, Hermes bytecode',
+    path: `${bundles}/**/ios/*.hbc`,
+    ...UNCOMPRESSED,
+    limit: '4.7 MB',
+  },
   {
     name: 'Android, Hermes bytecode',
     path: `${bundles}/**/android/*.hbc`,
     ...UNCOMPRESSED,
-    limit: '5 MB',
+    limit: '4.7 MB',
   },
 ];
