@@ -1,6 +1,9 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { randomUUID } from 'node:crypto';
+
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 
+import { keepStatements } from './statements';
 import type { Database } from './tables';
 
 const PATIENCE_MS = 10_000;
@@ -8,6 +11,21 @@ const PATIENCE_MS = 10_000;
 // A lost connection fails the query that next uses it, and the pool replaces it.
 // Without a listener it would end the process instead.
 function leaveToThePool(): void {}
+
+/** pg prepares a statement once for each connection if it has a name. */
+function withKeptStatements(pool: Pool): PostgresPool {
+  const nameOf = keepStatements(() => randomUUID());
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        client.query({ name: nameOf(text), text, values });
+      // The type also has a form of `query` for streaming, which nothing here uses.
+      return { query, release: client.release } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
 
 export function connectPostgres(connectionString: string): Database {
   const parsers = new TypeOverrides();
@@ -22,5 +40,5 @@ export function connectPostgres(connectionString: string): Database {
   });
   pool.on('error', leaveToThePool);
   pool.on('connect', (client) => client.on('error', leaveToThePool));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool: withKeptStatements(pool) }) });
 }

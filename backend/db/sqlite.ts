@@ -1,7 +1,8 @@
 import BetterSqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
-import type { DialectAdapter, SqliteDatabase, SqliteStatement } from 'kysely';
+import type { DialectAdapter, SqliteDatabase } from 'kysely';
 
+import { keepStatements } from './statements';
 import type { Database } from './tables';
 
 // SQLite can roll back a schema change, but Kysely migrates outside a transaction unless told so.
@@ -17,20 +18,9 @@ class TransactionalDialect extends SqliteDialect {
   }
 }
 
-/** Longer statements are batches, which come in too many sizes to keep. */
-const MAX_KEPT_SQL_LENGTH = 1_000;
-
-/** Kysely prepares a statement on every run, which costs more than running it. */
-function keepingStatements(database: BetterSqlite.Database): SqliteDatabase {
-  const kept = new Map<string, SqliteStatement>();
-  return {
-    close: () => database.close(),
-    prepare(sql) {
-      const statement = kept.get(sql) ?? database.prepare(sql);
-      if (sql.length <= MAX_KEPT_SQL_LENGTH) kept.set(sql, statement);
-      return statement;
-    },
-  };
+function withKeptStatements(database: BetterSqlite.Database): SqliteDatabase {
+  const kept = keepStatements((sql) => database.prepare(sql));
+  return { prepare: (sql) => kept(sql) ?? database.prepare(sql), close: () => database.close() };
 }
 
 /** `file` may be `:memory:`. */
@@ -44,6 +34,6 @@ export function connectSqlite(file: string): Database {
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   return new Kysely({
-    dialect: new TransactionalDialect({ database: keepingStatements(database) }),
+    dialect: new TransactionalDialect({ database: withKeptStatements(database) }),
   });
 }
