@@ -1,13 +1,16 @@
+import { idOf } from '../storage/entries';
+import { saveOrFail } from './attempt';
 import type { AccountAnswer, Engine, EngineNeeds, SignInOutcome } from './backupLink';
 import {
   BLANK_NOTES,
   isBackingUp,
+  isOwner,
   wipesApartFrom,
   type Account,
   type BackupNotes,
   type SignInPurpose,
 } from './backupNotes';
-import { isContent, wipesWithDeletions } from './queue';
+import { isContent, queuedDeletions, wipesWithDeletions } from './queue';
 import { SignInRequired, type AuthCode, type SyncApi } from './syncApi';
 
 /** Shows the sign-in page. Resolves to null if the user closes it. */
@@ -21,6 +24,21 @@ interface Arrival {
   token?: string;
 }
 
+function belongsElsewhere(
+  notes: BackupNotes,
+  account: Account
+): notes is BackupNotes & { owner: Account } {
+  return notes.owner !== null && !isOwner(notes, account.userId);
+}
+
+function backingUpTo(account: Account, notes: BackupNotes): BackupNotes {
+  const { era, wipes, notices } = notes;
+  const kept = isOwner(notes, account.userId)
+    ? notes
+    : { ...BLANK_NOTES, wipes, notices, joining: true };
+  return { ...kept, era: era + 1, account, owner: account, purpose: 'backUp', repair: 'queue' };
+}
+
 /** Each change here starts a new era, and the first sync follows from that. */
 export function createAccounts(api: SyncApi, authorize: Authorize, needs: EngineNeeds): Accounts {
   const { records, notebook, clock, mayBackUp, report } = needs;
@@ -30,18 +48,21 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     if (token) await notebook.tokens.add({ userId, token });
   }
 
-  function backingUpTo(account: Account, notes: BackupNotes): Partial<BackupNotes> {
-    const { era, owner } = notes;
-    const signedIn = { era: era + 1, account, owner: account, purpose: 'backUp' } as const;
-    if (owner?.userId === account.userId) return { ...signedIn, repair: 'queue' };
-    return {
-      ...BLANK_NOTES,
-      ...signedIn,
-      repair: 'queue',
-      joining: true,
-      wipes: wipesWithDeletions(notes, records),
-      holdsForeignDeletions: owner !== null,
-    };
+  /** Deletions made in one account's data must never reach another, which may hold the same ids. */
+  async function leaveOwner(): Promise<void> {
+    await notebook.revise((notes) => ({ wipes: wipesWithDeletions(notes, records) }));
+    await saveOrFail(records, [], queuedDeletions(records).map(idOf));
+  }
+
+  async function addDataTo(account: Account): Promise<void> {
+    if (belongsElsewhere(notebook.read(), account)) await leaveOwner();
+    await notebook.revise((notes) => backingUpTo(account, notes));
+  }
+
+  function replaceDataFrom(account: Account, notes: BackupNotes): Promise<void> {
+    const wipes = wipesWithDeletions(notes, records);
+    const joined = backingUpTo(account, { ...notes, wipes, notices: [] });
+    return notebook.erase({ at: clock.now(), keepTombstones: false }, joined);
   }
 
   async function holdCaughtUp<Result>(
@@ -54,18 +75,16 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
   function enter(arrival: Arrival, purpose: SignInPurpose): Promise<SignInOutcome> {
     const { account } = arrival;
     return holdCaughtUp(async (notes) => {
-      const { owner, era } = notes;
       const isRenewal = isBackingUp(notes) && notes.account?.userId === account.userId;
       const backsUp = purpose === 'backUp' || isRenewal;
-      if (backsUp && owner && owner.userId !== account.userId && records.all().some(isContent)) {
+      if (backsUp && belongsElsewhere(notes, account) && records.all().some(isContent)) {
         asking = arrival;
-        report({ accountQuestion: { email: account.email, previousEmail: owner.email } });
+        report({ accountQuestion: { email: account.email, previousEmail: notes.owner.email } });
         return 'asking';
       }
       await keepToken(arrival);
-      await notebook.revise(() =>
-        backsUp ? backingUpTo(account, notes) : { era: era + 1, account, purpose }
-      );
+      if (backsUp) await addDataTo(account);
+      else await notebook.revise(({ era }) => ({ era: era + 1, account, purpose }));
       return 'signedIn';
     });
   }
@@ -78,9 +97,8 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     await holdCaughtUp(async (notes) => {
       // Kept after a cancel too, so that it is revoked like any other spent token.
       await keepToken(arrival);
-      const joined = backingUpTo(arrival.account, notes);
-      if (choice === 'add') await notebook.revise(() => joined);
-      if (choice === 'replace') await notebook.erase(clock.now(), false, () => joined);
+      if (choice === 'add') await addDataTo(arrival.account);
+      if (choice === 'replace') await replaceDataFrom(arrival.account, notes);
     });
   }
 

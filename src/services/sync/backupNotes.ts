@@ -37,8 +37,6 @@ export interface BackupNotes {
   owner: Account | null;
   wipes: QueuedWipe[];
 
-  /** The queued deletions were made under the previous owner, and must not be sent. */
-  holdsForeignDeletions: boolean;
   /** The two steps of the repair: queue every record, then pull everything before pushing. */
   repair: 'queue' | 'pull' | null;
   /** The backup's settings replace the device's, until the first full pull is over. */
@@ -61,7 +59,6 @@ export const BLANK_NOTES: BackupNotes = {
   purpose: 'backUp',
   owner: null,
   wipes: [],
-  holdsForeignDeletions: false,
   repair: null,
   joining: false,
   repairedDamage: [],
@@ -74,6 +71,10 @@ export const BLANK_NOTES: BackupNotes = {
 
 export function isBackingUp({ account, purpose }: BackupNotes): boolean {
   return account !== null && purpose === 'backUp';
+}
+
+export function isOwner({ owner }: BackupNotes, userId: string): boolean {
+  return owner?.userId === userId;
 }
 
 export function wipeFor({ wipes }: BackupNotes, userId: string): QueuedWipe | undefined {

@@ -1,9 +1,9 @@
 import type { IsoTime } from '../../../shared/records';
 import { toIso, toMillis } from '../../../shared/time';
 import type { Attempt } from './attempt';
-import { wipeFor, wipesApartFrom, withWipeKnown, type QueuedWipe } from './backupNotes';
+import { isOwner, wipeFor, wipesApartFrom, withWipeKnown, type QueuedWipe } from './backupNotes';
 import { pushEntries } from './push';
-import { ownsDeletions, queuedDeletions } from './queue';
+import { queuedDeletions } from './queue';
 import type { Caller } from './syncApi';
 
 /** Only the time since the tap is taken from the device, whose clock may be days out. */
@@ -33,16 +33,14 @@ export async function deliverWipe(attempt: Attempt, caller: Caller, userId: stri
     const urges = wipe.carriedIds.map((id) => ({ id, updatedAt: before, deleted: true as const }));
     await api.push({ urges, categories: [], settings: null }, caller);
   }
-  const deletions = await step((notes) =>
-    ownsDeletions(notes, userId) ? queuedDeletions(records) : []
-  );
+  const deletions = await step((notes) => (isOwner(notes, userId) ? queuedDeletions(records) : []));
   await pushEntries(attempt, caller, deletions);
 
   await step(() =>
     notebook.revise((notes) => ({
       wipes: wipesApartFrom(notes, userId),
       // So that the device does not take its own wipe for another's.
-      ...(notes.owner?.userId === userId && withWipeKnown(notes, before)),
+      ...(isOwner(notes, userId) && withWipeKnown(notes, before)),
     }))
   );
 }

@@ -1,3 +1,5 @@
+import '../../config/zod';
+
 import { readApiUrl } from '../../config/apiUrl';
 import { authorizeInBrowser } from '../auth/authorizeInBrowser';
 import type { BackupLink } from './backupLink';

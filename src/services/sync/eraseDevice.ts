@@ -1,7 +1,7 @@
 import type { Records } from '../storage/records';
-import { BLANK_NOTES, wipeFor, wipesApartFrom, type BackupNotes } from './backupNotes';
+import { BLANK_NOTES, isOwner, wipeFor, wipesApartFrom, type BackupNotes } from './backupNotes';
 import type { Notebook } from './notebook';
-import { ownsDeletions, wipesWithDeletions } from './queue';
+import { wipesWithDeletions } from './queue';
 
 function withWipeQueued(notes: BackupNotes, tappedAt: number): BackupNotes {
   if (!notes.account) return notes;
@@ -15,17 +15,17 @@ function withWipeQueued(notes: BackupNotes, tappedAt: number): BackupNotes {
 export async function eraseDevice(records: Records, notebook: Notebook, at: number): Promise<void> {
   await records.whole();
   await notebook.hold((notes) => {
-    const { era, account, purpose, owner, knownWipe } = notes;
-    const keepTombstones = account !== null && ownsDeletions(notes, account.userId);
-    const staysWithOwner = account?.userId === owner?.userId;
+    const { era, account, purpose, owner, knownWipe, wipes } = notes;
+    const staysWithOwner = account !== null && isOwner(notes, account.userId);
     const emptied: BackupNotes = {
       ...BLANK_NOTES,
       era: era + 1,
       account,
       purpose,
-      wipes: keepTombstones ? notes.wipes : wipesWithDeletions(notes, records),
-      ...(staysWithOwner && { owner, knownWipe }),
+      ...(staysWithOwner
+        ? { owner, knownWipe, wipes }
+        : { wipes: wipesWithDeletions(notes, records) }),
     };
-    return notebook.erase(at, keepTombstones, () => withWipeQueued(emptied, at));
+    return notebook.erase({ at, keepTombstones: staysWithOwner }, withWipeQueued(emptied, at));
   });
 }

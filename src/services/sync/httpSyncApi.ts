@@ -11,9 +11,9 @@ import { REQUEST_TIMEOUT_MS, SignInRequired, type Caller, type SyncApi } from '.
 
 const AS_FORM = { 'Content-Type': 'application/x-www-form-urlencoded' };
 // A Wi-Fi login page answers 200 to anything, which must not pass for a deletion.
-const NO_CONTENT: AxiosRequestConfig = { validateStatus: (status) => status === 204 };
+const NO_CONTENT = { validateStatus: (status: number): boolean => status === 204 };
 
-function from({ token, signal }: Caller): AxiosRequestConfig {
+function from({ token, signal }: Caller): Pick<AxiosRequestConfig, 'signal' | 'headers'> {
   return { signal, headers: { Authorization: `Bearer ${token}` } };
 }
 

@@ -2,7 +2,7 @@ import type { Settings } from '../../../shared/records';
 import { createTokenVault, type TokenVault } from '../auth/tokenVault';
 import type { Secrets } from '../secrets';
 import type { KeyValueStore } from '../storage/keyValueStore';
-import type { Records } from '../storage/records';
+import type { EraseRequest, Records } from '../storage/records';
 import { BLANK_NOTES, type BackupNotes } from './backupNotes';
 
 const DOCUMENT = 'backup';
@@ -18,8 +18,8 @@ export interface Notebook {
   isBlank(): boolean;
   /** Rejects if the change is not saved. */
   revise(revision: Revision): Promise<void>;
-  /** Erases every record and revises the notes, as one step. */
-  erase(at: number, keepTombstones: boolean, revision: Revision): Promise<void>;
+  /** Erases every record and replaces the notes, as one step. Blank notes stay blank. */
+  erase(terms: Pick<EraseRequest, 'at' | 'keepTombstones'>, notes: BackupNotes): Promise<void>;
   /** Runs `work` while no tab can change era. It must never wait for the network. */
   hold<Result>(work: (notes: BackupNotes) => Promise<Result> | Result): Promise<Result>;
   /** Runs `work` while no other tab syncs. */
@@ -45,22 +45,18 @@ function revised(stored: unknown, revision: Revision): BackupNotes {
 export function createNotebook(parts: NotebookParts): Notebook {
   const { records, exclusive, secrets, firstSettings } = parts;
   const read = (): BackupNotes => notesIn(records.readDocument(DOCUMENT));
+  const isBlank = (): boolean => records.readDocument(DOCUMENT) === undefined;
 
   return {
     read,
     tokens: createTokenVault(secrets),
-    isBlank: () => records.readDocument(DOCUMENT) === undefined,
+    isBlank,
     revise: (revision) => records.updateDocument(DOCUMENT, (stored) => revised(stored, revision)),
-    erase: (at, keepTombstones, revision) =>
+    erase: (terms, notes) =>
       records.erase({
-        at,
-        keepTombstones,
+        ...terms,
         settings: firstSettings,
-        documents(stored) {
-          const notes = revised(stored(DOCUMENT), revision);
-          const isNeeded = stored(DOCUMENT) !== undefined || notes.account !== null;
-          return isNeeded ? { [DOCUMENT]: notes } : {};
-        },
+        documents: () => (isBlank() ? {} : { [DOCUMENT]: notes }),
       }),
     hold: (work) =>
       exclusive('backup-notes', async () => {

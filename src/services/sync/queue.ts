@@ -2,7 +2,7 @@ import { MAX_RECORDS_PER_PUSH } from '../../../shared/limits';
 import { SETTINGS_ID, UNTOUCHED } from '../../../shared/records';
 import { idOf, liveCategory, liveUrge, type Entry } from '../storage/entries';
 import type { Records } from '../storage/records';
-import type { BackupNotes, QueuedWipe } from './backupNotes';
+import { isOwner, type BackupNotes, type QueuedWipe } from './backupNotes';
 
 export function isTombstone(entry: Entry | undefined): boolean {
   return entry !== undefined && entry.kind !== 'settings' && entry.record.deleted;
@@ -30,19 +30,14 @@ export function countWaiting(records: Records): number {
   return Math.max(0, records.queuedIds().size - Number(hasUntouchedSettingsQueued(records)));
 }
 
-/** Whether the deletions in the queue were made in this account's data. */
-export function ownsDeletions(notes: BackupNotes, userId: string): boolean {
-  return notes.owner?.userId === userId && !notes.holdsForeignDeletions;
-}
-
 /**
  * The queued wipes, for a device that is about to drop its owner's deletions. The owner's wipe
  * takes the newest along: only those can have reached the server too late for its `before`.
  */
 export function wipesWithDeletions(notes: BackupNotes, records: Records): QueuedWipe[] {
   return notes.wipes.map((wipe) => {
-    if (!ownsDeletions(notes, wipe.userId)) return wipe;
-    const ids = [...wipe.carriedIds, ...queuedDeletions(records).map(idOf)];
-    return { ...wipe, carriedIds: ids.slice(-MAX_RECORDS_PER_PUSH) };
+    if (!isOwner(notes, wipe.userId)) return wipe;
+    const ids = new Set([...wipe.carriedIds, ...queuedDeletions(records).map(idOf)]);
+    return { ...wipe, carriedIds: [...ids].slice(-MAX_RECORDS_PER_PUSH) };
   });
 }

@@ -1,9 +1,8 @@
 import { SETTINGS_ID } from '../../../shared/records';
-import { idOf, type Entry } from '../storage/entries';
+import type { Entry } from '../storage/entries';
 import type { Records } from '../storage/records';
 import { saveOrFail, type Attempt } from './attempt';
 import { pullChanges } from './pull';
-import { queuedDeletions } from './queue';
 import type { Caller } from './syncApi';
 
 function queueAgain(records: Records, entries: readonly (Entry | undefined)[]): Promise<void> {
@@ -11,14 +10,6 @@ function queueAgain(records: Records, entries: readonly (Entry | undefined)[]): 
     entry?.queued === false ? { ...entry, queued: true } : []
   );
   return saveOrFail(records, marked);
-}
-
-export async function dropForeignDeletions({ records, notebook, step }: Attempt): Promise<void> {
-  if (!notebook.read().holdsForeignDeletions) return;
-  await step(async () => {
-    await saveOrFail(records, [], queuedDeletions(records).map(idOf));
-    await notebook.revise(() => ({ holdsForeignDeletions: false }));
-  });
 }
 
 /**

@@ -4,13 +4,12 @@ import { isBackingUp } from './backupNotes';
 import { deliverWipe } from './deliverWipe';
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
-import { dropForeignDeletions, repairIfDue } from './repair';
+import { repairIfDue } from './repair';
 import { SignInRequired } from './syncApi';
 
 /** One sync of the signed-in account: a queued wipe, a repair if one is due, push, then pull. */
 export async function syncAccount(attempt: Attempt): Promise<void> {
   const { notebook, clock, signal, step, mayBackUp } = attempt;
-  await dropForeignDeletions(attempt);
   const { account } = notebook.read();
   if (!account) return;
   const token = await step(() => notebook.tokens.newestFor(account.userId));

@@ -1,0 +1,243 @@
+import { DAY, HOUR } from '../../__fixtures__/testDevice';
+import { ANNA, BEN } from './__fixtures__/cloudDevice';
+import { eachTestHasHousehold, settle, type Household } from './__fixtures__/household';
+
+let home: Household;
+eachTestHasHousehold((household) => (home = household));
+
+async function twoDevicesWithData() {
+  const [a, b] = [await home.signedInDevice(), await home.signedInDevice()];
+  await a.app.categories.add({ name: 'Clothes', emoji: '👕' });
+  await a.app.changeSettings({ currency: 'GBP' });
+  const urge = await a.park();
+  await home.sync(a, b);
+  return { a, b, urge };
+}
+
+const cloudNames = () => home.annas.urges.map(({ name }) => name);
+
+test('the device and the cloud copy end up with no records, and Pro stays', async () => {
+  const { a } = await twoDevicesWithData();
+
+  await a.app.deleteAllData();
+  expect(a.state).toMatchObject({ categories: [], urges: new Map() });
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(home.annas.recordCount).toBe(0);
+  expect(a.backup).toMatchObject({
+    account: { email: ANNA },
+    syncState: 'idle',
+    cloudWipeWaiting: false,
+    waitingChanges: 0,
+    notices: [],
+  });
+  expect(a.app.records.all()).toMatchObject([{ kind: 'settings', record: { currency: 'USD' } }]);
+});
+
+test('another device loses its copy and its queued edit, and is told why', async () => {
+  const { a, b, urge } = await twoDevicesWithData();
+  await b.app.urges.edit(b.urge(urge), { note: 'Queued' });
+  await a.app.deleteAllData();
+
+  await home.sync(a, b, a);
+
+  expect([a.urgeNames, b.urgeNames, cloudNames()]).toEqual([[], [], []]);
+  expect(b.state).toMatchObject({ categories: [], settings: { currency: 'USD' } });
+  expect(b.backup.notices).toMatchObject([{ kind: 'wipedElsewhere' }]);
+  await b.app.backup.dismissNotice(b.backup.notices[0]!.id);
+  await home.sync(b);
+  expect(b.backup.notices).toEqual([]);
+});
+
+test('a device that was signed out during the wipe brings nothing back', async () => {
+  const { a, b } = await twoDevicesWithData();
+  await b.app.backup.signOut();
+  await a.app.deleteAllData();
+  await home.sync(a);
+
+  await b.signIn();
+
+  expect(home.annas.recordCount).toBe(0);
+  expect(b.urgeNames).toEqual([]);
+});
+
+test('an offline wipe outlives a restart, and spares what came after the tap', async () => {
+  const { a, b } = await twoDevicesWithData();
+  await b.park({ name: 'Never seen by A' });
+  await home.sync(b);
+  a.now -= 3 * DAY;
+  a.goOffline();
+  await a.app.deleteAllData();
+  home.pass(HOUR);
+  await b.park({ name: 'After the tap' });
+  await b.app.changeSettings({ currency: 'SEK' });
+  await home.sync(b);
+  await a.launch();
+  await a.park({ name: 'A new start' });
+  expect(a.backup.cloudWipeWaiting).toBe(true);
+
+  a.goOnline();
+  await home.sync(a, b);
+
+  for (const device of [a, b]) {
+    expect(device.urgeNames).toEqual(['A new start', 'After the tap']);
+    expect(device.state.settings.currency).toBe('SEK');
+  }
+});
+
+test('a retried wipe keeps its first cut-off, even if the clock is changed', async () => {
+  const { a, b } = await twoDevicesWithData();
+  Object.assign(a.api, { failure: 'answerLost', only: 'deleteAll' });
+  await a.app.deleteAllData();
+  await settle();
+  home.pass(HOUR);
+  await b.park({ name: 'After the tap' });
+  await home.sync(b);
+  a.now -= DAY;
+
+  a.goOnline();
+  await home.sync(a);
+
+  expect(cloudNames()).toEqual(['After the tap']);
+});
+
+test('a wipe does not wait for a hung request, and drops its late answer', async () => {
+  const { a, b } = await twoDevicesWithData();
+  await b.park({ name: 'On its way' });
+  await home.sync(b);
+  Object.assign(a.api, { delayMs: 10_000, only: 'pull', ignoresAbort: true });
+  void a.sync();
+  await settle();
+
+  await a.app.deleteAllData();
+  a.api.only = null;
+  a.goOffline();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(a.urgeNames).toEqual([]);
+});
+
+test('a push that lands after the tap is deleted by id', async () => {
+  const { a } = await twoDevicesWithData();
+  const late = await a.park();
+  a.goOffline();
+  await a.app.deleteAllData();
+  home.pass(5_000);
+  home.annas.push({ urges: [late], categories: [], settings: null });
+
+  a.goOnline();
+  await settle();
+
+  expect(home.annas.recordCount).toBe(0);
+});
+
+test('signing out waits with its revocation until the wipe has arrived', async () => {
+  const { a } = await twoDevicesWithData();
+  a.goOffline();
+  await a.app.deleteAllData();
+  await a.app.backup.signOut();
+  await a.launch();
+  await settle();
+  expect(a.backup).toMatchObject({ account: null, syncState: 'off', cloudWipeWaiting: true });
+  a.api.calls = [];
+
+  a.goOnline();
+  await settle();
+
+  expect(a.api.calls).toEqual(['serverNow', 'deleteAll', 'push', 'revoke']);
+  expect(home.annas.recordCount).toBe(0);
+  expect(a.backup.cloudWipeWaiting).toBe(false);
+});
+
+test('a wipe refused with 401 waits for its own account, and never touches another', async () => {
+  const { a, urge } = await twoDevicesWithData();
+  const late = await a.park({ name: 'Landed late' });
+  const bens = home.cloud.backupOf(BEN);
+  bens.push({ urges: [urge], categories: [], settings: null });
+  home.pass(HOUR);
+  home.cloud.tokens.clear();
+  await a.app.deleteAllData();
+  await a.app.backup.signOut();
+  home.pass(5_000);
+  home.annas.push({ urges: [late], categories: [], settings: null });
+  await settle();
+  expect(a.backup).toMatchObject({ cloudWipeWaiting: true, needsSignIn: true });
+
+  await a.signIn(BEN);
+  expect(bens.urges).toEqual([urge]);
+  expect(cloudNames()).toHaveLength(2);
+
+  await a.signIn(ANNA, 'delete');
+  await settle();
+  expect(home.annas.recordCount).toBe(0);
+  expect(a.urgeNames).toEqual(['Sneakers']);
+});
+
+test('signed out, a wipe is local: it queues nothing and forgets the account', async () => {
+  const { a } = await twoDevicesWithData();
+  await a.app.backup.signOut();
+  await settle();
+  a.api.calls = [];
+
+  await a.app.deleteAllData();
+  await settle();
+
+  expect(a.api.calls).toEqual([]);
+  expect([...a.disk.values.values()].join()).not.toContain(ANNA);
+  await a.signIn();
+  expect(a.urgeNames).toEqual(['Sneakers']);
+});
+
+test('after a refund backup pauses, and deleting still reaches the cloud', async () => {
+  const { a } = await twoDevicesWithData();
+  await a.billing.refund();
+  await a.app.pro.refresh();
+  await a.park({ name: 'Unsent' });
+  await home.sync(a);
+  expect(a.backup).toMatchObject({ syncState: 'off', account: { email: ANNA } });
+  expect(cloudNames()).toEqual(['Sneakers']);
+
+  await a.app.deleteAllData();
+  await settle();
+
+  expect(home.annas.recordCount).toBe(0);
+});
+
+test('notices, and the unreadable downloads behind them, go with the rest', async () => {
+  const { a, urge } = await twoDevicesWithData();
+  home.annas.put('urge', urge.id, { ...urge, name: 'Secret', priceMinor: -1 });
+  await home.sync(a);
+  expect(a.backup.notices).toHaveLength(1);
+  a.goOffline();
+
+  await a.app.deleteAllData();
+
+  expect(a.backup.notices).toEqual([]);
+  expect([...a.disk.values.values()].join()).not.toMatch(/Secret|Sneakers|Clothes/);
+});
+
+test('stopped at any write, a wipe has either not begun or reaches the cloud', async () => {
+  const outcomes = new Set<number>();
+  for (let writesLeft = 0, wasStopped = true; wasStopped; writesLeft += 1) {
+    const person = `${writesLeft}@example.com`;
+    const device = await home.signedInDevice(person);
+    await device.park();
+    await home.sync(device);
+    let countdown = writesLeft;
+    device.disk.fault = (operation) => {
+      if (operation !== 'read' && countdown-- === 0) device.kill();
+    };
+    void device.app.deleteAllData();
+    await settle();
+    wasStopped = countdown < 0;
+    device.disk.fault = () => undefined;
+
+    await device.launch();
+    const keptOnDevice = device.urgeNames.length;
+    await home.sync(device);
+
+    expect(home.cloud.backupOf(person).urges).toHaveLength(keptOnDevice);
+    outcomes.add(keptOnDevice);
+  }
+  expect(outcomes).toEqual(new Set([0, 1]));
+});
