@@ -14,7 +14,10 @@ const inSrc = (folder) => `./src/${folder}`;
 
 const oneWayImports = [
   { target: './src', from: ['./backend', './scripts', './bench', './e2e', './App.tsx'] },
-  { target: [...LAYERS, ...LEAVES].map(inSrc), from: './src/deviceParts.ts' },
+  {
+    target: [...LAYERS, ...LEAVES].map(inSrc),
+    from: ['./src/deviceParts.ts', './src/laterParts.ts'],
+  },
   ...LAYERS.slice(0, -1).map((layer, index) => ({
     target: [...LAYERS.slice(index + 1), ...LEAVES].map(inSrc),
     from: inSrc(layer),
