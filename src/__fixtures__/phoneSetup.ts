@@ -1,1 +1,25 @@
+// Hermes has none of these, so code that leans on one must fail here too.
+for (const method of ['toSorted', 'toSpliced']) Reflect.deleteProperty(Array.prototype, method);
+for (const name of ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale']) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
+Reflect.deleteProperty(globalThis, 'crypto');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+// Without a native layout pass, the list is told the size of a phone's screen and of a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screen = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: screen,
+    measureFirstChildLayout: screen,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+  };
+});
+
 export {};

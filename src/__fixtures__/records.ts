@@ -24,22 +24,59 @@ export interface Contents {
 
 export function anUrge(parkedAt: number, changes: Partial<Urge> = {}): Urge {
   const details = { name: 'Sneakers', priceMinor: 8999, categoryId: null, note: null };
-  return { ...park({ id: randomUUID(), currency: 'USD', coolHours: 72, ...details, ...changes }, parkedAt), ...changes };
+  return {
+    ...park({ id: randomUUID(), currency: 'USD', coolHours: 72, ...details, ...changes }, parkedAt),
+    ...changes,
+  };
 }
 
-export function aDecidedUrge(status: 'kept' | 'bought', decidedAt: number, changes: Partial<Urge> = {}): Urge {
+export function aDecidedUrge(
+  status: 'kept' | 'bought',
+  decidedAt: number,
+  changes: Partial<Urge> = {}
+): Urge {
   const time = toIso(decidedAt);
   return anUrge(decidedAt - 73 * HOUR, { status, decidedAt: time, updatedAt: time, ...changes });
 }
 
-export function aCategory(name: string, cleanSince: number, changes: Partial<Category> = {}): Category {
-  return { ...createCategory(randomUUID(), { name, emoji: '☕', cleanSince }, cleanSince), ...changes };
+export function aCategory(
+  name: string,
+  cleanSince: number,
+  changes: Partial<Category> = {}
+): Category {
+  return {
+    ...createCategory(randomUUID(), { name, emoji: '☕', cleanSince }, cleanSince),
+    ...changes,
+  };
 }
 
-const THINGS = ['Sneakers', 'Oat latte', 'Wool coat', 'Desk lamp', 'Żółta kurtka', 'Mechanical keyboard', 'Face serum', 'Cookbook', 'Crème brûlée torch', 'Board game', 'Linen shirt', 'Headphones'];
+const THINGS = [
+  'Sneakers',
+  'Oat latte',
+  'Wool coat',
+  'Desk lamp',
+  'Żółta kurtka',
+  'Mechanical keyboard',
+  'Face serum',
+  'Cookbook',
+  'Crème brûlée torch',
+  'Board game',
+  'Linen shirt',
+  'Headphones',
+];
 const QUALITIES = ['', '', '', 'Vintage ', 'Green ', 'Another ', 'Limited edition ', 'Small '];
-const NOTES = ['Saw it in a shop window on the way home.', 'I already have two that do the same job.', 'On sale until Sunday, but it always is.'];
-const KINDS = [['Coffee', '☕'], ['Clothes', '👕'], ['Gadgets', '🎧'], ['Books', '📚'], ['Beauty', '💄']] as const;
+const NOTES = [
+  'Saw it in a shop window on the way home.',
+  'I already have two that do the same job.',
+  'On sale until Sunday, but it always is.',
+];
+const KINDS = [
+  ['Coffee', '☕'],
+  ['Clothes', '👕'],
+  ['Gadgets', '🎧'],
+  ['Books', '📚'],
+  ['Beauty', '💄'],
+] as const;
 
 interface HistoryShape {
   urges: number;
@@ -51,13 +88,22 @@ interface HistoryShape {
 }
 
 /** A made-up user's history: about three urges a day, up to twenty years, most of them let go. */
-export function aHistory({ urges, now, seed = 1, waiting = 20, categories = 5 }: HistoryShape): Required<Pick<Contents, 'urges' | 'categories'>> {
+export function aHistory({
+  urges,
+  now,
+  seed = 1,
+  waiting = 20,
+  categories = 5,
+}: HistoryShape): Required<Pick<Contents, 'urges' | 'categories'>> {
   const random = seededRandom(seed);
   const span = Math.min(urges * 8 * HOUR, 7_300 * DAY);
   const start = now - span - 5 * DAY;
   const kinds = Array.from({ length: categories }, (_, index) => {
     const [name, emoji] = KINDS[index % KINDS.length]!;
-    return aCategory(index < KINDS.length ? name : `${name} ${index}`, start - DAY + index, { id: random.uuid(), emoji });
+    return aCategory(index < KINDS.length ? name : `${name} ${index}`, start - DAY + index, {
+      id: random.uuid(),
+      emoji,
+    });
   });
   const details = (): Partial<Urge> => ({
     id: random.uuid(),
@@ -68,7 +114,11 @@ export function aHistory({ urges, now, seed = 1, waiting = 20, categories = 5 }:
     note: random.next() < 0.3 ? random.pick(NOTES) : null,
   });
   const decided = Array.from({ length: urges - waiting }, (_, index) =>
-    aDecidedUrge(random.next() < 0.75 ? 'kept' : 'bought', start + 73 * HOUR + Math.floor((span * index) / urges), details())
+    aDecidedUrge(
+      random.next() < 0.75 ? 'kept' : 'bought',
+      start + 73 * HOUR + Math.floor((span * index) / urges),
+      details()
+    )
   );
   const undecided = Array.from({ length: waiting }, (_, index) =>
     anUrge(now - Math.floor(96 * HOUR * (1 - (index + 0.5) / waiting)), details())
@@ -77,7 +127,10 @@ export function aHistory({ urges, now, seed = 1, waiting = 20, categories = 5 }:
 }
 
 /** A disk as the app's own storage code leaves it after saving these. */
-export async function diskWith({ urges = [], categories = [], settings, isPro }: Contents, disk = new MemoryDisk()) {
+export async function diskWith(
+  { urges = [], categories = [], settings, isPro }: Contents,
+  disk = new MemoryDisk()
+) {
   const storage = disk.connect();
   const records = new StoredRecords(storage);
   await records.open();

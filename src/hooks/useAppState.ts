@@ -40,5 +40,5 @@ export function useCategory(id: string | null | undefined): CategoryGroup | unde
 }
 
 export function useSettling(): boolean {
-  return useStore(useApp().decisions.store, (state) => state.settling);
+  return useStore(useApp().gestures.store, (state) => state.settling);
 }

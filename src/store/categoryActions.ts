@@ -10,7 +10,7 @@ import {
 import { bookOf } from '../domain/ledger';
 import { ensure } from '../domain/refusal';
 import { tombstoneOf } from '../domain/revisions';
-import { liveCategory } from '../services/storage/entries';
+import { liveCategory, type Entry } from '../services/storage/entries';
 import { ensureRoom, type ActionContext } from './actionContext';
 
 export interface CategoryActions {
@@ -20,6 +20,12 @@ export interface CategoryActions {
   /** Its urges are left as they are, and show as uncategorised. */
   remove(id: string): Promise<void>;
 }
+
+const entryOf = (record: Category | Tombstone): Entry => ({
+  kind: 'category',
+  record,
+  queued: true,
+});
 
 export function createCategoryActions(context: ActionContext): CategoryActions {
   const { records, library, pro, newId, act } = context;
@@ -32,23 +38,22 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
     ensure(holder === undefined || holder === owner, 'duplicateName');
   }
 
-  async function save(changed: readonly (Category | Tombstone)[]): Promise<void> {
-    const entries = changed.map((record) => ({ kind: 'category' as const, record, queued: true }));
-    await records.write(entries, { linked: entries.length > 1 });
-  }
-
   async function changeMembers(
     id: string,
     rule: (members: Category[], group: CategoryGroup, now: number) => (Category | Tombstone)[]
   ): Promise<void> {
     // Correcting a start depends on every purchase, however old.
     await records.whole();
-    return act((now) => {
-      const group = library.getState().categoryByMember.get(id);
-      ensure(group !== undefined, 'changed');
-      const members = group.memberIds.flatMap((member) => liveCategory(records.get(member)) ?? []);
-      return save(rule(members, group, now));
-    });
+    await act((now) =>
+      records.apply(() => {
+        const group = library.getState().categoryByMember.get(id);
+        ensure(group !== undefined, 'changed');
+        const members = group.memberIds.flatMap(
+          (member) => liveCategory(records.get(member)) ?? []
+        );
+        return rule(members, group, now).map(entryOf);
+      })
+    );
   }
 
   return {
@@ -59,7 +64,7 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
         ensure(canAdd(), 'needsPro');
         ensureRoom(context);
         const category = createCategory(newId(), { cleanSince: now, ...details }, now);
-        await save([category]);
+        await records.apply(() => [entryOf(category)]);
         return category;
       }),
     edit: (id, changes) =>

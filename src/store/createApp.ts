@@ -20,6 +20,7 @@ import { createBackup } from './backup/createBackup';
 import type { Backup } from './backup/types';
 import { createCategoryActions, type CategoryActions } from './categoryActions';
 import { createDecisions, type Decisions } from './decisions';
+import { createGestures, type Gestures } from './gestures';
 import { createLibrary, type Library } from './library';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
@@ -50,6 +51,7 @@ export interface App {
   library: Library;
   pro: Pro;
   urges: UrgeActions;
+  gestures: Gestures;
   decisions: Decisions;
   categories: CategoryActions;
   changeSettings: ChangeSettings;
@@ -72,7 +74,7 @@ export function createApp(parts: AppParts): App {
   records.subscribe((changedIds) => changedIds.length > 0 && ticker.tick());
   const library = createLibrary(records, firstSettings);
   const pro = createPro(parts.billing);
-  const reminders = createReminders(notifier, library, clock);
+  const reminders = createReminders(notifier, library, ticker, clock);
   const backup = createBackup({
     records,
     exclusive: storage.exclusive,
@@ -88,6 +90,7 @@ export function createApp(parts: AppParts): App {
   const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
   const context: ActionContext = { records, library, pro, newId, act };
   const urges = createUrgeActions(context);
+  const gestures = createGestures();
 
   let running: (() => void)[] = [];
 
@@ -128,7 +131,8 @@ export function createApp(parts: AppParts): App {
     library,
     pro,
     urges,
-    decisions: createDecisions({ urges, library, haptics, clock }),
+    gestures,
+    decisions: createDecisions({ urges, gestures, library, haptics, clock }),
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),
     reminders,

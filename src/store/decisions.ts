@@ -5,11 +5,9 @@ import { levelProgress, xpForKeeping } from '../domain/levels';
 import type { Decision } from '../domain/urges';
 import type { Clock } from '../services/clock';
 import type { Haptics } from '../services/haptics';
+import type { Gestures } from './gestures';
 import type { Library } from './library';
 import type { UrgeActions } from './urgeActions';
-
-/** Longer than a double tap, and shorter than it takes to read the next card. */
-const SETTLE_MS = 500;
 
 export interface RecentDecision {
   urge: Urge;
@@ -21,8 +19,6 @@ export interface RecentDecision {
 export interface DecisionsState {
   /** What the undo bar shows. */
   recent: RecentDecision | null;
-  /** While true, buttons that may have moved under the finger take no taps. */
-  settling: boolean;
 }
 
 /** Deciding as the screens do it: one urge per gesture, with feedback and a way back. */
@@ -38,27 +34,15 @@ export interface Decisions {
 
 interface Needs {
   urges: UrgeActions;
+  gestures: Gestures;
   library: Library;
   haptics: Haptics;
   clock: Clock;
 }
 
-export function createDecisions({ urges, library, haptics, clock }: Needs): Decisions {
-  const store = createStore<DecisionsState>(() => ({ recent: null, settling: false }));
+export function createDecisions({ urges, gestures, library, haptics, clock }: Needs): Decisions {
+  const store = createStore<DecisionsState>(() => ({ recent: null }));
   const dismiss = (): void => store.setState({ recent: null });
-  let gestureUnderWay = false;
-
-  async function oneGesture(action: () => Promise<unknown>): Promise<void> {
-    if (gestureUnderWay || store.getState().settling) return;
-    gestureUnderWay = true;
-    try {
-      await action();
-      store.setState({ settling: true });
-      setTimeout(() => store.setState({ settling: false }), SETTLE_MS);
-    } finally {
-      gestureUnderWay = false;
-    }
-  }
 
   function announce(urge: Urge): void {
     const xpGained = urge.status === 'kept' ? xpForKeeping(urge) : 0;
@@ -81,10 +65,10 @@ export function createDecisions({ urges, library, haptics, clock }: Needs): Deci
     announce,
     dismiss,
     decide: (shown, decision) =>
-      oneGesture(async () => announce(await urges.decide(shown, decision))),
-    waitAgain: (shown) => oneGesture(() => urges.waitAgain(shown)),
+      gestures.once(async () => announce(await urges.decide(shown, decision))),
+    waitAgain: (shown) => gestures.once(() => urges.waitAgain(shown)),
     undo: (shown) =>
-      oneGesture(async () => {
+      gestures.once(async () => {
         const { recent } = store.getState();
         await urges.undo(shown, recent?.urge.id === shown.id ? recent.madeAt : undefined);
         haptics.acknowledge();

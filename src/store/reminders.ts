@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { reminderChanges } from '../domain/reminders';
+import { reminderChanges, remindersFor } from '../domain/reminders';
 import type { Clock } from '../services/clock';
 import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
 import type { Library } from './library';
+import type { Ticker } from './ticker';
 
 export interface RemindersState {
   permission: NotificationPermission;
@@ -22,9 +23,15 @@ export interface Reminders {
   start(): () => void;
 }
 
-export function createReminders(notifier: Notifier, library: Library, clock: Clock): Reminders {
+export function createReminders(
+  notifier: Notifier,
+  library: Library,
+  ticker: Ticker,
+  clock: Clock
+): Reminders {
   const store = createStore<RemindersState>(() => ({ permission: 'undecided', failed: false }));
   const oneAtATime = new Mutex();
+  let nextDue = Infinity;
 
   async function matchUrges(): Promise<void> {
     const [permission, scheduled] = await Promise.all([
@@ -36,6 +43,7 @@ export function createReminders(notifier: Notifier, library: Library, clock: Clo
     // Records that could not be read are no reason to cancel their reminders.
     if (status.phase !== 'open') return;
     const waiting = permission === 'granted' && settings.notificationsOn ? ledger.waiting : [];
+    nextDue = remindersFor(waiting, clock.now())[0]?.at ?? Infinity;
     const { cancel, schedule } = reminderChanges(scheduled, waiting, clock.now());
     for (const urgeId of cancel) await notifier.cancel(urgeId);
     for (const reminder of schedule) await notifier.schedule(reminder);
@@ -61,13 +69,19 @@ export function createReminders(notifier: Notifier, library: Library, clock: Clo
     askPermission: () => noteOutcome(prompt()),
     start() {
       void reconcile();
-      return library.subscribe((state, previous) => {
+      // One that falls due makes room for the next beyond the platform's limit.
+      const stopTicks = ticker.store.subscribe(({ now }) => now >= nextDue && void reconcile());
+      const stopChanges = library.subscribe((state, previous) => {
         const changed =
           state.ledger.waiting !== previous.ledger.waiting ||
           state.settings !== previous.settings ||
           state.status.phase !== previous.status.phase;
         if (changed) void reconcile();
       });
+      return () => {
+        stopTicks();
+        stopChanges();
+      };
     },
   };
 }

@@ -20,7 +20,12 @@ export function createChangeSettings({
         ensure(isCoolHours(hours), 'coolHoursRange');
         ensure(pro.allows({ to: 'coolFor', hours }), 'needsPro');
       }
-      const record = revise(library.getState().settings, changes, now);
-      await records.write([{ kind: 'settings', record, queued: true }]);
+      await records.apply(() => [
+        {
+          kind: 'settings',
+          record: revise(library.getState().settings, changes, now),
+          queued: true,
+        },
+      ]);
     });
 }

@@ -32,8 +32,9 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
 
   function save<Saved extends Urge | Tombstone>(rule: (now: number) => Saved): Promise<Saved> {
     return act(async (now) => {
-      const record = rule(now);
-      await records.write([{ kind: 'urge', record, queued: true }]);
+      const [{ record }] = await records.apply(
+        () => [{ kind: 'urge', record: rule(now), queued: true }] as const
+      );
       return record;
     });
   }

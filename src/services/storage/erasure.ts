@@ -24,9 +24,13 @@ export interface Erasure {
 /** This one write decides it: from here on, every launch and save finishes the erasure first. */
 export async function beginErasure(storage: KeyValueStore, erasure: Erasure): Promise<void> {
   const { survivors, ...terms } = erasure;
-  // Dropping the cache makes room for the marker when storage is full.
-  await storage.remove([SUMMARY_KEY]);
-  await storage.write(ERASURE_KEY, pack([terms, ...survivors.map(toRow)]));
+  const marker = pack([terms, ...survivors.map(toRow)]);
+  await storage.write(ERASURE_KEY, marker).catch(async () => {
+    // A full device is a good reason to delete everything, so the urges go first to make room.
+    const urgeKeys = (await storage.keys()).filter((key) => isKeyOfKind(key, 'urge'));
+    await storage.remove([SUMMARY_KEY, ...urgeKeys]);
+    await storage.write(ERASURE_KEY, marker);
+  });
 }
 
 async function leaveTombstones(storage: KeyValueStore, key: string, at: number): Promise<void> {

@@ -15,12 +15,14 @@ export interface Change {
   base: StoredEntry | undefined;
   /** Part of an action that changes several records. */
   linked: boolean;
+  /** Dropped if another tab changed the record first, for the action to be made again. */
+  yields?: boolean;
 }
 
-/** False when another tab changed the record first and the merge rule keeps that change. */
-function stillApplies({ next, base }: Change, stored: StoredEntry | undefined): boolean {
+/** False when another tab changed the record first, and that change stands. */
+function stillApplies({ next, base, yields }: Change, stored: StoredEntry | undefined): boolean {
   if (next === null || isSameEntry(stored, base)) return true;
-  if (stored === undefined) return false;
+  if (stored === undefined || yields) return false;
   if (next.kind === 'document' || stored.kind === 'document') return true;
   return supersedes(next.record, stored.record);
 }

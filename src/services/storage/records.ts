@@ -39,9 +39,14 @@ export interface Records {
   /**
    * Stores entries and takes `removedIds` off the device. Listeners hear of it once storage has
    * answered. Resolves to false if it is not saved yet; it stays in memory and goes with the next
-   * `write` or `save`. With `linked`, a stop midway leaves all of the entries or none.
+   * `write` or `save`.
    */
   write(entries: readonly Entry[], options?: WriteOptions): Promise<boolean>;
+  /**
+   * Writes what a user's action makes of the current records: all of it or, after a stop midway,
+   * none. If another tab changed one of them first, `rule` runs again on that tab's result.
+   */
+  apply<Made extends readonly Entry[]>(rule: () => Made): Promise<Made>;
   /** Tries again to save what is only in memory. */
   save(): Promise<boolean>;
   /** Reads whatever other tabs have written, without waiting to hear from them. */
@@ -52,7 +57,7 @@ export interface Records {
   updateDocument(name: string, update: (current: unknown) => unknown): Promise<void>;
   /** Keeps a download that could not be read. */
   keepUnreadable(name: string, text: string): Promise<void>;
-  /** Removes all content, or rejects having removed none. A stop midway is finished at launch. */
+  /** Removes all content, or rejects. A stop midway is finished at launch. */
   erase(request: EraseRequest): Promise<void>;
 
   /** Called after any change to records, documents or status, with the records' ids. */
@@ -61,5 +66,4 @@ export interface Records {
 
 export interface WriteOptions {
   removedIds?: readonly string[];
-  linked?: boolean;
 }

@@ -2,6 +2,7 @@ import { EMPTY_TALLY, isSameTally, subtractTally, type Tally } from '../../domai
 import { Buckets } from './buckets';
 import { commit } from './commit';
 import { documentEntry, idOf, type Entry } from './entries';
+import { isSameEntry } from './entryRows';
 import { beginErasure, finishErasure } from './erasure';
 import { readJournal } from './journal';
 import {
@@ -13,7 +14,7 @@ import {
   SUMMARY_KEY,
 } from './keys';
 import type { KeyValueStore } from './keyValueStore';
-import type { Change } from './placement';
+import { PendingChanges } from './pendingChanges';
 import type { EraseRequest, Records, RecordsStatus, WriteOptions } from './records';
 import { damagedCopies, setAside } from './setAside';
 import { covers, extendSummary, isWorthExtending, readSummary, tallyOfEntries } from './summary';
@@ -25,7 +26,7 @@ const BUCKETS_PER_STEP = 8;
 
 export class StoredRecords implements Records {
   private readonly buckets: Buckets;
-  private readonly pending = new Map<string, Change>();
+  private readonly pending: PendingChanges;
   private readonly queued = new Set<string>();
   private readonly listeners = new Set<(changedIds: readonly string[]) => void>();
   private unreadKeys = new Set<string>();
@@ -35,6 +36,7 @@ export class StoredRecords implements Records {
 
   constructor(private readonly storage: KeyValueStore) {
     this.buckets = new Buckets(storage);
+    this.pending = new PendingChanges(this.buckets);
   }
 
   async open(): Promise<void> {
@@ -59,13 +61,13 @@ export class StoredRecords implements Records {
   }
 
   get(id: string): Entry | undefined {
-    const change = this.pending.get(id);
+    const change = this.pending.byId.get(id);
     const entry = change ? change.next : this.buckets.entry(id);
     return entry && entry.kind !== 'document' ? entry : undefined;
   }
 
   all(): Entry[] {
-    const ids = new Set([...this.buckets.ids(), ...this.pending.keys()]);
+    const ids = new Set([...this.buckets.ids(), ...this.pending.byId.keys()]);
     return [...ids].map((id) => this.get(id)).filter((entry) => entry !== undefined);
   }
 
@@ -73,13 +75,19 @@ export class StoredRecords implements Records {
     return this.queued;
   }
 
-  write(
-    entries: readonly Entry[],
-    { removedIds = [], linked = false }: WriteOptions = {}
-  ): Promise<boolean> {
-    for (const entry of entries) this.hold(idOf(entry), entry, linked);
-    for (const id of removedIds) this.hold(id, null, false);
+  write(entries: readonly Entry[], { removedIds = [] }: WriteOptions = {}): Promise<boolean> {
+    for (const next of entries) this.pending.hold(idOf(next), { next, linked: false });
+    for (const id of removedIds) this.pending.hold(id, { next: null, linked: false });
     return this.save();
+  }
+
+  async apply<Made extends readonly Entry[]>(rule: () => Made): Promise<Made> {
+    const entries = rule();
+    for (const next of entries)
+      this.pending.hold(idOf(next), { next, linked: entries.length > 1, yields: true });
+    await this.save();
+    const stands = (entry: Entry): boolean => isSameEntry(this.get(idOf(entry)), entry);
+    return entries.every(stands) ? entries : this.apply(rule);
   }
 
   async save(): Promise<boolean> {
@@ -87,8 +95,8 @@ export class StoredRecords implements Records {
       await this.locked((keys) => this.savePending(keys));
       return true;
     } catch {
-      for (const id of this.pending.keys()) this.buckets.changedIds.add(id);
-      this.publish({ unsaved: this.pending.size > 0 });
+      this.pending.showUnsaved();
+      this.publish({ unsaved: this.pending.byId.size > 0 });
       return false;
     }
   }
@@ -125,9 +133,13 @@ export class StoredRecords implements Records {
       await beginErasure(this.storage, {
         ...terms,
         survivors: [{ kind: 'settings', record: settings, queued: true }, ...survivors],
+      }).catch(async (error: unknown) => {
+        // It may have removed urges to make room.
+        await this.reread(keys);
+        this.publish();
+        throw error;
       });
-      for (const id of this.pending.keys()) this.buckets.changedIds.add(id);
-      this.pending.clear();
+      this.pending.settle(new Map(this.pending.byId));
       await this.readOrStop(() => this.completeErasure());
     });
   }
@@ -137,24 +149,13 @@ export class StoredRecords implements Records {
     return () => this.listeners.delete(listener);
   }
 
-  private hold(id: string, next: Entry | null, linked: boolean): void {
-    const earlier = this.pending.get(id);
-    const base = earlier ? earlier.base : this.buckets.entry(id);
-    this.pending.set(id, { next, base, linked: linked || earlier?.linked === true });
-  }
-
   private async savePending(storedKeys: readonly string[]): Promise<void> {
     const { storage, buckets, unreadKeys } = this;
     const hadDamage = buckets.damaged.size > 0;
-    if (this.pending.size === 0 && !hadDamage) return;
-    const changes = new Map(this.pending);
+    if (this.pending.byId.size === 0 && !hadDamage) return;
+    const changes = new Map(this.pending.byId);
     const summary = await commit({ storage, buckets, storedKeys, unreadKeys, changes });
-    for (const [id, change] of changes) {
-      const latest = this.pending.get(id);
-      if (latest === change) this.pending.delete(id);
-      else if (latest) latest.base = buckets.entry(id);
-      buckets.changedIds.add(id);
-    }
+    this.pending.settle(changes);
     const damage = hadDamage ? damagedCopies(await storage.keys()) : this.state.damage;
     this.state = { ...this.state, unsaved: false, damage };
     if (isWorthExtending(summary, buckets)) {
@@ -176,7 +177,8 @@ export class StoredRecords implements Records {
       );
       await this.reread([...keys, ...this.buckets.keys()]);
       if (keys.includes(JOURNAL_KEY)) {
-        for (const [id, change] of await readJournal(this.storage)) this.pending.set(id, change);
+        for (const [id, change] of await readJournal(this.storage))
+          this.pending.byId.set(id, change);
       }
       const alreadyRead = this.buckets.keys().filter((key) => covers(summary, key));
       const unread = subtractTally(summary.tally, this.tallyOfBuckets(alreadyRead));
@@ -199,7 +201,7 @@ export class StoredRecords implements Records {
     const summaryWasWrong = !isSameTally(this.state.unread ?? EMPTY_TALLY, EMPTY_TALLY);
     this.publish({ unread: null });
     if (summaryWasWrong) await this.updateSummary(() => this.storage.remove([SUMMARY_KEY]));
-    if (this.pending.size > 0 || this.buckets.damaged.size > 0) await this.save();
+    if (this.pending.byId.size > 0 || this.buckets.damaged.size > 0) await this.save();
   }
 
   private tallyOfBuckets(keys: readonly string[]): Tally {
