@@ -48,7 +48,7 @@ export const en = {
   },
   urge: {
     title: 'Urge',
-    status: { cooling: 'Cooling off', ready: 'Ready to decide', kept: 'Let go', bought: 'Bought' },
+    status: { cooling: 'Cooling off', ready: 'Ready to decide', kept: 'Kept', bought: 'Bought' },
     yourNote: 'Your note',
     waited: 'You waited {{time}}',
     stillWant: 'Still want it?',
@@ -118,7 +118,7 @@ export const en = {
     standard: '{{count}} hours',
     readyAt: 'Ready to decide {{time}}',
     alreadyOver: 'That ended {{time}}, so it will be ready at once',
-    locked: 'Pro lets you choose from 24 hours to 14 days',
+    locked: 'Choose any length with Pro',
   },
   unsaved: {
     title: 'Discard what you typed?',
@@ -370,7 +370,7 @@ export const en = {
       categories: 'Unlimited categories',
       themes: 'All ten themes',
       backup: 'Cloud backup and sync',
-      lengths: 'Cooling lengths from 24 hours to 14 days',
+      lengths: 'Waits from 24 hours to 14 days',
       export: 'CSV export',
     },
     noPayment: 'This version takes no payment: Buy unlocks Pro for nothing.',

@@ -33,3 +33,18 @@ body {
 [tabindex='-1']:focus-visible {
   outline: none;
 }
+
+/* Tailwind's own placeholder grey is too faint on white. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--outline);
+}
+
+/* A list reuses its rows out of order. This keeps Tab and screen readers in the order shown. */
+:has(> [data-row]) {
+  reading-flow: source-order;
+}
+
+[data-row] {
+  reading-order: attr(data-row type(<integer>));
+}

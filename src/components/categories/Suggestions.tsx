@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { findByName } from '../../domain/categories';
 import { useApp } from '../../hooks/useApp';
-import { useLibrary } from '../../hooks/useAppState';
+import { useLibrary, useSettling } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { Pill } from '../common/Pill';
@@ -19,7 +19,8 @@ const SUGGESTED = [
 ] as const;
 
 export function Suggestions(): ReactElement | null {
-  const { categories } = useApp();
+  const { categories, gestures } = useApp();
+  const isSettling = useSettling();
   const attempt = useAttempt();
   const existing = useLibrary((state) => state.categories);
   const offered = SUGGESTED.map(([key, emoji]) => ({
@@ -39,7 +40,8 @@ export function Suggestions(): ReactElement | null {
             label={name}
             spokenLabel={t('categories.addSuggestion', { name })}
             emoji={emoji}
-            onPress={() => void attempt(categories.add({ name, emoji }))}
+            disabled={isSettling}
+            onPress={() => void attempt(gestures.once(() => categories.add({ name, emoji })))}
           />
         ))}
       </View>

@@ -44,6 +44,7 @@ export function CategoryOverview({ category }: { category: CategoryGroup }): Rea
       <View className="flex-row flex-wrap gap-sm">
         <StatTile
           label={t('category.bestStreak')}
+          testID="best-run"
           value={t('time.days', { count: streak.bestDays })}
         />
         <StatTile label={t('category.kept')} value={formats.money(amountIn(tally.kept, currency))}>

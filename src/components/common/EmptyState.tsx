@@ -19,7 +19,7 @@ export function EmptyState({ glyph, title, help, level, children }: Props): Reac
       <View className="mb-sm rounded-pill bg-wash p-lg">
         <Icon glyph={glyph} tone="accent" size={40} />
       </View>
-      <Text variant="heading" level={level} className="text-center">
+      <Text variant="heading" level={level} className="text-center web:text-balance">
         {title}
       </Text>
       {help && (

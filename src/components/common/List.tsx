@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 const GUTTERS = { paddingHorizontal: 24, paddingBottom: 24 };
 /** Rows change because the user changed them, and the view should not jump to follow an old one. */
@@ -14,10 +15,19 @@ export interface ListRow {
 const idOf = (row: ListRow): string => row.id;
 const typeOf = (row: ListRow): string => row.type;
 
+/** About a row beyond each edge: enough to scroll and tab into, and little to draw. */
+const DRAW_DISTANCE = 120;
+
+function Cell({ index, ...props }: ViewProps & { index: number }): ReactElement {
+  return <View dataSet={{ row: index }} {...props} />;
+}
+
 /** Mounts only the rows in view. */
 export function List<Row extends ListRow>(props: FlashListProps<Row>): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={Cell}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={idOf}
       getItemType={typeOf}
       contentContainerStyle={GUTTERS}

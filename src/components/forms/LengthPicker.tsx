@@ -18,7 +18,13 @@ interface WheelProps {
 function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
   const { ink, card, muted } = usePalette();
   const webBox = Platform.select({
-    web: { fontSize: '1rem' as never, borderWidth: 0, borderRadius: 8, paddingHorizontal: 12 },
+    web: {
+      fontSize: '1rem' as never,
+      fontFamily: 'System',
+      borderWidth: 0,
+      borderRadius: 8,
+      paddingHorizontal: 12,
+    },
   });
   return (
     <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card">

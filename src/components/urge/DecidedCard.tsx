@@ -1,18 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { priceOf } from '../../domain/tally';
 import { canUndo, type DecidedUrge } from '../../domain/urges';
 import { useApp, useFormats } from '../../hooks/useApp';
-import { useSettling } from '../../hooks/useAppState';
+import { useCategory, useSettling } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { EmojiTile } from '../common/EmojiTile';
 import { IconButton } from '../common/IconButton';
 import { TrashIcon } from '../common/icons';
+import { Text } from '../common/Text';
 import { OpenUrge } from './OpenUrge';
-import { UrgeSummary } from './UrgeSummary';
 
 function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
   const { decisions } = useApp();
@@ -36,13 +38,29 @@ interface Props {
 
 export const DecidedCard = memo(function DecidedCard({ urge, onDelete }: Props): ReactElement {
   const formats = useFormats();
+  const category = useCategory(urge.categoryId);
   const isUndoable = useNow((now) => canUndo(urge, now));
   const state = `${t(`urge.status.${urge.status}`)} · ${formats.time(urge.decidedAt, onDelete ? 'day' : 'date')}`;
   return (
     <Card flush testID="history-row" className="mb-sm">
       <View className="flex-row items-center">
-        <OpenUrge urge={urge} state={state} className={onDelete ? '-mr-md flex-1' : 'flex-1'}>
-          <UrgeSummary urge={urge} caption={state} compact />
+        <OpenUrge urge={urge} state={state} className={onDelete ? '-mr-[12px] flex-1' : 'flex-1'}>
+          <View className="flex-row items-center gap-[12px]">
+            <EmojiTile emoji={category?.emoji} />
+            <View className="flex-1">
+              <Text variant="strong" numberOfLines={2}>
+                {urge.name}
+              </Text>
+              <View className="flex-row flex-wrap items-baseline justify-between gap-x-sm">
+                <Text variant="caption" tone="muted">
+                  {state}
+                </Text>
+                <Text variant="strong" tone={urge.status === 'kept' ? 'accent' : 'muted'} tabular>
+                  {formats.money(priceOf(urge))}
+                </Text>
+              </View>
+            </View>
+          </View>
         </OpenUrge>
         {onDelete && (
           <IconButton

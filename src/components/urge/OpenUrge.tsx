@@ -19,7 +19,7 @@ interface Props {
 /** The part of a card that opens its urge. */
 export function OpenUrge({ urge, state, className = '', children }: Props): ReactElement {
   const navigation = useNavigation();
-  const { decisions } = useApp();
+  const { gestures } = useApp();
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
   const spoken = [
@@ -33,7 +33,7 @@ export function OpenUrge({ urge, state, className = '', children }: Props): Reac
       aria-label={spoken.join(', ')}
       className={`gap-[12px] rounded-card p-md ${className}`}
       onPress={() =>
-        !decisions.store.getState().settling && navigation.navigate('Urge', { id: urge.id })
+        !gestures.store.getState().settling && navigation.navigate('Urge', { id: urge.id })
       }>
       {children}
     </Touchable>

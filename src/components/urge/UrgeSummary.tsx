@@ -9,15 +9,8 @@ import { t } from '../../i18n';
 import { EmojiTile } from '../common/EmojiTile';
 import { Text } from '../common/Text';
 
-interface Props {
-  urge: Urge;
-  /** Shown under the name in place of the category. */
-  caption?: string;
-  compact?: boolean;
-}
-
-/** The top line of every urge card. With large text the price drops below the name. */
-export function UrgeSummary({ urge, caption, compact }: Props): ReactElement {
+/** The top line of a waiting urge's card. With large text the price drops below the name. */
+export function UrgeSummary({ urge }: { urge: Urge }): ReactElement {
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
   return (
@@ -28,10 +21,10 @@ export function UrgeSummary({ urge, caption, compact }: Props): ReactElement {
           {urge.name}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
-          {caption ?? category?.name ?? t('common.uncategorised')}
+          {category?.name ?? t('common.uncategorised')}
         </Text>
       </View>
-      <Text variant={compact ? 'strong' : 'heading'} tabular className="ml-auto">
+      <Text variant="heading" tabular className="ml-auto">
         {formats.money(priceOf(urge))}
       </Text>
     </View>

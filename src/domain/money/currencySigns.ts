@@ -3,7 +3,7 @@ import { CURRENCIES, type Currency } from '../../../shared/currencies';
 /** How each currency is written in shops, besides its code. Forms show the first. */
 const SIGNS: Record<Currency, readonly [string, ...string[]]> = {
   EUR: ['€', 'euro', 'euros'],
-  GBP: ['£', 'GB£'],
+  GBP: ['£', 'GB£', '£GB'],
   CHF: ['CHF', 'Fr', 'SFr'],
   SEK: ['kr', 'Skr', 'kronor'],
   NOK: ['kr', 'Nkr', 'kroner'],
@@ -14,7 +14,7 @@ const SIGNS: Record<Currency, readonly [string, ...string[]]> = {
   HUF: ['Ft', 'forint'],
   RON: ['lei', 'leu'],
   BGN: ['лв', 'лева', 'lv'],
-  USD: ['$', 'US$', '$US', 'dollar', 'dollars'],
+  USD: ['$', 'US$', '$US', 'щд', 'dollar', 'dollars'],
   CAD: ['$', 'CA$', 'C$', 'Can$', 'CDN$', '$CA', 'dollar', 'dollars'],
 };
 

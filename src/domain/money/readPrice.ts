@@ -30,13 +30,17 @@ const MARK_AS_DECIMAL = /^(.*\d) ?([€:]) ?(\d\d)$/;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
 
 function tidy(text: string): string {
-  return text
-    .replace(/[’‘ʼ´`]/g, "'")
-    .normalize('NFKC')
-    .replace(INVISIBLE, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return (
+    text
+      .replace(/[’‘ʼ´`]/g, "'")
+      // Normalising would turn `12²` into 122.
+      .replace(/[²³¹\u2070-\u2089]/g, '?')
+      .normalize('NFKC')
+      .replace(INVISIBLE, '')
+      .replace(/[\u2010-\u2015\u2212]/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
 }
 
 function problemWithSigns(signs: readonly string[], currency: Currency): PriceProblem | undefined {
