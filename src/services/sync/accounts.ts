@@ -10,7 +10,7 @@ import {
   type BackupNotes,
   type SignInPurpose,
 } from './backupNotes';
-import { isContent, queuedDeletions, wipesWithDeletions } from './queue';
+import { isContent, queuedDeletions } from './queue';
 import { SignInRequired, type AuthCode, type SyncApi } from './syncApi';
 
 /** Shows the sign-in page. Resolves to null if the user closes it. */
@@ -48,20 +48,16 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     if (token) await notebook.tokens.add({ userId, token });
   }
 
-  /** Deletions made in one account's data must never reach another, which may hold the same ids. */
-  async function leaveOwner(): Promise<void> {
-    await notebook.revise((notes) => ({ wipes: wipesWithDeletions(notes, records) }));
-    await saveOrFail(records, [], queuedDeletions(records).map(idOf));
-  }
-
   async function addDataTo(account: Account): Promise<void> {
-    if (belongsElsewhere(notebook.read(), account)) await leaveOwner();
+    if (belongsElsewhere(notebook.read(), account)) {
+      // Deletions made in one account must never reach another, which may hold the same ids.
+      await saveOrFail(records, [], queuedDeletions(records).map(idOf));
+    }
     await notebook.revise((notes) => backingUpTo(account, notes));
   }
 
-  function replaceDataFrom(account: Account, notes: BackupNotes): Promise<void> {
-    const wipes = wipesWithDeletions(notes, records);
-    const joined = backingUpTo(account, { ...notes, wipes, notices: [] });
+  function replaceDataFrom(account: Account): Promise<void> {
+    const joined = { ...backingUpTo(account, notebook.read()), notices: [] };
     return notebook.erase({ at: clock.now(), keepTombstones: false }, joined);
   }
 
@@ -94,11 +90,11 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     if (!arrival) return;
     asking = undefined;
     report({ accountQuestion: null });
-    await holdCaughtUp(async (notes) => {
+    await holdCaughtUp(async () => {
       // Kept after a cancel too, so that it is revoked like any other spent token.
       await keepToken(arrival);
       if (choice === 'add') await addDataTo(arrival.account);
-      if (choice === 'replace') await replaceDataFrom(arrival.account, notes);
+      if (choice === 'replace') await replaceDataFrom(arrival.account);
     });
   }
 

@@ -22,7 +22,7 @@ export type RunAttempt = (
 
 export function createAttemptRunner(api: SyncApi, needs: EngineNeeds): RunAttempt {
   const { records, notebook } = needs;
-  // Rereading every bucket is slow, so it is done only if the notes have moved since this tab's turn.
+  // Rereading every bucket is slow, so it waits until the notes have moved since this tab's turn.
   let left: Pick<BackupNotes, 'era' | 'cursor'> = notebook.read();
 
   async function begin(notes: BackupNotes): Promise<number> {

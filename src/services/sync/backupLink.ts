@@ -29,7 +29,7 @@ export interface EngineNeeds {
 export interface Engine {
   /** Resolves after an attempt that began after the call, whatever came of it. */
   sync(): Promise<void>;
-  /** Waits a moment first, so that a burst of changes goes up together. */
+  /** Waits a moment, so that a burst of changes goes up together, or for a retry that is due. */
   syncSoon(): void;
   /** Abandons the request under way and any open question, then syncs. */
   restart(): Promise<void>;

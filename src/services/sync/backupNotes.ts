@@ -15,8 +15,8 @@ export interface QueuedWipe {
   tappedAt: number;
   /** The tap by the server's clock. Fixed once, so that a retry removes nothing newer. */
   before: IsoTime | null;
-  /** Its deletions, once the device has moved on and no longer holds them as records. */
-  carriedIds: string[];
+  /** Deleted by id even if their tombstones are lost, as they are in an account change. */
+  recentIds: string[];
 }
 
 /** Holds no text of the user's, so that none outlives its urge. */

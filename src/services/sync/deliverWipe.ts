@@ -1,5 +1,6 @@
-import type { IsoTime } from '../../../shared/records';
+import type { IsoTime, Tombstone } from '../../../shared/records';
 import { toIso, toMillis } from '../../../shared/time';
+import { idOf } from '../storage/entries';
 import type { Attempt } from './attempt';
 import { isOwner, wipeFor, wipesApartFrom, withWipeKnown, type QueuedWipe } from './backupNotes';
 import { pushEntries } from './push';
@@ -29,12 +30,13 @@ export async function deliverWipe(attempt: Attempt, caller: Caller, userId: stri
   await api.deleteAll(before, caller);
 
   // A push that was on its way at the tap lands after `before`, so its records are deleted by id.
-  if (wipe.carriedIds.length > 0) {
-    const urges = wipe.carriedIds.map((id) => ({ id, updatedAt: before, deleted: true as const }));
-    await api.push({ urges, categories: [], settings: null }, caller);
-  }
-  const deletions = await step((notes) => (isOwner(notes, userId) ? queuedDeletions(records) : []));
-  await pushEntries(attempt, caller, deletions);
+  const queued = await step((notes) => (isOwner(notes, userId) ? queuedDeletions(records) : []));
+  const queuedIds = new Set(queued.map(idOf));
+  const urges = wipe.recentIds
+    .filter((id) => !queuedIds.has(id))
+    .map((id): Tombstone => ({ id, updatedAt: before, deleted: true }));
+  if (urges.length > 0) await api.push({ urges, categories: [], settings: null }, caller);
+  await pushEntries(attempt, caller, queued);
 
   await step(() =>
     notebook.revise((notes) => ({

@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import type { Category, Settings, Urge } from '../../../shared/records';
 import { categorySchema, settingsSchema, urgeSchema } from '../../../shared/schemas';
 import type { PageEnvelope } from '../../../shared/wire';
+import type { Records } from '../storage/records';
 
 /** A page's records, each checked alone so that a bad one blocks no other. */
 export interface Download {
@@ -13,17 +14,26 @@ export interface Download {
   unreadable: unknown[];
 }
 
-export function readDownload(page: PageEnvelope): Download {
+/** The pull after a push brings back what was sent, and checking it again would change nothing. */
+function isEcho(raw: unknown, records: Records): boolean {
+  const fields: Record<string, unknown> = Object(raw);
+  const held = records.get(String(fields.id));
+  if (!held || held.queued) return false;
+  return Object.entries(held.record).every(([name, value]) => fields[name] === value);
+}
+
+export function readDownload(page: PageEnvelope, records: Records): Download {
   const unreadable: unknown[] = [];
 
   function readEach<Read>(schema: z.ZodType<Read>, raws: unknown[]): Read[] {
-    const records: Read[] = [];
+    const readable: Read[] = [];
     for (const raw of raws) {
+      if (isEcho(raw, records)) continue;
       const result = schema.safeParse(raw);
-      if (result.success) records.push(result.data);
+      if (result.success) readable.push(result.data);
       else unreadable.push(raw);
     }
-    return records;
+    return readable;
   }
 
   return {

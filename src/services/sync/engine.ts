@@ -6,7 +6,7 @@ import { createRetrier } from './retrier';
 import { syncAccount } from './syncAccount';
 import { SignInRequired, type SyncApi } from './syncApi';
 
-export const CHANGE_DELAY_MS = 1_000;
+const CHANGE_DELAY_MS = 1_000;
 
 /** What the engine reaches outside the app. */
 export interface Outside {
@@ -62,7 +62,7 @@ export function startEngine({ api, authorize, onReconnect }: Outside, needs: Eng
     syncSoon() {
       changeTimer ??= setTimeout(() => {
         changeTimer = undefined;
-        if (needs.records.queuedIds().size > 0) void backingUp.run();
+        if (needs.records.queuedIds().size > 0 && !backingUp.isBackingOff()) void backingUp.run();
       }, CHANGE_DELAY_MS);
     },
     async restart() {

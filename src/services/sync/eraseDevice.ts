@@ -1,13 +1,22 @@
+import { MAX_RECORDS_PER_PUSH } from '../../../shared/limits';
+import { SETTINGS_ID } from '../../../shared/records';
+import { idOf } from '../storage/entries';
 import type { Records } from '../storage/records';
 import { BLANK_NOTES, isOwner, wipeFor, wipesApartFrom, type BackupNotes } from './backupNotes';
 import type { Notebook } from './notebook';
-import { wipesWithDeletions } from './queue';
 
-function withWipeQueued(notes: BackupNotes, tappedAt: number): BackupNotes {
+/** Those most likely to reach the server around the tap come first: the queued, then the newest. */
+function idsAtRisk(records: Records): string[] {
+  const ids = [...records.queuedIds(), ...records.all().map(idOf).reverse()];
+  return ids.filter((id) => id !== SETTINGS_ID);
+}
+
+function withWipeQueued(notes: BackupNotes, tappedAt: number, ids: string[]): BackupNotes {
   if (!notes.account) return notes;
   const { userId } = notes.account;
-  const carriedIds = wipeFor(notes, userId)?.carriedIds ?? [];
-  const wipe = { userId, tappedAt, before: null, carriedIds };
+  const wanted = new Set([...ids, ...(wipeFor(notes, userId)?.recentIds ?? [])]);
+  const recentIds = [...wanted].slice(0, MAX_RECORDS_PER_PUSH);
+  const wipe = { userId, tappedAt, before: null, recentIds };
   return { ...notes, wipes: [...wipesApartFrom(notes, userId), wipe] };
 }
 
@@ -16,16 +25,11 @@ export async function eraseDevice(records: Records, notebook: Notebook, at: numb
   await records.whole();
   await notebook.hold((notes) => {
     const { era, account, purpose, owner, knownWipe, wipes } = notes;
-    const staysWithOwner = account !== null && isOwner(notes, account.userId);
-    const emptied: BackupNotes = {
-      ...BLANK_NOTES,
-      era: era + 1,
-      account,
-      purpose,
-      ...(staysWithOwner
-        ? { owner, knownWipe, wipes }
-        : { wipes: wipesWithDeletions(notes, records) }),
-    };
-    return notebook.erase({ at, keepTombstones: staysWithOwner }, withWipeQueued(emptied, at));
+    const wipesOwner = account !== null && isOwner(notes, account.userId);
+    const kept = { era: era + 1, account, purpose, wipes, ...(wipesOwner && { owner, knownWipe }) };
+    return notebook.erase(
+      { at, keepTombstones: wipesOwner },
+      withWipeQueued({ ...BLANK_NOTES, ...kept }, at, wipesOwner ? idsAtRisk(records) : [])
+    );
   });
 }

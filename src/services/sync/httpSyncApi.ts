@@ -1,4 +1,5 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import * as z from 'zod';
 
 import { CLIENT_ID } from '../../../shared/oauth';
 import {
@@ -10,8 +11,9 @@ import {
 import { REQUEST_TIMEOUT_MS, SignInRequired, type Caller, type SyncApi } from './syncApi';
 
 const AS_FORM = { 'Content-Type': 'application/x-www-form-urlencoded' };
-// A Wi-Fi login page answers 200 to anything, which must not pass for a deletion.
+// A Wi-Fi login page answers 200 to anything, which must not pass for success.
 const NO_CONTENT = { validateStatus: (status: number): boolean => status === 204 };
+const revokeAnswerSchema = z.object({});
 
 function from({ token, signal }: Caller): Pick<AxiosRequestConfig, 'signal' | 'headers'> {
   return { signal, headers: { Authorization: `Bearer ${token}` } };
@@ -50,7 +52,8 @@ export function createHttpSyncApi(baseURL: string): SyncApi {
       await http.delete('/account', { ...from(caller), ...NO_CONTENT });
     },
     async revoke({ token, signal }) {
-      await http.post('/auth/revoke', { token }, { signal, headers: AS_FORM });
+      const { data } = await http.post('/auth/revoke', { token }, { signal, headers: AS_FORM });
+      revokeAnswerSchema.parse(data);
     },
     async serverNow(signal) {
       const { data } = await http.get('/health', { signal });

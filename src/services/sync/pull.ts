@@ -38,7 +38,7 @@ async function takePage(
   const { records, notebook, firstSettings } = attempt;
   const wipedAt = page.wipedAt ?? UNTOUCHED;
   const isNewWipe = knownWipe !== null && wipedAt > knownWipe;
-  const download = readDownload(page);
+  const download = readDownload(page, records);
 
   for (const [index, raw] of download.unreadable.entries()) {
     await records.keepUnreadable(`${page.cursor}/${index}`, JSON.stringify(raw));

@@ -42,7 +42,7 @@ export async function pushEntries(
   return refused;
 }
 
-/** Untouched settings wait for the first urge or category, so that an unused device sets nothing. */
+/** Untouched settings wait for the first urge or category, so an unused device sets nothing. */
 function readyToSend(records: Records): Entry[] {
   const holdsBack = hasUntouchedSettingsQueued(records) && !records.all().some(isContent);
   return queuedEntries(records).filter((entry) => !holdsBack || entry.kind !== 'settings');

@@ -6,6 +6,7 @@ const LATER_RETRIES_MS = 600_000;
 export interface Retrier {
   /** Resolves after an attempt that began after the call. Never rejects. */
   run(): Promise<void>;
+  isBackingOff(): boolean;
   /** Aborts the attempt under way and forgets earlier failures. */
   abandon(): void;
   stop(): void;
@@ -34,7 +35,7 @@ export function createRetrier(attempt: (signal: AbortSignal) => Promise<void>): 
     gcTime: Infinity,
     // Being offline is a failure like any other, which the user is shown.
     networkMode: 'always',
-    // An interval, because `retry` pauses in a hidden tab and leaves its timer running when cancelled.
+    // An interval, because `retry` pauses in a hidden tab and its timer outlives a cancel.
     retry: false,
     refetchInterval: () => failures > 0 && (FIRST_RETRIES_MS[failures - 1] ?? LATER_RETRIES_MS),
     refetchIntervalInBackground: true,
@@ -52,6 +53,7 @@ export function createRetrier(attempt: (signal: AbortSignal) => Promise<void>): 
 
   return {
     abandon,
+    isBackingOff: () => failures > 0 && client.isFetching() === 0,
     async run() {
       if (client.isFetching() > 0) await joinOrBegin();
       await joinOrBegin();

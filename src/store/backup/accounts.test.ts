@@ -34,15 +34,13 @@ describe('a device that has never signed in', () => {
   test('writes nothing at launch', async () => {
     const device = await home.freeDevice();
     device.disk.log = [];
-    const secretWrites = [
-      jest.spyOn(device.secrets, 'write'),
-      jest.spyOn(device.secrets, 'remove'),
-    ];
+    const write = jest.spyOn(device.secrets, 'write');
+    const remove = jest.spyOn(device.secrets, 'remove');
 
     await device.launch();
     await settle();
 
-    expect([...device.disk.log, ...secretWrites.flatMap((spy) => spy.mock.calls)]).toEqual([]);
+    expect([device.disk.log, write.mock.calls, remove.mock.calls]).toEqual([[], [], []]);
   });
 
   test('drops the token that an earlier install left in the keychain', async () => {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { revise } from '../../domain/revisions';
+import type { Entry } from '../../services/storage/entries';
 import type { Activity } from '../../services/sync/backupLink';
 import { isBackingUp } from '../../services/sync/backupNotes';
 import { eraseDevice } from '../../services/sync/eraseDevice';
@@ -100,10 +101,12 @@ export function createBackup(needs: BackupNeeds): Backup {
     async restoreDecision(noticeId) {
       const notice = notebook.read().notices.find(({ id }) => id === noticeId);
       if (notice?.kind !== 'decisionReplaced') return;
-      const urge = urgeToRestore(notice, records);
-      const restored = urge ? [revise(urge, notice.decision, clock.now())] : [];
-      const entries = restored.map((record) => ({ kind: 'urge' as const, record, queued: true }));
-      if (await records.write(entries)) await dismissNotice(noticeId);
+      await records.apply((): Entry[] => {
+        const urge = urgeToRestore(notice, records);
+        if (!urge) return [];
+        return [{ kind: 'urge', record: revise(urge, notice.decision, clock.now()), queued: true }];
+      });
+      if (!records.status().unsaved) await dismissNotice(noticeId);
     },
   };
 }

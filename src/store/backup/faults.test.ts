@@ -1,22 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { park } from '../../domain/urges';
 import type { CloudDevice } from './__fixtures__/cloudDevice';
 import { eachTestHasHousehold, settle, type Household } from './__fixtures__/household';
 import type { BackupState } from './types';
 
 let home: Household;
 eachTestHasHousehold((household) => (home = household));
-
-async function giveHistory(device: CloudDevice, count: number) {
-  const details = { name: 'Old', priceMinor: 100, categoryId: null, note: null, coolHours: 72 };
-  const entries = Array.from({ length: count }, () => ({
-    kind: 'urge' as const,
-    record: park({ ...details, id: randomUUID(), currency: 'USD' }, home.now),
-    queued: true,
-  }));
-  await device.app.records.write(entries);
-}
 
 function watchProgress(device: CloudDevice) {
   const seen: BackupState['progress'][] = [];
@@ -29,7 +18,7 @@ function watchProgress(device: CloudDevice) {
 describe('a long history', () => {
   test('goes up and comes down in parts, with progress', async () => {
     const [old, fresh] = [await home.proDevice(), await home.proDevice()];
-    await giveHistory(old, 2_499);
+    await old.giveHistory(2_499);
     const [up, down] = [watchProgress(old), watchProgress(fresh)];
 
     await old.signIn();
@@ -48,7 +37,7 @@ describe('a long history', () => {
 
   test('is not read again by a sync with one change or none', async () => {
     const device = await home.proDevice();
-    await giveHistory(device, 500);
+    await device.giveHistory(500);
     await device.signIn();
     await device.park();
     const bucketsRead = new Set<string>();
@@ -65,7 +54,7 @@ describe('a long history', () => {
 
   test('is restored whole, at whichever write the app is stopped', async () => {
     const old = await home.proDevice();
-    await giveHistory(old, 5);
+    await old.giveHistory(5);
     await old.signIn();
     home.cloud.pageSize = 2;
 

@@ -92,6 +92,20 @@ describe('when the server fails', () => {
     }
   );
 
+  test('a change waits for the retry that is due', async () => {
+    const device = await quietDevice();
+    device.goOffline();
+    await device.sync();
+    device.api.failure = null;
+    await device.park();
+    await wait(30 * SECOND - 1);
+    expect(home.annas.urges).toHaveLength(0);
+
+    await wait(1);
+
+    expect(home.annas.urges).toHaveLength(1);
+  });
+
   test('the pause is counted from the timeout, not from the request', async () => {
     const device = await quietDevice();
     device.api.delayMs = 20 * SECOND;

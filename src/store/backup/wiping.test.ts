@@ -131,6 +131,22 @@ test('a push that lands after the tap is deleted by id', async () => {
   expect(home.annas.recordCount).toBe(0);
 });
 
+test('a wipe in the middle of a long first backup leaves none of it', async () => {
+  const device = await home.proDevice();
+  await device.giveHistory(3_500);
+  device.api.delayMs = 1_000;
+  void device.signIn();
+  await jest.advanceTimersByTimeAsync(4_500);
+  expect(home.annas.urges).toHaveLength(2_999);
+  await device.app.deleteAllData();
+  // A clock set forward now puts the wipe's cut-off before every one of them.
+  device.now += HOUR;
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(home.annas.urges).toHaveLength(0);
+});
+
 test('signing out waits with its revocation until the wipe has arrived', async () => {
   const { a } = await twoDevicesWithData();
   a.goOffline();

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { TestDevice } from '../../../__fixtures__/testDevice';
+import { park } from '../../../domain/urges';
 import type { MemoryCloud } from '../../../services/sync/__fixtures__/memoryCloud';
 import { MemorySyncApi } from '../../../services/sync/__fixtures__/memorySyncApi';
 import { startEngine, type Outside } from '../../../services/sync/engine';
@@ -50,6 +53,16 @@ export class CloudDevice extends TestDevice {
     const urge = this.state.urges.get(id);
     if (!urge) throw new Error('This device does not have that urge');
     return urge;
+  }
+
+  async giveHistory(count: number) {
+    const details = { name: 'Old', priceMinor: 100, categoryId: null, note: null, coolHours: 72 };
+    const entries = Array.from({ length: count }, () => ({
+      kind: 'urge' as const,
+      record: park({ ...details, id: randomUUID(), currency: 'USD' }, this.now),
+      queued: true,
+    }));
+    await this.app.records.write(entries);
   }
 
   /** Signs in and waits for the first sync. */
