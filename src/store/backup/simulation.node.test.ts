@@ -1,0 +1,82 @@
+import { environmentManager } from '@tanstack/react-query';
+
+import { migrate } from '../../../backend/db/migrate';
+import { connectSqlite } from '../../../backend/db/sqlite';
+import { SABOTAGES, type Sabotage } from './__fixtures__/simulation/sabotage';
+import { World } from './__fixtures__/simulation/world';
+
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 200);
+const MOST_SEEDS_TO_CATCH = 200;
+const MS_PER_SEED = 3_000;
+
+const TROUBLES = [
+  '401s',
+  'account changes',
+  'crashes',
+  'late requests',
+  'lost answers',
+  'lost requests',
+  'offline spells',
+  'pages',
+  'refused writes',
+  'replaced decisions',
+  'wipes',
+];
+
+// Always SQLite, which answers without I/O and so keeps a run the same every time.
+const db = connectSqlite(':memory:');
+
+beforeAll(async () => {
+  await migrate(db);
+  // Under Node, react-query would otherwise start no retry timers.
+  environmentManager.setIsServer(() => false);
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+});
+afterAll(() => db.destroy());
+
+async function play(seed: number, sabotage?: Sabotage) {
+  const world = new World(db, seed, sabotage);
+  const fouls = await world.play();
+  jest.clearAllTimers();
+  await db.deleteFrom('accounts').execute();
+  return { fouls, events: world.events, log: world.log };
+}
+
+test(
+  `three devices agree, and lose, revive and misplace nothing, in ${SEEDS} seeded runs`,
+  async () => {
+    const failures = [];
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed += 1) {
+      const { fouls, log } = await play(seed);
+      if (fouls.length > 0) failures.push({ seed, ...fouls[0], ...(SEEDS === 1 && { log }) });
+    }
+    expect(SEEDS).toBeGreaterThan(0);
+    expect(failures).toEqual([]);
+  },
+  SEEDS * MS_PER_SEED
+);
+
+test('the runs meet every kind of trouble', async () => {
+  const met = new Set<string>();
+  for (let seed = 1; seed <= 20; seed += 1) {
+    for (const event of (await play(seed)).events.keys()) met.add(event);
+  }
+  expect([...met].sort()).toEqual(TROUBLES);
+});
+
+test('a seed plays out the same way every time', async () => {
+  expect(await play(7)).toEqual(await play(7));
+});
+
+test.each(SABOTAGES)(
+  'without the rule that %s, it reports that %s',
+  async (_rule, foul, sabotage) => {
+    const found = new Set<string>();
+    for (let seed = 1; seed <= MOST_SEEDS_TO_CATCH && !found.has(foul); seed += 1) {
+      for (const each of (await play(seed, sabotage)).fouls) found.add(each.foul);
+    }
+    expect([...found]).toContain(foul);
+  },
+  MOST_SEEDS_TO_CATCH * MS_PER_SEED
+);
