@@ -55,8 +55,8 @@ export class Player extends TestDevice implements Holder {
 
   override build() {
     const app = super.build();
-    this.world.sabotage.records?.(app.records);
     this.watchChanges(app.records);
+    this.world.sabotage.records?.(app.records, this);
     return app;
   }
 

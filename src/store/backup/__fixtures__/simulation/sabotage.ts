@@ -11,7 +11,7 @@ import { versionsIn } from './server';
 /** Takes one rule out of a device, from the outside. */
 export interface Sabotage {
   api?(api: SyncApi, player: Player): Partial<SyncApi>;
-  records?(records: Records): void;
+  records?(records: Records, player: Player): void;
 }
 
 function rewriteNotes(rewrite: (notes: BackupNotes) => Partial<BackupNotes>): Sabotage {
@@ -75,6 +75,21 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     },
   ],
   [
+    'an edit outranks its source',
+    'devices disagree',
+    {
+      records(records, player) {
+        const apply = records.apply.bind(records);
+        records.apply = (rule) =>
+          apply(() => {
+            const entries = rule();
+            for (const { record } of entries) record.updatedAt = toIso(player.app.clock.now());
+            return entries;
+          });
+      },
+    },
+  ],
+  [
     'a joining device takes the backup’s settings',
     'something is in the wrong account',
     rewriteNotes(() => ({ joining: false })),
@@ -120,12 +135,12 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     'a wipe also deletes by id',
     'something deleted came back',
     {
-      records(records) {
+      records(records, player) {
         const erase = records.erase.bind(records);
         records.erase = (request) => erase({ ...request, keepTombstones: false });
         rewriteNotes(({ wipes }) => ({
           wipes: wipes.map((wipe) => ({ ...wipe, recentIds: [] })),
-        })).records?.(records);
+        })).records?.(records, player);
       },
     },
   ],
