@@ -102,9 +102,7 @@ export function createApp(parts: AppParts): App {
 
   async function start(): Promise<void> {
     stop();
-    // Pro first, so that the first frame already has the user's theme.
-    await pro.refresh();
-    await records.open();
+    await Promise.all([pro.refresh(), records.open()]);
     if (records.status().phase !== 'open') return;
     running = [
       ticker.start(),

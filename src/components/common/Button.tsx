@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { t } from '../../i18n';
-import { usePalette } from '../../theme/ThemeScope';
 import { Icon, type Glyph } from './Icon';
+import { Spinner } from './Spinner';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -35,7 +34,6 @@ export function Button({
   ...props
 }: Props): ReactElement {
   const { box, tone } = KINDS[kind];
-  const palette = usePalette();
   return (
     <Touchable
       aria-label={
@@ -45,7 +43,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-sm rounded-button py-sm ${box} ${className}`}
       onPress={() => !busy && onPress()}
       {...props}>
-      {busy && <ActivityIndicator color={palette[tone]} aria-hidden />}
+      {busy && <Spinner tone={tone} aria-hidden />}
       {glyph && !busy && <Icon glyph={glyph} tone={tone} />}
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { usePalette } from '../../theme/ThemeScope';
+import { useToneColor } from '../../theme/useToneColor';
 import type { Tone } from './Text';
 
 export type Glyph = LucideIcon;
+
+const FIXED_SIZE = { flexShrink: 0 };
 
 interface Props {
   glyph: Glyph;
@@ -12,8 +14,10 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Drawing, tone = 'muted', size = 20 }: Props): ReactElement {
-  return <Drawing color={usePalette()[tone]} size={size} style={FIXED_SIZE} aria-hidden />;
-}
-
-const FIXED_SIZE = { flexShrink: 0 };
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  tone = 'muted',
+  size = 20,
+}: Props): ReactElement {
+  return <Drawing color={useToneColor(tone)} size={size} style={FIXED_SIZE} aria-hidden />;
+});

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { t } from '../../i18n';
-import { usePalette } from '../../theme/ThemeScope';
+import { Spinner } from './Spinner';
 
 export function Loading(): ReactElement {
   return (
     <View className="flex-1 items-center justify-center p-xl">
-      <ActivityIndicator
-        size="large"
-        color={usePalette().accent}
-        aria-label={t('common.loading')}
-      />
+      <Spinner size="large" tone="accent" aria-label={t('common.loading')} />
     </View>
   );
 }

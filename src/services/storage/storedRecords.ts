@@ -17,7 +17,14 @@ import type { KeyValueStore } from './keyValueStore';
 import { PendingChanges } from './pendingChanges';
 import type { EraseRequest, Records, RecordsStatus, WriteOptions } from './records';
 import { damagedCopies, setAside } from './setAside';
-import { covers, extendSummary, isWorthExtending, readSummary, tallyOfEntries } from './summary';
+import {
+  covers,
+  extendSummary,
+  isWorthExtending,
+  readSummary,
+  tallyOfEntries,
+  type Summary,
+} from './summary';
 import { NewerFormatError } from './valueFormat';
 
 const LOCK = 'records';
@@ -170,8 +177,10 @@ export class StoredRecords implements Records {
 
   private readFirstScreen(): Promise<void> {
     return this.storage.exclusive(LOCK, async () => {
-      if ((await this.storage.keys()).includes(ERASURE_KEY)) await this.completeErasure();
-      const [keys, summary] = await Promise.all([this.storage.keys(), readSummary(this.storage)]);
+      const survey = (): Promise<[readonly string[], Summary]> =>
+        Promise.all([this.storage.keys(), readSummary(this.storage)]);
+      let [keys, summary] = await survey();
+      if (keys.includes(ERASURE_KEY)) [keys, summary] = await this.completeErasure().then(survey);
       this.unreadKeys = new Set(
         keys.filter((key) => covers(summary, key) && !this.buckets.has(key))
       );
