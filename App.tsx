@@ -1,4 +1,5 @@
 import './src/theme/global.css';
+import './src/theme/page.css';
 
 import { useState, type ReactElement } from 'react';
 

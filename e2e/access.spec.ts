@@ -126,7 +126,7 @@ test('at 320 wide with 200% text, the largest amount and both buttons are reacha
 }) => {
   await useLargeTextOnSmallPhone(page);
   await app.open({ categories: [clothes], urges: [longest] });
-  await expect(app.text('Ready to decide')).toHaveCSS('font-size', '40px');
+  await expect(app.text('Money kept')).toHaveCSS('font-size', '28px');
   for (const target of [
     app.text('$10,000,000.00'),
     app.button(/^Let it go/),

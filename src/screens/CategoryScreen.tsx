@@ -17,7 +17,6 @@ import { useClose } from '../hooks/useClose';
 import { usePages } from '../hooks/usePages';
 import { useCategoryBook } from '../hooks/useStreak';
 import { useReadyAndCooling } from '../hooks/useWaitingUrges';
-import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 const URGES_PER_PAGE = 40;

@@ -103,7 +103,7 @@ export function createApp(parts: AppParts): App {
   async function start(): Promise<void> {
     stop();
     await Promise.all([pro.refresh(), records.open()]);
-    if (records.status().phase !== 'open') return;
+    if (records.status().phase !== 'open' || running.length > 0) return;
     running = [
       ticker.start(),
       reminders.start(),

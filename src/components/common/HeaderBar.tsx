@@ -32,7 +32,7 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
           />
         )}
       </View>
-      <Text variant="heading" level={1} numberOfLines={1} className="shrink text-center">
+      <Text variant="heading" level={1} numberOfLines={2} className="shrink text-center">
         {title}
       </Text>
       <View className={`grow basis-0 items-end ${onEdit ? 'min-w-[3.5rem]' : ''}`}>

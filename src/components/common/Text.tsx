@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
+// Large type grows less than body text, or at 200% single words would not fit a small phone.
 const VARIANTS = {
-  display: 'text-display font-bold',
-  title: 'text-title font-bold',
-  heading: 'text-heading font-semibold',
+  display: 'text-display font-bold web:text-[length:min(2rem,42px)] web:leading-tight',
+  title: 'text-title font-bold web:text-[length:min(1.5rem,36px)] web:leading-[1.333]',
+  heading: 'text-heading font-semibold web:text-[length:min(1.25rem,32px)] web:leading-[1.4]',
   strong: 'text-body font-semibold',
   body: 'text-body',
   label: 'text-caption font-semibold',
   caption: 'text-caption',
   small: 'text-small',
   badge: 'text-small font-semibold',
+};
+
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.6,
 };
 
 const TONES = {
@@ -46,6 +53,7 @@ export function Text({
   return (
     <NativeText
       className={`max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       style={tabular ? [TABULAR, style] : style}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}

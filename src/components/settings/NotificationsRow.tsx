@@ -20,20 +20,18 @@ export function NotificationsRow(): ReactElement {
     <Touchable
       role="switch"
       aria-checked={isOn}
-      className="flex-row items-center gap-md rounded-card px-md py-[12px]"
+      className="flex-row flex-wrap items-center gap-xs rounded-card px-md py-[12px]"
       onPress={() =>
         void attempt(changeSettings({ notificationsOn: !isOn }).then(reminders.askPermission))
       }>
-      <View className="flex-1">
-        <Text>{t('settings.notifications')}</Text>
-        <Text variant="caption" tone="muted">
-          {help}
-        </Text>
-      </View>
+      <Text className="grow">{t('settings.notifications')}</Text>
       <View
         className={`h-xl w-[52px] justify-center rounded-pill px-xs ${isOn ? 'items-end bg-accent' : 'items-start bg-outline'}`}>
         <View className="h-lg w-lg rounded-pill bg-onAccent" />
       </View>
+      <Text variant="caption" tone="muted" className="w-full">
+        {help}
+      </Text>
     </Touchable>
   );
 }

@@ -37,15 +37,15 @@ function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
   useEffect(() => drawAttention(message.current, spoken), [spoken]);
 
   return (
-    <ScrollView
+    <View
       testID="undo-bar"
-      className="mx-md mb-sm max-h-[45%] grow-0 rounded-card border border-accent bg-card">
-      <View className="flex-row items-start">
+      className="mx-md mb-sm max-h-[50%] rounded-card border border-accent bg-card">
+      <ScrollView className="grow-0" contentContainerClassName="flex-row items-start">
         <View
           ref={message}
           tabIndex={-1}
           role="status"
-          className="flex-1 flex-row items-center gap-[12px] pl-md pt-md">
+          className="flex-1 flex-row items-start gap-[12px] pl-md pt-md">
           <View className="h-touch w-touch items-center justify-center rounded-pill bg-wash">
             <Icon glyph={isKept ? SparklesIcon : BagIcon} tone="accent" size={24} />
             {isKept && <Burst reach={38} />}
@@ -65,7 +65,7 @@ function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
           </View>
         </View>
         <IconButton glyph={CloseIcon} label={t('common.dismiss')} onPress={decisions.dismiss} />
-      </View>
+      </ScrollView>
       <View className="flex-row flex-wrap justify-end gap-x-md px-sm">
         <Button
           kind="link"
@@ -82,7 +82,7 @@ function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
           />
         )}
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
