@@ -48,11 +48,17 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     if (token) await notebook.tokens.add({ userId, token });
   }
 
+  /** Deletions made in one account must never reach another, which may hold the same ids. */
+  async function dropDeletions(): Promise<void> {
+    const ids = queuedDeletions(records).map(idOf);
+    if (ids.length === 0) return;
+    // If the change of account stops after this, the device lacks records that its backup has.
+    await notebook.revise(({ era }) => ({ era: era + 1, repair: 'queue' }));
+    await saveOrFail(records, [], ids);
+  }
+
   async function addDataTo(account: Account): Promise<void> {
-    if (belongsElsewhere(notebook.read(), account)) {
-      // Deletions made in one account must never reach another, which may hold the same ids.
-      await saveOrFail(records, [], queuedDeletions(records).map(idOf));
-    }
+    if (belongsElsewhere(notebook.read(), account)) await dropDeletions();
     await notebook.revise((notes) => backingUpTo(account, notes));
   }
 

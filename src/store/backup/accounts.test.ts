@@ -206,6 +206,27 @@ describe('signing in to a different account', () => {
   });
 });
 
+test('an account change that fails midway leaves the device in step with its backup', async () => {
+  const device = await annasPhone();
+  const doomed = await device.park({ name: 'Deleted' });
+  await home.sync(device);
+  await device.app.urges.remove(doomed);
+  device.person = BEN;
+  await device.app.backup.signIn('backUp');
+  device.disk.fault = (operation) => {
+    if (operation !== 'write' || device.disk.values.get('records/urge/0')?.includes(doomed.id))
+      return;
+    throw new Error('Disk full');
+  };
+
+  await expect(device.app.backup.answerAccountQuestion('add')).rejects.toThrow('Disk full');
+  device.disk.fault = () => undefined;
+  await home.sync(device);
+
+  expect(device.backup.account?.email).toBe(ANNA);
+  expect(device.urgeNames).toEqual(namesIn(ANNA));
+});
+
 describe('signing in to delete', () => {
   test('needs no Pro, moves no data, and lets the cloud copy be wiped', async () => {
     await annasPhone();

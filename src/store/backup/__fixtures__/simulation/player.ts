@@ -23,6 +23,8 @@ export class Player extends TestDevice implements Holder {
   private agreedToMove = false;
   private reportWipe: (() => void) | undefined;
   private wipedIds: string[] = [];
+  /** While changes are unsaved, a restart can bring back any of these. */
+  private heldSinceSaved: Version[] = [];
   private decisions = new Map<string, UrgeStatus>();
 
   constructor(private readonly world: World) {
@@ -122,6 +124,7 @@ export class Player extends TestDevice implements Holder {
     if (this.disk.log.splice(0).some(({ key, bytes }) => key === ERASURE_KEY && bytes > 0)) {
       this.reportWipe?.();
     }
+    this.heldSinceSaved = [...(this.state.status.unsaved ? this.heldSinceSaved : []), ...this.held];
     this.checkOwner();
     this.checkDeletions();
     this.checkDecisions();
@@ -132,7 +135,8 @@ export class Player extends TestDevice implements Holder {
   private fail(kind: 'crash' | 'refusal') {
     // An account change that stops midway has already given up the old account's deletions.
     if (this.chosenAccount !== this.owner) {
-      this.promised = this.promised.filter(({ deleted }) => !deleted);
+      const deletedIds = this.promised.filter(({ deleted }) => deleted).map(({ id }) => id);
+      this.promised = this.promised.filter(({ id }) => !deletedIds.includes(id));
     }
     if (kind === 'crash') return this.crash();
     this.world.count('refused writes');
@@ -147,7 +151,7 @@ export class Player extends TestDevice implements Holder {
     if (this.owner !== null && !this.agreedToMove && records.all().some(isContent)) {
       this.world.referee.call('something is in the wrong account', 'the user was not asked');
     }
-    this.world.referee.sawJoin(this, userId, this.held);
+    this.world.referee.sawJoin(this, userId, this.heldSinceSaved);
     if (records.status().unsaved) this.promised = [];
     this.wipedIds = [];
   }
