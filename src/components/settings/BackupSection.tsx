@@ -6,6 +6,7 @@ import { useAllows, useBackup } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSignIn } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
+import { openAccountPage } from '../../services/auth/openAccountPage';
 import { AccountQuestion } from '../backup/AccountQuestion';
 import { BackupNotices } from '../backup/BackupNotices';
 import { SignInAgain } from '../backup/SignInAgain';
@@ -35,6 +36,13 @@ export function BackupSection(): ReactElement {
         )}
         {isSignedIn && canBackUp && (
           <Row label={t('backup.syncNow')} onPress={() => void backup.syncNow()} />
+        )}
+        {isSignedIn && (
+          <Row
+            label={t('backup.manage')}
+            help={t('backup.manageHelp')}
+            onPress={() => void attempt(openAccountPage())}
+          />
         )}
         {isSignedIn && (
           <Row
