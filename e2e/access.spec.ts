@@ -211,11 +211,19 @@ test('parking, deciding and undoing work by keyboard alone', async ({ app, page 
   await expect(app.id('kept-total')).toHaveText('$0.00');
 });
 
-test('Tab goes down a long list in order and back up, though its rows are reused', async ({ app, page }) => {
+test('Tab goes down a long list in order and back up, though its rows are reused', async ({
+  app,
+  page,
+}) => {
   const names = Array.from({ length: 30 }, (_, index) => `Thing ${index}`);
-  await app.open({ urges: names.map((name, index) => anUrge(NOW - DAY + index * 60_000, { name })) });
+  await app.open({
+    urges: names.map((name, index) => anUrge(NOW - DAY + index * 60_000, { name })),
+  });
   await app.button('History').focus();
-  for (const [key, expected] of [['Tab', names], ['Shift+Tab', names.slice(0, -1).reverse()]] as const) {
+  for (const [key, expected] of [
+    ['Tab', names],
+    ['Shift+Tab', names.slice(0, -1).reverse()],
+  ] as const) {
     for (const name of expected) {
       const row = app.button(new RegExp(`^${name},`));
       await expect(row).toBeAttached();

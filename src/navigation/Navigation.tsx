@@ -24,7 +24,8 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 // On the web any other presentation collapses the screen below, and its list mounts every row.
-const presentedAs = (native: 'card' | 'modal'): NativeStackNavigationOptions => ({
+// On iOS an explicit `card` would open behind a sheet, so phones are left their default.
+const presentedAs = (native?: 'modal'): NativeStackNavigationOptions => ({
   presentation: Platform.OS === 'web' ? 'transparentModal' : native,
 });
 
@@ -61,7 +62,7 @@ export function Navigation(): ReactElement {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenLayout={frame} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Group screenOptions={presentedAs('card')}>
+        <Stack.Group screenOptions={presentedAs()}>
           <Stack.Screen name="Urge" component={LaterScreen} options={{ title: t('urge.title') }} />
           <Stack.Screen
             name="History"

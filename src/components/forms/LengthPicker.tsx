@@ -17,6 +17,8 @@ interface WheelProps {
 
 function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
   const { ink, card, muted } = usePalette();
+  // The phones' pickers read only `accessibilityLabel`, and the web's only `aria-label`.
+  const label = t(`length.${unit}`);
   const webBox = Platform.select({
     web: {
       fontSize: '1rem' as never,
@@ -29,7 +31,8 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
   return (
     <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card">
       <Picker
-        aria-label={t(`length.${unit}`)}
+        aria-label={label}
+        accessibilityLabel={label}
         selectedValue={value}
         // The web's picker answers with a string.
         onValueChange={(picked) => onChange(Number(picked))}
