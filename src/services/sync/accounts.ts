@@ -51,9 +51,9 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
   /** Deletions made in one account must never reach another, which may hold the same ids. */
   async function dropDeletions(): Promise<void> {
     const ids = queuedDeletions(records).map(idOf);
-    if (ids.length === 0) return;
     // If the change of account stops after this, the device lacks records that its backup has.
-    await notebook.revise(({ era }) => ({ era: era + 1, repair: 'queue' }));
+    if (ids.length > 0) await notebook.revise(({ era }) => ({ era: era + 1, repair: 'queue' }));
+    // Also with none: an earlier try may have dropped them from memory only.
     await saveOrFail(records, [], ids);
   }
 

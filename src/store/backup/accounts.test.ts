@@ -227,6 +227,22 @@ test('an account change that fails midway leaves the device in step with its bac
   expect(device.urgeNames).toEqual(namesIn(ANNA));
 });
 
+test('an account change is refused while the old deletions are still on disk', async () => {
+  const device = await annasPhone();
+  await device.app.backup.signOut();
+  await device.app.urges.remove(await device.park());
+  device.disk.fault = (operation, key) => {
+    if (operation === 'write' && key.startsWith('records/urge/')) throw new Error('Disk full');
+  };
+
+  for (let tries = 0; tries < 2; tries += 1) {
+    await device.signIn(BEN);
+    await expect(device.app.backup.answerAccountQuestion('add')).rejects.toThrow('Storage');
+  }
+
+  expect(device.backup.account).toBeNull();
+});
+
 describe('signing in to delete', () => {
   test('needs no Pro, moves no data, and lets the cloud copy be wiped', async () => {
     await annasPhone();
