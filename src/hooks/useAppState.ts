@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Settings, Urge } from '../../shared/records';
@@ -24,10 +23,10 @@ export function useAllows(wish: Wish): boolean {
   return isAllowed(wish, useIsPro());
 }
 
-export function useSettings(): Settings {
-  const stored = useLibrary((state) => state.settings);
+/** The value in effect, which for a free user may not be the stored one. */
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   const isPro = useIsPro();
-  return useMemo(() => settingsInEffect(stored, isPro), [stored, isPro]);
+  return useLibrary((state) => settingsInEffect(state.settings, isPro)[name]);
 }
 
 export function useUrge(id: string): Urge | undefined {

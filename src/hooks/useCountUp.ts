@@ -10,7 +10,7 @@ export function useCountUp(target: number): number | null {
   const isReduced = useReducedMotion();
   const [count, setCount] = useState({ from: target, to: target, step: STEPS });
   if (count.to !== target) {
-    setCount({ from: count.to, to: target, step: target > count.to && !isReduced ? 0 : STEPS });
+    setCount({ from: count.to, to: target, step: target > count.to && !isReduced ? 1 : STEPS });
   }
 
   useEffect(() => {

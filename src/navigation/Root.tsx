@@ -6,14 +6,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { StorageGate } from '../components/root/StorageGate';
 import { TroubleScreen } from '../components/root/TroubleScreen';
 import { AppContext, type AppHandle } from '../hooks/useApp';
-import { useSettings } from '../hooks/useAppState';
+import { useSetting } from '../hooks/useAppState';
 import { t } from '../i18n';
 import { ThemeScope } from '../theme/ThemeScope';
 import { LaterScreensProvider, type LaterScreens } from './LaterScreen';
 import { Navigation } from './Navigation';
 
 function ChosenTheme({ children }: { children: ReactNode }): ReactElement {
-  return <ThemeScope themeId={useSettings().themeId}>{children}</ThemeScope>;
+  return <ThemeScope themeId={useSetting('themeId')}>{children}</ThemeScope>;
 }
 
 function AppCrash({ resetErrorBoundary }: FallbackProps): ReactElement {

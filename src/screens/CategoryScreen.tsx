@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
 import { CategoryOverview } from '../components/category/CategoryOverview';
@@ -20,6 +20,7 @@ import { useReadyAndCooling } from '../hooks/useWaitingUrges';
 import type { ScreenProps } from '../navigation/routes';
 
 const URGES_PER_PAGE = 40;
+const NO_ROWS: Row[] = [];
 
 type Row = { id: string } & (
   { type: 'ready' | 'cooling'; urge: Urge } | { type: 'decided'; urge: DecidedUrge }
@@ -35,6 +36,8 @@ export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): 
   const isWhole = useLibrary((state) => state.isWhole);
   const { waiting, decided } = useCategoryBook(category);
   const { ready, cooling } = useReadyAndCooling(waiting);
+  // The calendar and the urges are below the fold, so the screen opens without waiting for them.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const [limit, showMore] = usePages(URGES_PER_PAGE);
   const rows = useMemo(
     (): Row[] => [
@@ -68,10 +71,10 @@ export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): 
       }
       footer={<UndoBar />}>
       <List
-        data={rows}
+        data={isPastFirstFrame ? rows : NO_ROWS}
         renderItem={renderRow}
         onEndReached={decided.length > limit ? showMore : undefined}
-        ListHeaderComponent={<CategoryOverview category={category} />}
+        ListHeaderComponent={<CategoryOverview category={category} hasPast={isPastFirstFrame} />}
       />
     </Screen>
   );

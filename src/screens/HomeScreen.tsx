@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
 import { List } from '../components/common/List';
@@ -33,10 +33,12 @@ function renderRow({ item }: { item: Row }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { ready, cooling } = useWaitingUrges();
-  const rows = useMemo(
+  const latestRows = useMemo(
     () => [...section('ready', ready), ...section('cooling', cooling)],
     [ready, cooling]
   );
+  // A tap is answered first, by its card and the total. Moving the other cards takes longer.
+  const rows = useDeferredValue(latestRows);
   return (
     <Screen footer={<UndoBar />}>
       <List

@@ -2,14 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { UrgeForm } from '../components/park/UrgeForm';
 import { useApp } from '../hooks/useApp';
-import { useCategory, useSettings } from '../hooks/useAppState';
+import { useCategory, useSetting } from '../hooks/useAppState';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ParkScreen({ route }: ScreenProps<'Park'>): ReactElement {
   const { urges, reminders, decisions } = useApp();
   // Held, so that a sync cannot change the currency under a price being typed.
-  const [{ currency, defaultCoolHours }] = useState(useSettings());
+  const [currency] = useState(useSetting('currency'));
+  const defaultCoolHours = useSetting('defaultCoolHours');
   const category = useCategory(route.params?.categoryId);
   return (
     <UrgeForm

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { CategoryGroup } from '../../domain/categories';
 import { amountIn, inOtherCurrencies } from '../../domain/tally';
 import { useFormats } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { useCategoryBook, useStreak } from '../../hooks/useStreak';
 import { t } from '../../i18n';
 import { Card } from '../common/Card';
@@ -20,7 +20,7 @@ export const CategoryCard = memo(function CategoryCard({
 }): ReactElement | null {
   const navigation = useNavigation();
   const formats = useFormats();
-  const { currency } = useSettings();
+  const currency = useSetting('currency');
   const { kept } = useCategoryBook(category).tally;
   const streak = useStreak(category);
   if (!streak) return null;

@@ -6,7 +6,7 @@ import { toMillis } from '../../../shared/time';
 import type { CategoryGroup } from '../../domain/categories';
 import { amountIn } from '../../domain/tally';
 import { useFormats } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { useCategoryBook, useStreak } from '../../hooks/useStreak';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
@@ -17,10 +17,16 @@ import { Calendar } from './Calendar';
 import { EarlierRuns } from './EarlierRuns';
 import { StreakCard } from './StreakCard';
 
-export function CategoryOverview({ category }: { category: CategoryGroup }): ReactElement | null {
+interface Props {
+  category: CategoryGroup;
+  /** Whether to draw the calendar and what follows it. */
+  hasPast: boolean;
+}
+
+export function CategoryOverview({ category, hasPast }: Props): ReactElement | null {
   const navigation = useNavigation();
   const formats = useFormats();
-  const { currency } = useSettings();
+  const currency = useSetting('currency');
   const { tally, decided, purchaseTimes } = useCategoryBook(category);
   const streak = useStreak(category);
   const { id } = category;
@@ -51,9 +57,13 @@ export function CategoryOverview({ category }: { category: CategoryGroup }): Rea
           <OtherCurrencies amounts={tally.kept} />
         </StatTile>
       </View>
-      <Calendar cleanSince={toMillis(category.cleanSince)} decided={decided} />
-      <EarlierRuns start={category} purchaseTimes={purchaseTimes} />
-      {tally.urges > 0 && <SectionTitle title={t('category.urges')} count={tally.urges} />}
+      {hasPast && (
+        <>
+          <Calendar cleanSince={toMillis(category.cleanSince)} decided={decided} />
+          <EarlierRuns start={category} purchaseTimes={purchaseTimes} />
+          {tally.urges > 0 && <SectionTitle title={t('category.urges')} count={tally.urges} />}
+        </>
+      )}
     </View>
   );
 }

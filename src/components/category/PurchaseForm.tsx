@@ -14,7 +14,7 @@ import { ensure } from '../../domain/refusal';
 import { daysBefore } from '../../domain/streaks';
 import { priceOf } from '../../domain/tally';
 import { useApp, useFormats } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSaveOnce } from '../../hooks/useSaveOnce';
 import { useCategoryBook } from '../../hooks/useStreak';
@@ -34,7 +34,7 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
   const attempt = useAttempt();
   const { isFinished, saveOnce } = useSaveOnce();
   const { waiting } = useCategoryBook(category);
-  const [currency] = useState(useSettings().currency);
+  const [currency] = useState(useSetting('currency'));
   const form = useForm<PurchaseFields, unknown, PurchaseValues>({
     resolver: zodResolver(purchaseFormSchema({ currency, decimalMark: formats.decimalMark })),
     defaultValues: {

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { inOtherCurrencies, type Amounts } from '../../domain/tally';
 import { useFormats } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { t } from '../../i18n';
 import { Text } from './Text';
 
 export function OtherCurrencies({ amounts }: { amounts: Amounts }): ReactElement | null {
   const formats = useFormats();
-  const others = inOtherCurrencies(amounts, useSettings().currency);
+  const others = inOtherCurrencies(amounts, useSetting('currency'));
   if (others.length === 0) return null;
   return (
     <View>

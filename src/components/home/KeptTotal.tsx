@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { amountIn, type Money } from '../../domain/tally';
 import { useFormats } from '../../hooks/useApp';
-import { useLibrary, useSettings } from '../../hooks/useAppState';
+import { useLibrary, useSetting } from '../../hooks/useAppState';
 import { useCountUp } from '../../hooks/useCountUp';
 import { t } from '../../i18n';
 import { BigFigure } from '../common/BigFigure';
@@ -33,7 +33,7 @@ function RisingAmount({ minor, currency }: Money): ReactElement {
 
 export function KeptTotal(): ReactElement {
   const { kept, xp } = useLibrary((state) => state.totals);
-  const { currency } = useSettings();
+  const currency = useSetting('currency');
   return (
     <Card className="gap-md">
       <View accessible className="gap-xs">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { keptByMonth } from '../../domain/history';
 import { amountIn } from '../../domain/tally';
 import { useFormats } from '../../hooks/useApp';
-import { useLibrary, useSettings } from '../../hooks/useAppState';
+import { useLibrary, useSetting } from '../../hooks/useAppState';
 import { usePages } from '../../hooks/usePages';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
@@ -17,7 +17,7 @@ const MONTHS_PER_PAGE = 6;
 
 export function KeptByMonth(): ReactElement {
   const formats = useFormats();
-  const { currency } = useSettings();
+  const currency = useSetting('currency');
   const decided = useLibrary((state) => state.ledger.decided);
   const [limit, showMore] = usePages(MONTHS_PER_PAGE);
   // One more than is shown, to know whether there are earlier ones.

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CURRENCIES } from '../../../shared/currencies';
 import { useApp } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
@@ -17,7 +17,7 @@ import { Row } from './Row';
 export function CurrencyRow(): ReactElement {
   const { changeSettings } = useApp();
   const attempt = useAttempt();
-  const chosen = useSettings().currency;
+  const chosen = useSetting('currency');
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   return (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { isCoolHours } from '../../domain/urges';
 import { useApp } from '../../hooks/useApp';
-import { useAllows, useSettings } from '../../hooks/useAppState';
+import { useAllows, useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
@@ -18,7 +18,7 @@ export function DefaultLengthRow(): ReactElement {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const canChoose = useAllows({ to: 'chooseLength' });
-  const { defaultCoolHours } = useSettings();
+  const defaultCoolHours = useSetting('defaultCoolHours');
   const [draft, setDraft] = useState<number | null>(null);
   const close = (): void => setDraft(null);
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { useApp } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { Text } from '../common/Text';
@@ -12,7 +12,7 @@ import { Touchable } from '../common/Touchable';
 export function NotificationsRow(): ReactElement {
   const { changeSettings, reminders } = useApp();
   const attempt = useAttempt();
-  const isOn = useSettings().notificationsOn;
+  const isOn = useSetting('notificationsOn');
   const help = t(
     Platform.OS === 'web' ? 'settings.notificationsHelpWeb' : 'settings.notificationsHelp'
   );

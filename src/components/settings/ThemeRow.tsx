@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { paletteFor } from '../../../shared/palette';
 import { THEME_IDS, type ThemeId } from '../../../shared/records';
 import { useApp } from '../../hooks/useApp';
-import { useAllows, useSettings } from '../../hooks/useAppState';
+import { useAllows, useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { useColorMode } from '../../theme/ThemeScope';
@@ -38,7 +38,7 @@ function Swatch({ themeId, selected }: { themeId: ThemeId; selected: boolean }):
 }
 
 export function ThemeRow(): ReactElement {
-  const chosen = useSettings().themeId;
+  const chosen = useSetting('themeId');
   return (
     <View className="gap-sm p-md">
       <View className="flex-row flex-wrap justify-between gap-x-md">

@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/tally';
 import { useApp, useFormats } from '../../hooks/useApp';
+import { useLibrary } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useBuyingEffect } from '../../hooks/useBuyingEffect';
 import { t } from '../../i18n';
@@ -12,12 +13,33 @@ import { Choice } from './Choice';
 import { OpenUrge } from './OpenUrge';
 import { UrgeSummary } from './UrgeSummary';
 
+/** Answers the tap in the moment before the list drops the card. */
+function FadesOnceDecided({
+  urgeId,
+  children,
+}: {
+  urgeId: string;
+  children: ReactNode;
+}): ReactElement {
+  const isLeaving = useLibrary((state) => state.urges.get(urgeId)?.decidedAt !== null);
+  return (
+    <Card
+      flush
+      accented
+      testID="urge-row"
+      aria-busy={isLeaving}
+      className={isLeaving ? 'mb-sm opacity-40' : 'mb-sm'}>
+      {children}
+    </Card>
+  );
+}
+
 export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): ReactElement {
   const { decisions } = useApp();
   const formats = useFormats();
   const attempt = useAttempt();
   return (
-    <Card flush accented testID="urge-row" className="mb-sm">
+    <FadesOnceDecided urgeId={urge.id}>
       <OpenUrge urge={urge} state={t('urge.status.ready')}>
         <UrgeSummary urge={urge} />
       </OpenUrge>
@@ -39,6 +61,6 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           onPress={() => void attempt(decisions.decide(urge, 'bought'))}
         />
       </View>
-    </Card>
+    </FadesOnceDecided>
   );
 });

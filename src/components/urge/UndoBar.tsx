@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -91,5 +91,9 @@ export function UndoBar(): ReactElement | null {
   const recent = useStore(useApp().decisions.store, (state) => state.recent);
   const isFresh = useNow((now) => recent !== null && now - recent.madeAt < SHOWN_MS);
   const isInFront = useIsFocused();
-  return recent && isFresh && isInFront ? <Outcome key={recent.urge.id} recent={recent} /> : null;
+  // It comes a frame after the tap has been answered, and goes at once.
+  const hasArrived = useDeferredValue(recent) === recent;
+  return recent && hasArrived && isFresh && isInFront ? (
+    <Outcome key={recent.urge.id} recent={recent} />
+  ) : null;
 }

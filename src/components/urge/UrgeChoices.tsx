@@ -7,7 +7,7 @@ import { wasNeverParked } from '../../domain/purchases';
 import { priceOf } from '../../domain/tally';
 import { canUndo, endOfNextWait, type Decision } from '../../domain/urges';
 import { useApp, useFormats } from '../../hooks/useApp';
-import { useSettings } from '../../hooks/useAppState';
+import { useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useBuyingEffect } from '../../hooks/useBuyingEffect';
 import { useClose } from '../../hooks/useClose';
@@ -19,7 +19,7 @@ function WaitAgainChoice({ urge }: { urge: Urge }): ReactElement {
   const { decisions } = useApp();
   const formats = useFormats();
   const attempt = useAttempt();
-  const { defaultCoolHours } = useSettings();
+  const defaultCoolHours = useSetting('defaultCoolHours');
   const time = useNow((now) => formats.time(endOfNextWait(urge, defaultCoolHours, now), 'moment'));
   return (
     <Choice
