@@ -1,6 +1,7 @@
 import type { Settings } from '../../../shared/records';
 import type { Tally } from '../../domain/tally';
 import type { Entry } from './entries';
+import type { Erasure } from './erasure';
 
 export interface RecordsStatus {
   /** In `unreadable` and `newerFormat`, nothing is written until `open` succeeds. */
@@ -13,12 +14,11 @@ export interface RecordsStatus {
   damage: readonly string[];
 }
 
-export interface EraseRequest {
-  at: number;
-  keepTombstones: boolean;
+export interface EraseRequest extends Omit<Erasure, 'survivors'> {
+  /** What the device starts again with, unless its content is left. */
   settings: Settings;
-  /** The documents to keep, by name, worked out from the current ones. The others go. */
-  documents(read: (name: string) => unknown): Record<string, unknown>;
+  /** Written in the same step, by name. Unless content is left, all other documents go. */
+  documents: Record<string, unknown>;
 }
 
 /** Everything stored on the device. Screens, sync and reminders all go through this. */
@@ -57,7 +57,7 @@ export interface Records {
   updateDocument(name: string, update: (current: unknown) => unknown): Promise<void>;
   /** Keeps a download that could not be read. */
   keepUnreadable(name: string, text: string): Promise<void>;
-  /** Removes all content, or rejects. A stop midway is finished at launch. */
+  /** Rejects if it could not begin. Once begun, a stop midway is finished at launch. */
   erase(request: EraseRequest): Promise<void>;
 
   /** Called after any change to records, documents or status, with the records' ids. */

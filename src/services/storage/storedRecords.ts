@@ -1,7 +1,7 @@
 import { EMPTY_TALLY, isSameTally, subtractTally, type Tally } from '../../domain/tally';
 import { Buckets } from './buckets';
 import { commit } from './commit';
-import { documentEntry, idOf, type Entry } from './entries';
+import { documentEntry, idOf, type Entry, type StoredEntry } from './entries';
 import { isSameEntry } from './entryRows';
 import { beginErasure, finishErasure } from './erasure';
 import { readJournal } from './journal';
@@ -134,19 +134,19 @@ export class StoredRecords implements Records {
   async erase({ settings, documents, ...terms }: EraseRequest): Promise<void> {
     await this.whole();
     await this.locked(async (keys) => {
-      await this.reread(keys.filter((key) => key.startsWith(documentKey(''))));
-      const kept = Object.entries(documents((name) => this.readDocument(name)));
-      const survivors = kept.map(([name, value]) => documentEntry(name, value));
-      await beginErasure(this.storage, {
-        ...terms,
-        survivors: [{ kind: 'settings', record: settings, queued: true }, ...survivors],
-      }).catch(async (error: unknown) => {
+      const survivors: StoredEntry[] = Object.entries(documents).map(([name, value]) =>
+        documentEntry(name, value)
+      );
+      if (terms.leaves === 'content') await this.savePending(keys);
+      else survivors.push({ kind: 'settings', record: settings, queued: true });
+      const overtaken = new Map(terms.leaves === 'content' ? [] : this.pending.byId);
+      await beginErasure(this.storage, { ...terms, survivors }).catch(async (error: unknown) => {
         // It may have removed urges to make room.
         await this.reread(keys);
         this.publish();
         throw error;
       });
-      this.pending.settle(new Map(this.pending.byId));
+      this.pending.settle(overtaken);
       await this.readOrStop(() => this.completeErasure());
     });
   }
@@ -220,8 +220,9 @@ export class StoredRecords implements Records {
   private async completeErasure(): Promise<void> {
     await finishErasure(this.storage);
     this.unreadKeys.clear();
-    await this.reread([...(await this.storage.keys()), ...this.buckets.keys()]);
-    this.state = { ...this.state, unread: null, unsaved: false, damage: [] };
+    const keys = await this.storage.keys();
+    await this.reread([...keys, ...this.buckets.keys()]);
+    this.state = { ...this.state, unread: null, unsaved: false, damage: damagedCopies(keys) };
   }
 
   private reread(keys: readonly string[]): Promise<void> {

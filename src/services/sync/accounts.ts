@@ -1,5 +1,3 @@
-import { idOf } from '../storage/entries';
-import { saveOrFail } from './attempt';
 import type { AccountAnswer, Engine, EngineNeeds, SignInOutcome } from './backupLink';
 import {
   BLANK_NOTES,
@@ -10,7 +8,7 @@ import {
   type BackupNotes,
   type SignInPurpose,
 } from './backupNotes';
-import { isContent, queuedDeletions } from './queue';
+import { isContent } from './queue';
 import { SignInRequired, type AuthCode, type SyncApi } from './syncApi';
 
 /** Shows the sign-in page. Resolves to null if the user closes it. */
@@ -49,22 +47,16 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
   }
 
   /** Deletions made in one account must never reach another, which may hold the same ids. */
-  async function dropDeletions(): Promise<void> {
-    const ids = queuedDeletions(records).map(idOf);
-    // If the change of account stops after this, the device lacks records that its backup has.
-    if (ids.length > 0) await notebook.revise(({ era }) => ({ era: era + 1, repair: 'queue' }));
-    // Also with none: an earlier try may have dropped them from memory only.
-    await saveOrFail(records, [], ids);
-  }
-
-  async function addDataTo(account: Account): Promise<void> {
-    if (belongsElsewhere(notebook.read(), account)) await dropDeletions();
-    await notebook.revise((notes) => backingUpTo(account, notes));
+  function addDataTo(account: Account): Promise<void> {
+    const notes = notebook.read();
+    return belongsElsewhere(notes, account)
+      ? notebook.erase({ at: clock.now(), leaves: 'content' }, backingUpTo(account, notes))
+      : notebook.revise((latest) => backingUpTo(account, latest));
   }
 
   function replaceDataFrom(account: Account): Promise<void> {
     const joined = { ...backingUpTo(account, notebook.read()), notices: [] };
-    return notebook.erase({ at: clock.now(), keepTombstones: false }, joined);
+    return notebook.erase({ at: clock.now(), leaves: 'nothing' }, joined);
   }
 
   async function holdCaughtUp<Result>(

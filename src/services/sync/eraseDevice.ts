@@ -28,7 +28,7 @@ export async function eraseDevice(records: Records, notebook: Notebook, at: numb
     const wipesOwner = account !== null && isOwner(notes, account.userId);
     const kept = { era: era + 1, account, purpose, wipes, ...(wipesOwner && { owner, knownWipe }) };
     return notebook.erase(
-      { at, keepTombstones: wipesOwner },
+      { at, leaves: wipesOwner ? 'tombstones' : 'nothing' },
       withWipeQueued({ ...BLANK_NOTES, ...kept }, at, wipesOwner ? idsAtRisk(records) : [])
     );
   });

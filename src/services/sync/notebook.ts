@@ -18,8 +18,8 @@ export interface Notebook {
   isBlank(): boolean;
   /** Rejects if the change is not saved. */
   revise(revision: Revision): Promise<void>;
-  /** Erases every record and replaces the notes, as one step. Blank notes stay blank. */
-  erase(terms: Pick<EraseRequest, 'at' | 'keepTombstones'>, notes: BackupNotes): Promise<void>;
+  /** Erases records and replaces the notes, as one step. Blank notes stay blank. */
+  erase(terms: Pick<EraseRequest, 'at' | 'leaves'>, notes: BackupNotes): Promise<void>;
   /** Runs `work` while no tab can change era. It must never wait for the network. */
   hold<Result>(work: (notes: BackupNotes) => Promise<Result> | Result): Promise<Result>;
   /** Runs `work` while no other tab syncs. */
@@ -56,7 +56,7 @@ export function createNotebook(parts: NotebookParts): Notebook {
       records.erase({
         ...terms,
         settings: firstSettings,
-        documents: () => (isBlank() ? {} : { [DOCUMENT]: notes }),
+        documents: isBlank() ? {} : { [DOCUMENT]: notes },
       }),
     hold: (work) =>
       exclusive('backup-notes', async () => {

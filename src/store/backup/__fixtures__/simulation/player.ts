@@ -133,11 +133,6 @@ export class Player extends TestDevice implements Holder {
   }
 
   private fail(kind: 'crash' | 'refusal') {
-    // An account change that stops midway has already given up the old account's deletions.
-    if (this.chosenAccount !== this.owner) {
-      const deletedIds = this.promised.filter(({ deleted }) => deleted).map(({ id }) => id);
-      this.promised = this.promised.filter(({ id }) => !deletedIds.includes(id));
-    }
     if (kind === 'crash') return this.crash();
     this.world.count('refused writes');
     throw new Error('Disk full');

@@ -25,10 +25,9 @@ function rewriteNotes(rewrite: (notes: BackupNotes) => Partial<BackupNotes>): Sa
       records.erase = (request) =>
         erase({
           ...request,
-          documents: (read) => {
-            const { backup } = request.documents(read);
-            return backup ? { backup: rewritten(backup) } : {};
-          },
+          documents: request.documents.backup
+            ? { backup: rewritten(request.documents.backup) }
+            : {},
         });
     },
   };
@@ -99,16 +98,11 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     'something is in the wrong account',
     {
       records(records) {
-        const write = records.write.bind(records);
-        let isLeaving = false;
-        const catchUp = records.catchUp.bind(records);
-        // An account change catches up first, and its one write drops the deletions.
-        records.catchUp = () => catchUp().then(() => void (isLeaving = true));
-        records.write = (entries, options) => {
-          const skips = isLeaving && entries.length === 0;
-          isLeaving = false;
-          return write(entries, skips ? {} : options);
-        };
+        const erase = records.erase.bind(records);
+        records.erase = (request) =>
+          request.leaves === 'content'
+            ? records.updateDocument('backup', () => request.documents.backup)
+            : erase(request);
       },
     },
   ],
@@ -137,7 +131,11 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     {
       records(records, player) {
         const erase = records.erase.bind(records);
-        records.erase = (request) => erase({ ...request, keepTombstones: false });
+        records.erase = (request) =>
+          erase({
+            ...request,
+            leaves: request.leaves === 'tombstones' ? 'nothing' : request.leaves,
+          });
         rewriteNotes(({ wipes }) => ({
           wipes: wipes.map((wipe) => ({ ...wipe, recentIds: [] })),
         })).records?.(records, player);
