@@ -22,6 +22,8 @@ module.exports = {
     // ThemeScope sets these variables from shared/palette.ts.
     colors: {
       ...Object.fromEntries(COLORS.map((name) => [name, `var(--${name})`])),
+      // Tailwind's base styles colour placeholders with this one.
+      gray: { 400: 'var(--outline)' },
       transparent: 'transparent',
       scrim: 'rgba(2, 6, 23, 0.7)',
     },

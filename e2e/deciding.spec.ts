@@ -20,6 +20,32 @@ for (const gap of [0, 250]) {
   });
 }
 
+test('a double tap on Save parks once and stays on Home', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Park an urge');
+  await app.field('Name').fill('Lamp');
+  await app.field('Price').fill('10');
+  const { x, y, width } = await app.button('Save').boundingBox();
+  // The guard is a CSS animation. Holding it still makes the gap exact on a busy machine.
+  await app.button('Save').click({ trial: true });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Animation.setPlaybackRate', { playbackRate: 0 });
+  await page.mouse.click(x + width - 20, y + 20);
+  await expect(app.id('urge-row')).toHaveCount(1);
+  await page.mouse.click(x + width - 20, y + 20);
+  await devtools.send('Animation.setPlaybackRate', { playbackRate: 1 });
+  await app.tap('History');
+  await page.keyboard.press('Escape');
+  await expect(page).toHaveURL('/');
+});
+
+test('rows are in the page in the order shown, also after an undo', async ({ app }) => {
+  const names = ['Sneakers', 'Lamp', 'Rug'];
+  await app.open({ urges: names.map((name, index) => anUrge(NOW - 5 * DAY + index, { name })) });
+  await app.tap('Let it go, Sneakers', 'Undo');
+  await expect(app.id('urge-row')).toContainText(names);
+});
+
 test('a countdown runs out on screen, and Undo gives back a 40-day streak', async ({
   app,
   page,

@@ -2,7 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const PARTS = 4;
-const ENTRY_TAG = /<script src="([^"]+\/index-\w+)\.js" defer><\/script>/;
+const ENTRY_TAG = /<script src="([^"]+\/index-\w+\.js)" defer><\/script>/;
 /** Metro starts each module's definition on a new line. */
 const BETWEEN_MODULES = /^(?=__d\()/m;
 /** https://v8.dev/blog/explicit-compile-hints. Other engines read it as a comment. */
@@ -27,14 +27,15 @@ export function splitBundle(bundle: string): string[] {
 export async function splitEntry(webDir: string): Promise<void> {
   const pageFile = path.join(webDir, 'index.html');
   const page = await readFile(pageFile, 'utf8');
-  const [tag, stem] = ENTRY_TAG.exec(page) ?? [];
-  if (!tag) throw new Error('index.html does not load its script in the expected way.');
+  const [tag, entry] = ENTRY_TAG.exec(page) ?? [];
+  if (!tag || !entry) throw new Error('index.html does not load its script in the expected way.');
 
-  const entryFile = path.join(webDir, `${stem}.js`);
+  const entryFile = path.join(webDir, entry);
   const tags: string[] = [];
   for (const [index, part] of splitBundle(await readFile(entryFile, 'utf8')).entries()) {
-    await writeFile(path.join(webDir, `${stem}-${index}.js`), part);
-    tags.push(`<script src="${stem}-${index}.js" defer></script>`);
+    const name = entry.replace('/index-', `/index${index}-`);
+    await writeFile(path.join(webDir, name), part);
+    tags.push(`<script src="${name}" defer></script>`);
   }
   await rm(entryFile);
   await writeFile(pageFile, page.replace(tag, tags.join('')));

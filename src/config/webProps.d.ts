@@ -6,6 +6,6 @@ declare module 'react-native' {
     'aria-describedby'?: string;
     'aria-invalid'?: boolean;
     'aria-level'?: number;
-    dataSet?: Record<string, string | number>;
+    dataSet?: Record<string, string | number | boolean>;
   }
 }

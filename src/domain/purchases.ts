@@ -5,7 +5,7 @@ import type { Tombstone, Urge } from '../../shared/records';
 import { toIso, toMillis } from '../../shared/time';
 import { ensure } from './refusal';
 import { revise, tombstoneOf } from './revisions';
-import { isDecided, isWithinUndoWindow, park, reopen, type NewUrge } from './urges';
+import { canUndo, isDecided, park, reopen, type NewUrge } from './urges';
 
 export type OutsidePurchase = Omit<NewUrge, 'coolHours' | 'note'>;
 
@@ -24,22 +24,22 @@ export function recordPurchase(purchase: OutsidePurchase, boughtAt: number, now:
   };
 }
 
+export function isBeforeParking({ parkedAt }: Urge, time: number): boolean {
+  return time < toMillis(parkedAt) && !isSameDay(time, parkedAt);
+}
+
 export function markBought(urge: Urge, boughtAt: number, now: number): Urge {
   const parkedAt = toMillis(urge.parkedAt);
   ensure(!isDecided(urge), 'changed');
   ensure(boughtAt <= now, 'boughtInFuture');
-  ensure(boughtAt > parkedAt || isSameDay(boughtAt, parkedAt), 'boughtBeforeParked');
+  ensure(!isBeforeParking(urge, boughtAt), 'boughtBeforeParked');
   // Strictly after parking, or it would read as never parked and its undo would delete it.
   const decidedAt = toIso(Math.max(boughtAt, parkedAt + 1));
   return revise(urge, { status: 'bought', decidedAt }, now);
 }
 
-/**
- * Takes a decision back. `madeAt` is when the user made it, which for a back-dated purchase is
- * later than its `decidedAt`.
- */
-export function undo(urge: Urge, now: number, madeAt?: number): Urge | Tombstone {
+export function undo(urge: Urge, now: number): Urge | Tombstone {
   ensure(isDecided(urge), 'changed');
-  ensure(isWithinUndoWindow(madeAt ?? toMillis(urge.decidedAt), now), 'undoExpired');
+  ensure(canUndo(urge, now), 'undoExpired');
   return wasNeverParked(urge) ? tombstoneOf(urge, now) : reopen(urge, now);
 }

@@ -67,7 +67,7 @@ describe('a purchase made outside the app', () => {
   test('never waited, and its undo deletes it even when back-dated', () => {
     const bought = recordPurchase(urge, START - 3 * DAY, START);
     expect(bought).toMatchObject({ status: 'bought', parkedAt: bought.decidedAt });
-    expect(undo(bought, START + 1, START)).toMatchObject({ id: urge.id, deleted: true });
+    expect(undo(bought, START + DAY)).toMatchObject({ id: urge.id, deleted: true });
   });
 
   test('of a waiting urge is undone back to ready, even in the instant it was parked', () => {

@@ -76,12 +76,11 @@ export function waitAgain(urge: Urge, defaultCoolHours: number, now: number): Ur
   return revise(urge, { ...restart, status: 'cooling' }, now);
 }
 
-export function isWithinUndoWindow(decidedAt: number, now: number): boolean {
-  return now <= addHours(decidedAt, UNDO_HOURS).getTime();
-}
-
 export function canUndo(urge: Urge, now: number): boolean {
-  return isDecided(urge) && isWithinUndoWindow(toMillis(urge.decidedAt), now);
+  if (!isDecided(urge)) return false;
+  // A back-dated purchase was entered later than its date, and nothing edits it afterwards.
+  const madeAt = urge.status === 'bought' ? urge.updatedAt : urge.decidedAt;
+  return now <= addHours(madeAt, UNDO_HOURS).getTime();
 }
 
 export function reopen(urge: Urge, now: number): Urge {

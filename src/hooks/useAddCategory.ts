@@ -6,5 +6,8 @@ import { useApp } from './useApp';
 export function useAddCategory(): () => void {
   const { categories } = useApp();
   const navigation = useNavigation();
-  return () => navigation.navigate(categories.canAdd() ? 'AddCategory' : 'Pro');
+  return () =>
+    categories.canAdd()
+      ? navigation.navigate('AddCategory')
+      : navigation.navigate('Pro', { for: 'category' });
 }

@@ -34,7 +34,7 @@ export function useOutcomeWords({ urge, xpGained, levelReached }: RecentDecision
     category && urge.decidedAt !== null && streak?.since === toMillis(urge.decidedAt);
   const withoutRun = t(wasNeverParked(urge) ? 'outcome.noted' : 'outcome.thoughtItOver', { name });
   return {
-    headline: t('outcome.bought'),
+    headline: t(wasNeverParked(urge) ? 'outcome.recorded' : 'outcome.bought'),
     reward: null,
     detail: beganRun ? t('outcome.newRun', { category: category.name }) : withoutRun,
   };

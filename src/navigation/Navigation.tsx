@@ -30,7 +30,7 @@ const presentedAs = (native?: 'modal'): NativeStackNavigationOptions => ({
 });
 
 const frame = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScreenFrame takesFocus>{children}</ScreenFrame>
+  <ScreenFrame isStacked>{children}</ScreenFrame>
 );
 
 const documentTitle = {

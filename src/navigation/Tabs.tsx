@@ -12,7 +12,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 const frame = ({ children }: { children: ReactNode }): ReactElement => (
-  <ScreenFrame takesFocus={false}>{children}</ScreenFrame>
+  <ScreenFrame isStacked={false}>{children}</ScreenFrame>
 );
 
 export function Tabs(): ReactElement {

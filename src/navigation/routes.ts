@@ -18,7 +18,7 @@ export type StackRoutes = {
   AddCategory: undefined;
   EditCategory: { id: string };
   Purchase: { id: string };
-  Pro: undefined;
+  Pro: { for: 'category' } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

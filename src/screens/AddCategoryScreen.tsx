@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { CategoryForm } from '../components/categories/CategoryForm';
 import { DEFAULT_EMOJI } from '../components/categories/EmojiField';
 import { daysBefore } from '../domain/streaks';
 import { useApp, useFormats } from '../hooks/useApp';
 import { t } from '../i18n';
+import type { ScreenProps } from '../navigation/routes';
 
-export function AddCategoryScreen(): ReactElement {
+export function AddCategoryScreen({ navigation }: ScreenProps<'AddCategory'>): ReactElement {
   const { categories, clock } = useApp();
   const formats = useFormats();
+  // A link can lead here past the limit. Saying so now spares the user filling in the form.
+  useEffect(() => {
+    if (!categories.canAdd()) navigation.replace('Pro', { for: 'category' });
+  }, [categories, navigation]);
   return (
     <CategoryForm
       title={t('categoryForm.addTitle')}

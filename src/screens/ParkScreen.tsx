@@ -25,8 +25,7 @@ export function ParkScreen({ route }: ScreenProps<'Park'>): ReactElement {
       }}
       hasLength
       save={async (details) => {
-        await urges.park({ ...details, currency });
-        decisions.dismiss();
+        decisions.announceParked(await urges.park({ ...details, currency }));
         void reminders.askPermission();
       }}
     />

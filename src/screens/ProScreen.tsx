@@ -14,10 +14,11 @@ import { useIsPro } from '../hooks/useAppState';
 import { useClose } from '../hooks/useClose';
 import { useUnlockPro } from '../hooks/useUnlockPro';
 import { t } from '../i18n';
+import type { ScreenProps } from '../navigation/routes';
 
 const UNLOCKS = ['categories', 'themes', 'backup', 'lengths', 'export'] as const;
 
-export function ProScreen(): ReactElement {
+export function ProScreen({ route }: ScreenProps<'Pro'>): ReactElement {
   const isPro = useIsPro();
   const close = useClose();
   const { underWay, unlock } = useUnlockPro();
@@ -29,7 +30,11 @@ export function ProScreen(): ReactElement {
   return (
     <Screen header={<HeaderBar title={t('pro.title')} closeLabel={t('common.close')} />}>
       <ScrollBody>
-        <EmptyState glyph={SparklesIcon} title={t('pro.headline')} help={t('pro.terms')} />
+        <EmptyState
+          glyph={SparklesIcon}
+          title={t(route.params?.for === 'category' ? 'pro.atCategoryLimit' : 'pro.headline')}
+          help={t('pro.terms')}
+        />
         <Card className="gap-md">
           {UNLOCKS.map((unlocked) => (
             <View key={unlocked} className="flex-row items-center gap-[12px]">

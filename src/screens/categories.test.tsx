@@ -78,7 +78,9 @@ test('something still cooling can be marked bought, and Undo lets its timer resu
   await tap('Sneakers · $89.99', 'radio');
   await tap('Yesterday', 'radio');
   await tap('Save');
-  expect(screen.getByText(/before you parked it/)).toBeOnTheScreen();
+  expect(
+    screen.getByText('You parked it on Jan 1, 2027. Choose that day or a later one.')
+  ).toBeOnTheScreen();
   await tap('Today', 'radio');
   await tap('Save');
   expect(byId('running-days')).toHaveTextContent('0');

@@ -28,6 +28,17 @@ describe('parking', () => {
     expect(device.state.urges.size).toBe(0);
   });
 
+  test('a price that cannot be read says so on leaving the field', async () => {
+    await openAppWith();
+    await tap('Park an urge');
+    await type('Price', '€5');
+    fireEvent(field('Price'), 'blur');
+    await pause();
+    expect(byId('price-error')).toHaveTextContent(/another currency/);
+    await type('Price', '5');
+    expect(screen.getByText('Read as $5.00')).toBeOnTheScreen();
+  });
+
   test('a double tap on Save parks one urge, without waiting for the permission prompt', async () => {
     const device = await openAppWith();
     device.notifier.answer = new Promise(() => undefined);
@@ -38,6 +49,7 @@ describe('parking', () => {
     await tap('Save');
     expect(device.state.urges.size).toBe(1);
     expect(device.notifier.prompts).toBe(1);
+    expect(screen.getByText(/^On ice until/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Price')).toBeNull();
   });
 
@@ -107,7 +119,7 @@ describe('waiting', () => {
     await type('Note', 'Still unsure');
     await act(() => device.app.urges.decide(urge, 'kept'));
     await tap('Save');
-    expect(screen.getByText(/already changed somewhere else/)).toBeOnTheScreen();
+    expect(screen.getByText(/decided or deleted somewhere else/)).toBeOnTheScreen();
     expect(field('Note')).toHaveDisplayValue('Still unsure');
   });
 
@@ -123,7 +135,8 @@ describe('waiting', () => {
 describe('deciding', () => {
   test('the next ready urge is offered, and "Wait again" parks it anew', async () => {
     await openAppWith({ urges: [ready(), ready({ name: 'Lamp' })] });
-    await tap('Let it go, Sneakers');
+    await tap(/^Sneakers/);
+    await tap('Let it go');
     await tap('Next ready urge');
     await tap('Wait again');
     expect(screen.getByText('3 days left')).toBeOnTheScreen();

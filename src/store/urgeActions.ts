@@ -21,7 +21,7 @@ export interface UrgeActions {
   edit(shown: Urge, changes: Partial<UrgeDetails>): Promise<Urge>;
   decide(shown: Urge, decision: Decision): Promise<Urge>;
   waitAgain(shown: Urge): Promise<Urge>;
-  undo(shown: Urge, madeAt?: number): Promise<Urge | Tombstone>;
+  undo(shown: Urge): Promise<Urge | Tombstone>;
   remove(shown: Urge): Promise<Tombstone>;
   recordPurchase(purchase: Omit<OutsidePurchase, 'id'>, boughtAt: number): Promise<Urge>;
   markBought(shown: Urge, boughtAt: number): Promise<Urge>;
@@ -80,7 +80,7 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
         const settings = settingsInEffect(library.getState().settings, pro.store.getState().isPro);
         return waitAgain(current, settings.defaultCoolHours, now);
       }),
-    undo: (shown, madeAt) => change(shown, (current, now) => undo(current, now, madeAt)),
+    undo: (shown) => change(shown, undo),
     remove: (shown) => change(shown, tombstoneOf),
     recordPurchase: (purchase, boughtAt) =>
       create((id, now) => recordPurchase({ ...purchase, id }, boughtAt, now)),

@@ -23,7 +23,8 @@ html body {
   display: flex;
 }
 
-:focus-visible {
+/* Text fields show focus with their own border. */
+:focus-visible:not(input, textarea, [tabindex='-1']) {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
@@ -33,17 +34,18 @@ html body {
   outline: none;
 }
 
-/* Tailwind's own placeholder grey is too faint on white. */
-html input::placeholder,
-html textarea::placeholder {
-  color: var(--outline);
+/* Screens change at once here, so the second half of a double tap would land on the new one. */
+[data-arriving='true']::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  visibility: hidden;
+  animation: absorb-taps 300ms;
 }
 
-/* A list reuses its rows out of order. This keeps Tab and screen readers in the order shown. */
-:has(> [data-row]) {
-  reading-flow: source-order;
-}
-
-[data-row] {
-  reading-order: attr(data-row type(<integer>));
+@keyframes absorb-taps {
+  from {
+    visibility: visible;
+  }
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAllows } from '../../hooks/useAppState';
+import { useAllows, useBackup } from '../../hooks/useAppState';
 import { useSignIn } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 import { Banner } from '../common/Banner';
@@ -8,9 +8,11 @@ import { Button } from '../common/Button';
 
 export function SignInAgain(): ReactElement {
   const signIn = useSignIn();
-  const purpose = useAllows({ to: 'backUp' }) ? 'backUp' : 'delete';
+  // Signed out, all that can be waiting is the deletion of a cloud copy.
+  const isSignedOut = useBackup((state) => state.account === null);
+  const purpose = useAllows({ to: 'backUp' }) && !isSignedOut ? 'backUp' : 'delete';
   return (
-    <Banner text={t('backup.signInAgain')}>
+    <Banner text={t(purpose === 'backUp' ? 'backup.signInAgain' : 'backup.signInToDelete')}>
       <Button kind="secondary" label={t('backup.signIn')} onPress={() => void signIn(purpose)} />
     </Banner>
   );

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import type { Urge } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
 import type { CategoryGroup } from '../../domain/categories';
 import type { PurchaseFields } from '../../domain/formSchemas';
+import { isBeforeParking } from '../../domain/purchases';
 import { readDays } from '../../domain/readDays';
 import { daysBefore } from '../../domain/streaks';
 import { useFormats } from '../../hooks/useApp';
@@ -31,17 +33,30 @@ function useStreakEffect(category: CategoryGroup, days: number | null): string |
   });
 }
 
-export function PurchaseDayField({ category }: { category: CategoryGroup }): ReactElement {
-  const { field, fieldState } = useController<PurchaseFields, 'daysAgo'>({ name: 'daysAgo' });
+interface Props {
+  category: CategoryGroup;
+  /** The waiting urge that was bought, if it was one. */
+  urge: Urge | undefined;
+}
+
+export function PurchaseDayField({ category, urge }: Props): ReactElement {
+  const { field } = useController<PurchaseFields, 'daysAgo'>({ name: 'daysAgo' });
   const [day, setDay] = useState<Day>('today');
-  const effect = useStreakEffect(category, readDays(field.value));
+  const formats = useFormats();
+  const days = readDays(field.value);
+  const effect = useStreakEffect(category, days);
+  const tooEarly = useNow((now) =>
+    urge && days !== null && isBeforeParking(urge, daysBefore(now, days))
+      ? t('purchase.beforeParking', { date: formats.time(urge.parkedAt, 'date') })
+      : undefined
+  );
   const isTyped = day === 'earlier';
   return (
     <View className="gap-md">
       <Field
         label={t('purchase.when')}
         hint={isTyped ? undefined : effect}
-        error={isTyped ? undefined : fieldState.error?.message}>
+        error={isTyped ? undefined : tooEarly}>
         <ChoiceGroup label={t('purchase.when')}>
           {(Object.keys(DAYS_AGO) as Day[]).map((choice) => (
             <Pill
@@ -61,6 +76,7 @@ export function PurchaseDayField({ category }: { category: CategoryGroup }): Rea
           name="daysAgo"
           label={t('purchase.daysAgo')}
           hint={effect}
+          {...(tooEarly && { error: tooEarly })}
           autoFocus
           selectTextOnFocus
         />

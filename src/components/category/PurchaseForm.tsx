@@ -23,7 +23,6 @@ import { ChoiceGroup } from '../common/ChoiceGroup';
 import { Field } from '../common/Field';
 import { Pill } from '../common/Pill';
 import { FormScreen } from '../forms/FormScreen';
-import { REFUSED } from '../forms/FormTextField';
 import { NameField } from '../forms/NameField';
 import { PriceField } from '../forms/PriceField';
 import { PurchaseDayField } from './PurchaseDayField';
@@ -40,12 +39,13 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
     defaultValues: {
       wasParked: false,
       urgeId: '',
-      name: category.name,
+      name: t('purchase.defaultName', { category: category.name }),
       priceMinor: '',
       daysAgo: '0',
     },
   });
   const urgeId = useWatch({ control: form.control, name: 'urgeId' });
+  const chosen = waiting.find(({ id }) => id === urgeId);
   const choose = (id: string): void => {
     form.setValue('urgeId', id);
     form.setValue('wasParked', id !== '');
@@ -60,16 +60,16 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
         boughtAt
       );
     }
-    const urge = waiting.find(({ id }) => id === values.urgeId);
-    ensure(urge !== undefined, 'changed');
-    return urges.markBought(urge, boughtAt);
+    ensure(chosen !== undefined, 'changed');
+    return urges.markBought(chosen, boughtAt);
   }
 
-  const refuseDay = (message: string): void => form.setError('daysAgo', { type: REFUSED, message });
+  // The day's field says so as soon as the day is chosen.
+  const alreadyShown = (): void => form.setFocus('daysAgo');
   const submit = (): void =>
     void form.handleSubmit((values) =>
       saveOnce(() =>
-        attempt(record(values).then(decisions.announce), { boughtBeforeParked: refuseDay })
+        attempt(record(values).then(decisions.announce), { boughtBeforeParked: alreadyShown })
       )
     )();
 
@@ -109,7 +109,7 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
             <PriceField currency={currency} autoFocus={waiting.length === 0} onSubmit={submit} />
           </>
         )}
-        <PurchaseDayField category={category} />
+        <PurchaseDayField category={category} urge={chosen} />
       </FormScreen>
     </FormProvider>
   );

@@ -46,7 +46,7 @@ export function StreakCard({ emoji, streak }: { emoji: string; streak: Streak })
           {formats.number(streak.days)}
         </BigFigure>
         <Text variant="strong" className="text-center">
-          {t('category.daysAndHours', {
+          {t(streak.hours > 0 ? 'category.daysAndHours' : 'categories.daysClean', {
             count: streak.days,
             hours: t('time.hours', { count: streak.hours }),
           })}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useClose } from '../../hooks/useClose';
+import { useEscapeKey } from '../../hooks/useEscapeKey';
 import { t } from '../../i18n';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -17,6 +18,7 @@ interface Props {
 
 export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
   const close = useClose();
+  useEscapeKey(close);
   return (
     <View className="flex-row items-center gap-xs px-md py-sm">
       <View className={`grow basis-0 items-start ${closeLabel ? 'min-w-[4.5rem]' : 'min-w-touch'}`}>
@@ -32,7 +34,7 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
           />
         )}
       </View>
-      <Text variant="heading" level={1} numberOfLines={2} className="shrink text-center">
+      <Text variant="heading" level={1} numberOfLines={2} className="min-w-0 shrink text-center">
         {title}
       </Text>
       <View className={`grow basis-0 items-end ${onEdit ? 'min-w-[3.5rem]' : ''}`}>

@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { putRowsInOrder } from './rowOrder';
+
 const GUTTERS = { paddingHorizontal: 24, paddingBottom: 24 };
 /** Rows change because the user changed them, and the view should not jump to follow an old one. */
 const NO_ANCHORING = { disabled: true };
@@ -26,6 +28,7 @@ function Cell({ index, ...props }: ViewProps & { index: number }): ReactElement 
 export function List<Row extends ListRow>(props: FlashListProps<Row>): ReactElement {
   return (
     <FlashList
+      onCommitLayoutEffect={putRowsInOrder}
       CellRendererComponent={Cell}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={idOf}

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useApp } from '../../hooks/useApp';
 import { useClose } from '../../hooks/useClose';
 import { useLeavePageWarning } from '../../hooks/useLeavePageWarning';
 import { t } from '../../i18n';
@@ -23,11 +24,14 @@ interface Props {
 
 export function FormScreen({ title, isDirty, isFinished, onSave, children }: Props): ReactElement {
   const navigation = useNavigation();
+  const { decisions } = useApp();
   const close = useClose();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   const hasUnsavedText = isDirty && !isFinished;
 
   usePreventRemove(hasUnsavedText, ({ data }) => setHeldBack(data.action));
+  // The user has moved on, so the last decision's bar should not be waiting afterwards.
+  useEffect(() => decisions.dismiss(), [decisions]);
   useLeavePageWarning(hasUnsavedText);
   useEffect(() => {
     if (isFinished) close();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useFormats } from '../../hooks/useApp';
 import { useAllows } from '../../hooks/useAppState';
 import { useNowInSteps } from '../../hooks/useNow';
 import { t } from '../../i18n';
+import { durationText } from '../../i18n/durations';
 import { Field } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { LockIcon } from '../common/icons';
@@ -41,7 +42,12 @@ export function LengthField({ value, parkedAt, onChange }: Props): ReactElement 
           className="flex-row items-center gap-md rounded-button border border-raised bg-card px-md py-sm"
           onPress={() => navigation.navigate('Pro')}>
           <View className="flex-1">
-            <Text variant="strong">{t('time.hours', { count: value })}</Text>
+            <Text variant="strong">
+              {t('length.inDaysAndHours', {
+                length: durationText(value * millisecondsInHour),
+                hours: value,
+              })}
+            </Text>
             <Text variant="caption" tone="muted">
               {t('length.locked')}
             </Text>

@@ -29,7 +29,7 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
     },
   });
   return (
-    <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card">
+    <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card web:pr-sm">
       <Picker
         aria-label={label}
         accessibilityLabel={label}

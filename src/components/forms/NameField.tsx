@@ -4,16 +4,15 @@ import type { TextLimit } from '../../../shared/limits';
 import { t } from '../../i18n';
 import type { InputProps } from '../common/Input';
 import { FormTextField } from './FormTextField';
+import { tooLongText } from './tooLongText';
 
 export function NameField({ limit, ...input }: { limit: TextLimit } & InputProps): ReactElement {
   return (
     <FormTextField
       name="name"
       label={t('park.name')}
-      explain={(problem) =>
-        problem === 'required'
-          ? t('fieldProblem.nameRequired')
-          : t('fieldProblem.tooLong', { limit: limit.characters })
+      explain={(problem, typed) =>
+        problem === 'required' ? t('fieldProblem.nameRequired') : tooLongText(typed, limit)
       }
       {...input}
     />

@@ -34,6 +34,9 @@ export function PriceField({ currency, autoFocus, onSubmit }: Props): ReactEleme
       name="priceMinor"
       label={t('park.price')}
       explain={explain}
+      earlyProblem={
+        'problem' in reading && reading.problem !== 'required' ? reading.problem : undefined
+      }
       errorTestID="price-error"
       hint={
         'minor' in reading

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useRecentDecision } from '../../hooks/useRecentDecision';
 import { t } from '../../i18n';
 import { Icon } from '../common/Icon';
 import { PlusIcon } from '../common/icons';
@@ -10,14 +11,19 @@ import { Touchable } from '../common/Touchable';
 
 export function ParkButton(): ReactElement {
   const navigation = useNavigation();
+  // Lifted by the undo bar, the whole button would cover the next card's choices.
+  const isSmall = useRecentDecision() !== null;
   return (
     <Touchable
-      className="absolute bottom-md right-lg flex-row items-center gap-sm rounded-pill bg-accent py-md pl-md pr-lg shadow-lg"
+      aria-label={t('home.park')}
+      className={`absolute flex-row items-center justify-center gap-sm rounded-pill bg-accent shadow-lg ${isSmall ? 'bottom-sm right-md' : 'bottom-md right-lg py-md pl-md pr-lg'}`}
       onPress={() => navigation.navigate('Park')}>
       <Icon glyph={PlusIcon} tone="onAccent" size={24} />
-      <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={1.6}>
-        {t('home.park')}
-      </Text>
+      {!isSmall && (
+        <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={1.6}>
+          {t('home.park')}
+        </Text>
+      )}
     </Touchable>
   );
 }

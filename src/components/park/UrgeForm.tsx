@@ -15,6 +15,7 @@ import { FormTextField } from '../forms/FormTextField';
 import { LengthField } from '../forms/LengthField';
 import { NameField } from '../forms/NameField';
 import { PriceField } from '../forms/PriceField';
+import { tooLongText } from '../forms/tooLongText';
 import { CategoryChoice } from './CategoryChoice';
 
 interface Props {
@@ -77,7 +78,7 @@ export function UrgeForm({
           textAlignVertical="top"
           className="min-h-[5rem] text-body"
           placeholder={t('park.notePlaceholder')}
-          explain={() => t('fieldProblem.tooLong', { limit: NOTE_LIMIT.characters })}
+          explain={(_problem, typed) => tooLongText(typed, NOTE_LIMIT)}
         />
         {hasLength && (
           <Controller

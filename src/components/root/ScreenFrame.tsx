@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
@@ -23,18 +23,20 @@ function ScreenCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
 }
 
 interface Props {
-  /** False for a tab, where focus stays on the tab bar. */
-  takesFocus: boolean;
+  /** False for a tab, which leaves focus and the finger on the tab bar. */
+  isStacked: boolean;
   children: ReactNode;
 }
 
 /** Wraps every screen: it contains a crash, and holds the screen's latest problem. */
-export function ScreenFrame({ takesFocus, children }: Props): ReactElement {
+export function ScreenFrame({ isStacked, children }: Props): ReactElement {
   const frame = useRef<View>(null);
   const isInFront = useIsFocused();
   const [text, show] = useState<string | null>(null);
   const problem = useMemo(() => ({ text, show }), [text]);
-  useKeyboardFocus(frame, takesFocus && isInFront);
+  useKeyboardFocus(frame, isStacked && isInFront);
+  const [isAtLaunch, setIsAtLaunch] = useState(useRoute().name === 'Tabs');
+  if (isAtLaunch && !isInFront) setIsAtLaunch(false);
   if (!isInFront && text !== null) show(null);
 
   // A covered web screen keeps its layout, or its list would lose its place and mount every row.
@@ -42,6 +44,7 @@ export function ScreenFrame({ takesFocus, children }: Props): ReactElement {
     <View
       ref={frame}
       tabIndex={-1}
+      dataSet={{ arriving: isStacked && isInFront && !isAtLaunch }}
       className={`flex-1 bg-page ${isInFront ? '' : 'web:invisible'}`}>
       <ScreenProblemContext value={problem}>
         <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>

@@ -26,6 +26,11 @@ export function BackupSection(): ReactElement {
     <View className="gap-sm">
       <Section title={t('backup.title')}>
         <SyncStatus />
+        {needsSignIn && (
+          <View className="p-sm">
+            <SignInAgain />
+          </View>
+        )}
         {!isSignedIn && (
           <Row
             label={t('backup.signIn')}
@@ -53,7 +58,6 @@ export function BackupSection(): ReactElement {
         )}
       </Section>
       <SyncProgress />
-      {needsSignIn && <SignInAgain />}
       <BackupNotices />
       <AccountQuestion />
     </View>

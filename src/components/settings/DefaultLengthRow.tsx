@@ -35,15 +35,14 @@ export function DefaultLengthRow(): ReactElement {
           body={t('settings.defaultLengthHelp')}
           onClose={close}>
           <LengthField value={draft} onChange={setDraft} />
+          <Button kind="secondary" className="mt-sm" label={t('common.cancel')} onPress={close} />
           <Button
             label={t('common.save')}
-            className="mt-sm"
             onPress={() =>
               isCoolHours(draft) &&
               void attempt(changeSettings({ defaultCoolHours: draft })).then(close)
             }
           />
-          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
         </Dialog>
       )}
     </>

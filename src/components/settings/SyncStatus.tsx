@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Formats } from '../../domain/formats';
 import { useFormats } from '../../hooks/useApp';
-import { useBackup } from '../../hooks/useAppState';
+import { useAllows, useBackup } from '../../hooks/useAppState';
 import { t } from '../../i18n';
 import type { BackupState } from '../../store/backup/types';
 import { Text } from '../common/Text';
@@ -14,14 +14,16 @@ function lastBackupText({ lastSyncAt }: BackupState, formats: Formats): string {
     : t('backup.never');
 }
 
-function statusText(backup: BackupState, formats: Formats): string {
+function statusText(backup: BackupState, formats: Formats, canBackUp: boolean): string {
   if (!backup.account) return t('backup.off');
   if (backup.syncState === 'idle') return lastBackupText(backup, formats);
-  return t(backup.syncState === 'off' ? 'backup.needsPro' : `backup.${backup.syncState}`);
+  if (backup.syncState !== 'off') return t(`backup.${backup.syncState}`);
+  return t(canBackUp ? 'backup.notStarted' : 'backup.needsPro');
 }
 
 export function SyncStatus(): ReactElement {
   const formats = useFormats();
+  const canBackUp = useAllows({ to: 'backUp' });
   const backup = useBackup((state) => state);
   const { account, syncState, waitingChanges, cloudWipeWaiting } = backup;
   const details = [
@@ -33,7 +35,7 @@ export function SyncStatus(): ReactElement {
     <View className="px-md py-[12px]">
       {account && <Text variant="strong">{account.email}</Text>}
       <Text testID="sync-status" role="status" tone="muted">
-        {statusText(backup, formats)}
+        {statusText(backup, formats, canBackUp)}
       </Text>
       {details.map((line) => (
         <Text key={line} variant="caption" tone="muted">

@@ -55,7 +55,7 @@ export function UrgeChoices({ urge, status }: { urge: Urge; status: UrgeStatus }
   const close = useClose();
   const buyingEffect = useBuyingEffect(urge);
   const decide = (decision: Decision): void =>
-    void attempt(decisions.decide(urge, decision).then(close));
+    void attempt(decisions.decide(urge, decision, { offersNext: true }).then(close));
 
   if (status === 'kept' || status === 'bought') return <UndoChoice urge={urge} />;
   return (

@@ -1,0 +1,2 @@
+/** Phones read rows in the order that they are drawn. */
+export function putRowsInOrder(): void {}

@@ -1,0 +1,2 @@
+/** Phones have their own ways back. */
+export function useEscapeKey(_onEscape: () => void): void {}
