@@ -209,8 +209,7 @@ test.describe('reminders', () => {
     await context.exposeFunction('noteShowing', () => (showings += 1));
     await context.addInitScript(`const { showNotification } = ServiceWorkerRegistration.prototype;
       ServiceWorkerRegistration.prototype.showNotification = function (...args) {
-        noteShowing();
-        return showNotification.apply(this, args);
+        return showNotification.apply(this, args).then(() => noteShowing());
       };`);
     await context.clock.install();
     await firstVisit(page);
@@ -222,6 +221,8 @@ test.describe('reminders', () => {
     await context.clock.fastForward(71 * millisecondsInHour);
     expect(await shown(page)).toEqual([]);
     await context.clock.fastForward(millisecondsInHour);
+    // Listing notifications while one is on its way can make Chromium forget it.
+    await expect.poll(() => showings).toBeGreaterThan(0);
     await expect.poll(() => shown(page)).toEqual([expect.stringContaining('Sneakers')]);
     await secondTab.close();
     expect(showings).toBe(1);
