@@ -34,12 +34,17 @@ function fold(text: string): string {
     .replace(/[łøđðßæœ’]/g, (letter) => UNACCENTED[letter] ?? letter);
 }
 
+/** Longer than any name, and short enough that a stray paste cannot stall the search. */
+const MAX_SEARCH_LENGTH = 300;
+
 function matcherFor({ only, search, categoryNames }: HistoryQuery): (urge: DecidedUrge) => boolean {
-  const words = fold(search)
+  const words = fold(search.slice(0, MAX_SEARCH_LENGTH))
     .split(/\s+/)
     .filter(Boolean)
     .map((word) => ({
       word,
+      // Most text is plain and lacks the word, and one pattern rules that out without folding it.
+      mayMatch: new RegExp(`${word.replace(/\W/g, '.')}|${NOT_ASCII.source}`, 'i'),
       categoryIds: new Set(
         [...categoryNames].filter(([, { name }]) => fold(name).includes(word)).map(([id]) => id)
       ),
@@ -47,9 +52,9 @@ function matcherFor({ only, search, categoryNames }: HistoryQuery): (urge: Decid
   return ({ status, name, note, categoryId }) =>
     (only === null || status === only) &&
     words.every(
-      ({ word, categoryIds }) =>
-        fold(name).includes(word) ||
-        (note !== null && fold(note).includes(word)) ||
+      ({ word, mayMatch, categoryIds }) =>
+        (mayMatch.test(name) && fold(name).includes(word)) ||
+        (note !== null && mayMatch.test(note) && fold(note).includes(word)) ||
         (categoryId !== null && categoryIds.has(categoryId))
     );
 }
