@@ -23,8 +23,8 @@ html body {
   display: flex;
 }
 
-/* Text fields show focus with their own border. */
-:focus-visible:not(input, textarea, [tabindex='-1']) {
+/* Fields show focus with their own border. */
+:focus-visible:not(input, textarea, select, [tabindex='-1']) {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }

@@ -24,12 +24,13 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
       fontSize: '1rem' as never,
       fontFamily: 'System',
       borderWidth: 0,
+      outlineWidth: 0,
       borderRadius: 8,
       paddingHorizontal: 12,
     },
   });
   return (
-    <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card web:pr-sm">
+    <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card web:pr-sm web:focus-within:border-accent web:focus-within:ring-1 web:focus-within:ring-accent">
       <Picker
         aria-label={label}
         accessibilityLabel={label}
