@@ -42,8 +42,11 @@ test('a double tap on Save parks once and stays on Home', async ({ app, page }) 
 test('rows are in the page in the order shown, also after an undo', async ({ app }) => {
   const names = ['Sneakers', 'Lamp', 'Rug'];
   await app.open({ urges: names.map((name, index) => anUrge(NOW - 5 * DAY + index, { name })) });
-  await app.tap('Let it go, Sneakers', 'Undo');
-  await expect(app.id('urge-row')).toContainText(names);
+  // Several times, as the list's update races with the countdowns and the total.
+  for (let round = 0; round < 6; round += 1) {
+    await app.tap('Let it go, Sneakers', 'Undo');
+    await expect(app.id('urge-row')).toContainText(names);
+  }
 });
 
 test('a countdown runs out on screen, and Undo gives back a 40-day streak', async ({

@@ -123,6 +123,11 @@ async function drive(
 ) {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.message));
+  // React reports a crash that an error boundary caught only to the console.
+  page.on(
+    'console',
+    (message) => /^\w*Error\b/.test(message.text()) && errors.push(message.text())
+  );
   await context.clock.install({ time: NOW });
   await provide(new AppPage(page));
   expect(errors).toEqual([]);

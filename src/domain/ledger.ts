@@ -105,6 +105,13 @@ export function mergeBooks([
   );
 }
 
+export function mergeTimes([
+  first = [],
+  ...others
+]: readonly (readonly number[])[]): readonly number[] {
+  return updateSorted(first, [], others.flat(), ascending);
+}
+
 /** The urges of several categories as one book. */
 export function bookOf(ledger: Ledger, categoryIds: readonly string[]): CategoryBook {
   return mergeBooks(booksOf(ledger, categoryIds));

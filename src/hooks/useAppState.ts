@@ -37,7 +37,3 @@ export function useUrge(id: string): Urge | undefined {
 export function useCategory(id: string | null | undefined): CategoryGroup | undefined {
   return useLibrary((state) => (id ? state.categoryByMember.get(id) : undefined));
 }
-
-export function useSettling(): boolean {
-  return useStore(useApp().gestures.store, (state) => state.settling);
-}

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { RecentDecision } from '../store/decisions';
 import { useApp } from './useApp';
 import { useNow } from './useNow';
+import { useOneStepBehind } from './useOneStepBehind';
 
 /** Long enough to read at any pace. After that, Undo is on the urge itself. */
 const SHOWN_MS = 2 * millisecondsInMinute;
@@ -16,6 +16,6 @@ export function useRecentDecision(): RecentDecision | null {
   const isFresh = useNow((now) => recent !== null && now - recent.madeAt < SHOWN_MS);
   const isInFront = useIsFocused();
   // It comes a frame after the tap has been answered, and goes at once.
-  const hasArrived = useDeferredValue(recent) === recent;
+  const hasArrived = useOneStepBehind(recent) === recent;
   return hasArrived && isFresh && isInFront ? recent : null;
 }

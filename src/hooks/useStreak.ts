@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CategoryGroup } from '../domain/categories';
-import { booksOf, mergeBooks, type CategoryBook } from '../domain/ledger';
+import { booksOf, mergeBooks, mergeTimes, type CategoryBook } from '../domain/ledger';
 import { standingOf, streakAt, type Streak } from '../domain/streaks';
 import { useLibrary } from './useAppState';
 import { useNowInSteps } from './useNow';
@@ -16,14 +16,17 @@ export function useCategoryBook(category: CategoryGroup | undefined): CategoryBo
 /** Undefined without a category, and for the moment after launch in which old purchases are unread. */
 export function useStreak(category: CategoryGroup | undefined): Streak | undefined {
   const isWhole = useLibrary((state) => state.isWhole);
-  const books = useLibrary(
+  // Only purchases, so that letting an urge go redraws no streak.
+  const purchases = useLibrary(
     useShallow((state) =>
-      state.isWhole && category ? booksOf(state.ledger, category.memberIds) : []
+      booksOf(state.ledger, state.isWhole && category ? category.memberIds : []).map(
+        (book) => book.purchaseTimes
+      )
     )
   );
   const standing = useMemo(
-    () => (isWhole && category ? standingOf(category, mergeBooks(books).purchaseTimes) : undefined),
-    [isWhole, category, books]
+    () => (isWhole && category ? standingOf(category, mergeTimes(purchases)) : undefined),
+    [isWhole, category, purchases]
   );
   const now = useNowInSteps(millisecondsInHour, standing?.since);
   return standing && streakAt(standing, now);

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
 import { CategoryOverview } from '../components/category/CategoryOverview';
@@ -14,6 +14,7 @@ import { UndoBar } from '../components/urge/UndoBar';
 import type { DecidedUrge } from '../domain/urges';
 import { useCategory, useLibrary } from '../hooks/useAppState';
 import { useClose } from '../hooks/useClose';
+import { useIsPastFirstFrame } from '../hooks/useOneStepBehind';
 import { usePages } from '../hooks/usePages';
 import { useCategoryBook } from '../hooks/useStreak';
 import { useReadyAndCooling } from '../hooks/useWaitingUrges';
@@ -36,8 +37,7 @@ export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): 
   const isWhole = useLibrary((state) => state.isWhole);
   const { waiting, decided } = useCategoryBook(category);
   const { ready, cooling } = useReadyAndCooling(waiting);
-  // The calendar and the urges are below the fold, so the screen opens without waiting for them.
-  const isPastFirstFrame = useDeferredValue(true, false);
+  const isPastFirstFrame = useIsPastFirstFrame();
   const [limit, showMore] = usePages(URGES_PER_PAGE);
   const rows = useMemo(
     (): Row[] => [

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { EmptyState } from '../components/common/EmptyState';
@@ -16,6 +16,7 @@ import type { DecidedUrge, Decision } from '../domain/urges';
 import { useFormats } from '../hooks/useApp';
 import { useLibrary } from '../hooks/useAppState';
 import { useHistoryRows, type HistoryRow } from '../hooks/useHistoryRows';
+import { useOneStepBehind } from '../hooks/useOneStepBehind';
 import { t } from '../i18n';
 
 function NoRows(): ReactElement {
@@ -38,7 +39,7 @@ export function HistoryScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [only, setOnly] = useState<Decision | null>(null);
   const [toDelete, setToDelete] = useState<DecidedUrge | null>(null);
-  const { rows, showMore } = useHistoryRows(useDeferredValue(search), only);
+  const { rows, showMore } = useHistoryRows(useOneStepBehind(search), only);
 
   const renderRow = useCallback(
     ({ item }: { item: HistoryRow }) =>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
 import { List } from '../components/common/List';
@@ -10,6 +10,7 @@ import { ParkButton, ParkButtonClearance } from '../components/home/ParkButton';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/urge/UndoBar';
+import { useOneStepBehind } from '../hooks/useOneStepBehind';
 import { useWaitingUrges } from '../hooks/useWaitingUrges';
 import { t } from '../i18n';
 
@@ -38,7 +39,7 @@ export function HomeScreen(): ReactElement {
     [ready, cooling]
   );
   // A tap is answered first, by its card and the total. Moving the other cards takes longer.
-  const rows = useDeferredValue(latestRows);
+  const rows = useOneStepBehind(latestRows);
   return (
     <Screen footer={<UndoBar />}>
       <List

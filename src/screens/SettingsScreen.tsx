@@ -12,9 +12,11 @@ import { NotificationsRow } from '../components/settings/NotificationsRow';
 import { ProSection } from '../components/settings/ProSection';
 import { Section } from '../components/settings/Section';
 import { ThemeRow } from '../components/settings/ThemeRow';
+import { useIsPastFirstFrame } from '../hooks/useOneStepBehind';
 import { t } from '../i18n';
 
 export function SettingsScreen(): ReactElement {
+  const isPastFirstFrame = useIsPastFirstFrame();
   return (
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-lg pb-lg">
@@ -27,8 +29,8 @@ export function SettingsScreen(): ReactElement {
           <NotificationsRow />
         </Section>
         <ProSection />
-        <BackupSection />
-        <DataSection />
+        {isPastFirstFrame && <BackupSection />}
+        {isPastFirstFrame && <DataSection />}
       </ScrollView>
     </Screen>
   );

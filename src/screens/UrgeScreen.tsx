@@ -8,6 +8,7 @@ import { GoneScreen } from '../components/common/GoneScreen';
 import { HeaderBar } from '../components/common/HeaderBar';
 import { Screen } from '../components/common/Screen';
 import { ScrollBody } from '../components/common/ScrollBody';
+import { Settles } from '../components/common/Settles';
 import { Text } from '../components/common/Text';
 import { DeleteUrgeDialog } from '../components/urge/DeleteUrgeDialog';
 import { UrgeChoices } from '../components/urge/UrgeChoices';
@@ -44,10 +45,10 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
           )}
           <UrgeWait urge={urge} status={status} />
         </View>
-        <View className="mt-auto gap-sm">
+        <Settles className="mt-auto gap-sm">
           <UrgeChoices urge={urge} status={status} />
           <Button kind="dangerLink" label={t('common.delete')} onPress={() => setToDelete(urge)} />
-        </View>
+        </Settles>
       </ScrollBody>
       {toDelete && (
         <DeleteUrgeDialog urge={toDelete} onClose={() => setToDelete(null)} onDeleted={close} />

@@ -29,7 +29,8 @@ html body {
   outline-offset: 2px;
 }
 
-/* These take focus only so that the keyboard carries on from them. */
+/* The second kind take focus only so that the keyboard carries on from them. */
+select:focus-visible,
 [tabindex='-1']:focus-visible {
   outline: none;
 }

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { findByName } from '../../domain/categories';
 import { useApp } from '../../hooks/useApp';
-import { useLibrary, useSettling } from '../../hooks/useAppState';
+import { useLibrary } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { Pill } from '../common/Pill';
+import { Settles } from '../common/Settles';
 import { Text } from '../common/Text';
 
 const SUGGESTED = [
@@ -20,7 +21,6 @@ const SUGGESTED = [
 
 export function Suggestions(): ReactElement | null {
   const { categories, gestures } = useApp();
-  const isSettling = useSettling();
   const attempt = useAttempt();
   const existing = useLibrary((state) => state.categories);
   const offered = SUGGESTED.map(([key, emoji]) => ({
@@ -33,18 +33,17 @@ export function Suggestions(): ReactElement | null {
       <Text variant="caption" tone="muted">
         {t('categories.suggestions')}
       </Text>
-      <View className="max-w-full flex-row flex-wrap justify-center gap-sm">
+      <Settles className="max-w-full flex-row flex-wrap justify-center gap-sm">
         {offered.map(({ name, emoji }) => (
           <Pill
             key={name}
             label={name}
             spokenLabel={t('categories.addSuggestion', { name })}
             emoji={emoji}
-            disabled={isSettling}
             onPress={() => void attempt(gestures.once(() => categories.add({ name, emoji })))}
           />
         ))}
-      </View>
+      </Settles>
     </View>
   );
 }

@@ -12,7 +12,6 @@ interface Props {
   glyph?: Glyph;
   /** Makes the pill a radio. Left out, it is a button. */
   selected?: boolean;
-  disabled?: boolean;
   onPress(): void;
 }
 
@@ -22,7 +21,6 @@ export function Pill({
   emoji,
   glyph,
   selected,
-  disabled,
   onPress,
 }: Props): ReactElement {
   const tone = selected ? 'onAccent' : 'ink';
@@ -31,7 +29,6 @@ export function Pill({
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      disabled={disabled}
       aria-label={spokenLabel}
       className={`max-w-full flex-row items-center justify-center gap-sm rounded-[24px] border px-md py-xs ${selected ? 'border-accent bg-accent' : 'border-outline bg-card'}`}
       onPress={onPress}>

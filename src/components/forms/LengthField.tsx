@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { endOfWait, isCoolHours } from '../../domain/urges';
@@ -23,7 +23,11 @@ interface Props {
   onChange(hours: number): void;
 }
 
-export function LengthField({ value, parkedAt, onChange }: Props): ReactElement {
+export const LengthField = memo(function LengthField({
+  value,
+  parkedAt,
+  onChange,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const formats = useFormats();
   const canChoose = useAllows({ to: 'chooseLength' });
@@ -57,4 +61,4 @@ export function LengthField({ value, parkedAt, onChange }: Props): ReactElement 
       )}
     </Field>
   );
-}
+});

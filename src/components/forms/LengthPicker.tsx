@@ -24,7 +24,7 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
       fontSize: '1rem' as never,
       fontFamily: 'System',
       borderWidth: 0,
-      outlineWidth: 0,
+
       borderRadius: 8,
       paddingHorizontal: 12,
     },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 
 import { useAddCategory } from '../../hooks/useAddCategory';
 import { useCategory, useLibrary } from '../../hooks/useAppState';
@@ -13,7 +13,10 @@ interface Props {
   onChange(categoryId: string | null): void;
 }
 
-export function CategoryChoice({ value, onChange }: Props): ReactElement {
+export const CategoryChoice = memo(function CategoryChoice({
+  value,
+  onChange,
+}: Props): ReactElement {
   const categories = useLibrary((state) => state.categories);
   const chosen = useCategory(value);
   const addCategory = useAddCategory();
@@ -53,4 +56,4 @@ export function CategoryChoice({ value, onChange }: Props): ReactElement {
       </ChoiceGroup>
     </Field>
   );
-}
+});

@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useSettling } from '../../hooks/useAppState';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
@@ -13,7 +12,7 @@ interface Props extends ComponentProps<typeof Button> {
 export function Choice({ effect, className = '', ...button }: Props): ReactElement {
   return (
     <View className={`gap-xs ${className}`}>
-      <Button disabled={useSettling()} accessibilityHint={effect} {...button} />
+      <Button accessibilityHint={effect} {...button} />
       <Text variant="small" tone="muted" className="text-center">
         {effect}
       </Text>

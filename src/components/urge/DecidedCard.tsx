@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { priceOf } from '../../domain/tally';
 import { canUndo, type DecidedUrge } from '../../domain/urges';
 import { useApp, useFormats } from '../../hooks/useApp';
-import { useCategory, useSettling } from '../../hooks/useAppState';
+import { useCategory } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
@@ -13,6 +13,7 @@ import { Card } from '../common/Card';
 import { EmojiTile } from '../common/EmojiTile';
 import { IconButton } from '../common/IconButton';
 import { TrashIcon } from '../common/icons';
+import { Settles } from '../common/Settles';
 import { Text } from '../common/Text';
 import { OpenUrge } from './OpenUrge';
 
@@ -20,14 +21,16 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
   const { decisions } = useApp();
   const attempt = useAttempt();
   return (
-    <Button
-      kind="link"
-      className="border-t border-raised"
-      label={t('decide.undo')}
-      about={urge.name}
-      disabled={useSettling()}
-      onPress={() => void attempt(decisions.undo(urge))}
-    />
+    <Settles>
+      <Button
+        kind="link"
+        className="border-t border-raised"
+        label={t('decide.undo')}
+        about={urge.name}
+
+        onPress={() => void attempt(decisions.undo(urge))}
+      />
+    </Settles>
   );
 }
 

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/tally';
@@ -9,6 +8,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useBuyingEffect } from '../../hooks/useBuyingEffect';
 import { t } from '../../i18n';
 import { Card } from '../common/Card';
+import { Settles } from '../common/Settles';
 import { Choice } from './Choice';
 import { OpenUrge } from './OpenUrge';
 import { UrgeSummary } from './UrgeSummary';
@@ -44,7 +44,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
         <UrgeSummary urge={urge} />
       </OpenUrge>
       {/* The list reuses cards. The key stops a press begun on one urge from ending on another. */}
-      <View key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
+      <Settles key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
         <Choice
           className="shrink grow basis-[7rem]"
           label={t('decide.letGo')}
@@ -60,7 +60,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           effect={useBuyingEffect(urge)}
           onPress={() => void attempt(decisions.decide(urge, 'bought'))}
         />
-      </View>
+      </Settles>
     </FadesOnceDecided>
   );
 });

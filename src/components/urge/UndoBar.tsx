@@ -3,7 +3,6 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useApp } from '../../hooks/useApp';
-import { useSettling } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useOutcomeWords } from '../../hooks/useOutcomeWords';
 import { useRecentDecision } from '../../hooks/useRecentDecision';
@@ -15,6 +14,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { BagIcon, CloseIcon, SparklesIcon } from '../common/icons';
+import { Settles } from '../common/Settles';
 import { Text } from '../common/Text';
 import { Burst } from './Burst';
 import { ParkedNote } from './ParkedNote';
@@ -79,12 +79,14 @@ function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
         </ScrollView>
         <View className="items-end justify-between pr-xs">
           <IconButton glyph={CloseIcon} label={t('common.dismiss')} onPress={decisions.dismiss} />
-          <Button
-            kind="link"
-            label={t('decide.undo')}
-            disabled={useSettling()}
-            onPress={() => void attempt(decisions.undo(recent.urge))}
-          />
+          <Settles>
+            <Button
+              kind="link"
+              label={t('decide.undo')}
+
+              onPress={() => void attempt(decisions.undo(recent.urge))}
+            />
+          </Settles>
         </View>
       </View>
       {recent.offersNext && <NextButton />}
