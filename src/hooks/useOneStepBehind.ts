@@ -1,13 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
-/**
- * Gives `value` in a second pass, so that the first can be drawn without the work it causes.
- * Not `useDeferredValue`: React may abandon that pass, and FlashList keeps what it began in it.
- */
+/** Gives `value` once the screen has been drawn without the work that it causes. */
 export function useOneStepBehind<Value>(value: Value, first: Value = value): Value {
+  const deferred = useDeferredValue(value, first);
+  // React may abandon a deferred render, but FlashList keeps what it began in one and then crashes.
   const [behind, setBehind] = useState(first);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- the second pass is the point
-  useEffect(() => setBehind(value), [value]);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- this render is never abandoned
+  useEffect(() => setBehind(deferred), [deferred]);
   return behind;
 }
 
