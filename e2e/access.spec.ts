@@ -199,6 +199,7 @@ test('parking, deciding and undoing work by keyboard alone', async ({ app, page 
   await expect(app.button('Park an urge')).toBeFocused();
 
   await page.clock.fastForward(72 * HOUR);
+  await expect(app.button('Buy it, Lamp')).toBeVisible();
   await keyboard.press('Shift+Tab');
   await expect(app.button('Buy it, Lamp')).toBeFocused();
   await keyboard.press('Shift+Tab');
