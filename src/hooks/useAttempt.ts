@@ -14,17 +14,18 @@ export const ScreenProblemContext = createContext<ScreenProblem>({
   show: () => undefined,
 });
 
-/** Takes a refusal that belongs beside a field, instead of at the foot of the screen. */
-export type RefusalHandlers = Partial<Record<RefusalReason, (message: string) => void>>;
-
-export type Attempt = (action: Promise<unknown>, handlers?: RefusalHandlers) => Promise<boolean>;
+/** `showElsewhere` may show a refusal itself, and answers whether it did. */
+type Attempt = (
+  action: Promise<unknown>,
+  showElsewhere?: (reason: RefusalReason) => boolean
+) => Promise<boolean>;
 
 /** Waits for an action and resolves to whether it worked. If it did not, the user is told why. */
 export function useAttempt(): Attempt {
   const { show } = useContext(ScreenProblemContext);
   const navigation = useNavigation();
   return useCallback(
-    async (action, handlers = {}) => {
+    async (action, showElsewhere) => {
       try {
         await action;
         show(null);
@@ -32,7 +33,7 @@ export function useAttempt(): Attempt {
       } catch (error) {
         if (!(error instanceof Refusal)) show(t('refusal.unexpected'));
         else if (error.reason === 'needsPro') navigation.navigate('Pro');
-        else (handlers[error.reason] ?? show)(t(`refusal.${error.reason}`));
+        else if (!showElsewhere?.(error.reason)) show(t(`refusal.${error.reason}`));
         return false;
       }
     },

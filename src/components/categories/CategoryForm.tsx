@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { CATEGORY_NAME_LIMIT } from '../../../shared/limits';
 import {
@@ -9,79 +8,51 @@ import {
   type CategoryValues,
 } from '../../domain/formSchemas';
 import { readDays } from '../../domain/readDays';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useSaveOnce } from '../../hooks/useSaveOnce';
 import { t } from '../../i18n';
 import { DaysField } from '../forms/DaysField';
-import { FormScreen } from '../forms/FormScreen';
-import { REFUSED } from '../forms/FormTextField';
+import { Form } from '../forms/Form';
 import { NameField } from '../forms/NameField';
 import { EmojiField } from './EmojiField';
 
-const resolver = zodResolver(categoryFormSchema);
+const REFUSAL_FIELDS = { duplicateName: 'name', startAfterPurchase: 'daysClean' } as const;
 
-interface Props {
-  title: string;
-  initial: CategoryFields;
+interface StartProps {
+  isNew: boolean;
   /** Says which date a number of days means. */
   describeStart(days: number): string;
+}
+
+function StartField({ isNew, describeStart }: StartProps): ReactElement {
+  const days = readDays(useWatch<CategoryFields, 'daysClean'>({ name: 'daysClean' }));
+  return (
+    <DaysField
+      name="daysClean"
+      label={t(isNew ? 'categoryForm.daysClean' : 'categoryForm.startedDaysAgo')}
+      optional={isNew}
+      hint={days === null ? undefined : describeStart(days)}
+    />
+  );
+}
+
+interface Props extends Pick<StartProps, 'describeStart'> {
+  title: string;
+  initial: CategoryFields;
   save(values: CategoryValues): Promise<unknown>;
-  /** Closes the form without asking, because its category is gone. */
   isAbandoned?: boolean;
   children?: ReactNode;
 }
 
-export function CategoryForm({
-  title,
-  initial,
-  describeStart,
-  save,
-  isAbandoned = false,
-  children,
-}: Props): ReactElement {
-  const attempt = useAttempt();
-  const { isFinished, saveOnce } = useSaveOnce();
-  const form = useForm<CategoryFields, unknown, CategoryValues>({
-    resolver,
-    defaultValues: initial,
-  });
-  const days = readDays(useWatch({ control: form.control, name: 'daysClean' }));
-
-  const refuse = (field: keyof CategoryFields) => (message: string) =>
-    form.setError(field, { type: REFUSED, message }, { shouldFocus: true });
-  const submit = (): void =>
-    void form.handleSubmit((values) =>
-      saveOnce(() =>
-        attempt(save(values), {
-          duplicateName: refuse('name'),
-          startAfterPurchase: refuse('daysClean'),
-        })
-      )
-    )();
-
+export function CategoryForm({ describeStart, children, ...form }: Props): ReactElement {
   return (
-    <FormProvider {...form}>
-      <FormScreen
-        title={title}
-        isDirty={form.formState.isDirty}
-        isFinished={isFinished || isAbandoned}
-        onSave={submit}>
-        <NameField
-          limit={CATEGORY_NAME_LIMIT}
-          autoFocus
-          placeholder={t('categoryForm.namePlaceholder')}
-          onSubmitEditing={submit}
-        />
-        <DaysField
-          name="daysClean"
-          label={t(initial.name === '' ? 'categoryForm.daysClean' : 'categoryForm.startedDaysAgo')}
-          optional={initial.name === ''}
-          hint={days === null ? undefined : describeStart(days)}
-          onSubmitEditing={submit}
-        />
-        <EmojiField />
-        {children}
-      </FormScreen>
-    </FormProvider>
+    <Form schema={categoryFormSchema} refusalFields={REFUSAL_FIELDS} {...form}>
+      <NameField
+        limit={CATEGORY_NAME_LIMIT}
+        autoFocus
+        placeholder={t('categoryForm.namePlaceholder')}
+      />
+      <StartField isNew={form.initial.name === ''} describeStart={describeStart} />
+      <EmojiField />
+      {children}
+    </Form>
   );
 }

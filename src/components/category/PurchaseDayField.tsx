@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
@@ -35,12 +35,13 @@ function useStreakEffect(category: CategoryGroup, days: number | null): string |
 
 interface Props {
   category: CategoryGroup;
-  /** The waiting urge that was bought, if it was one. */
-  urge: Urge | undefined;
+  waiting: readonly Urge[];
 }
 
-export function PurchaseDayField({ category, urge }: Props): ReactElement {
+export function PurchaseDayField({ category, waiting }: Props): ReactElement {
   const { field } = useController<PurchaseFields, 'daysAgo'>({ name: 'daysAgo' });
+  const urgeId = useWatch<PurchaseFields, 'urgeId'>({ name: 'urgeId' });
+  const urge = waiting.find(({ id }) => id === urgeId);
   const [day, setDay] = useState<Day>('today');
   const formats = useFormats();
   const days = readDays(field.value);

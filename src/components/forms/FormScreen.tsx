@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '../../hooks/useApp';
@@ -22,7 +22,14 @@ interface Props {
   children: ReactNode;
 }
 
-export function FormScreen({ title, isDirty, isFinished, onSave, children }: Props): ReactElement {
+/** Memoised, as react-hook-form redraws a form's owner once more on opening. */
+export const FormScreen = memo(function FormScreen({
+  title,
+  isDirty,
+  isFinished,
+  onSave,
+  children,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { decisions } = useApp();
   const close = useClose();
@@ -62,4 +69,4 @@ export function FormScreen({ title, isDirty, isFinished, onSave, children }: Pro
       )}
     </AboveKeyboard>
   );
-}
+});

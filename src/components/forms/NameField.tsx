@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { TextLimit } from '../../../shared/limits';
 import { t } from '../../i18n';
-import type { InputProps } from '../common/Input';
-import { FormTextField } from './FormTextField';
+import { FormTextField, type FormTextFieldProps } from './FormTextField';
 import { tooLongText } from './tooLongText';
 
-export function NameField({ limit, ...input }: { limit: TextLimit } & InputProps): ReactElement {
+type Props = { limit: TextLimit } & Partial<FormTextFieldProps>;
+
+export function NameField({ limit, ...input }: Props): ReactElement {
   return (
     <FormTextField
       name="name"

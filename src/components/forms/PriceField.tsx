@@ -15,10 +15,9 @@ const EXAMPLE_MINOR = 1299;
 interface Props {
   currency: Currency;
   autoFocus?: boolean;
-  onSubmit(): void;
 }
 
-export function PriceField({ currency, autoFocus, onSubmit }: Props): ReactElement {
+export function PriceField({ currency, autoFocus }: Props): ReactElement {
   const formats = useFormats();
   const typed = useWatch<{ priceMinor: string }, 'priceMinor'>({ name: 'priceMinor' });
   const reading = readPrice(typed, currency, formats.decimalMark);
@@ -52,7 +51,6 @@ export function PriceField({ currency, autoFocus, onSubmit }: Props): ReactEleme
           {signOf(currency)}
         </Text>
       }
-      onSubmitEditing={onSubmit}
     />
   );
 }

@@ -1,16 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, type ReactElement } from 'react';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
 import type { Currency } from '../../../shared/currencies';
 import { NOTE_LIMIT, URGE_NAME_LIMIT } from '../../../shared/limits';
 import { urgeFormSchema, type UrgeFields } from '../../domain/formSchemas';
 import type { UrgeDetails } from '../../domain/urges';
 import { useFormats } from '../../hooks/useApp';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useSaveOnce } from '../../hooks/useSaveOnce';
 import { t } from '../../i18n';
-import { FormScreen } from '../forms/FormScreen';
+import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { LengthField } from '../forms/LengthField';
 import { NameField } from '../forms/NameField';
@@ -29,67 +26,40 @@ interface Props {
   save(details: UrgeDetails): Promise<unknown>;
 }
 
-export function UrgeForm({
-  title,
-  currency,
-  initial,
-  parkedAt,
-  hasLength,
-  save,
-}: Props): ReactElement {
+export function UrgeForm({ currency, parkedAt, hasLength, ...form }: Props): ReactElement {
   const { decimalMark } = useFormats();
-  const attempt = useAttempt();
-  const { isFinished, saveOnce } = useSaveOnce();
-  const resolver = useMemo(
-    () => zodResolver(urgeFormSchema({ currency, decimalMark })),
-    [currency, decimalMark]
-  );
-  const form = useForm<UrgeFields, unknown, UrgeDetails>({ resolver, defaultValues: initial });
-  const submit = (): void =>
-    void form.handleSubmit((details) => saveOnce(() => attempt(save(details))))();
-
+  const schema = useMemo(() => urgeFormSchema({ currency, decimalMark }), [currency, decimalMark]);
   return (
-    <FormProvider {...form}>
-      <FormScreen
-        title={title}
-        isDirty={form.formState.isDirty}
-        isFinished={isFinished}
-        onSave={submit}>
-        <NameField
-          limit={URGE_NAME_LIMIT}
-          autoFocus
-          placeholder={t('park.namePlaceholder')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          onSubmitEditing={() => form.setFocus('priceMinor')}
+    <Form schema={schema} {...form}>
+      <NameField
+        limit={URGE_NAME_LIMIT}
+        autoFocus
+        placeholder={t('park.namePlaceholder')}
+        next="priceMinor"
+      />
+      <PriceField currency={currency} />
+      <Controller<UrgeFields, 'categoryId'>
+        name="categoryId"
+        render={({ field }) => <CategoryChoice value={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        name="note"
+        label={t('park.note')}
+        optional
+        multiline
+        textAlignVertical="top"
+        className="min-h-[5rem] text-body"
+        placeholder={t('park.notePlaceholder')}
+        explain={(_problem, typed) => tooLongText(typed, NOTE_LIMIT)}
+      />
+      {hasLength && (
+        <Controller<UrgeFields, 'coolHours'>
+          name="coolHours"
+          render={({ field }) => (
+            <LengthField value={field.value} parkedAt={parkedAt} onChange={field.onChange} />
+          )}
         />
-        <PriceField currency={currency} onSubmit={submit} />
-        <Controller
-          control={form.control}
-          name="categoryId"
-          render={({ field }) => <CategoryChoice value={field.value} onChange={field.onChange} />}
-        />
-        <FormTextField
-          name="note"
-          label={t('park.note')}
-          optional
-          multiline
-          textAlignVertical="top"
-          className="min-h-[5rem] text-body"
-          placeholder={t('park.notePlaceholder')}
-          explain={(_problem, typed) => tooLongText(typed, NOTE_LIMIT)}
-        />
-        {hasLength && (
-          <Controller
-            control={form.control}
-            name="coolHours"
-            render={({ field }) => (
-              <LengthField value={field.value} parkedAt={parkedAt} onChange={field.onChange} />
-            )}
-          />
-        )}
-      </FormScreen>
-    </FormProvider>
+      )}
+    </Form>
   );
 }

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import type { Currency } from '../../../shared/currencies';
+import { URGE_NAME_LIMIT } from '../../../shared/limits';
+import type { Urge } from '../../../shared/records';
+import type { PurchaseFields } from '../../domain/formSchemas';
+import { priceOf } from '../../domain/tally';
+import { useFormats } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { ChoiceGroup } from '../common/ChoiceGroup';
+import { Field } from '../common/Field';
+import { Pill } from '../common/Pill';
+import { NameField } from '../forms/NameField';
+import { PriceField } from '../forms/PriceField';
+
+interface Props {
+  waiting: readonly Urge[];
+  currency: Currency;
+}
+
+/** One of the category's waiting urges, or a name and a price. */
+export function PurchaseItemFields({ waiting, currency }: Props): ReactElement {
+  const formats = useFormats();
+  const { setValue } = useFormContext<PurchaseFields>();
+  const urgeId = useWatch<PurchaseFields, 'urgeId'>({ name: 'urgeId' });
+  const choose = (id: string): void => {
+    setValue('urgeId', id);
+    setValue('wasParked', id !== '');
+  };
+
+  return (
+    <>
+      {(waiting.length > 0 || urgeId !== '') && (
+        <Field label={t('purchase.what')}>
+          <ChoiceGroup label={t('purchase.what')}>
+            {waiting.map((urge) => (
+              <Pill
+                key={urge.id}
+                label={`${urge.name} · ${formats.money(priceOf(urge))}`}
+                selected={urge.id === urgeId}
+                onPress={() => choose(urge.id)}
+              />
+            ))}
+            <Pill
+              label={t('purchase.somethingElse')}
+              selected={urgeId === ''}
+              onPress={() => choose('')}
+            />
+          </ChoiceGroup>
+        </Field>
+      )}
+      {urgeId === '' && (
+        <>
+          <NameField limit={URGE_NAME_LIMIT} selectTextOnFocus next="priceMinor" />
+          <PriceField currency={currency} autoFocus={waiting.length === 0} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  FormProvider,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import type * as z from 'zod';
+
+import type { RefusalReason } from '../../domain/refusal';
+import { useAttempt } from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { FormActionsContext, REFUSED, type FormActions } from './formActions';
+import { FormScreen } from './FormScreen';
+
+interface Props<Fields extends FieldValues, Values> {
+  title: string;
+  schema: z.ZodType<Values, Fields>;
+  initial: DefaultValues<Fields>;
+  save(values: Values): Promise<unknown>;
+  /** The refusals that belong beside a field, instead of at the foot of the screen. */
+  refusalFields?: Partial<Record<RefusalReason, Path<Fields>>>;
+  /** Closes the form without asking, because its record is gone. */
+  isAbandoned?: boolean;
+  children: ReactNode;
+}
+
+/** A screen of fields that are checked, saved once however often Save is tapped, and closed. */
+export function Form<Fields extends FieldValues, Values>({
+  title,
+  schema,
+  initial,
+  save,
+  refusalFields,
+  isAbandoned = false,
+  children,
+}: Props<Fields, Values>): ReactElement {
+  const attempt = useAttempt();
+  const isTaken = useRef(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
+  const { handleSubmit, setError, setFocus } = form;
+
+  const submit = useCallback(() => {
+    function showBesideField(reason: RefusalReason): boolean {
+      const field = refusalFields?.[reason];
+      if (field)
+        setError(field, { type: REFUSED, message: t(`refusal.${reason}`) }, { shouldFocus: true });
+      return field !== undefined;
+    }
+    void handleSubmit(async (values) => {
+      if (isTaken.current) return;
+      isTaken.current = true;
+      isTaken.current = await attempt(save(values), showBesideField);
+      setIsSaved(isTaken.current);
+    })();
+  }, [attempt, handleSubmit, refusalFields, save, setError]);
+  const actions = useMemo(
+    (): FormActions => ({ submit, focus: (name) => setFocus(name as Path<Fields>) }),
+    [submit, setFocus]
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormActionsContext value={actions}>
+        <FormScreen
+          title={title}
+          isDirty={form.formState.isDirty}
+          isFinished={isSaved || isAbandoned}
+          onSave={submit}>
+          {children}
+        </FormScreen>
+      </FormActionsContext>
+    </FormProvider>
+  );
+}
