@@ -11,6 +11,20 @@ const COLORS = [
   'wash',
 ];
 
+// Used or not, these put some fifty variables on every element of the page, slowing each restyle.
+const COSTLY_UTILITIES = [
+  'backdropFilter',
+  'borderSpacing',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 // Type is in rem, so it follows the browser's text size. Spacing is in px, so that it does not.
 const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
 
@@ -18,6 +32,7 @@ const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
 module.exports = {
   content: ['./src/{components,screens,navigation}/**/*.tsx'],
   presets: [require('nativewind/preset')],
+  corePlugins: Object.fromEntries(COSTLY_UTILITIES.map((name) => [name, false])),
   theme: {
     // ThemeScope sets these variables from shared/palette.ts.
     colors: {

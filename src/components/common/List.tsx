@@ -20,6 +20,9 @@ const typeOf = (row: ListRow): string => row.type;
 /** About a row beyond each edge: enough to scroll and tab into, and little to draw. */
 const DRAW_DISTANCE = 120;
 
+/** Left to itself, the list draws and measures its first screenful two rows at a time. */
+const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: 8 };
+
 function Cell({ index, ...props }: ViewProps & { index: number }): ReactElement {
   return <View dataSet={{ row: index }} {...props} />;
 }
@@ -31,6 +34,7 @@ export function List<Row extends ListRow>(props: FlashListProps<Row>): ReactElem
       onCommitLayoutEffect={putRowsInOrder}
       CellRendererComponent={Cell}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_ROWS_AT_ONCE}
       keyExtractor={idOf}
       getItemType={typeOf}
       contentContainerStyle={GUTTERS}

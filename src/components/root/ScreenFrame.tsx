@@ -39,13 +39,13 @@ export function ScreenFrame({ isStacked, children }: Props): ReactElement {
   if (isAtLaunch && !isInFront) setIsAtLaunch(false);
   if (!isInFront && text !== null) show(null);
 
-  // A covered web screen keeps its layout, or its list would lose its place and mount every row.
+  // The browser skips a covered screen but keeps its layout, so that its list holds its place.
   return (
     <View
       ref={frame}
       tabIndex={-1}
       dataSet={{ arriving: isStacked && isInFront && !isAtLaunch }}
-      className={`flex-1 bg-page ${isInFront ? '' : 'web:invisible'}`}>
+      className={`flex-1 bg-page ${isInFront ? '' : 'web:[content-visibility:hidden]'}`}>
       <ScreenProblemContext value={problem}>
         <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>
       </ScreenProblemContext>
