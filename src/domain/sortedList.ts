@@ -19,25 +19,35 @@ export function partitionPoint<Item>(
   return low;
 }
 
-/** A new sorted list. Only the changed items are compared, so a long list costs just its copy. */
+function merge<Item>(list: readonly Item[], added: readonly Item[], order: Order<Item>): Item[] {
+  const merged: Item[] = [];
+  let copied = 0;
+  for (const item of added) {
+    const next = list[copied];
+    if (next !== undefined && order(next, item) < 0) {
+      const place = partitionPoint(list, (other) => order(other, item) < 0);
+      while (copied < place) merged.push(list[copied++] as Item);
+    }
+    merged.push(item);
+  }
+  return merged.concat(list.slice(copied));
+}
+
+/** A new sorted list. Only the stretch that changes is walked; the engine copies the rest. */
 export function updateSorted<Item>(
   list: readonly Item[],
   removed: readonly Item[],
   added: readonly Item[],
   order: Order<Item>
 ): readonly Item[] {
-  if (removed.length === 0 && added.length === 0) return list;
+  const sortedAdded = [...added].sort(order);
+  const extremes = [...removed, ...sortedAdded.slice(0, 1), ...sortedAdded.slice(-1)].sort(order);
+  const [first, last] = [extremes[0], extremes.at(-1)];
+  if (first === undefined || last === undefined) return list;
+
+  const from = partitionPoint(list, (item) => order(item, first) < 0);
+  const to = partitionPoint(list, (item) => order(item, last) <= 0);
   const gone = new Set(removed);
-  const rest = gone.size === 0 ? list : list.filter((item) => !gone.has(item));
-  const merged: Item[] = [];
-  let copied = 0;
-  for (const item of [...added].sort(order)) {
-    const next = rest[copied];
-    if (next !== undefined && order(next, item) < 0) {
-      const place = partitionPoint(rest, (other) => order(other, item) < 0);
-      while (copied < place) merged.push(rest[copied++] as Item);
-    }
-    merged.push(item);
-  }
-  return merged.concat(rest.slice(copied));
+  const stretch = list.slice(from, to).filter((item) => !gone.has(item));
+  return list.slice(0, from).concat(merge(stretch, sortedAdded, order), list.slice(to));
 }
