@@ -2,35 +2,7 @@ import { aDecidedUrge } from '../__fixtures__/records';
 import { DAY, START } from '../__fixtures__/testDevice';
 import { inTimeZone } from '../__fixtures__/timeZone';
 import { daysOfMonth, inWeeks } from './calendar';
-import { findDecided, keptByMonth } from './history';
-
-describe('search', () => {
-  const decided = [
-    aDecidedUrge('kept', START, { name: 'Żółta kurtka', categoryId: 'clothes' }),
-    aDecidedUrge('bought', START + DAY, { name: 'Lamp (brass)', note: 'For Ann’s desk' }),
-    aDecidedUrge('kept', START + 2 * DAY, { name: 'Desk mat' }),
-  ];
-  const categoryNames = new Map([['clothes', { name: 'Clothes' }]]);
-  const find = (search, only = null, limit = 10) =>
-    findDecided(decided, { search, only, categoryNames }, limit).map(({ name }) => name);
-
-  test.each([
-    ['zolta', ['Żółta kurtka']],
-    [' KURTKA  żółta ', ['Żółta kurtka']],
-    ['cloth', ['Żółta kurtka']],
-    ['desk', ['Desk mat', 'Lamp (brass)']],
-    ["ann's", ['Lamp (brass)']],
-    ['(brass', ['Lamp (brass)']],
-    ['.*', []],
-  ])('%j finds %j', (search, names) => {
-    expect(find(search)).toEqual(names);
-  });
-
-  test('the filter and the limit keep the newest', () => {
-    expect(find('desk', 'bought')).toEqual(['Lamp (brass)']);
-    expect(find('', 'kept', 1)).toEqual(['Desk mat']);
-  });
-});
+import { keptByMonth } from './history';
 
 test('in Toronto, 20.00 let go at 20:25 on 31 January counts in January', () => {
   inTimeZone('America/Toronto', () => {

@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
 
-import { findDecided, monthOf } from '../domain/history';
+import { monthOf } from '../domain/history';
+import { findDecided } from '../domain/search';
 import type { DecidedUrge, Decision } from '../domain/urges';
+import { t } from '../i18n';
 import { useLibrary } from './useAppState';
 import { usePages } from './usePages';
+import { useReadyToSearch } from './useReadyToSearch';
 
-const URGES_PER_PAGE = 60;
+const URGES_PER_PAGE = 40;
+const NONE: readonly DecidedUrge[] = [];
 
 export type HistoryRow = { id: string } & (
   { type: 'month'; month: number } | { type: 'urge'; urge: DecidedUrge }
@@ -28,14 +32,17 @@ export function useHistoryRows(
   search: string,
   only: Decision | null
 ): { rows: HistoryRow[]; showMore?: () => void } {
-  const decided = useLibrary((state) => (state.isWhole ? state.ledger.decided : undefined));
-  const categoryNames = useLibrary((state) => state.categoryByMember);
+  const decided = useLibrary((state) => (state.isWhole ? state.ledger.decided : NONE));
+  const categories = useLibrary((state) => state.categoryByMember);
   const [limit, showMore] = usePages(URGES_PER_PAGE, `${only} ${search}`);
+  useReadyToSearch(decided);
   return useMemo(() => {
-    const found = findDecided(decided ?? [], { only, search, categoryNames }, limit);
+    const categoryName = (id: string | null): string =>
+      categories.get(id ?? '')?.name ?? t('common.uncategorised');
+    const found = findDecided(decided, { only, search, categoryName }, limit);
     return {
       rows: withMonthHeadings(found),
       showMore: found.length < limit ? undefined : showMore,
     };
-  }, [decided, only, search, categoryNames, limit, showMore]);
+  }, [decided, only, search, categories, limit, showMore]);
 }
