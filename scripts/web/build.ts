@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import { runExpo } from '../expo';
 import { ROOT } from '../paths';
+import { addCompileHints } from './compileHints';
 import { fingerprint } from './fingerprint';
 import { writeServiceWorker, writeSignInScript } from './pageScripts';
 import { precompress } from './precompress';
 import { refreshFolder } from './refreshFolder';
-import { splitEntry } from './splitEntry';
 
 /** Makes `outDir` hold the production web app. Does nothing if it already does. */
 export async function buildWeb(outDir: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function buildWeb(outDir: string): Promise<void> {
     });
     // It describes phone bundles for Expo's update service.
     await rm(path.join(dir, 'metadata.json'));
-    await splitEntry(dir);
+    await addCompileHints(dir);
     await writeSignInScript(dir);
     await writeServiceWorker(dir);
     await precompress(dir);

@@ -1,6 +1,6 @@
 import { createContext, runInContext } from 'node:vm';
 
-import { splitBundle } from './splitEntry';
+import { splitBundle } from './compileHints';
 
 test('the parts of a bundle, run in order, do what the whole did', () => {
   const modules = Array.from({ length: 40 }, (_, id) => `__d(function(){\nreturn ${id}},${id});\n`);

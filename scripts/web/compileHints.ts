@@ -1,6 +1,8 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { glob } from 'tinyglobby';
+
 const PARTS = 4;
 const ENTRY_TAG = /<script src="([^"]+\/index-\w+\.js)" defer><\/script>/;
 /** Metro starts each module's definition on a new line. */
@@ -20,11 +22,8 @@ export function splitBundle(bundle: string): string[] {
   return parts.filter(Boolean);
 }
 
-/**
- * Compiling each function at its first call is a third of launch. In parts, and marked like
- * this, the first script is compiled on background threads, side by side, as it downloads.
- */
-export async function splitEntry(webDir: string): Promise<void> {
+/** In parts, the first script is compiled by several threads side by side. */
+async function splitEntry(webDir: string): Promise<void> {
   const pageFile = path.join(webDir, 'index.html');
   const page = await readFile(pageFile, 'utf8');
   const [tag, entry] = ENTRY_TAG.exec(page) ?? [];
@@ -39,4 +38,15 @@ export async function splitEntry(webDir: string): Promise<void> {
   }
   await rm(entryFile);
   await writeFile(pageFile, page.replace(tag, tags.join('')));
+}
+
+/**
+ * Compiling each function at its first call is a third of launch, and a fifth of the first tap on
+ * a screen. A script marked like this is compiled in the background as it downloads.
+ */
+export async function addCompileHints(webDir: string): Promise<void> {
+  await splitEntry(webDir);
+  const [later] = await glob('**/laterParts-*.js', { cwd: webDir, absolute: true });
+  if (!later) throw new Error('The build has no script for the later screens.');
+  await writeFile(later, COMPILE_WHILE_LOADING + (await readFile(later, 'utf8')));
 }
