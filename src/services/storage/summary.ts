@@ -70,16 +70,13 @@ export async function uncover(
   return next;
 }
 
-function coverable(summary: Summary, buckets: Buckets): string[] {
-  const keys = buckets.keys();
-  const filling = numberedKey('urge', lastIndex(keys, 'urge'));
-  return keys.filter(
-    (key) =>
-      isKeyOfKind(key, 'urge') &&
-      key !== filling &&
-      !covers(summary, key) &&
-      isSettled(buckets.entriesIn(key))
-  );
+function coverable({ below, except }: Summary, buckets: Buckets): string[] {
+  const filling = lastIndex(buckets.keys(), 'urge');
+  const newer = Array.from({ length: filling - below }, (_, offset) => below + offset);
+  return [...except, ...newer]
+    .filter((index) => index !== filling)
+    .map((index) => numberedKey('urge', index))
+    .filter((key) => buckets.has(key) && isSettled(buckets.entriesIn(key)));
 }
 
 export function isWorthExtending(summary: Summary, buckets: Buckets): boolean {
