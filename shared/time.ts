@@ -1,5 +1,7 @@
 import type { IsoTime } from './records';
 
+export const HOURS_IN_DAY = 24;
+
 export function toIso(time: number | Date): IsoTime {
   return new Date(time).toISOString();
 }

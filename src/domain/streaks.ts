@@ -2,10 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { Category } from '../../shared/records';
-import { toMillis } from '../../shared/time';
+import { HOURS_IN_DAY, toMillis } from '../../shared/time';
 
 // A day is 24 elapsed hours. Calendar-day functions would follow clock changes and travel.
-const HOURS_IN_DAY = 24;
+
 const EARLY_MILESTONES = [1, 3, 7, 14, 30, 60, 100, 180];
 const DAYS_IN_YEAR = 365;
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { MAX_COOL_HOURS } from '../../../shared/limits';
+import { HOURS_IN_DAY } from '../../../shared/time';
+import { useIsPastFirstFrame } from '../../hooks/useOneStepBehind';
 import { t } from '../../i18n';
 import { usePalette } from '../../theme/ThemeScope';
-
-const HOURS_IN_DAY = 24;
 
 interface WheelProps {
   unit: 'days' | 'hours';
@@ -19,6 +19,8 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
   const { ink, card, muted } = usePalette();
   // The phones' pickers read only `accessibilityLabel`, and the web's only `aria-label`.
   const label = t(`length.${unit}`);
+  // Only the chosen item shows until the picker is opened, so a form need not wait for the rest.
+  const counts = useIsPastFirstFrame() ? [...Array(highest + 1).keys()] : [value];
   const webBox = Platform.select({
     web: {
       fontSize: '1rem' as never,
@@ -41,7 +43,7 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
         dropdownIconColor={muted}
         style={[{ minHeight: 48, color: ink, backgroundColor: card }, webBox]}
         itemStyle={{ color: ink, height: 132 }}>
-        {Array.from({ length: highest + 1 }, (_, count) => (
+        {counts.map((count) => (
           <Picker.Item key={count} value={count} label={t(`time.${unit}`, { count })} />
         ))}
       </Picker>
