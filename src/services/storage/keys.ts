@@ -7,6 +7,8 @@ export const SUMMARY_KEY = 'summary';
 export const JOURNAL_KEY = 'journal';
 export const ERASURE_KEY = 'erasure';
 
+export const RECORDS_LOCK = 'records';
+
 /** Urges and categories fill numbered buckets in the order they arrive. */
 export type NumberedKind = 'urge' | 'category';
 

@@ -41,7 +41,7 @@ export interface Records {
    * answered. Resolves to false if it is not saved yet; it stays in memory and goes with the next
    * `write` or `save`.
    */
-  write(entries: readonly Entry[], options?: WriteOptions): Promise<boolean>;
+  write(entries: readonly Entry[], removedIds?: readonly string[]): Promise<boolean>;
   /**
    * Writes what a user's action makes of the current records: all of it or, after a stop midway,
    * none. If another tab changed one of them first, `rule` runs again on that tab's result.
@@ -62,8 +62,4 @@ export interface Records {
 
   /** Called after any change to records, documents or status, with the records' ids. */
   subscribe(listener: (changedIds: readonly string[]) => void): () => void;
-}
-
-export interface WriteOptions {
-  removedIds?: readonly string[];
 }

@@ -58,5 +58,5 @@ export async function saveOrFail(
   entries: readonly Entry[],
   removedIds: readonly string[] = []
 ): Promise<void> {
-  if (!(await records.write(entries, { removedIds }))) throw new Error('Storage refused a write');
+  if (!(await records.write(entries, removedIds))) throw new Error('Storage refused a write');
 }
