@@ -18,4 +18,4 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.getFixedT('en');
+export const { t } = i18n;

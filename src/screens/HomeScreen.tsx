@@ -32,7 +32,7 @@ function renderRow({ item }: { item: Row }): ReactElement {
   return item.type === 'ready' ? <ReadyCard urge={item.urge} /> : <CoolingCard urge={item.urge} />;
 }
 
-export function HomeScreen(): ReactElement {
+function WaitingList(): ReactElement {
   const { ready, cooling } = useWaitingUrges();
   const latestRows = useMemo(
     () => [...section('ready', ready), ...section('cooling', cooling)],
@@ -41,14 +41,20 @@ export function HomeScreen(): ReactElement {
   // A tap is answered first, by its card and the total. Moving the other cards takes longer.
   const rows = useOneStepBehind(latestRows);
   return (
+    <List
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={HomeHeader}
+      ListEmptyComponent={EmptyHome}
+      ListFooterComponent={ParkButtonClearance}
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return (
     <Screen footer={<UndoBar />}>
-      <List
-        data={rows}
-        renderItem={renderRow}
-        ListHeaderComponent={HomeHeader}
-        ListEmptyComponent={EmptyHome}
-        ListFooterComponent={ParkButtonClearance}
-      />
+      <WaitingList />
       <ParkButton />
     </Screen>
   );

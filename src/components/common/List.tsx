@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { putRowsInOrder } from './rowOrder';
@@ -27,8 +27,7 @@ function Cell({ index, ...props }: ViewProps & { index: number }): ReactElement 
   return <View dataSet={{ row: index }} {...props} />;
 }
 
-/** Mounts only the rows in view. */
-export function List<Row extends ListRow>(props: FlashListProps<Row>): ReactElement {
+function VirtualList<Row extends ListRow>(props: FlashListProps<Row>): ReactElement {
   return (
     <FlashList
       onCommitLayoutEffect={putRowsInOrder}
@@ -44,3 +43,6 @@ export function List<Row extends ListRow>(props: FlashListProps<Row>): ReactElem
     />
   );
 }
+
+/** Mounts only the rows in view. Memoised, because each redraw measures them all again. */
+export const List = memo(VirtualList) as typeof VirtualList;

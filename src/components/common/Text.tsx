@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 // Large type grows less than body text, or at 200% single words would not fit a small phone.
 const VARIANTS = {
@@ -30,7 +30,7 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -54,7 +54,7 @@ export function Text({
     <NativeText
       className={`max-w-full ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
-      style={tabular ? [TABULAR, style] : style}
+      style={tabular ? [styles.tabular, style] : style}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Decision } from '../../domain/urges';
@@ -18,6 +18,24 @@ interface Props {
   onFilter(only: Decision | null): void;
 }
 
+const DecisionFilter = memo(function DecisionFilter({
+  only,
+  onFilter,
+}: Pick<Props, 'only' | 'onFilter'>): ReactElement {
+  return (
+    <ChoiceGroup label={t('history.filter')}>
+      {FILTERS.map((filter) => (
+        <Pill
+          key={filter}
+          label={t(`history.${filter ?? 'all'}`)}
+          selected={filter === only}
+          onPress={() => onFilter(filter)}
+        />
+      ))}
+    </ChoiceGroup>
+  );
+});
+
 export function HistoryFilters({ search, only, onSearch, onFilter }: Props): ReactElement {
   return (
     <View className="gap-sm pt-sm">
@@ -30,16 +48,7 @@ export function HistoryFilters({ search, only, onSearch, onFilter }: Props): Rea
         value={search}
         onChangeText={onSearch}
       />
-      <ChoiceGroup label={t('history.filter')}>
-        {FILTERS.map((filter) => (
-          <Pill
-            key={filter}
-            label={t(`history.${filter ?? 'all'}`)}
-            selected={filter === only}
-            onPress={() => onFilter(filter)}
-          />
-        ))}
-      </ChoiceGroup>
+      <DecisionFilter only={only} onFilter={onFilter} />
     </View>
   );
 }

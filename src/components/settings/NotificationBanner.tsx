@@ -11,9 +11,10 @@ import { Text } from '../common/Text';
 
 export function NotificationBanner(): ReactElement | null {
   const attempt = useAttempt();
-  const { permission, failed } = useStore(useApp().reminders.store);
-  if (permission !== 'denied')
-    return failed ? <Banner text={t('settings.remindersFailed')} /> : null;
+  const { store } = useApp().reminders;
+  const isDenied = useStore(store, (state) => state.permission === 'denied');
+  const failed = useStore(store, (state) => state.failed);
+  if (!isDenied) return failed ? <Banner text={t('settings.remindersFailed')} /> : null;
   return (
     <Banner text={t('settings.notificationsDenied')}>
       {Platform.OS === 'web' ? (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { paletteFor } from '../../../shared/palette';
@@ -13,7 +13,12 @@ import { CheckIcon, LockIcon } from '../common/icons';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-function Swatch({ themeId, selected }: { themeId: ThemeId; selected: boolean }): ReactElement {
+interface SwatchProps {
+  themeId: ThemeId;
+  selected: boolean;
+}
+
+const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactElement {
   const { changeSettings } = useApp();
   const attempt = useAttempt();
   const isLocked = !useAllows({ to: 'useTheme', themeId });
@@ -35,7 +40,7 @@ function Swatch({ themeId, selected }: { themeId: ThemeId; selected: boolean }):
       </View>
     </Touchable>
   );
-}
+});
 
 export function ThemeRow(): ReactElement {
   const chosen = useSetting('themeId');

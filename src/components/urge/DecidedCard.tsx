@@ -21,7 +21,7 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
   const { decisions } = useApp();
   const attempt = useAttempt();
   return (
-    <Settles>
+    <Settles className="w-full">
       <Button
         kind="link"
         className="border-t border-raised"
@@ -45,35 +45,32 @@ export const DecidedCard = memo(function DecidedCard({ urge, onDelete }: Props):
   const isUndoable = useNow((now) => canUndo(urge, now));
   const state = `${t(`urge.status.${urge.status}`)} · ${formats.time(urge.decidedAt, onDelete ? 'day' : 'date')}`;
   return (
-    <Card flush testID="history-row" className="mb-sm">
-      <View className="flex-row items-center">
-        <OpenUrge urge={urge} state={state} className={onDelete ? '-mr-[12px] flex-1' : 'flex-1'}>
-          <View className="flex-row items-center gap-[12px]">
-            <EmojiTile emoji={category?.emoji} />
-            <View className="flex-1">
-              <Text variant="strong" numberOfLines={2}>
-                {urge.name}
-              </Text>
-              <View className="flex-row flex-wrap items-baseline justify-between gap-x-sm">
-                <Text variant="caption" tone="muted">
-                  {state}
-                </Text>
-                <Text variant="strong" tone={urge.status === 'kept' ? 'accent' : 'muted'} tabular>
-                  {formats.money(priceOf(urge))}
-                </Text>
-              </View>
-            </View>
-          </View>
-        </OpenUrge>
-        {onDelete && (
-          <IconButton
-            glyph={TrashIcon}
-            size={18}
-            label={t('common.actionOn', { action: t('common.delete'), name: urge.name })}
-            onPress={() => onDelete(urge)}
-          />
-        )}
-      </View>
+    <Card flush testID="history-row" className="mb-sm flex-row flex-wrap items-center">
+      <OpenUrge
+        urge={urge}
+        state={state}
+        className={`flex-1 flex-row items-center ${onDelete ? '-mr-[12px]' : ''}`}>
+        <EmojiTile emoji={category?.emoji} />
+        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-sm">
+          <Text variant="strong" numberOfLines={2} className="w-full">
+            {urge.name}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {state}
+          </Text>
+          <Text variant="strong" tone={urge.status === 'kept' ? 'accent' : 'muted'} tabular>
+            {formats.money(priceOf(urge))}
+          </Text>
+        </View>
+      </OpenUrge>
+      {onDelete && (
+        <IconButton
+          glyph={TrashIcon}
+          size={18}
+          label={t('common.actionOn', { action: t('common.delete'), name: urge.name })}
+          onPress={() => onDelete(urge)}
+        />
+      )}
       {isUndoable && <UndoButton key={urge.id} urge={urge} />}
     </Card>
   );
