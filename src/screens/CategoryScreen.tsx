@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
-import { CategoryOverview } from '../components/category/CategoryOverview';
 import { GoneScreen } from '../components/common/GoneScreen';
 import { HeaderBar } from '../components/common/HeaderBar';
 import { List } from '../components/common/List';
 import { Screen } from '../components/common/Screen';
+import { CategoryOverview } from '../components/streak/CategoryOverview';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { DecidedCard } from '../components/urge/DecidedCard';
 import { ReadyCard } from '../components/urge/ReadyCard';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { PurchaseForm } from '../components/category/PurchaseForm';
 import { GoneScreen } from '../components/common/GoneScreen';
+import { PurchaseForm } from '../components/purchase/PurchaseForm';
 import { useCategory } from '../hooks/useAppState';
 import type { ScreenProps } from '../navigation/routes';
 
