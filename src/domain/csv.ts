@@ -1,8 +1,7 @@
 import { unparse } from 'papaparse';
 
 import type { Urge } from '../../shared/records';
-import { toMajorText } from './money/amounts';
-import { priceOf } from './tally';
+import { priceOf, toMajorText } from './money/amounts';
 import { statusAt } from './urges';
 
 const COLUMNS = [

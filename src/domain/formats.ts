@@ -1,6 +1,5 @@
 import { decimalPlaces, type Currency } from '../../shared/currencies';
-import { toMajorText } from './money/amounts';
-import type { Money } from './tally';
+import { toMajorText, type Money } from './money/amounts';
 
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 

@@ -1,8 +1,9 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { toIso } from '../../shared/time';
+import type { Amounts } from './money/amounts';
 import { partitionPoint } from './sortedList';
-import { tallyOf, type Amounts } from './tally';
+import { tallyOf } from './tally';
 import type { DecidedUrge } from './urges';
 
 /** The start of the local calendar month in which the urge was decided. */

@@ -1,9 +1,7 @@
-import { CURRENCIES, type Currency } from '../../shared/currencies';
+import type { Currency } from '../../shared/currencies';
 import type { Urge } from '../../shared/records';
 import { xpForKeeping } from './levels';
-
-/** Whole minor units. The largest possible sum, 50,000 × 10⁹, is an exact integer. */
-export type Amounts = Partial<Record<Currency, number>>;
+import type { Amounts } from './money/amounts';
 
 /** What a set of urges adds up to. Tallies add and subtract, so a change never needs a recount. */
 export interface Tally {
@@ -47,24 +45,4 @@ export const subtractTally = (left: Tally, right: Tally): Tally => combine(left,
 export function isSameTally(left: Tally, right: Tally): boolean {
   const { urges, beaten, xp, kept } = subtractTally(left, right);
   return urges === 0 && beaten === 0 && xp === 0 && Object.keys(kept).length === 0;
-}
-
-export interface Money {
-  minor: number;
-  currency: Currency;
-}
-
-export function priceOf({ priceMinor, currency }: Urge): Money {
-  return { minor: priceMinor, currency };
-}
-
-export function amountIn(amounts: Amounts, currency: Currency): Money {
-  return { minor: amounts[currency] ?? 0, currency };
-}
-
-export function inOtherCurrencies(amounts: Amounts, main: Currency): Money[] {
-  return CURRENCIES.flatMap((currency) => {
-    const minor = amounts[currency];
-    return minor === undefined || currency === main ? [] : [{ minor, currency }];
-  });
 }

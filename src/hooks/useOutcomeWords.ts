@@ -1,6 +1,6 @@
 import { toMillis } from '../../shared/time';
+import { priceOf } from '../domain/money/amounts';
 import { wasNeverParked } from '../domain/purchases';
-import { priceOf } from '../domain/tally';
 import { t } from '../i18n';
 import type { RecentDecision } from '../store/decisions';
 import { useFormats } from './useApp';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CategoryGroup } from '../../domain/categories';
-import { amountIn, inOtherCurrencies } from '../../domain/tally';
+import { amountIn, inOtherCurrencies } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/useAppState';
 import { useCategoryBook, useStreak } from '../../hooks/useStreak';

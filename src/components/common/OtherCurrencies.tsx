@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { inOtherCurrencies, type Amounts } from '../../domain/tally';
+import { inOtherCurrencies, type Amounts } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/useAppState';
 import { t } from '../../i18n';

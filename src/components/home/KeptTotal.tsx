@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { amountIn, type Money } from '../../domain/tally';
+import { amountIn, type Money } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { useLibrary, useSetting } from '../../hooks/useAppState';
 import { useCountUp } from '../../hooks/useCountUp';

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { keptByMonth } from '../../domain/history';
-import { amountIn } from '../../domain/tally';
+import { amountIn } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { useLibrary, useSetting } from '../../hooks/useAppState';
 import { usePages } from '../../hooks/usePages';

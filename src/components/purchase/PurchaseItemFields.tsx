@@ -5,7 +5,7 @@ import type { Currency } from '../../../shared/currencies';
 import { URGE_NAME_LIMIT } from '../../../shared/limits';
 import type { Urge } from '../../../shared/records';
 import type { PurchaseFields } from '../../domain/formSchemas';
-import { priceOf } from '../../domain/tally';
+import { priceOf } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { ChoiceGroup } from '../common/ChoiceGroup';

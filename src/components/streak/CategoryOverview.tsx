@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { toMillis } from '../../../shared/time';
 import type { CategoryGroup } from '../../domain/categories';
-import { amountIn } from '../../domain/tally';
+import { amountIn } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/useAppState';
 import { useCategoryBook, useStreak } from '../../hooks/useStreak';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { priceOf } from '../../domain/tally';
+import { priceOf } from '../../domain/money/amounts';
 import { canUndo, type DecidedUrge } from '../../domain/urges';
 import { useApp, useFormats } from '../../hooks/useApp';
 import { useCategory } from '../../hooks/useAppState';

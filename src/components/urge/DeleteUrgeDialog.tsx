@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Urge } from '../../../shared/records';
 import { xpForKeeping } from '../../domain/levels';
-import { priceOf } from '../../domain/tally';
+import { priceOf } from '../../domain/money/amounts';
 import { isDecided } from '../../domain/urges';
 import { useApp, useFormats } from '../../hooks/useApp';
 import { useCategory } from '../../hooks/useAppState';

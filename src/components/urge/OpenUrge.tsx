@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Urge } from '../../../shared/records';
-import { priceOf } from '../../domain/tally';
+import { priceOf } from '../../domain/money/amounts';
 import { useApp, useFormats } from '../../hooks/useApp';
 import { useCategory } from '../../hooks/useAppState';
 import { t } from '../../i18n';

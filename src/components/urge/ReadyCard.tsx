@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Urge } from '../../../shared/records';
-import { priceOf } from '../../domain/tally';
+import { priceOf } from '../../domain/money/amounts';
 import { useApp, useFormats } from '../../hooks/useApp';
 import { useLibrary } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';

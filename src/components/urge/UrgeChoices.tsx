@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
 import { xpForKeeping } from '../../domain/levels';
+import { priceOf } from '../../domain/money/amounts';
 import { wasNeverParked } from '../../domain/purchases';
-import { priceOf } from '../../domain/tally';
 import { canUndo, endOfNextWait, type Decision } from '../../domain/urges';
 import { useApp, useFormats } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/useAppState';

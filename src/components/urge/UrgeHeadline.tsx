@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
-import { priceOf } from '../../domain/tally';
+import { priceOf } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/useApp';
 import { useCategory } from '../../hooks/useAppState';
 import { t } from '../../i18n';

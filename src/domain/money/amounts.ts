@@ -1,7 +1,30 @@
 import BigNumber from 'bignumber.js';
 
-import { decimalPlaces } from '../../../shared/currencies';
-import type { Money } from '../tally';
+import { CURRENCIES, decimalPlaces, type Currency } from '../../../shared/currencies';
+import type { Urge } from '../../../shared/records';
+
+/** Whole minor units. The largest possible sum, 50,000 × 10⁹, is an exact integer. */
+export type Amounts = Partial<Record<Currency, number>>;
+
+export interface Money {
+  minor: number;
+  currency: Currency;
+}
+
+export function priceOf({ priceMinor, currency }: Urge): Money {
+  return { minor: priceMinor, currency };
+}
+
+export function amountIn(amounts: Amounts, currency: Currency): Money {
+  return { minor: amounts[currency] ?? 0, currency };
+}
+
+export function inOtherCurrencies(amounts: Amounts, main: Currency): Money[] {
+  return CURRENCIES.flatMap((currency) => {
+    const minor = amounts[currency];
+    return minor === undefined || currency === main ? [] : [{ minor, currency }];
+  });
+}
 
 /** The amount in major units with a dot and no grouping, such as `1234.50`. */
 export function toMajorText({ minor, currency }: Money): string {
