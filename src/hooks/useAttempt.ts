@@ -1,18 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useCallback, useContext } from 'react';
+import { useCallback } from 'react';
 
 import { Refusal, type RefusalReason } from '../domain/refusal';
 import { t } from '../i18n';
-
-export interface ScreenProblem {
-  text: string | null;
-  show(text: string | null): void;
-}
-
-export const ScreenProblemContext = createContext<ScreenProblem>({
-  text: null,
-  show: () => undefined,
-});
+import { useScreenProblem } from './useScreenProblem';
 
 /** `showElsewhere` may show a refusal itself, and answers whether it did. */
 type Attempt = (
@@ -22,7 +13,7 @@ type Attempt = (
 
 /** Waits for an action and resolves to whether it worked. If it did not, the user is told why. */
 export function useAttempt(): Attempt {
-  const { show } = useContext(ScreenProblemContext);
+  const { show } = useScreenProblem();
   const navigation = useNavigation();
   return useCallback(
     async (action, showElsewhere) => {

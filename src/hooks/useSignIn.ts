@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { t } from '../i18n';
 import type { SignInOutcome, SignInPurpose } from '../store/backup/types';
 import { useApp } from './useApp';
-import { ScreenProblemContext } from './useAttempt';
+import { useScreenProblem } from './useScreenProblem';
 
 export function useSignIn(): (purpose: SignInPurpose) => Promise<SignInOutcome> {
   const { backup } = useApp();
   const navigation = useNavigation();
-  const { show } = useContext(ScreenProblemContext);
+  const { show } = useScreenProblem();
 
-  useEffect(() => {
-    // If this fails, the tap loads the code again and reports it.
-    backup.prepare().catch(() => undefined);
-  }, [backup]);
+  useEffect(() => void backup.prepare(), [backup]);
 
   return async (purpose) => {
     const outcome = await backup.signIn(purpose);

@@ -1,15 +1,15 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 
 import { t } from '../i18n';
 import { useApp } from './useApp';
-import { ScreenProblemContext } from './useAttempt';
+import { useScreenProblem } from './useScreenProblem';
 
 type Way = 'buy' | 'restore';
 
 /** Buys or restores Pro, and says so in neutral words when that leaves the user without it. */
 export function useUnlockPro(): { underWay: Way | null; unlock(way: Way): void } {
   const { pro } = useApp();
-  const { show } = useContext(ScreenProblemContext);
+  const { show } = useScreenProblem();
   const [underWay, setUnderWay] = useState<Way | null>(null);
 
   async function run(way: Way): Promise<void> {

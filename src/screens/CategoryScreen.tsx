@@ -13,10 +13,10 @@ import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/urge/UndoBar';
 import type { DecidedUrge } from '../domain/urges';
 import { useCategory, useLibrary } from '../hooks/useAppState';
+import { useCategoryBook } from '../hooks/useCategoryBook';
 import { useClose } from '../hooks/useClose';
 import { useIsPastFirstFrame } from '../hooks/useOneStepBehind';
 import { usePages } from '../hooks/usePages';
-import { useCategoryBook } from '../hooks/useStreak';
 import { useReadyAndCooling } from '../hooks/useWaitingUrges';
 import type { ScreenProps } from '../navigation/routes';
 

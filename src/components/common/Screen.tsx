@@ -1,9 +1,9 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { useLibrary } from '../../hooks/useAppState';
-import { ScreenProblemContext } from '../../hooks/useAttempt';
+import { useScreenProblem } from '../../hooks/useScreenProblem';
 import { t } from '../../i18n';
 import { Banner } from './Banner';
 
@@ -20,7 +20,7 @@ interface Props {
 
 /** One centred column inside the safe area, with anything that went wrong shown at its foot. */
 export function Screen({ header, footer, children }: Props): ReactElement {
-  const problem = useContext(ScreenProblemContext);
+  const problem = useScreenProblem();
   const isUnsaved = useLibrary((state) => state.status.unsaved);
   return (
     <SafeAreaView edges={header ? ALL_EDGES : ABOVE_TAB_BAR} style={FILL}>

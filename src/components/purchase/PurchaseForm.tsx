@@ -7,7 +7,7 @@ import { ensure } from '../../domain/refusal';
 import { daysBefore } from '../../domain/streaks';
 import { useApp, useFormats } from '../../hooks/useApp';
 import { useSetting } from '../../hooks/useAppState';
-import { useCategoryBook } from '../../hooks/useStreak';
+import { useCategoryBook } from '../../hooks/useCategoryBook';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { PurchaseDayField } from './PurchaseDayField';

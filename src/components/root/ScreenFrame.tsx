@@ -3,8 +3,8 @@ import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 're
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 
-import { ScreenProblemContext } from '../../hooks/useAttempt';
 import { useKeyboardFocus } from '../../hooks/useKeyboardFocus';
+import { ScreenProblemContext } from '../../hooks/useScreenProblem';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { TroubleScreen } from './TroubleScreen';

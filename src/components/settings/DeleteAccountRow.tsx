@@ -1,8 +1,8 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useApp } from '../../hooks/useApp';
 import { useBackup } from '../../hooks/useAppState';
-import { ScreenProblemContext } from '../../hooks/useAttempt';
+import { useScreenProblem } from '../../hooks/useScreenProblem';
 import { useSignIn } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -11,7 +11,7 @@ import { Row } from './Row';
 export function DeleteAccountRow(): ReactElement {
   const { backup } = useApp();
   const signIn = useSignIn();
-  const { show } = useContext(ScreenProblemContext);
+  const { show } = useScreenProblem();
   const email = useBackup((state) => state.account?.email);
   const needsSignIn = useBackup((state) => state.account === null || state.needsSignIn);
   const [isAsking, setIsAsking] = useState(false);
