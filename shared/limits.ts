@@ -16,6 +16,10 @@ export const MIN_COOL_HOURS = 24;
 export const MAX_COOL_HOURS = 336;
 export const STANDARD_COOL_HOURS = 72;
 
+export function isCoolHours(hours: number): boolean {
+  return Number.isInteger(hours) && hours >= MIN_COOL_HOURS && hours <= MAX_COOL_HOURS;
+}
+
 /** Urges and categories together, not counting deleted ones. */
 export const MAX_RECORDS = 50_000;
 

@@ -5,6 +5,7 @@ import { CURRENCIES, minorPerMajor } from './currencies';
 import {
   CATEGORY_NAME_LIMIT,
   EMOJI_LIMIT,
+  isCoolHours,
   MAX_COOL_HOURS,
   MAX_PRICE_MAJOR,
   MIN_COOL_HOURS,
@@ -31,7 +32,7 @@ export const timeSchema = z.iso
   .overwrite((time) => (CANONICAL_TIME.test(time) ? time : toIso(toMillis(time))))
   .regex(CANONICAL_TIME);
 
-export const idSchema = z.guid().toLowerCase();
+const idSchema = z.guid().toLowerCase();
 
 // Forms look up their wording by the messages `required` and `tooLong`.
 function textSchema(limit: TextLimit): z.ZodString {
@@ -45,7 +46,9 @@ export const urgeNameSchema = textSchema(URGE_NAME_LIMIT).min(1, 'required');
 export const noteSchema = textSchema(NOTE_LIMIT);
 export const categoryNameSchema = textSchema(CATEGORY_NAME_LIMIT).min(1, 'required');
 export const emojiSchema = textSchema(EMOJI_LIMIT).min(1, 'required');
-export const coolHoursSchema = z.int().min(MIN_COOL_HOURS).max(MAX_COOL_HOURS);
+export const coolHoursSchema = z
+  .number()
+  .refine(isCoolHours, `must be a whole number from ${MIN_COOL_HOURS} to ${MAX_COOL_HOURS}`);
 
 const stamped = { id: idSchema, updatedAt: timeSchema };
 

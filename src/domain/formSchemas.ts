@@ -1,12 +1,18 @@
 import * as z from 'zod';
 
 import type { Currency } from '../../shared/currencies';
-import { categoryNameSchema, emojiSchema, noteSchema, urgeNameSchema } from '../../shared/schemas';
+import {
+  categoryNameSchema,
+  coolHoursSchema,
+  emojiSchema,
+  noteSchema,
+  urgeNameSchema,
+} from '../../shared/schemas';
 import { readPrice } from './money/readPrice';
 import { readDays } from './readDays';
-import { isCoolHours, type UrgeDetails } from './urges';
+import type { UrgeDetails } from './urges';
 
-// Every message is a key in the wording file.
+// A field looks up its wording by the message that it is given here.
 
 export interface PriceFormat {
   currency: Currency;
@@ -35,7 +41,7 @@ export function urgeFormSchema(format: PriceFormat): z.ZodType<UrgeDetails, Urge
     priceMinor: priceSchema(format),
     categoryId: z.string().nullable(),
     note: noteSchema.transform((note) => note || null),
-    coolHours: z.number().refine(isCoolHours, 'coolHoursRange'),
+    coolHours: coolHoursSchema,
   });
 }
 

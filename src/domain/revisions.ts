@@ -16,10 +16,11 @@ export function tombstoneOf(record: Version & { id: string }, now: number): Tomb
 /** Saving only what the user changed leaves alone what another device changed meanwhile. */
 export function changedFields<Fields extends object>(
   edited: Fields,
-  original: Fields
+  original: Fields,
+  isSame: (left: unknown, right: unknown) => boolean = Object.is
 ): Partial<Fields> {
   const entries = Object.entries(edited).filter(
-    ([name, value]) => value !== original[name as keyof Fields]
+    ([name, value]) => !isSame(value, original[name as keyof Fields])
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }

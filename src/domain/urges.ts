@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
-import { MAX_COOL_HOURS, MIN_COOL_HOURS } from '../../shared/limits';
+import { isCoolHours } from '../../shared/limits';
 import type { IsoTime, Urge, UrgeStatus } from '../../shared/records';
 import { toIso, toMillis } from '../../shared/time';
 import { ensure } from './refusal';
@@ -23,10 +23,6 @@ export function statusAt(urge: Urge, now: number): UrgeStatus {
 
 export function endOfWait(parkedAt: number, coolHours: number): number {
   return addHours(parkedAt, coolHours).getTime();
-}
-
-export function isCoolHours(hours: number): boolean {
-  return Number.isInteger(hours) && hours >= MIN_COOL_HOURS && hours <= MAX_COOL_HOURS;
 }
 
 function timer(

@@ -4,10 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -23,11 +20,39 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-// On the web any other presentation collapses the screen below, and its list mounts every row.
-// On iOS an explicit `card` would open behind a sheet, so phones are left their default.
-const presentedAs = (native?: 'modal'): NativeStackNavigationOptions => ({
-  presentation: Platform.OS === 'web' ? 'transparentModal' : native,
-});
+const PAGE_TITLES = {
+  Urge: t('urge.title'),
+  History: t('history.title'),
+  Category: t('category.title'),
+};
+
+const SHEET_TITLES = {
+  Park: t('park.title'),
+  EditUrge: t('park.editTitle'),
+  AddCategory: t('categoryForm.addTitle'),
+  EditCategory: t('categoryForm.editTitle'),
+  Purchase: t('purchase.title'),
+  Pro: t('pro.title'),
+};
+
+type LaterRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+
+function laterScreens(
+  titles: Partial<Record<LaterRoute, string>>,
+  onPhones?: 'modal'
+): ReactElement[] {
+  // On the web any other presentation collapses the screen below, and its list mounts every row.
+  // On iOS an explicit `card` would open behind a sheet, so pages are left the default.
+  const presentation = Platform.OS === 'web' ? 'transparentModal' : onPhones;
+  return Object.entries(titles).map(([name, title]) => (
+    <Stack.Screen
+      key={name}
+      name={name as LaterRoute}
+      component={LaterScreen}
+      options={{ title, presentation }}
+    />
+  ));
+}
 
 const frame = ({ children }: { children: ReactNode }): ReactElement => (
   <ScreenFrame isStacked>{children}</ScreenFrame>
@@ -62,43 +87,8 @@ export function Navigation(): ReactElement {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenLayout={frame} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Group screenOptions={presentedAs()}>
-          <Stack.Screen name="Urge" component={LaterScreen} options={{ title: t('urge.title') }} />
-          <Stack.Screen
-            name="History"
-            component={LaterScreen}
-            options={{ title: t('history.title') }}
-          />
-          <Stack.Screen
-            name="Category"
-            component={LaterScreen}
-            options={{ title: t('category.title') }}
-          />
-        </Stack.Group>
-        <Stack.Group screenOptions={presentedAs('modal')}>
-          <Stack.Screen name="Park" component={LaterScreen} options={{ title: t('park.title') }} />
-          <Stack.Screen
-            name="EditUrge"
-            component={LaterScreen}
-            options={{ title: t('park.editTitle') }}
-          />
-          <Stack.Screen
-            name="AddCategory"
-            component={LaterScreen}
-            options={{ title: t('categoryForm.addTitle') }}
-          />
-          <Stack.Screen
-            name="EditCategory"
-            component={LaterScreen}
-            options={{ title: t('categoryForm.editTitle') }}
-          />
-          <Stack.Screen
-            name="Purchase"
-            component={LaterScreen}
-            options={{ title: t('purchase.title') }}
-          />
-          <Stack.Screen name="Pro" component={LaterScreen} options={{ title: t('pro.title') }} />
-        </Stack.Group>
+        {laterScreens(PAGE_TITLES)}
+        {laterScreens(SHEET_TITLES, 'modal')}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,7 +1,7 @@
+import { isCoolHours } from '../../shared/limits';
 import type { Settings } from '../../shared/records';
 import { ensure } from '../domain/refusal';
 import { revise } from '../domain/revisions';
-import { isCoolHours } from '../domain/urges';
 import type { ActionContext } from './actionContext';
 
 export type ChangeSettings = (changes: Partial<Omit<Settings, 'updatedAt'>>) => Promise<void>;

@@ -3,7 +3,8 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { endOfWait, isCoolHours } from '../../domain/urges';
+import { isCoolHours } from '../../../shared/limits';
+import { endOfWait } from '../../domain/urges';
 import { useFormats } from '../../hooks/useApp';
 import { useAllows } from '../../hooks/useAppState';
 import { useNowInSteps } from '../../hooks/useNow';

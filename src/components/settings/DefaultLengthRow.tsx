@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 
-import { isCoolHours } from '../../domain/urges';
+import { isCoolHours } from '../../../shared/limits';
 import { useApp } from '../../hooks/useApp';
 import { useAllows, useSetting } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';

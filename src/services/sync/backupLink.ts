@@ -11,8 +11,11 @@ export type DeleteAccountOutcome = 'deleted' | 'needsSignIn' | 'failed';
 /** What the engine is doing in this tab. None of it is stored. */
 export interface Activity {
   phase: 'idle' | 'syncing' | 'error';
+  /** The server answered 401. The account and the queue are kept. */
   needsSignIn: boolean;
+  /** Set only during a sync that takes several requests. A download's total is unknown. */
   progress: { direction: 'up' | 'down'; done: number; total: number | null } | null;
+  /** Set while the user is asked what to do with another account's data. */
   accountQuestion: { email: string; previousEmail: string } | null;
 }
 

@@ -41,11 +41,3 @@ export function backupStateOf(
     notices: notes.notices.flatMap((notice) => shown(notice, records)),
   };
 }
-
-/** Only the fields that differ, so that a screen redraws only for what it reads. */
-export function changedFields(before: BackupState, after: BackupState): Partial<BackupState> {
-  const changed = Object.entries(after).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof BackupState])
-  );
-  return Object.fromEntries(changed);
-}

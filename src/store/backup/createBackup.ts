@@ -1,15 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 
-import { revise } from '../../domain/revisions';
+import { changedFields, revise } from '../../domain/revisions';
 import type { Entry } from '../../services/storage/entries';
 import type { Activity } from '../../services/sync/backupLink';
 import { isBackingUp } from '../../services/sync/backupNotes';
 import { eraseDevice } from '../../services/sync/eraseDevice';
 import { createNotebook } from '../../services/sync/notebook';
 import { urgeToRestore, withoutNotice } from '../../services/sync/notices';
-import { AT_REST, backupStateOf, changedFields } from './backupState';
+import { AT_REST, backupStateOf } from './backupState';
 import { createLazyEngine } from './lazyEngine';
 import type { Backup, BackupNeeds, BackupState } from './types';
+
+const isSameJson = (left: unknown, right: unknown): boolean =>
+  JSON.stringify(left) === JSON.stringify(right);
 
 /** The part of backup that every launch loads. Whatever needs the network is in the engine. */
 export function createBackup(needs: BackupNeeds): Backup {
@@ -24,7 +27,8 @@ export function createBackup(needs: BackupNeeds): Backup {
 
   function report(changes: Partial<Activity> = {}): void {
     activity = { ...activity, ...changes };
-    const changed = changedFields(store.getState(), stateNow());
+    // Only what differs, so that a screen redraws only for what it reads.
+    const changed = changedFields(stateNow(), store.getState(), isSameJson);
     if (Object.keys(changed).length > 0) store.setState(changed);
   }
 

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { IsoTime, Settings, Urge } from '../../../shared/records';
+import type { IsoTime, Settings } from '../../../shared/records';
 import type { OnResume } from '../../services/appResume';
 import type { Clock } from '../../services/clock';
 import type { Secrets } from '../../services/secrets';
@@ -8,41 +8,28 @@ import type { KeyValueStore } from '../../services/storage/keyValueStore';
 import type { Records } from '../../services/storage/records';
 import type {
   AccountAnswer,
+  Activity,
   BackupLink,
   DeleteAccountOutcome,
   SignInOutcome,
 } from '../../services/sync/backupLink';
-import type { SignInPurpose } from '../../services/sync/backupNotes';
+import type { Account, SignInPurpose, StoredNotice } from '../../services/sync/backupNotes';
+import type { DecisionNotice } from '../../services/sync/notices';
 import type { Pro } from '../pro';
 
 export type { AccountAnswer, DeleteAccountOutcome, SignInOutcome, SignInPurpose };
 
-export type BackupNotice = { id: string } & (
-  | {
-      kind: 'decisionReplaced';
-      urgeId: string;
-      name: string;
-      decision: Pick<Urge, 'status' | 'decidedAt'>;
-    }
-  | { kind: 'wipedElsewhere' }
-  | { kind: 'rejected'; count: number }
-  | { kind: 'unreadable'; count: number }
-);
+export type BackupNotice =
+  Exclude<StoredNotice, DecisionNotice> | (DecisionNotice & { name: string });
 
-export interface BackupState {
-  account: { userId: string; email: string } | null;
+export interface BackupState extends Omit<Activity, 'phase'> {
+  account: Account | null;
   /** `off` when signed out, and when signed in without Pro. */
-  syncState: 'off' | 'idle' | 'syncing' | 'error';
-  /** The server answered 401. The account and the queue are kept. */
-  needsSignIn: boolean;
+  syncState: 'off' | Activity['phase'];
   lastSyncAt: IsoTime | null;
   waitingChanges: number;
-  /** Set only during a sync that takes several requests. A download's total is unknown. */
-  progress: { direction: 'up' | 'down'; done: number; total: number | null } | null;
   /** "Delete all data" has not reached the cloud copy yet. */
   cloudWipeWaiting: boolean;
-  /** Set while the user is asked what to do with another account's data. */
-  accountQuestion: { email: string; previousEmail: string } | null;
   notices: readonly BackupNotice[];
 }
 
