@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { TextLimit } from './limits';
 
-export function utf8Length(text: string): number {
+function utf8Length(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 

@@ -22,7 +22,7 @@ const EXCHANGE = `(entries) => new Promise((resolve, reject) => {
   };
 })`;
 
-export async function writeValues(page: Page, values: Iterable<[string, string]>) {
+async function writeValues(page: Page, values: Iterable<[string, string]>) {
   await page.evaluate(`(${EXCHANGE})(${JSON.stringify([...values])})`);
 }
 

@@ -2,7 +2,7 @@ import type { KeyValueStore } from '../services/storage/keyValueStore';
 import { createLocalLocks } from '../services/storage/localLocks';
 
 /** AsyncStorage on Android: a cursor window per entry, and the cap that the app config sets. */
-export const ANDROID_LIMITS = { entryBytes: 2 * 1024 * 1024, totalBytes: 200 * 1024 * 1024 };
+const ANDROID_LIMITS = { entryBytes: 2 * 1024 * 1024, totalBytes: 200 * 1024 * 1024 };
 
 type Fault = (operation: 'read' | 'write' | 'remove', key: string) => void;
 

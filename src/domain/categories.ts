@@ -20,7 +20,7 @@ export interface CategoryDetails {
 }
 
 /** Equal for names that differ only in case, spacing or Unicode form. */
-export function nameKey(name: string): string {
+function nameKey(name: string): string {
   // Going through upper case also folds ß and the final sigma.
   return name.normalize('NFKC').toLowerCase().toUpperCase().normalize().replace(/\s+/g, ' ').trim();
 }

@@ -9,7 +9,7 @@ export function xpForKeeping({ priceMinor, currency }: Urge): number {
   return XP_PER_URGE + Math.min(wholeUnits, MAX_XP_FROM_PRICE);
 }
 
-export function xpRequiredFor(level: number): number {
+function xpRequiredFor(level: number): number {
   return (100 * level * (level - 1)) / 2;
 }
 

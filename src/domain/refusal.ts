@@ -10,7 +10,7 @@ export type RefusalReason =
   | 'boughtBeforeParked'
   | 'boughtInFuture';
 
-/** Thrown by a rule that will not make a change. The screens have wording for every reason. */
+/** Thrown by a rule that will not make a change. */
 export class Refusal extends Error {
   constructor(readonly reason: RefusalReason) {
     super(reason);

@@ -5,10 +5,13 @@ import { Refusal, type RefusalReason } from '../domain/refusal';
 import { t } from '../i18n';
 import { useScreenProblem } from './useScreenProblem';
 
+/** Needing Pro opens its screen. Every other reason has a message. */
+export type WordedRefusal = Exclude<RefusalReason, 'needsPro'>;
+
 /** `showElsewhere` may show a refusal itself, and answers whether it did. */
 type Attempt = (
   action: Promise<unknown>,
-  showElsewhere?: (reason: RefusalReason) => boolean
+  showElsewhere?: (reason: WordedRefusal) => boolean
 ) => Promise<boolean>;
 
 /** Waits for an action and resolves to whether it worked. If it did not, the user is told why. */

@@ -145,7 +145,6 @@ export const en = {
     changed: 'That has been decided or deleted somewhere else, so it cannot be changed from here.',
     undoExpired: 'A decision can be undone for 24 hours, and that time has passed.',
     coolHoursRange: 'Choose a length from 24 hours to 14 days.',
-    needsPro: 'That needs Pro.',
     recordLimit:
       'The app holds up to 50,000 urges and categories. Delete some old ones in History to add more.',
     duplicateName: 'You already have a category with this name.',

@@ -7,7 +7,6 @@ export { default as CloseIcon } from 'lucide-react-native/icons/x';
 export { default as ForwardIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as HomeIcon } from 'lucide-react-native/icons/house';
-export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';

@@ -9,8 +9,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 
-import type { RefusalReason } from '../../domain/refusal';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useAttempt, type WordedRefusal } from '../../hooks/useAttempt';
 import { t } from '../../i18n';
 import { FormActionsContext, REFUSED, type FormActions } from './formActions';
 import { FormScreen } from './FormScreen';
@@ -21,7 +20,7 @@ interface Props<Fields extends FieldValues, Values> {
   initial: DefaultValues<Fields>;
   save(values: Values): Promise<unknown>;
   /** The refusals that belong beside a field, instead of at the foot of the screen. */
-  refusalFields?: Partial<Record<RefusalReason, Path<Fields>>>;
+  refusalFields?: Partial<Record<WordedRefusal, Path<Fields>>>;
   /** Closes the form without asking, because its record is gone. */
   isAbandoned?: boolean;
   children: ReactNode;
@@ -44,7 +43,7 @@ export function Form<Fields extends FieldValues, Values>({
   const { handleSubmit, setError, setFocus } = form;
 
   const submit = useCallback(() => {
-    function showBesideField(reason: RefusalReason): boolean {
+    function showBesideField(reason: WordedRefusal): boolean {
       const field = refusalFields?.[reason];
       if (field)
         setError(field, { type: REFUSED, message: t(`refusal.${reason}`) }, { shouldFocus: true });

@@ -83,7 +83,7 @@ function shareRepeatedText(urge: Record<string, unknown>): void {
 }
 
 /** Undefined for a damaged row. */
-export function fromRow(row: unknown): StoredEntry | undefined {
+function fromRow(row: unknown): StoredEntry | undefined {
   if (!Array.isArray(row) || !isKind(row[0])) return undefined;
   const kind = row[0] as StoredEntry['kind'];
   const deletable = kind === 'urge' || kind === 'category';

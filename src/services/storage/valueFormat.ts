@@ -8,7 +8,7 @@ export type Migration = (row: unknown) => unknown;
 /** `MIGRATIONS[n]` turns a row of version n + 1 into the next version, as it is read. */
 const MIGRATIONS: readonly Migration[] = [];
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
+const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 export class NewerFormatError extends Error {}
 

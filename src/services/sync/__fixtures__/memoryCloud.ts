@@ -26,7 +26,7 @@ interface Row {
 const isRemoved = ({ record }: Row) => 'deleted' in record && record.deleted;
 
 /** One account's cloud copy. */
-export class MemoryBackup {
+class MemoryBackup {
   /** In the order of their stamps. */
   rows = new Map<string, Row>();
   private stamp = 0;
