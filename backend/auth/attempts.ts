@@ -1,6 +1,5 @@
-import { isIPv6 } from 'node:net';
-
 import { millisecondsInMinute } from 'date-fns/constants';
+import ipaddr from 'ipaddr.js';
 
 import type { Clock } from '../clock';
 import type { Database } from '../db/tables';
@@ -38,12 +37,10 @@ export interface Attempts {
 
 /** An IPv6 customer holds a whole /64, so its addresses count as one. */
 export function networkOf(ip: string): string {
-  const address = ip.replace(/^::ffff:(?=.*\.)/i, '');
-  if (!isIPv6(address)) return address;
-  const [head = [], tail = []] = address.split('::').map((half) => half.match(/[^:]+/g) ?? []);
-  const zeros = Array<string>(8 - head.length - tail.length).fill('0');
-  const prefix = [...head, ...zeros, ...tail].slice(0, 4);
-  return prefix.map((group) => parseInt(group, 16).toString(16)).join(':');
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  if (!(address instanceof ipaddr.IPv6)) return address.toString();
+  return address.toNormalizedString().split(':', 4).join(':');
 }
 
 interface Counter {
