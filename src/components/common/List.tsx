@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { putRowsInOrder } from './rowOrder';
 
 const GUTTERS = { paddingHorizontal: 24, paddingBottom: 24 };
@@ -23,15 +23,11 @@ const DRAW_DISTANCE = 120;
 /** Left to itself, the list draws and measures its first screenful two rows at a time. */
 const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: 8 };
 
-function Cell({ index, ...props }: ViewProps & { index: number }): ReactElement {
-  return <View dataSet={{ row: index }} {...props} />;
-}
-
 function VirtualList<Row extends ListRow>(props: FlashListProps<Row>): ReactElement {
   return (
     <FlashList
       onCommitLayoutEffect={putRowsInOrder}
-      CellRendererComponent={Cell}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_ROWS_AT_ONCE}
       keyExtractor={idOf}
