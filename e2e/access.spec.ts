@@ -58,20 +58,21 @@ async function tour(app: AppPage, inspect: (place: string) => Promise<void>) {
     await expect(title(app.page)).toHaveText(heading);
     await inspect(path);
   }
-  const states: [string, (string | RegExp)[]][] = [
-    ['/park', ['Save']],
-    [`/urge/${longest.id}`, ['Delete']],
-    [`/urge/${longest.id}`, ['Let it go']],
-    [`/category/${clothes.id}/edit`, ['Delete category']],
-    ['/pro', ['Restore']],
-    ['/settings', [/^Currency/]],
-    ['/settings', ['Delete all data', 'Delete everything']],
-    ['/settings', ['Get Pro', 'Buy', /^Default cooling length/]],
-    ['/park', []],
+  const states: [path: string, taps: (string | RegExp)[], shown: string | RegExp][] = [
+    ['/park', ['Save'], 'Enter a price.'],
+    [`/urge/${longest.id}`, ['Delete'], /^Its timer and reminder go/],
+    [`/urge/${longest.id}`, ['Let it go'], 'Undo'],
+    [`/category/${clothes.id}/edit`, ['Delete category'], /^Its streak goes/],
+    ['/pro', ['Restore'], 'Nothing to restore'],
+    ['/settings', [/^Currency/], 'Swiss franc'],
+    ['/settings', ['Delete all data', 'Delete everything'], /in capital letters/],
+    ['/settings', ['Get Pro', 'Buy', /^Default cooling length/], /^For urges you park/],
+    ['/park', [], /^Ready to decide/],
   ];
-  for (const [path, taps] of states) {
+  for (const [path, taps, shown] of states) {
     await app.open(undefined, path);
     await app.tap(...taps);
+    await expect(app.text(shown)).toBeVisible();
     await app.page.clock.runFor(1_000);
     await inspect(`${path} after ${taps.join(', ')}`);
   }

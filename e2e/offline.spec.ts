@@ -47,6 +47,7 @@ async function fillParkForm(page: Page, name: string) {
 async function park(page: Page, name: string) {
   await fillParkForm(page, name);
   await button(page, 'Save').click();
+  await expect(page).toHaveURL('/');
   await expect(page.getByTestId('urge-row').filter({ hasText: name })).toBeVisible();
 }
 
@@ -58,6 +59,7 @@ async function visitEveryTab(page: Page) {
   await page.getByTestId('tab-settings').click();
   await expect(button(page, 'Delete all data')).toBeVisible();
   await page.getByTestId('tab-home').click();
+  await expect(page).toHaveURL('/');
 }
 
 /** Gives every script a new name and removes the old one, as a release does. */

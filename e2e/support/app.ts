@@ -59,6 +59,8 @@ export class AppPage {
     await this.field('Price').fill(price);
     if (category) await this.radio(category).click();
     await this.tap('Save');
+    // The address follows the screen by a moment, and a reload before that would reopen the form.
+    await expect(this.page).not.toHaveURL(/\/park/);
     await expect(this.field('Price')).toBeHidden();
   }
 
