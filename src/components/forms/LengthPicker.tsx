@@ -19,8 +19,9 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
   const { ink, card, muted } = usePalette();
   // The phones' pickers read only `accessibilityLabel`, and the web's only `aria-label`.
   const label = t(`length.${unit}`);
-  // Only the chosen item shows until the picker is opened, so a form need not wait for the rest.
-  const counts = useIsPastFirstFrame() ? [...Array(highest + 1).keys()] : [value];
+  // A browser makes an element of each item, and shows only the chosen one until it is opened.
+  const hasAllItems = useIsPastFirstFrame() || Platform.OS !== 'web';
+  const counts = hasAllItems ? [...Array(highest + 1).keys()] : [value];
   const webBox = Platform.select({
     web: {
       fontSize: '1rem' as never,
