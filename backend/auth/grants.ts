@@ -7,7 +7,7 @@ import {
 
 import type { Clock } from '../clock';
 import { precompile } from '../db/precompile';
-import type { Database, GrantKind } from '../db/tables';
+import type { BackupHead, Database, GrantKind } from '../db/tables';
 import type { Account } from './accounts';
 import { digest, newSecret } from './secrets';
 
@@ -31,6 +31,8 @@ export interface Binding {
 
 export interface Grant extends Binding {
   account: Account;
+  /** It is in the account's row, so it comes with no further query. */
+  head: BackupHead;
 }
 
 /** The secrets that stand for an account. Only their hashes are stored. */
@@ -46,7 +48,7 @@ export interface Grants {
 }
 
 export function createGrants(db: Database, clock: Clock): Grants {
-  const selectCurrent = precompile(db, (hash: string, kind: GrantKind, now: number) =>
+  const selectCurrent = precompile((hash: string, kind: GrantKind, now: number) =>
     db
       .selectFrom('grants')
       .innerJoin('accounts', 'accounts.id', 'account_id')
@@ -54,6 +56,8 @@ export function createGrants(db: Database, clock: Clock): Grants {
         'id',
         'email',
         'accounts.generation',
+        'stamp',
+        'wiped_at',
         'expires_at',
         'redirect_uri',
         'code_challenge',
@@ -85,10 +89,10 @@ export function createGrants(db: Database, clock: Clock): Grants {
     async find(kind, secret) {
       const hash = digest(secret);
       const now = clock();
-      const [row] = await selectCurrent(hash, kind, now);
+      const [row] = await selectCurrent(db, hash, kind, now);
       if (!row) return null;
 
-      const { expires_at, redirect_uri, code_challenge, ...account } = row;
+      const { expires_at, redirect_uri, code_challenge, stamp, wiped_at, ...account } = row;
       const renewed = now + LIFETIMES.token;
       if (kind === 'token' && renewed - expires_at >= RENEWAL_INTERVAL) {
         await db
@@ -99,6 +103,7 @@ export function createGrants(db: Database, clock: Clock): Grants {
       }
       return {
         account,
+        head: { stamp, wiped_at },
         redirectUri: redirect_uri ?? undefined,
         codeChallenge: code_challenge ?? undefined,
       };

@@ -6,7 +6,7 @@ import { CLIENT_ID } from '../../shared/oauth';
 import type { TokenAnswer } from '../../shared/wire';
 import { signInRequired } from '../refusal';
 import type { Account } from './accounts';
-import type { Grants } from './grants';
+import type { Grant, Grants } from './grants';
 
 const authorizationSchema = z.object({
   client_id: z.literal(CLIENT_ID),
@@ -35,7 +35,7 @@ export interface OAuth {
   /** Gives the address that takes a new code back to the app. */
   authorize(authorization: Authorization, account: Account): Promise<string>;
   exchange(request: TokenRequest): Promise<TokenAnswer>;
-  authenticate(authorizationHeader: string | undefined): Promise<Account>;
+  authenticate(authorizationHeader: string | undefined): Promise<Grant>;
 }
 
 // Grants expire by the server's clock, so the library's own check is given nothing to do.
@@ -46,7 +46,7 @@ function createModel(
   redirectUris: () => string[]
 ): OAuth2Server.AuthorizationCodeModel {
   const client = { id: CLIENT_ID, grants: ['authorization_code'] };
-  // The library types a user as any object; it only hands back the accounts given to it here.
+  // The library types a user as any object; it only hands back what is given to it here.
   return {
     getClient: async (id) => id === CLIENT_ID && { ...client, redirectUris: redirectUris() },
 
@@ -70,7 +70,7 @@ function createModel(
 
     async getAccessToken(accessToken) {
       const grant = await grants.find('token', accessToken);
-      return grant && { accessToken, accessTokenExpiresAt: NEVER, client, user: grant.account };
+      return grant && { accessToken, accessTokenExpiresAt: NEVER, client, user: grant };
     },
   };
 }
@@ -109,7 +109,7 @@ export function createOAuth(grants: Grants, redirectUris: () => string[]): OAuth
       const request = new Request({ method: 'GET', headers: { authorization }, query: {} });
       try {
         const { user } = await server.authenticate(request, new Response());
-        return user as Account;
+        return user as Grant;
       } catch (error) {
         // A database failure must not look like a sign-out.
         throw error instanceof OAuthError && error.code < 500 ? signInRequired() : error;

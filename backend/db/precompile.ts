@@ -10,18 +10,18 @@ class Slot {
 /**
  * Builds a query's SQL once, for the few that run on every sync, where building it each time is a
  * fifth of the server's work. `build` must only hand its arguments to the query, never read them.
+ * The result runs on the database or transaction that it is given.
  */
 export function precompile<Args extends unknown[], Row>(
-  db: Database,
   build: (...args: Args) => Compilable<Row>
-): (...args: Args) => Promise<Row[]> {
+): (on: Database, ...args: Args) => Promise<Row[]> {
   const slots = Array.from({ length: build.length }, (_, index) => new Slot(index));
   const query = build(...(slots as Args)).compile();
-  return async (...args) => {
+  return async (on, ...args) => {
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? args[value.index] : value
     );
-    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
+    const { rows } = await on.executeQuery<Row>({ ...query, parameters });
     return rows;
   };
 }

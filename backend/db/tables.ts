@@ -1,4 +1,4 @@
-import type { Generated, Kysely } from 'kysely';
+import type { Generated, Kysely, Selectable } from 'kysely';
 
 import type { IsoTime } from '../../shared/records';
 
@@ -17,6 +17,9 @@ export interface AccountsTable {
   removed_count: Generated<number>;
   wiped_at: number | null;
 }
+
+/** Where an account's backup stands. */
+export type BackupHead = Pick<Selectable<AccountsTable>, 'stamp' | 'wiped_at'>;
 
 export type RecordKind = 'urge' | 'category' | 'settings' | 'removed';
 

@@ -123,6 +123,18 @@ test('wipes up to a time, or everything', async () => {
   expect((await pull()).urges).toEqual([]);
 });
 
+test('a pull with no new record still tells of a wipe, and the next one of a new record', async () => {
+  await call('POST', '/sync', { settings: someSettings() });
+  const { cursor } = await pull();
+  const pullSince = async () => (await call('GET', `/sync?since=${cursor}`)).json();
+  await call('DELETE', '/account/data');
+  const wipedAt = toIso(server.time.now);
+  expect(await pullSince()).toMatchObject({ urges: [], removed: [], cursor, wipedAt, more: false });
+  const urge = anUrge();
+  await call('POST', '/sync', { urges: [urge] });
+  expect(await pullSince()).toMatchObject({ urges: [urge], wipedAt });
+});
+
 test('deleting an account leaves no row that is about it', async () => {
   const { app, db, close } = await createTestServer();
   const credentials = newCredentials();

@@ -9,7 +9,7 @@ import { MAX_PUSH_BYTES } from '../../shared/limits';
 import { timeSchema } from '../../shared/schemas';
 import { toIso } from '../../shared/time';
 import { changesEnvelopeSchema, type Health } from '../../shared/wire';
-import type { Account } from '../auth/accounts';
+import type { Grant } from '../auth/grants';
 import { parseOrRefuse } from '../refusal';
 import type { Services } from '../services';
 import { logFault } from './failures';
@@ -23,42 +23,43 @@ const wipeQuerySchema = z.strictObject({ before: timeSchema.optional() });
 const tokenBodySchema = z.record(z.string(), z.string());
 const revokeBodySchema = z.object({ token: z.string() });
 
-function accountOf(request: FastifyRequest): Account {
-  return request.getDecorator<Account>('account');
+function grantOf(request: FastifyRequest): Grant {
+  return request.getDecorator<Grant>('grant');
 }
 
 async function accountRoutes(app: FastifyInstance, services: Services): Promise<void> {
   const { accounts, attempts, backups, oauth } = services;
 
-  app.decorateRequest('account');
+  app.decorateRequest('grant');
   // Before the body is read, so that only an account can make the server hold a large one.
   app.addHook('onRequest', async (request) => {
-    request.setDecorator('account', await oauth.authenticate(request.headers.authorization));
+    request.setDecorator('grant', await oauth.authenticate(request.headers.authorization));
   });
   await app.register(rateLimit, {
     max: CALLS_PER_MINUTE,
     timeWindow: millisecondsInMinute,
-    keyGenerator: (request) => accountOf(request).id,
+    keyGenerator: (request) => grantOf(request).account.id,
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   app.get('/sync', (request) => {
     const { since } = parseOrRefuse(pullQuerySchema, request.query);
-    return backups.pull(accountOf(request).id, since);
+    const { account, head } = grantOf(request);
+    return backups.pull(account.id, since, head);
   });
 
   app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) =>
-    backups.push(accountOf(request).id, parseOrRefuse(changesEnvelopeSchema, request.body))
+    backups.push(grantOf(request).account.id, parseOrRefuse(changesEnvelopeSchema, request.body))
   );
 
   app.delete('/account/data', async (request, reply) => {
     const { before } = parseOrRefuse(wipeQuerySchema, request.query);
-    await backups.wipe(accountOf(request).id, before);
+    await backups.wipe(grantOf(request).account.id, before);
     return reply.code(204).send();
   });
 
   app.delete('/account', async (request, reply) => {
-    const { id, email } = accountOf(request);
+    const { id, email } = grantOf(request).account;
     await attempts.forget(email);
     await accounts.remove(id);
     return reply.code(204).send();

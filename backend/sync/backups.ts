@@ -6,10 +6,11 @@ import { toIso, toMillis } from '../../shared/time';
 import type { Page, PushResult } from '../../shared/wire';
 import type { Clock } from '../clock';
 import { precompile } from '../db/precompile';
-import type { Database } from '../db/tables';
+import type { BackupHead, Database } from '../db/tables';
 import { signInRequired } from '../refusal';
 import { readChanges, removalOf, type ChangesEnvelope } from './changes';
-import { lockLedger, saveLedger, writeChanges, type Capacity } from './write';
+import { createLedgers } from './ledgers';
+import { writeChanges, type Capacity } from './write';
 
 export interface BackupLimits extends Capacity {
   pageSize: number;
@@ -23,7 +24,8 @@ const DEFAULT_LIMITS: BackupLimits = {
 
 /** Every account's cloud copy. A write has been committed by the time its promise resolves. */
 export interface Backups {
-  pull(accountId: string, since?: IsoTime): Promise<Page>;
+  /** Given the backup's head, a pull with nothing new needs no query. */
+  pull(accountId: string, since?: IsoTime, head?: BackupHead): Promise<Page>;
   push(accountId: string, envelope: ChangesEnvelope): Promise<PushResult>;
   wipe(accountId: string, before?: IsoTime): Promise<void>;
 }
@@ -35,8 +37,10 @@ export function createBackups(
 ): Backups {
   const { pageSize, ...capacity } = { ...DEFAULT_LIMITS, ...limits };
 
+  const ledgers = createLedgers(db);
+
   // One statement, so that a wipe cannot fall between the records and `wiped_at`.
-  const selectChanged = precompile(db, (accountId: string, stamp: number) => {
+  const selectChanged = precompile((accountId: string, stamp: number) => {
     const changed = db
       .selectFrom('records')
       .select(['id', 'stamp', 'kind', 'body'])
@@ -53,11 +57,17 @@ export function createBackups(
       .orderBy('changed.stamp');
   });
 
-  async function pull(accountId: string, since: IsoTime = toIso(0)): Promise<Page> {
-    const rows = await selectChanged(accountId, toMillis(since));
-    if (!rows[0]) throw signInRequired();
+  async function pull(
+    accountId: string,
+    since: IsoTime = toIso(0),
+    head?: BackupHead
+  ): Promise<Page> {
+    const isUpToDate = head !== undefined && head.stamp <= toMillis(since);
+    const rows = isUpToDate ? [] : await selectChanged(db, accountId, toMillis(since));
+    const account = isUpToDate ? head : rows[0];
+    if (!account) throw signInRequired();
 
-    const { wiped_at } = rows[0];
+    const { wiped_at } = account;
     const shown = rows.slice(0, pageSize);
     const page: Page = {
       urges: [],
@@ -83,9 +93,9 @@ export function createBackups(
     const { changes, rejected } = readChanges(envelope);
     if (changes.length === 0) return { rejected };
     return db.transaction().execute(async (trx) => {
-      const ledger = await lockLedger(trx, accountId);
+      const ledger = await ledgers.lock(trx, accountId);
       const refused = await writeChanges(trx, ledger, changes, { ...capacity, now: clock() });
-      await saveLedger(trx, ledger);
+      await ledgers.save(trx, ledger);
       return { rejected: [...rejected, ...refused] };
     });
   }
@@ -93,7 +103,7 @@ export function createBackups(
   async function wipe(accountId: string, before?: IsoTime): Promise<void> {
     const cutoff = before === undefined ? Number.MAX_SAFE_INTEGER : toMillis(before);
     await db.transaction().execute(async (trx) => {
-      const ledger = await lockLedger(trx, accountId);
+      const ledger = await ledgers.lock(trx, accountId);
       const isRepeat = ledger.wiped_at !== null && cutoff <= ledger.wiped_at;
       if (isRepeat) return;
 
@@ -117,7 +127,7 @@ export function createBackups(
         await writeChanges(trx, ledger, batch, { ...capacity, now });
       }
       const wiped_at = Math.max(ledger.wiped_at ?? 0, Math.min(cutoff, now));
-      await saveLedger(trx, { ...ledger, wiped_at });
+      await ledgers.save(trx, { ...ledger, wiped_at });
     });
   }
 

@@ -3,44 +3,15 @@ import type { Transaction } from 'kysely';
 import { supersedes, type Version } from '../../shared/merge';
 import { UNTOUCHED } from '../../shared/records';
 import type { RecordKind, RecordsTable, Tables } from '../db/tables';
-import { signInRequired } from '../refusal';
 import type { Change, Rejection } from './changes';
+import type { Ledger } from './ledgers';
 
 export interface Capacity {
   maxRecords: number;
   maxRemoved: number;
 }
 
-/** The account's row, held locked while its backup is written. */
-export interface Ledger {
-  id: string;
-  stamp: number;
-  live_count: number;
-  removed_count: number;
-  wiped_at: number | null;
-}
-
 type Held = Pick<RecordsTable, 'id' | 'kind' | 'updated_at' | 'received_at'>;
-
-/**
- * Writers to one account queue here until the one ahead commits, so stamps rise in commit order
- * across processes. An update takes the lock because SQLite has no `for update`.
- */
-export async function lockLedger(trx: Transaction<Tables>, accountId: string): Promise<Ledger> {
-  const ledger = await trx
-    .updateTable('accounts')
-    .set(({ ref }) => ({ stamp: ref('stamp') }))
-    .where('id', '=', accountId)
-    .returning(['id', 'stamp', 'live_count', 'removed_count', 'wiped_at'])
-    .executeTakeFirst();
-  if (!ledger) throw signInRequired();
-  return ledger;
-}
-
-export async function saveLedger(trx: Transaction<Tables>, ledger: Ledger): Promise<void> {
-  const { id, ...values } = ledger;
-  await trx.updateTable('accounts').set(values).where('id', '=', id).execute();
-}
 
 function versionOf({ kind, updated_at }: Pick<Held, 'kind' | 'updated_at'>): Version {
   return { updatedAt: updated_at ?? UNTOUCHED, deleted: kind === 'removed' };
@@ -74,7 +45,7 @@ function receivedAt({ kind }: Change, held: Held | undefined, now: number): numb
   return kind === 'settings' ? now : (held?.received_at ?? now);
 }
 
-/** Merges at most a push's worth of changes, and brings `ledger` up to date for `saveLedger`. */
+/** Merges at most a push's worth of changes, and brings `ledger` up to date, to be saved. */
 export async function writeChanges(
   trx: Transaction<Tables>,
   ledger: Ledger,

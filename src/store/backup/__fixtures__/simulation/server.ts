@@ -1,7 +1,7 @@
 import { addAccount } from '../../../../../backend/__fixtures__/accounts';
 import { createAccounts, type Account } from '../../../../../backend/auth/accounts';
 import { createGrants, type Grants } from '../../../../../backend/auth/grants';
-import type { Database } from '../../../../../backend/db/tables';
+import type { BackupHead, Database } from '../../../../../backend/db/tables';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
 import { SETTINGS_ID } from '../../../../../shared/records';
 import { toIso } from '../../../../../shared/time';
@@ -64,11 +64,11 @@ export class Server {
     const { backups, grants, referee } = this;
     const signedIn = <Answer>(
       { token, signal }: { token: string; signal?: AbortSignal },
-      serve: (userId: string) => Promise<Answer>
+      serve: (userId: string, head: BackupHead) => Promise<Answer>
     ) =>
       network.send(device, signal, async () => {
         const grant = await grants.find('token', token);
-        if (grant) return serve(grant.account.id);
+        if (grant) return serve(grant.account.id, grant.head);
         this.count('401s');
         throw new SignInRequired();
       });
@@ -81,8 +81,8 @@ export class Server {
           return { access_token, token_type: 'Bearer', user_id: code, email: account.email };
         }),
       pull: (since, caller) =>
-        signedIn(caller, async (userId) => {
-          const page = await backups.pull(userId, since ?? undefined);
+        signedIn(caller, async (userId, head) => {
+          const page = await backups.pull(userId, since ?? undefined, head);
           if (page.more) this.count('pages');
           return page;
         }),
