@@ -1,5 +1,4 @@
 import { aDecidedUrge } from '../__fixtures__/records';
-import { DAY, START } from '../__fixtures__/testDevice';
 import { inTimeZone } from '../__fixtures__/timeZone';
 import { daysOfMonth, inWeeks } from './calendar';
 import { keptByMonth } from './history';

@@ -91,6 +91,20 @@ test('something still cooling can be marked bought, and Undo lets its timer resu
   expect(device.state.urges.get(urge.id)).toMatchObject({ status: 'cooling', endsAt: urge.endsAt });
 });
 
+test('a day refused for one urge is no longer an error once something else is chosen', async () => {
+  const clothes = aCategory('Clothes', START - 13 * DAY);
+  const urges = [anUrge(START - HOUR, { categoryId: clothes.id })];
+  await openCategories({ categories: [clothes], urges });
+  await tap(/^Clothes/);
+  await tap('I bought something');
+  await tap('Sneakers · $89.99', 'radio');
+  await tap('Earlier', 'radio');
+  await tap('Save');
+  expect(screen.getByText(/you parked it/i)).toBeOnTheScreen();
+  await tap('Something else', 'radio');
+  expect(screen.queryByText(/you parked it/i)).toBeNull();
+});
+
 test('the category screen gives milestones and each day’s facts in words', async () => {
   const coffee = aCategory('Coffee', START - 20 * DAY);
   const on = (status, daysAgo) =>
