@@ -1,6 +1,7 @@
 import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
 
 import type { KeyValueStore } from './keyValueStore';
+import { withWebLock } from './webLocks';
 
 const NAME = 'impulse-spending-pause';
 
@@ -22,7 +23,7 @@ export function createDeviceStorage(): KeyValueStore {
       await delMany([...keys], store);
       tabs.postMessage(keys);
     },
-    exclusive: (name, work) => navigator.locks.request(`${NAME}/${name}`, work),
+    exclusive: (name, work) => withWebLock(`${NAME}/${name}`, work),
     onOutsideChange(listener) {
       const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
       tabs.addEventListener('message', onMessage);
