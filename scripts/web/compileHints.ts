@@ -41,7 +41,7 @@ async function splitEntry(webDir: string): Promise<void> {
 }
 
 /**
- * Compiling each function at its first call is a third of launch, and a fifth of the first tap on
+ * Compiling each function at its first call is a third of launch, and slows the first tap on
  * a screen. A script marked like this is compiled in the background as it downloads.
  */
 export async function addCompileHints(webDir: string): Promise<void> {

@@ -74,7 +74,7 @@ const isKind = oneOf(Object.keys(COLUMNS));
 
 const categoryIds = new Map<unknown, unknown>();
 
-/** Parsing gives every urge its own copy of these two, which is a sixth of a history's memory. */
+/** Parsing gives every urge its own copy of these two, which adds up over a long history. */
 function shareRepeatedText(urge: Record<string, unknown>): void {
   if (urge.updatedAt === urge.decidedAt) urge.updatedAt = urge.decidedAt;
   if (!urge.categoryId) return;
