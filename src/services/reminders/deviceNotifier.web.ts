@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Reminder } from '../../domain/reminders';
+import { withWebLock } from '../webLocks';
 import type { NotificationPermission, Notifier } from './notifier';
 import type { ReminderWords } from './reminderWords';
 import { TAP_PARAMETER, type TapMessage } from './webTap';
@@ -29,7 +30,7 @@ const cannotNotify: Notifier = {
 
 /** Every open tab keeps the same timers. The first to claim a reminder shows it. */
 function showOnce({ urgeId, urgeName, at }: Reminder, words: ReminderWords): Promise<void> {
-  return navigator.locks.request(`reminder/${urgeId}/${at}`, { ifAvailable: true }, async (won) => {
+  async function show(won: Lock | null): Promise<void> {
     if (!won) return;
     // On Android only a service worker may show a notification.
     const worker = await navigator.serviceWorker.ready;
@@ -40,7 +41,8 @@ function showOnce({ urgeId, urgeName, at }: Reminder, words: ReminderWords): Pro
       badge: '/icons/badge-96.png',
     });
     await new Promise((resolve) => setTimeout(resolve, CLAIM_MS));
-  });
+  }
+  return withWebLock(`reminder/${urgeId}/${at}`, show, { ifAvailable: true });
 }
 
 /** Takes it out of the address, so that a reload does not count as another tap. */

@@ -1,7 +1,7 @@
 import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
 
+import { withWebLock } from '../webLocks';
 import type { KeyValueStore } from './keyValueStore';
-import { withWebLock } from './webLocks';
 
 const NAME = 'impulse-spending-pause';
 

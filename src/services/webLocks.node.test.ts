@@ -2,7 +2,7 @@ import { withWebLock } from './webLocks';
 
 const request = jest.fn();
 beforeEach(() => {
-  request.mockReset().mockImplementation((_name, work) => work());
+  request.mockReset().mockImplementation((_name, _options, work) => work());
   Object.defineProperty(globalThis, 'navigator', {
     value: { locks: { request } },
     configurable: true,
