@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { description, name as slug, version } from './package.json';
-import { LINK_SCHEME } from './shared/oauth';
+import { LINK_SCHEME } from './shared/api/oauth';
 import { paletteFor } from './shared/palette';
 
 const APP_ID = 'app.impulsespendingpause';

@@ -16,7 +16,7 @@ const oneWayImports = [
   { target: './src', from: ['./backend', './scripts', './bench', './e2e', './App.tsx'] },
   {
     target: [...LAYERS, ...LEAVES].map(inSrc),
-    from: ['./src/deviceParts.ts', './src/laterParts.ts'],
+    from: ['./src/deviceParts.ts', './src/lazyModules.ts'],
   },
   ...LAYERS.slice(0, -1).map((layer, index) => ({
     target: [...LAYERS.slice(index + 1), ...LEAVES].map(inSrc),

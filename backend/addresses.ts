@@ -2,7 +2,7 @@ import { isIPv6 } from 'node:net';
 
 import type { FastifyInstance } from 'fastify';
 
-import { CALLBACK_PATH, LINK_SCHEME } from '../shared/oauth';
+import { CALLBACK_PATH, LINK_SCHEME } from '../shared/api/oauth';
 import type { ServerSettings } from './settings';
 
 const HOSTS_THAT_SERVE_LOOPBACK = ['127.0.0.1', 'localhost', '0.0.0.0', '::'];

@@ -10,8 +10,8 @@ import { pathToFileURL } from 'node:url';
 import { globSync } from 'tinyglobby';
 
 import { name, version } from '../package.json';
-import { CALLBACK_PATH } from '../shared/oauth';
-import { WORKER_FILE } from '../src/services/offline/workerFile';
+import { CALLBACK_PATH } from '../shared/api/oauth';
+import { WORKER_FILE } from '../src/services/device/offline/workerFile';
 import { ROOT } from './paths';
 import { runCommand } from './runCommand';
 

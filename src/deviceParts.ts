@@ -2,19 +2,19 @@ import { createFormats } from './domain/formats';
 import { currencyOfRegion } from './domain/money/regionCurrency';
 import { t } from './i18n';
 import type { RootProps } from './navigation/Root';
-import { onAppResume } from './services/appResume';
+import { onAppResume } from './services/device/appResume';
 import { createLocalBilling } from './services/billing/localBilling';
-import { systemClock } from './services/clock';
-import { deviceHaptics } from './services/deviceHaptics';
-import { readDeviceLocale } from './services/deviceLocale';
-import { deviceSecrets } from './services/deviceSecrets';
-import { deviceFiles } from './services/export/deviceFiles';
-import { newId } from './services/newId';
+import { systemClock } from './services/device/clock';
+import { deviceHaptics } from './services/device/deviceHaptics';
+import { readDeviceLocale } from './services/device/deviceLocale';
+import { deviceSecrets } from './services/device/deviceSecrets';
+import { deviceFiles } from './services/files/deviceFiles';
+import { newId } from './services/device/newId';
 import { createDeviceNotifier } from './services/reminders/deviceNotifier';
 import { createDeviceStorage } from './services/storage/deviceStorage';
 import { createApp } from './store/createApp';
 
-const loadLaterParts = (): Promise<typeof import('./laterParts')> => import('./laterParts');
+const loadLaterParts = (): Promise<typeof import('./lazyModules')> => import('./lazyModules');
 
 /** The app, built from the parts of the phone or browser that it is running on. */
 export function assembleForDevice(): RootProps {

@@ -1,4 +1,4 @@
-import type { Changes, Page, PushResult } from '../../shared/wire';
+import type { Changes, Page, PushResult } from '../../shared/api/wire';
 
 export interface Caller {
   headers: { authorization: string };

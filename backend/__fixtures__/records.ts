@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Category, Settings, Tombstone, Urge } from '../../shared/records';
-import type { Changes } from '../../shared/wire';
+import type { Changes } from '../../shared/api/wire';
 
 const WRITTEN_AT = '2027-01-01T09:00:00.000Z';
 

@@ -2,8 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import type { FastifyInstance } from 'fastify';
 
-import { CALLBACK_PATH, CLIENT_ID, LINK_SCHEME } from '../../shared/oauth';
-import { tokenAnswerSchema, type TokenAnswer } from '../../shared/wire';
+import { CALLBACK_PATH, CLIENT_ID, LINK_SCHEME } from '../../shared/api/oauth';
+import { tokenAnswerSchema, type TokenAnswer } from '../../shared/api/wire';
 
 export const PHONE_REDIRECT = `${LINK_SCHEME}://${CALLBACK_PATH}`;
 

@@ -2,8 +2,8 @@ import OAuth2Server from '@node-oauth/oauth2-server';
 import { maxTime } from 'date-fns/constants';
 import * as z from 'zod';
 
-import { CLIENT_ID } from '../../shared/oauth';
-import type { TokenAnswer } from '../../shared/wire';
+import { CLIENT_ID } from '../../shared/api/oauth';
+import type { TokenAnswer } from '../../shared/api/wire';
 import { signInRequired } from '../refusal';
 import type { Account } from './accounts';
 import type { Grant, Grants } from './grants';

@@ -5,7 +5,7 @@ import type { InjectOptions } from 'fastify';
 
 import { MAX_PUSH_BYTES } from '../../shared/limits';
 import { toIso } from '../../shared/time';
-import { pageEnvelopeSchema, pushResultSchema } from '../../shared/wire';
+import { pageEnvelopeSchema, pushResultSchema } from '../../shared/api/wire';
 import type { TestAccount } from '../__fixtures__/accounts';
 import { aCategory, anUrge, someSettings, someUrges } from '../__fixtures__/records';
 import { createTestServer } from '../__fixtures__/server';

@@ -6,9 +6,9 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import { MAX_PUSH_BYTES } from '../../shared/limits';
-import { timeSchema } from '../../shared/schemas';
+import { timeSchema } from '../../shared/records/schemas';
 import { toIso } from '../../shared/time';
-import { changesEnvelopeSchema, type Health } from '../../shared/wire';
+import { changesEnvelopeSchema, type Health } from '../../shared/api/wire';
 import type { Grant } from '../auth/grants';
 import { parseOrRefuse } from '../refusal';
 import type { Services } from '../services';

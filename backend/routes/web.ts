@@ -3,7 +3,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { CALLBACK_PATH } from '../../shared/oauth';
+import { CALLBACK_PATH } from '../../shared/api/oauth';
 import { sendNotFound } from './failures';
 import { WEB_APP_POLICY } from './webPolicy';
 

@@ -1,6 +1,6 @@
 import type { Urge } from '../../shared/records';
 import { toIso } from '../../shared/time';
-import type { Changes } from '../../shared/wire';
+import type { Changes } from '../../shared/api/wire';
 import { allPages } from '../__fixtures__/client';
 import {
   aCategory,

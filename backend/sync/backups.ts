@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import { MAX_RECORDS, MAX_RECORDS_PER_PUSH } from '../../shared/limits';
 import { SETTINGS_ID, type IsoTime } from '../../shared/records';
 import { toIso, toMillis } from '../../shared/time';
-import type { Page, PushResult } from '../../shared/wire';
+import type { Page, PushResult } from '../../shared/api/wire';
 import type { Clock } from '../clock';
 import { precompile } from '../db/precompile';
 import type { BackupHead, Database } from '../db/tables';
 import { signInRequired } from '../refusal';
 import { readChanges, removalOf, type ChangesEnvelope } from './changes';
-import { createLedgers } from './ledgers';
+import { createLedgers } from './backupCounters';
 import { writeChanges, type Capacity } from './write';
 
 export interface BackupLimits extends Capacity {

@@ -2,8 +2,8 @@ import type * as z from 'zod';
 
 import { SETTINGS_ID } from '../../shared/records';
 import type { Category, Settings, Urge } from '../../shared/records';
-import { settingsSchema } from '../../shared/schemas';
-import { readRecord, type changesEnvelopeSchema, type PushResult } from '../../shared/wire';
+import { settingsSchema } from '../../shared/records/schemas';
+import { readRecord, type changesEnvelopeSchema, type PushResult } from '../../shared/api/wire';
 import { describeIssues } from '../refusal';
 
 export type ChangesEnvelope = z.output<typeof changesEnvelopeSchema>;

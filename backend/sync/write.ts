@@ -1,10 +1,10 @@
 import type { Transaction } from 'kysely';
 
-import { supersedes, type Version } from '../../shared/merge';
+import { supersedes, type Version } from '../../shared/records/merge';
 import { UNTOUCHED } from '../../shared/records';
 import type { RecordKind, RecordsTable, Tables } from '../db/tables';
 import type { Change, Rejection } from './changes';
-import type { Ledger } from './ledgers';
+import type { Ledger } from './backupCounters';
 
 export interface Capacity {
   maxRecords: number;

@@ -6,7 +6,7 @@ import plist from '@expo/plist';
 import { globSync } from 'tinyglobby';
 
 import { dependencies, devDependencies } from '../../package.json';
-import { LINK_SCHEME } from '../../shared/oauth';
+import { LINK_SCHEME } from '../../shared/api/oauth';
 import { tempFolder } from '../__fixtures__/tempFolder';
 import { ROOT } from '../paths';
 import { generateNativeProjects } from './nativeProjects';

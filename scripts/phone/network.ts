@@ -1,7 +1,7 @@
 import type { NetworkInterfaceInfo } from 'node:os';
 
 import type { Environment } from '../../backend/settings';
-import { CALLBACK_PATH } from '../../shared/oauth';
+import { CALLBACK_PATH } from '../../shared/api/oauth';
 
 type Interfaces = NodeJS.Dict<Pick<NetworkInterfaceInfo, 'address'>[]>;
 

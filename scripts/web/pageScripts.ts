@@ -4,7 +4,7 @@ import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
-import { WORKER_FILE } from '../../src/services/offline/workerFile';
+import { WORKER_FILE } from '../../src/services/device/offline/workerFile';
 import { ROOT } from '../paths';
 
 const FOR_BROWSERS = {
@@ -19,7 +19,7 @@ const FOR_BROWSERS = {
 export async function writeSignInScript(webDir: string): Promise<void> {
   await build({
     ...FOR_BROWSERS,
-    entryPoints: ['src/services/auth/completeSignIn.web.ts'],
+    entryPoints: ['src/services/sync/account/completeSignIn.web.ts'],
     outfile: path.join(webDir, 'auth-callback.js'),
   });
 }
@@ -39,7 +39,7 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
   const buildId = createHash('sha256').update(files).digest('hex').slice(0, 16);
   await build({
     ...FOR_BROWSERS,
-    entryPoints: ['src/services/offline/serviceWorker.ts'],
+    entryPoints: ['src/services/device/offline/serviceWorker.ts'],
     outfile: path.join(webDir, WORKER_FILE),
     define: { BUILD_FILES: files, BUILD_ID: JSON.stringify(buildId) },
   });

@@ -1,7 +1,7 @@
-import type { Reminder } from '../domain/reminders';
-import type { FileSharer } from '../services/export/fileSharer';
+import type { Reminder } from '../domain/urges/reminders';
+import type { FileSharer } from '../services/files/fileSharer';
 import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
-import type { Secrets } from '../services/secrets';
+import type { Secrets } from '../services/device/secrets';
 
 const IOS_PENDING_LIMIT = 64;
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Category, Settings, Urge } from '../../shared/records';
 import { toIso } from '../../shared/time';
-import { createCategory } from '../domain/categories';
+import { createCategory } from '../domain/categories/categories';
 import { untouchedSettings } from '../domain/settings';
-import { park } from '../domain/urges';
+import { park } from '../domain/urges/urges';
 import { createLocalBilling } from '../services/billing/localBilling';
 import type { Entry } from '../services/storage/entries';
 import { StoredRecords } from '../services/storage/storedRecords';

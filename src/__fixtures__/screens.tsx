@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createFormats } from '../domain/formats';
-import * as screens from '../navigation/laterScreens';
+import * as screens from '../navigation/lazyScreens';
 import { Root } from '../navigation/Root';
 import { diskWith, type Contents } from './records';
 import { TestDevice } from './testDevice';

@@ -7,10 +7,10 @@ import {
   emojiSchema,
   noteSchema,
   urgeNameSchema,
-} from '../../shared/schemas';
+} from '../../shared/records/schemas';
 import { readPrice } from './money/readPrice';
-import { readDays } from './readDays';
-import type { UrgeDetails } from './urges';
+import { readDays } from './categories/readDays';
+import type { UrgeDetails } from './urges/urges';
 
 // A field looks up its wording by the message that it is given here.
 

@@ -1,4 +1,4 @@
-import { nextUpdatedAt, type Version } from '../../shared/merge';
+import { nextUpdatedAt, type Version } from '../../shared/records/merge';
 import type { Tombstone } from '../../shared/records';
 
 export function revise<Revised extends Version>(

@@ -9,11 +9,11 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { Platform } from 'react-native';
 
 import { paletteFor } from '../../shared/palette';
-import { ScreenFrame } from '../components/root/ScreenFrame';
-import { useApp } from '../hooks/useApp';
+import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { useApp } from '../hooks/data/useApp';
 import { t } from '../i18n';
 import { useColorMode } from '../theme/ThemeScope';
-import { LaterScreen } from './LaterScreen';
+import { LaterScreen } from './LazyScreen';
 import { linking } from './linking';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';

@@ -3,13 +3,13 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { StorageGate } from '../components/root/StorageGate';
-import { TroubleScreen } from '../components/root/TroubleScreen';
-import { AppContext, type AppHandle } from '../hooks/useApp';
-import { useSetting } from '../hooks/useAppState';
+import { StorageGate } from '../components/layout/StorageGate';
+import { TroubleScreen } from '../components/layout/TroubleScreen';
+import { AppContext, type AppHandle } from '../hooks/data/useApp';
+import { useSetting } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 import { ThemeScope } from '../theme/ThemeScope';
-import { LaterScreensProvider, type LaterScreens } from './LaterScreen';
+import { LaterScreensProvider, type LaterScreens } from './LazyScreen';
 import { Navigation } from './Navigation';
 
 function ChosenTheme({ children }: { children: ReactNode }): ReactElement {

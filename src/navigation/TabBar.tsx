@@ -2,9 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import { Icon, type Glyph } from '../components/common/Icon';
-import { ChartIcon, HomeIcon, SettingsIcon, TagsIcon } from '../components/common/icons';
-import { Touchable } from '../components/common/Touchable';
+import { Icon, type Glyph } from '../components/ui/Icon';
+import { ChartIcon, HomeIcon, SettingsIcon, TagsIcon } from '../components/ui/icons';
+import { Touchable } from '../components/ui/Touchable';
 import { t } from '../i18n';
 import type { TabRoutes } from './routes';
 

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ScreenFrame } from '../components/root/ScreenFrame';
+import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/HomeScreen';
-import { LaterScreen } from './LaterScreen';
+import { LaterScreen } from './LazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import { CALLBACK_PATH, LINK_SCHEME } from '../../shared/oauth';
+import { CALLBACK_PATH, LINK_SCHEME } from '../../shared/api/oauth';
 import type { StackRoutes } from './routes';
 
 export const linking: LinkingOptions<StackRoutes> = {

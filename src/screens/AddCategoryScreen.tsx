@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 
 import { CategoryForm } from '../components/categories/CategoryForm';
 import { DEFAULT_EMOJI } from '../components/categories/EmojiField';
-import { daysBefore } from '../domain/streaks';
-import { useApp, useFormats } from '../hooks/useApp';
+import { daysBefore } from '../domain/categories/streaks';
+import { useApp, useFormats } from '../hooks/data/useApp';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 

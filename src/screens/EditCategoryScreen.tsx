@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { toMillis } from '../../shared/time';
 import { CategoryForm } from '../components/categories/CategoryForm';
-import { Button } from '../components/common/Button';
-import { ConfirmDialog } from '../components/common/ConfirmDialog';
-import { GoneScreen } from '../components/common/GoneScreen';
-import type { CategoryGroup } from '../domain/categories';
+import { Button } from '../components/ui/Button';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { GoneScreen } from '../components/layout/GoneScreen';
+import type { CategoryGroup } from '../domain/categories/categories';
 import { changedFields } from '../domain/revisions';
-import { daysBefore, spanBetween } from '../domain/streaks';
-import { useApp, useFormats } from '../hooks/useApp';
-import { useCategory } from '../hooks/useAppState';
-import { useAttempt } from '../hooks/useAttempt';
+import { daysBefore, spanBetween } from '../domain/categories/streaks';
+import { useApp, useFormats } from '../hooks/data/useApp';
+import { useCategory } from '../hooks/data/useAppState';
+import { useAttempt } from '../hooks/data/useRunAction';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 

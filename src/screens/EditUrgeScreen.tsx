@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
 import { toMillis } from '../../shared/time';
-import { GoneScreen } from '../components/common/GoneScreen';
+import { GoneScreen } from '../components/layout/GoneScreen';
 import { UrgeForm } from '../components/park/UrgeForm';
 import { priceOf } from '../domain/money/amounts';
 import { changedFields } from '../domain/revisions';
-import { isDecided, statusAt } from '../domain/urges';
-import { useApp, useFormats } from '../hooks/useApp';
-import { useUrge } from '../hooks/useAppState';
+import { isDecided, statusAt } from '../domain/urges/urges';
+import { useApp, useFormats } from '../hooks/data/useApp';
+import { useUrge } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 

@@ -1,22 +1,22 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { EmptyState } from '../components/common/EmptyState';
-import { HeaderBar } from '../components/common/HeaderBar';
-import { HistoryIcon, SearchIcon } from '../components/common/icons';
-import { List } from '../components/common/List';
-import { Loading } from '../components/common/Loading';
-import { Screen } from '../components/common/Screen';
-import { SectionTitle } from '../components/common/SectionTitle';
+import { EmptyState } from '../components/ui/EmptyState';
+import { HeaderBar } from '../components/layout/HeaderBar';
+import { HistoryIcon, SearchIcon } from '../components/ui/icons';
+import { List } from '../components/list/List';
+import { Loading } from '../components/ui/Loading';
+import { Screen } from '../components/layout/Screen';
+import { SectionTitle } from '../components/ui/SectionTitle';
 import { HistoryFilters } from '../components/history/HistoryFilters';
 import { DecidedCard } from '../components/urge/DecidedCard';
 import { DeleteUrgeDialog } from '../components/urge/DeleteUrgeDialog';
 import { UndoBar } from '../components/urge/UndoBar';
-import type { DecidedUrge, Decision } from '../domain/urges';
-import { useFormats } from '../hooks/useApp';
-import { useLibrary } from '../hooks/useAppState';
-import { useHistoryRows, type HistoryRow } from '../hooks/useHistoryRows';
-import { useOneStepBehind } from '../hooks/useOneStepBehind';
+import type { DecidedUrge, Decision } from '../domain/urges/urges';
+import { useFormats } from '../hooks/data/useApp';
+import { useLibrary } from '../hooks/data/useAppState';
+import { useHistoryRows, type HistoryRow } from '../components/history/useHistoryRows';
+import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
 import { t } from '../i18n';
 
 function NoRows(): ReactElement {

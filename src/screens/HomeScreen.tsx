@@ -1,17 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
-import { List } from '../components/common/List';
-import { Screen } from '../components/common/Screen';
-import { SectionTitle } from '../components/common/SectionTitle';
+import { List } from '../components/list/List';
+import { Screen } from '../components/layout/Screen';
+import { SectionTitle } from '../components/ui/SectionTitle';
 import { EmptyHome } from '../components/home/EmptyHome';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { ParkButton, ParkButtonClearance } from '../components/home/ParkButton';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/urge/UndoBar';
-import { useOneStepBehind } from '../hooks/useOneStepBehind';
-import { useWaitingUrges } from '../hooks/useWaitingUrges';
+import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
+import { useWaitingUrges } from '../hooks/data/useWaitingUrges';
 import { t } from '../i18n';
 
 type Section = 'ready' | 'cooling';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { UrgeForm } from '../components/park/UrgeForm';
-import { useApp } from '../hooks/useApp';
-import { useCategory, useSetting } from '../hooks/useAppState';
+import { useApp } from '../hooks/data/useApp';
+import { useCategory, useSetting } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 

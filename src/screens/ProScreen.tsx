@@ -1,18 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../components/common/Button';
-import { Card } from '../components/common/Card';
-import { EmptyState } from '../components/common/EmptyState';
-import { HeaderBar } from '../components/common/HeaderBar';
-import { Icon } from '../components/common/Icon';
-import { CheckIcon, SparklesIcon } from '../components/common/icons';
-import { Screen } from '../components/common/Screen';
-import { ScrollBody } from '../components/common/ScrollBody';
-import { Text } from '../components/common/Text';
-import { useIsPro } from '../hooks/useAppState';
-import { useClose } from '../hooks/useClose';
-import { useUnlockPro } from '../hooks/useUnlockPro';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { EmptyState } from '../components/ui/EmptyState';
+import { HeaderBar } from '../components/layout/HeaderBar';
+import { Icon } from '../components/ui/Icon';
+import { CheckIcon, SparklesIcon } from '../components/ui/icons';
+import { Screen } from '../components/layout/Screen';
+import { ScrollBody } from '../components/layout/ScrollBody';
+import { Text } from '../components/ui/Text';
+import { useIsPro } from '../hooks/data/useAppState';
+import { useClose } from '../hooks/platform/useClose';
+import { useUnlockPro } from '../hooks/data/useUnlockPro';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 

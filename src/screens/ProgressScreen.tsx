@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Loading } from '../components/common/Loading';
-import { Screen } from '../components/common/Screen';
-import { SectionTitle } from '../components/common/SectionTitle';
-import { TabTitle } from '../components/common/TabTitle';
+import { Loading } from '../components/ui/Loading';
+import { Screen } from '../components/layout/Screen';
+import { SectionTitle } from '../components/ui/SectionTitle';
+import { TabTitle } from '../components/layout/TabTitle';
 import { KeptByMonth } from '../components/progress/KeptByMonth';
 import { ProgressStats } from '../components/progress/ProgressStats';
-import { useLibrary } from '../hooks/useAppState';
+import { useLibrary } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 
 export function ProgressScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { GoneScreen } from '../components/common/GoneScreen';
+import { GoneScreen } from '../components/layout/GoneScreen';
 import { PurchaseForm } from '../components/purchase/PurchaseForm';
-import { useCategory } from '../hooks/useAppState';
+import { useCategory } from '../hooks/data/useAppState';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PurchaseScreen({ route }: ScreenProps<'Purchase'>): ReactElement {

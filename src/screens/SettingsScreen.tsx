@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Screen } from '../components/common/Screen';
-import { TabTitle } from '../components/common/TabTitle';
+import { Screen } from '../components/layout/Screen';
+import { TabTitle } from '../components/layout/TabTitle';
 import { BackupSection } from '../components/settings/BackupSection';
 import { CurrencyRow } from '../components/settings/CurrencyRow';
 import { DataSection } from '../components/settings/DataSection';
@@ -12,7 +12,7 @@ import { NotificationsRow } from '../components/settings/NotificationsRow';
 import { ProSection } from '../components/settings/ProSection';
 import { Section } from '../components/settings/Section';
 import { ThemeRow } from '../components/settings/ThemeRow';
-import { useIsPastFirstFrame } from '../hooks/useOneStepBehind';
+import { useIsPastFirstFrame } from '../hooks/time/useOneStepBehind';
 import { t } from '../i18n';
 
 export function SettingsScreen(): ReactElement {

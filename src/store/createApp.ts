@@ -4,30 +4,30 @@ import type { Currency } from '../../shared/currencies';
 import { SETTINGS_ID } from '../../shared/records';
 import { ensure } from '../domain/refusal';
 import { untouchedSettings } from '../domain/settings';
-import type { OnResume } from '../services/appResume';
+import type { OnResume } from '../services/device/appResume';
 import type { Billing } from '../services/billing/billing';
-import type { Clock } from '../services/clock';
-import type { FileSharer } from '../services/export/fileSharer';
-import type { Haptics } from '../services/haptics';
+import type { Clock } from '../services/device/clock';
+import type { FileSharer } from '../services/files/fileSharer';
+import type { Haptics } from '../services/device/haptics';
 import type { Notifier } from '../services/reminders/notifier';
-import type { Secrets } from '../services/secrets';
+import type { Secrets } from '../services/device/secrets';
 import type { KeyValueStore } from '../services/storage/keyValueStore';
 import type { Records } from '../services/storage/records';
 import { StoredRecords } from '../services/storage/storedRecords';
 import type { BackupLink } from '../services/sync/backupLink';
-import type { ActionContext } from './actionContext';
+import type { ActionContext } from './actions/actionContext';
 import { createBackup } from './backup/createBackup';
 import type { Backup } from './backup/types';
-import { createCategoryActions, type CategoryActions } from './categoryActions';
-import { createDecisions, type Decisions } from './decisions';
-import { createGestures, type Gestures } from './gestures';
-import { createLibrary, type Library } from './library';
+import { createCategoryActions, type CategoryActions } from './actions/categoryActions';
+import { createDecisions, type Decisions } from './feedback/decisions';
+import { createGestures, type Gestures } from './feedback/gestures';
+import { createLibrary, type Library } from './records/recordsStore';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
-import { retryUnsaved } from './retryUnsaved';
-import { createChangeSettings, type ChangeSettings } from './settingsActions';
+import { retryUnsaved } from './records/retryUnsaved';
+import { createChangeSettings, type ChangeSettings } from './actions/settingsActions';
 import { createTicker, type Ticker } from './ticker';
-import { createUrgeActions, type UrgeActions } from './urgeActions';
+import { createUrgeActions, type UrgeActions } from './actions/urgeActions';
 
 /** Everything that differs between a phone, a browser and a test. */
 export interface AppParts {
@@ -138,7 +138,7 @@ export function createApp(parts: AppParts): App {
     backup,
     async exportCsv() {
       ensure(pro.allows({ to: 'export' }), 'needsPro');
-      const [{ shareCsv }] = await Promise.all([import('./csvExport'), records.whole()]);
+      const [{ shareCsv }] = await Promise.all([import('./actions/csvExport'), records.whole()]);
       await shareCsv(library.getState(), files, clock.now());
     },
     deleteAllData: () =>

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { reminderChanges, remindersFor } from '../domain/reminders';
-import type { Clock } from '../services/clock';
+import { reminderChanges, remindersFor } from '../domain/urges/reminders';
+import type { Clock } from '../services/device/clock';
 import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
-import type { Library } from './library';
+import type { Library } from './records/recordsStore';
 import type { Ticker } from './ticker';
 
 export interface RemindersState {

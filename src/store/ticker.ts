@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../services/clock';
+import type { Clock } from '../services/device/clock';
 
 /** The one clock behind every countdown and streak on screen. */
 export interface Ticker {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useApp } from '../../hooks/useApp';
-import { useBackup } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useBackup } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import type { AccountAnswer } from '../../store/backup/types';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
-import { Text } from '../common/Text';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Text } from '../ui/Text';
 
 export function AccountQuestion(): ReactElement | null {
   const { backup } = useApp();

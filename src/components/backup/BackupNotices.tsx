@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useApp } from '../../hooks/useApp';
-import { useBackup } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useBackup } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import type { BackupNotice } from '../../store/backup/types';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 
 function wordsFor(notice: BackupNotice): string {
   switch (notice.kind) {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useAllows, useBackup } from '../../hooks/useAppState';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useAllows, useBackup } from '../../hooks/data/useAppState';
+import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 
 export function SignInAgain(): ReactElement {
   const signIn = useSignIn();

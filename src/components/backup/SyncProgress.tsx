@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useFormats } from '../../hooks/useApp';
-import { useBackup } from '../../hooks/useAppState';
+import { useFormats } from '../../hooks/data/useApp';
+import { useBackup } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { Card } from '../common/Card';
-import { Meter } from '../common/Meter';
-import { Text } from '../common/Text';
+import { Card } from '../ui/Card';
+import { Meter } from '../ui/Meter';
+import { Text } from '../ui/Text';
 
 export function SyncProgress(): ReactElement | null {
   const formats = useFormats();

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { CategoryGroup } from '../../domain/categories';
+import type { CategoryGroup } from '../../domain/categories/categories';
 import { amountIn, inOtherCurrencies } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/useApp';
-import { useSetting } from '../../hooks/useAppState';
-import { useCategoryBook } from '../../hooks/useCategoryBook';
-import { useStreak } from '../../hooks/useStreak';
+import { useFormats } from '../../hooks/data/useApp';
+import { useSetting } from '../../hooks/data/useAppState';
+import { useCategoryBook } from '../../hooks/data/useCategoryUrges';
+import { useStreak } from '../../hooks/data/useStreak';
 import { t } from '../../i18n';
-import { Card } from '../common/Card';
-import { EmojiTile } from '../common/EmojiTile';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Card } from '../ui/Card';
+import { EmojiTile } from '../ui/EmojiTile';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 export const CategoryCard = memo(function CategoryCard({
   category,

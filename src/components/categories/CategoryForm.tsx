@@ -7,7 +7,7 @@ import {
   type CategoryFields,
   type CategoryValues,
 } from '../../domain/formSchemas';
-import { readDays } from '../../domain/readDays';
+import { readDays } from '../../domain/categories/readDays';
 import { t } from '../../i18n';
 import { DaysField } from '../forms/DaysField';
 import { Form } from '../forms/Form';

@@ -4,10 +4,10 @@ import { Text, View } from 'react-native';
 
 import type { CategoryFields } from '../../domain/formSchemas';
 import { t } from '../../i18n';
-import { ChoiceGroup } from '../common/ChoiceGroup';
-import { Field } from '../common/Field';
-import { TextField } from '../common/TextField';
-import { Touchable } from '../common/Touchable';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
+import { Field } from '../ui/Field';
+import { TextField } from '../ui/TextField';
+import { Touchable } from '../ui/Touchable';
 
 export const DEFAULT_EMOJI = '🛍️';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { findByName } from '../../domain/categories';
-import { useApp } from '../../hooks/useApp';
-import { useLibrary } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { findByName } from '../../domain/categories/categories';
+import { useApp } from '../../hooks/data/useApp';
+import { useLibrary } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import { Pill } from '../common/Pill';
-import { Settles } from '../common/Settles';
-import { Text } from '../common/Text';
+import { Pill } from '../ui/Pill';
+import { Settles } from '../layout/Settles';
+import { Text } from '../ui/Text';
 
 const SUGGESTED = [
   ['coffee', '☕'],

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { MAX_DAYS_AGO } from '../../domain/readDays';
-import { useFormats } from '../../hooks/useApp';
+import { MAX_DAYS_AGO } from '../../domain/categories/readDays';
+import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
-import type { TextFieldProps } from '../common/TextField';
+import type { TextFieldProps } from '../ui/TextField';
 import { FormTextField } from './FormTextField';
 
 export function DaysField(props: { name: string } & TextFieldProps): ReactElement {

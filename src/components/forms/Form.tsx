@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { useAttempt, type WordedRefusal } from '../../hooks/useAttempt';
+import { useAttempt, type WordedRefusal } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { FormActionsContext, REFUSED, type FormActions } from './formActions';
 import { FormScreen } from './FormScreen';

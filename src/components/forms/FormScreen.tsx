@@ -2,15 +2,15 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useApp } from '../../hooks/useApp';
-import { useClose } from '../../hooks/useClose';
-import { useLeavePageWarning } from '../../hooks/useLeavePageWarning';
+import { useApp } from '../../hooks/data/useApp';
+import { useClose } from '../../hooks/platform/useClose';
+import { useLeavePageWarning } from '../../hooks/platform/useLeavePageWarning';
 import { t } from '../../i18n';
-import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
-import { HeaderBar } from '../common/HeaderBar';
-import { Screen } from '../common/Screen';
-import { ScrollBody } from '../common/ScrollBody';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { HeaderBar } from '../layout/HeaderBar';
+import { Screen } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
 import { AboveKeyboard } from './AboveKeyboard';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '../common/TextField';
+import { TextField, type TextFieldProps } from '../ui/TextField';
 import { FormActionsContext, REFUSED } from './formActions';
 
 export interface FormTextFieldProps extends TextFieldProps {

@@ -4,17 +4,17 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isCoolHours } from '../../../shared/limits';
-import { endOfWait } from '../../domain/urges';
-import { useFormats } from '../../hooks/useApp';
-import { useAllows } from '../../hooks/useAppState';
-import { useNowInSteps } from '../../hooks/useNow';
+import { endOfWait } from '../../domain/urges/urges';
+import { useFormats } from '../../hooks/data/useApp';
+import { useAllows } from '../../hooks/data/useAppState';
+import { useNowInSteps } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
-import { Field } from '../common/Field';
-import { Icon } from '../common/Icon';
-import { LockIcon } from '../common/icons';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { LockIcon } from '../ui/icons';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { LengthPicker } from './LengthPicker';
 
 interface Props {

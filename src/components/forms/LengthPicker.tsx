@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 
 import { MAX_COOL_HOURS } from '../../../shared/limits';
 import { HOURS_IN_DAY } from '../../../shared/time';
-import { useIsPastFirstFrame } from '../../hooks/useOneStepBehind';
+import { useIsPastFirstFrame } from '../../hooks/time/useOneStepBehind';
 import { t } from '../../i18n';
 import { usePalette } from '../../theme/ThemeScope';
 

@@ -5,9 +5,9 @@ import { minorPerMajor, type Currency } from '../../../shared/currencies';
 import { MAX_PRICE_MAJOR } from '../../../shared/limits';
 import { signOf } from '../../domain/money/currencySigns';
 import { readPrice, type PriceProblem } from '../../domain/money/readPrice';
-import { useFormats } from '../../hooks/useApp';
+import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
-import { Text } from '../common/Text';
+import { Text } from '../ui/Text';
 import { FormTextField } from './FormTextField';
 
 const EXAMPLE_MINOR = 1299;

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Decision } from '../../domain/urges';
+import type { Decision } from '../../domain/urges/urges';
 import { t } from '../../i18n';
-import { ChoiceGroup } from '../common/ChoiceGroup';
-import { Icon } from '../common/Icon';
-import { SearchIcon } from '../common/icons';
-import { Input } from '../common/Input';
-import { Pill } from '../common/Pill';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
+import { Icon } from '../ui/Icon';
+import { SearchIcon } from '../ui/icons';
+import { Input } from '../ui/Input';
+import { Pill } from '../ui/Pill';
 
 const FILTERS = [null, 'kept', 'bought'] as const;
 

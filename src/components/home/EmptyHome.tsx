@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useAllows, useBackup, useLibrary } from '../../hooks/useAppState';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useAllows, useBackup, useLibrary } from '../../hooks/data/useAppState';
+import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { SnowflakeIcon } from '../common/icons';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { SnowflakeIcon } from '../ui/icons';
 
 function SignInLink(): ReactElement {
   const signIn = useSignIn();

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { levelProgress } from '../../domain/levels';
-import { useLibrary } from '../../hooks/useAppState';
+import { levelProgress } from '../../domain/progress/levels';
+import { useLibrary } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { Badge } from '../common/Badge';
-import { Button } from '../common/Button';
-import { HistoryIcon } from '../common/icons';
-import { TabTitle } from '../common/TabTitle';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { HistoryIcon } from '../ui/icons';
+import { TabTitle } from '../layout/TabTitle';
 import { HomeNotices } from './HomeNotices';
 import { KeptTotal } from './KeptTotal';
 

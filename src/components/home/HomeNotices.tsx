@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useBackup } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useDamageNotice } from '../../hooks/useDamageNotice';
+import { useBackup } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
+import { useDamageNotice } from './useDamageNotice';
 import { t } from '../../i18n';
 import { BackupNotices } from '../backup/BackupNotices';
 import { SignInAgain } from '../backup/SignInAgain';
 import { SyncProgress } from '../backup/SyncProgress';
-import { Banner } from '../common/Banner';
+import { Banner } from '../ui/Banner';
 
 export function HomeNotices(): ReactElement {
   const attempt = useAttempt();

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { amountIn, type Money } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/useApp';
-import { useLibrary, useSetting } from '../../hooks/useAppState';
-import { useCountUp } from '../../hooks/useCountUp';
+import { useFormats } from '../../hooks/data/useApp';
+import { useLibrary, useSetting } from '../../hooks/data/useAppState';
+import { useCountUp } from './useCountUp';
 import { t } from '../../i18n';
-import { BigFigure } from '../common/BigFigure';
-import { Card } from '../common/Card';
-import { LevelMeter } from '../common/LevelMeter';
-import { OtherCurrencies } from '../common/OtherCurrencies';
-import { Text } from '../common/Text';
+import { BigFigure } from '../ui/BigFigure';
+import { Card } from '../ui/Card';
+import { LevelMeter } from '../progress/LevelMeter';
+import { OtherCurrencies } from '../progress/OtherCurrencies';
+import { Text } from '../ui/Text';
 
 /** The true amount is always there for screen readers; the rising one is drawn over it. */
 function RisingAmount({ minor, currency }: Money): ReactElement {

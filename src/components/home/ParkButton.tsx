@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useRecentDecision } from '../../hooks/useRecentDecision';
+import { useRecentDecision } from '../../hooks/data/useRecentDecision';
 import { t } from '../../i18n';
-import { Icon } from '../common/Icon';
-import { PlusIcon } from '../common/icons';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Icon } from '../ui/Icon';
+import { PlusIcon } from '../ui/icons';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 export function ParkButton(): ReactElement {
   const navigation = useNavigation();

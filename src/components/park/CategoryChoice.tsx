@@ -1,12 +1,12 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 
-import { useAddCategory } from '../../hooks/useAddCategory';
-import { useCategory, useLibrary } from '../../hooks/useAppState';
+import { useAddCategory } from '../../hooks/data/useAddCategory';
+import { useCategory, useLibrary } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { ChoiceGroup } from '../common/ChoiceGroup';
-import { Field } from '../common/Field';
-import { PlusIcon } from '../common/icons';
-import { Pill } from '../common/Pill';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
+import { Field } from '../ui/Field';
+import { PlusIcon } from '../ui/icons';
+import { Pill } from '../ui/Pill';
 
 interface Props {
   value: string | null;

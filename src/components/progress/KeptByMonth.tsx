@@ -1,17 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { keptByMonth } from '../../domain/history';
+import { keptByMonth } from '../../domain/history/months';
 import { amountIn } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/useApp';
-import { useLibrary, useSetting } from '../../hooks/useAppState';
-import { usePages } from '../../hooks/usePages';
+import { useFormats } from '../../hooks/data/useApp';
+import { useLibrary, useSetting } from '../../hooks/data/useAppState';
+import { usePages } from '../../hooks/data/usePages';
 import { t } from '../../i18n';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Meter } from '../common/Meter';
-import { OtherCurrencies } from '../common/OtherCurrencies';
-import { Text } from '../common/Text';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Meter } from '../ui/Meter';
+import { OtherCurrencies } from './OtherCurrencies';
+import { Text } from '../ui/Text';
 
 const MONTHS_PER_PAGE = 6;
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { levelProgress } from '../../domain/levels';
-import { useFormats } from '../../hooks/useApp';
-import { useLibrary } from '../../hooks/useAppState';
-import { useBestStreak } from '../../hooks/useBestStreak';
+import { levelProgress } from '../../domain/progress/levels';
+import { useFormats } from '../../hooks/data/useApp';
+import { useLibrary } from '../../hooks/data/useAppState';
+import { useBestStreak } from './useBestStreak';
 import { t } from '../../i18n';
-import { BigFigure } from '../common/BigFigure';
-import { Card } from '../common/Card';
-import { LevelMeter } from '../common/LevelMeter';
-import { StatTile } from '../common/StatTile';
-import { Text } from '../common/Text';
+import { BigFigure } from '../ui/BigFigure';
+import { Card } from '../ui/Card';
+import { LevelMeter } from './LevelMeter';
+import { StatTile } from '../ui/StatTile';
+import { Text } from '../ui/Text';
 
 export function ProgressStats(): ReactElement {
   const formats = useFormats();

@@ -4,18 +4,18 @@ import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
-import type { CategoryGroup } from '../../domain/categories';
+import type { CategoryGroup } from '../../domain/categories/categories';
 import type { PurchaseFields } from '../../domain/formSchemas';
-import { isBeforeParking } from '../../domain/purchases';
-import { readDays } from '../../domain/readDays';
-import { daysBefore } from '../../domain/streaks';
-import { useFormats } from '../../hooks/useApp';
-import { useNow } from '../../hooks/useNow';
-import { useStreak } from '../../hooks/useStreak';
+import { isBeforeParking } from '../../domain/urges/purchases';
+import { readDays } from '../../domain/categories/readDays';
+import { daysBefore } from '../../domain/categories/streaks';
+import { useFormats } from '../../hooks/data/useApp';
+import { useNow } from '../../hooks/time/useNow';
+import { useStreak } from '../../hooks/data/useStreak';
 import { t } from '../../i18n';
-import { ChoiceGroup } from '../common/ChoiceGroup';
-import { Field } from '../common/Field';
-import { Pill } from '../common/Pill';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
+import { Field } from '../ui/Field';
+import { Pill } from '../ui/Pill';
 import { DaysField } from '../forms/DaysField';
 
 const DAYS_AGO = { today: '0', yesterday: '1', earlier: '2' };

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../../shared/records';
-import type { CategoryGroup } from '../../domain/categories';
+import type { CategoryGroup } from '../../domain/categories/categories';
 import { purchaseFormSchema, type PurchaseValues } from '../../domain/formSchemas';
 import { ensure } from '../../domain/refusal';
-import { daysBefore } from '../../domain/streaks';
-import { useApp, useFormats } from '../../hooks/useApp';
-import { useSetting } from '../../hooks/useAppState';
-import { useCategoryBook } from '../../hooks/useCategoryBook';
+import { daysBefore } from '../../domain/categories/streaks';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useSetting } from '../../hooks/data/useAppState';
+import { useCategoryBook } from '../../hooks/data/useCategoryUrges';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { PurchaseDayField } from './PurchaseDayField';

@@ -6,11 +6,11 @@ import { URGE_NAME_LIMIT } from '../../../shared/limits';
 import type { Urge } from '../../../shared/records';
 import type { PurchaseFields } from '../../domain/formSchemas';
 import { priceOf } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/useApp';
+import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
-import { ChoiceGroup } from '../common/ChoiceGroup';
-import { Field } from '../common/Field';
-import { Pill } from '../common/Pill';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
+import { Field } from '../ui/Field';
+import { Pill } from '../ui/Pill';
 import { NameField } from '../forms/NameField';
 import { PriceField } from '../forms/PriceField';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useApp } from '../../hooks/useApp';
-import { useAllows, useBackup } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useApp } from '../../hooks/data/useApp';
+import { useAllows, useBackup } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
+import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
-import { openAccountPage } from '../../services/auth/openAccountPage';
+import { openAccountPage } from '../../services/sync/account/openAccountPage';
 import { AccountQuestion } from '../backup/AccountQuestion';
 import { BackupNotices } from '../backup/BackupNotices';
 import { SignInAgain } from '../backup/SignInAgain';

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CURRENCIES } from '../../../shared/currencies';
-import { useApp } from '../../hooks/useApp';
-import { useSetting } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useSetting } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
-import { Icon } from '../common/Icon';
-import { CheckIcon } from '../common/icons';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Icon } from '../ui/Icon';
+import { CheckIcon } from '../ui/icons';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { Row } from './Row';
 
 export function CurrencyRow(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { useBackup } from '../../hooks/useAppState';
+import { useBackup } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { Text } from '../common/Text';
+import { Text } from '../ui/Text';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';

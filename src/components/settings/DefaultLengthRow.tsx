@@ -3,13 +3,13 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 
 import { isCoolHours } from '../../../shared/limits';
-import { useApp } from '../../hooks/useApp';
-import { useAllows, useSetting } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useAllows, useSetting } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 import { LengthField } from '../forms/LengthField';
 import { Row } from './Row';
 

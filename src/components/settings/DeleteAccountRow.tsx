@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { useApp } from '../../hooks/useApp';
-import { useBackup } from '../../hooks/useAppState';
-import { useScreenProblem } from '../../hooks/useScreenProblem';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useApp } from '../../hooks/data/useApp';
+import { useBackup } from '../../hooks/data/useAppState';
+import { useScreenProblem } from '../../hooks/data/useScreenProblem';
+import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Row } from './Row';
 
 export function DeleteAccountRow(): ReactElement {

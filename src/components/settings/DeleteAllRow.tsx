@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useApp } from '../../hooks/useApp';
-import { useBackup } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useBackup } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
-import { TextField } from '../common/TextField';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { TextField } from '../ui/TextField';
 import { Row } from './Row';
 
 function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { useApp } from '../../hooks/useApp';
-import { useAllows } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useAllows } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Row } from './Row';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useApp } from '../../hooks/useApp';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 
 export function NotificationBanner(): ReactElement | null {
   const attempt = useAttempt();

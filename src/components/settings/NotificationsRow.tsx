@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { useApp } from '../../hooks/useApp';
-import { useSetting } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useSetting } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 /** The whole row is the switch, since a platform switch alone is too small a target. */
 export function NotificationsRow(): ReactElement {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useIsPro } from '../../hooks/useAppState';
-import { useUnlockPro } from '../../hooks/useUnlockPro';
+import { useIsPro } from '../../hooks/data/useAppState';
+import { useUnlockPro } from '../../hooks/data/useUnlockPro';
 import { t } from '../../i18n';
-import { Icon } from '../common/Icon';
-import { CheckIcon } from '../common/icons';
+import { Icon } from '../ui/Icon';
+import { CheckIcon } from '../ui/icons';
 import { Row } from './Row';
 import { Section } from './Section';
 

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../../i18n';
-import { Icon } from '../common/Icon';
-import { ForwardIcon, LockIcon } from '../common/icons';
-import { Text, type Tone } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Icon } from '../ui/Icon';
+import { ForwardIcon, LockIcon } from '../ui/icons';
+import { Text, type Tone } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   label: string;

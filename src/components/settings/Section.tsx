@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../common/Card';
-import { SectionTitle } from '../common/SectionTitle';
+import { Card } from '../ui/Card';
+import { SectionTitle } from '../ui/SectionTitle';
 
 /** A heading over a card of rows, with a line between each two. */
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {

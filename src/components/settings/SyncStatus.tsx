@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Formats } from '../../domain/formats';
-import { useFormats } from '../../hooks/useApp';
-import { useAllows, useBackup } from '../../hooks/useAppState';
+import { useFormats } from '../../hooks/data/useApp';
+import { useAllows, useBackup } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
 import type { BackupState } from '../../store/backup/types';
-import { Text } from '../common/Text';
+import { Text } from '../ui/Text';
 
 function lastBackupText({ lastSyncAt }: BackupState, formats: Formats): string {
   return lastSyncAt

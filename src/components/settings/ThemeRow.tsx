@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { paletteFor } from '../../../shared/palette';
 import { THEME_IDS, type ThemeId } from '../../../shared/records';
-import { useApp } from '../../hooks/useApp';
-import { useAllows, useSetting } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApp } from '../../hooks/data/useApp';
+import { useAllows, useSetting } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { useColorMode } from '../../theme/ThemeScope';
-import { Icon } from '../common/Icon';
-import { CheckIcon, LockIcon } from '../common/icons';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Icon } from '../ui/Icon';
+import { CheckIcon, LockIcon } from '../ui/icons';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface SwatchProps {
   themeId: ThemeId;

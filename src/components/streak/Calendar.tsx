@@ -5,15 +5,15 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { toMillis } from '../../../shared/time';
-import { daysOfMonth, inWeeks, type CalendarDay } from '../../domain/calendar';
-import type { DecidedUrge } from '../../domain/urges';
-import { useFormats } from '../../hooks/useApp';
-import { useNowInSteps } from '../../hooks/useNow';
+import { daysOfMonth, inWeeks, type CalendarDay } from '../../domain/categories/calendar';
+import type { DecidedUrge } from '../../domain/urges/urges';
+import { useFormats } from '../../hooks/data/useApp';
+import { useNowInSteps } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
-import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
-import { BackIcon, ForwardIcon } from '../common/icons';
-import { Text } from '../common/Text';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { BackIcon, ForwardIcon } from '../ui/icons';
+import { Text } from '../ui/Text';
 import { CalendarCell, DayMark } from './CalendarCell';
 
 function Legend({ days }: { days: readonly CalendarDay[] }): ReactElement {

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import type { CalendarDay } from '../../domain/calendar';
-import { useFormats } from '../../hooks/useApp';
+import type { CalendarDay } from '../../domain/categories/calendar';
+import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
-import { Icon } from '../common/Icon';
-import { BagIcon, SparklesIcon } from '../common/icons';
+import { Icon } from '../ui/Icon';
+import { BagIcon, SparklesIcon } from '../ui/icons';
 
 type Mark = 'clean' | 'letGo' | 'bought';
 

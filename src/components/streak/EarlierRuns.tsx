@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { earlierRuns, type StreakStart } from '../../domain/streaks';
-import { useFormats } from '../../hooks/useApp';
-import { usePages } from '../../hooks/usePages';
+import { earlierRuns, type StreakStart } from '../../domain/categories/streaks';
+import { useFormats } from '../../hooks/data/useApp';
+import { usePages } from '../../hooks/data/usePages';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { SectionTitle } from '../common/SectionTitle';
-import { Text } from '../common/Text';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
 
 const RUNS_PER_PAGE = 5;
 

@@ -2,17 +2,17 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { milestonesAt, type Streak } from '../../domain/streaks';
-import { useFormats } from '../../hooks/useApp';
+import { milestonesAt, type Streak } from '../../domain/categories/streaks';
+import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
-import { BigFigure } from '../common/BigFigure';
-import { Card } from '../common/Card';
-import { EmojiTile } from '../common/EmojiTile';
-import { Icon } from '../common/Icon';
-import { CheckIcon } from '../common/icons';
-import { Meter } from '../common/Meter';
-import { Text } from '../common/Text';
+import { BigFigure } from '../ui/BigFigure';
+import { Card } from '../ui/Card';
+import { EmojiTile } from '../ui/EmojiTile';
+import { Icon } from '../ui/Icon';
+import { CheckIcon } from '../ui/icons';
+import { Meter } from '../ui/Meter';
+import { Text } from '../ui/Text';
 
 const daysText = (count: number): string => t('time.days', { count });
 

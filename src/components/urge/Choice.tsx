@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../common/Button';
-import { Text } from '../common/Text';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 
 interface Props extends ComponentProps<typeof Button> {
   /** What the choice does, said before it is made. */

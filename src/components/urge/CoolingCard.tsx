@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
-import { useTimeLeft } from '../../hooks/useTimeLeft';
-import { Card } from '../common/Card';
+import { useTimeLeft } from '../../hooks/time/useTimeLeft';
+import { Card } from '../ui/Card';
 import { Countdown, WaitMeter } from './Countdown';
 import { OpenUrge } from './OpenUrge';
 import { UrgeSummary } from './UrgeSummary';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { Urge } from '../../../shared/records';
-import { countdownText, percentWaited, secondsLeft } from '../../domain/countdown';
-import { useNow } from '../../hooks/useNow';
-import { BigFigure } from '../common/BigFigure';
-import { Meter } from '../common/Meter';
-import { Text } from '../common/Text';
+import { countdownText, percentWaited, secondsLeft } from '../../domain/urges/countdown';
+import { useNow } from '../../hooks/time/useNow';
+import { BigFigure } from '../ui/BigFigure';
+import { Meter } from '../ui/Meter';
+import { Text } from '../ui/Text';
 
 /** The only thing that redraws each second. Screen readers get the time left from its parent. */
 export function Countdown({ urge, big }: { urge: Urge; big?: boolean }): ReactElement {

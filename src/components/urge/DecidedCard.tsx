@@ -2,19 +2,19 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { priceOf } from '../../domain/money/amounts';
-import { canUndo, type DecidedUrge } from '../../domain/urges';
-import { useApp, useFormats } from '../../hooks/useApp';
-import { useCategory } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useNow } from '../../hooks/useNow';
+import { canUndo, type DecidedUrge } from '../../domain/urges/urges';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useCategory } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
+import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { EmojiTile } from '../common/EmojiTile';
-import { IconButton } from '../common/IconButton';
-import { TrashIcon } from '../common/icons';
-import { Settles } from '../common/Settles';
-import { Text } from '../common/Text';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmojiTile } from '../ui/EmojiTile';
+import { IconButton } from '../ui/IconButton';
+import { TrashIcon } from '../ui/icons';
+import { Settles } from '../layout/Settles';
+import { Text } from '../ui/Text';
 import { OpenUrge } from './OpenUrge';
 
 function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import type { Urge } from '../../../shared/records';
-import { xpForKeeping } from '../../domain/levels';
+import { xpForKeeping } from '../../domain/progress/levels';
 import { priceOf } from '../../domain/money/amounts';
-import { isDecided } from '../../domain/urges';
-import { useApp, useFormats } from '../../hooks/useApp';
-import { useCategory } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
+import { isDecided } from '../../domain/urges/urges';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useCategory } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 function useDeletingEffect(urge: Urge): string {
   const formats = useFormats();

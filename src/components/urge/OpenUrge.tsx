@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
-import { useApp, useFormats } from '../../hooks/useApp';
-import { useCategory } from '../../hooks/useAppState';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useCategory } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   urge: Urge;

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { toMillis } from '../../../shared/time';
-import { useApp, useFormats } from '../../hooks/useApp';
-import { useNow } from '../../hooks/useNow';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
-import { Banner } from '../common/Banner';
-import { SnowflakeIcon } from '../common/icons';
+import { Banner } from '../ui/Banner';
+import { SnowflakeIcon } from '../ui/icons';
 
 const SHOWN_MS = 6_000;
 

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
-import { xpForKeeping } from '../../domain/levels';
+import { xpForKeeping } from '../../domain/progress/levels';
 import { priceOf } from '../../domain/money/amounts';
-import { wasNeverParked } from '../../domain/purchases';
-import { canUndo, endOfNextWait, type Decision } from '../../domain/urges';
-import { useApp, useFormats } from '../../hooks/useApp';
-import { useSetting } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useBuyingEffect } from '../../hooks/useBuyingEffect';
-import { useClose } from '../../hooks/useClose';
-import { useNow } from '../../hooks/useNow';
+import { wasNeverParked } from '../../domain/urges/purchases';
+import { canUndo, endOfNextWait, type Decision } from '../../domain/urges/urges';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useSetting } from '../../hooks/data/useAppState';
+import { useAttempt } from '../../hooks/data/useRunAction';
+import { useBuyingEffect } from './useBuyingEffect';
+import { useClose } from '../../hooks/platform/useClose';
+import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { Choice } from './Choice';
 

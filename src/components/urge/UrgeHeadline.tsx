@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/useApp';
-import { useCategory } from '../../hooks/useAppState';
+import { useFormats } from '../../hooks/data/useApp';
+import { useCategory } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { Badge } from '../common/Badge';
-import { BigFigure } from '../common/BigFigure';
-import { Card } from '../common/Card';
-import { EmojiTile } from '../common/EmojiTile';
-import { Text } from '../common/Text';
+import { Badge } from '../ui/Badge';
+import { BigFigure } from '../ui/BigFigure';
+import { Card } from '../ui/Card';
+import { EmojiTile } from '../ui/EmojiTile';
+import { Text } from '../ui/Text';
 
 export function UrgeHeadline({ urge, status }: { urge: Urge; status: UrgeStatus }): ReactElement {
   const formats = useFormats();

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/useApp';
-import { useCategory } from '../../hooks/useAppState';
+import { useFormats } from '../../hooks/data/useApp';
+import { useCategory } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { EmojiTile } from '../common/EmojiTile';
-import { Text } from '../common/Text';
+import { EmojiTile } from '../ui/EmojiTile';
+import { Text } from '../ui/Text';
 
 /** The top line of a waiting urge's card. With large text the price drops below the name. */
 export function UrgeSummary({ urge }: { urge: Urge }): ReactElement {

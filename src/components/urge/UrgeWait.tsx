@@ -4,15 +4,15 @@ import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
-import { wasNeverParked } from '../../domain/purchases';
-import { hasTimeLeft } from '../../domain/urges';
-import { useFormats } from '../../hooks/useApp';
-import { useNowInSteps } from '../../hooks/useNow';
-import { useTimeLeft } from '../../hooks/useTimeLeft';
+import { wasNeverParked } from '../../domain/urges/purchases';
+import { hasTimeLeft } from '../../domain/urges/urges';
+import { useFormats } from '../../hooks/data/useApp';
+import { useNowInSteps } from '../../hooks/time/useNow';
+import { useTimeLeft } from '../../hooks/time/useTimeLeft';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
-import { Card } from '../common/Card';
-import { Text } from '../common/Text';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { Countdown, WaitMeter } from './Countdown';
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {

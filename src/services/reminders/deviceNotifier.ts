@@ -2,7 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Reminder } from '../../domain/reminders';
+import type { Reminder } from '../../domain/urges/reminders';
 import type { NotificationPermission, Notifier } from './notifier';
 import type { ReminderWords } from './reminderWords';
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Reminder } from '../../domain/reminders';
-import { withWebLock } from '../webLocks';
+import type { Reminder } from '../../domain/urges/reminders';
+import { withWebLock } from '../device/webLocks';
 import type { NotificationPermission, Notifier } from './notifier';
 import type { ReminderWords } from './reminderWords';
 import { TAP_PARAMETER, type TapMessage } from './webTap';

@@ -1,4 +1,4 @@
-import type { Reminder } from '../../domain/reminders';
+import type { Reminder } from '../../domain/urges/reminders';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undecided';
 

@@ -1,6 +1,6 @@
 import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
 
-import { withWebLock } from '../webLocks';
+import { withWebLock } from '../device/webLocks';
 import type { KeyValueStore } from './keyValueStore';
 
 const NAME = 'impulse-spending-pause';

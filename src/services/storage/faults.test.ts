@@ -2,7 +2,7 @@ import { seededRandom } from '../../__fixtures__/random';
 import { actAtRandom } from '../../__fixtures__/randomActions';
 import { aCategory, aHistory, diskWith } from '../../__fixtures__/records';
 import { START, TestDevice } from '../../__fixtures__/testDevice';
-import { tallyOf } from '../../domain/tally';
+import { tallyOf } from '../../domain/progress/tally';
 import { idOf, liveUrges } from './entries';
 import { toRow } from './entryRows';
 

@@ -1,4 +1,4 @@
-import { supersedes } from '../../../shared/merge';
+import { supersedes } from '../../../shared/records/merge';
 import type { Buckets } from './buckets';
 import { idOf, type StoredEntry } from './entries';
 import { isSameEntry } from './entryRows';

@@ -1,5 +1,5 @@
 import type { Settings } from '../../../shared/records';
-import type { Tally } from '../../domain/tally';
+import type { Tally } from '../../domain/progress/tally';
 import type { Entry } from './entries';
 import type { Erasure } from './erasure';
 

@@ -1,4 +1,4 @@
-import { EMPTY_TALLY, isSameTally, subtractTally, type Tally } from '../../domain/tally';
+import { EMPTY_TALLY, isSameTally, subtractTally, type Tally } from '../../domain/progress/tally';
 import { finishErasure } from './erasure';
 import { readJournal } from './journal';
 import { byBucketNumber, ERASURE_KEY, isBucketKey, JOURNAL_KEY, RECORDS_LOCK } from './keys';

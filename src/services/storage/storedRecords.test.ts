@@ -1,7 +1,7 @@
 import { trackDevices } from '../../__fixtures__/devices';
 import { aHistory, anUrge } from '../../__fixtures__/records';
 import { DAY, START } from '../../__fixtures__/testDevice';
-import { tallyOf } from '../../domain/tally';
+import { tallyOf } from '../../domain/progress/tally';
 
 const launchWith = trackDevices();
 const history = (urges, more = {}) => aHistory({ urges, now: START, ...more });

@@ -5,8 +5,8 @@ import {
   subtractTally,
   tallyOf,
   type Tally,
-} from '../../domain/tally';
-import { isDecided } from '../../domain/urges';
+} from '../../domain/progress/tally';
+import { isDecided } from '../../domain/urges/urges';
 import type { Buckets } from './buckets';
 import { liveUrges, type StoredEntry } from './entries';
 import { indexOfKey, isKeyOfKind, lastIndex, numberedKey, SUMMARY_KEY } from './keys';

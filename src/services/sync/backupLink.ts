@@ -1,8 +1,8 @@
 import type { Settings } from '../../../shared/records';
-import type { Clock } from '../clock';
+import type { Clock } from '../device/clock';
 import type { Records } from '../storage/records';
-import type { SignInPurpose } from './backupNotes';
-import type { Notebook } from './notebook';
+import type { SignInPurpose } from './savedBackupState';
+import type { Notebook } from './backupStorage';
 
 export type SignInOutcome = 'signedIn' | 'asking' | 'cancelled' | 'needsPro' | 'failed';
 export type AccountAnswer = 'add' | 'replace' | 'cancel';

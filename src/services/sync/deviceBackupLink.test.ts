@@ -5,7 +5,7 @@ import { createDeviceBackupLink } from './deviceBackupLink';
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
-jest.mock('../auth/authorizeInBrowser', () => ({ authorizeInBrowser: async () => null }));
+jest.mock('./account/authorizeInBrowser', () => ({ authorizeInBrowser: async () => null }));
 
 afterEach(() => void delete process.env.EXPO_PUBLIC_API_URL);
 

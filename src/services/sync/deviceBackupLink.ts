@@ -1,11 +1,11 @@
 import '../../config/zod';
 
 import { readApiUrl } from '../../config/apiUrl';
-import { authorizeInBrowser } from '../auth/authorizeInBrowser';
+import { authorizeInBrowser } from './account/authorizeInBrowser';
 import type { BackupLink } from './backupLink';
-import { startEngine, type Outside } from './engine';
-import { createHttpSyncApi } from './httpSyncApi';
-import { onReconnect } from './onReconnect';
+import { startEngine, type Outside } from './engine/engine';
+import { createHttpSyncApi } from './transport/httpSyncApi';
+import { onReconnect } from './transport/onReconnect';
 
 /** Throws in a phone build that was given no server address, so that sign-in fails at once. */
 export function createDeviceBackupLink(): BackupLink {

@@ -1,7 +1,7 @@
 import type { Urge } from '../../../shared/records';
 import { liveUrge } from '../storage/entries';
 import type { Records } from '../storage/records';
-import type { StoredNotice } from './backupNotes';
+import type { StoredNotice } from './savedBackupState';
 
 export type DecisionNotice = Extract<StoredNotice, { kind: 'decisionReplaced' }>;
 

@@ -5,9 +5,9 @@ import {
   wipeFor,
   type BackupNotes,
   type StoredNotice,
-} from '../../services/sync/backupNotes';
+} from '../../services/sync/savedBackupState';
 import { urgeToRestore } from '../../services/sync/notices';
-import { countWaiting } from '../../services/sync/queue';
+import { countWaiting } from '../../services/sync/engine/queue';
 import type { BackupNotice, BackupState } from './types';
 
 export const AT_REST: Activity = {

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { IsoTime, Settings } from '../../../shared/records';
-import type { OnResume } from '../../services/appResume';
-import type { Clock } from '../../services/clock';
-import type { Secrets } from '../../services/secrets';
+import type { OnResume } from '../../services/device/appResume';
+import type { Clock } from '../../services/device/clock';
+import type { Secrets } from '../../services/device/secrets';
 import type { KeyValueStore } from '../../services/storage/keyValueStore';
 import type { Records } from '../../services/storage/records';
 import type {
@@ -13,7 +13,7 @@ import type {
   DeleteAccountOutcome,
   SignInOutcome,
 } from '../../services/sync/backupLink';
-import type { Account, SignInPurpose, StoredNotice } from '../../services/sync/backupNotes';
+import type { Account, SignInPurpose, StoredNotice } from '../../services/sync/savedBackupState';
 import type { DecisionNotice } from '../../services/sync/notices';
 import type { Pro } from '../pro';
 

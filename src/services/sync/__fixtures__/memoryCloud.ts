@@ -1,4 +1,4 @@
-import { supersedes } from '../../../../shared/merge';
+import { supersedes } from '../../../../shared/records/merge';
 import {
   SETTINGS_ID,
   UNTOUCHED,
@@ -8,10 +8,10 @@ import {
   type Tombstone,
   type Urge,
 } from '../../../../shared/records';
-import { settingsSchema } from '../../../../shared/schemas';
+import { settingsSchema } from '../../../../shared/records/schemas';
 import { toIso, toMillis } from '../../../../shared/time';
-import { readRecord, type Changes, type Page, type PushResult } from '../../../../shared/wire';
-import { SignInRequired } from '../syncApi';
+import { readRecord, type Changes, type Page, type PushResult } from '../../../../shared/api/wire';
+import { SignInRequired } from '../transport/syncApi';
 
 type Kind = 'urge' | 'category' | 'settings';
 type Stored = Urge | Category | Settings | Tombstone;

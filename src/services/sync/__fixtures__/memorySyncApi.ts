@@ -1,13 +1,13 @@
 import type { IsoTime } from '../../../../shared/records';
 import { toIso } from '../../../../shared/time';
-import type { Changes } from '../../../../shared/wire';
+import type { Changes } from '../../../../shared/api/wire';
 import {
   REQUEST_TIMEOUT_MS,
   SignInRequired,
   type AuthCode,
   type Caller,
   type SyncApi,
-} from '../syncApi';
+} from '../transport/syncApi';
 import type { MemoryCloud } from './memoryCloud';
 
 export type CallName = keyof SyncApi;

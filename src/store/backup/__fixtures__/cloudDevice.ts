@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { TestDevice } from '../../../__fixtures__/testDevice';
-import { park } from '../../../domain/urges';
+import { park } from '../../../domain/urges/urges';
 import type { MemoryCloud } from '../../../services/sync/__fixtures__/memoryCloud';
 import { MemorySyncApi } from '../../../services/sync/__fixtures__/memorySyncApi';
-import { startEngine, type Outside } from '../../../services/sync/engine';
+import { startEngine, type Outside } from '../../../services/sync/engine/engine';
 import type { AppParts } from '../../createApp';
 import type { SignInPurpose } from '../types';
 

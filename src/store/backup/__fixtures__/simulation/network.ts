@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/syncApi';
+import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/transport/syncApi';
 import type { Dice } from './dice';
 
 interface Request {

@@ -1,6 +1,6 @@
 import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
-import type { PushResult } from '../../../../../shared/wire';
-import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/syncApi';
+import type { PushResult } from '../../../../../shared/api/wire';
+import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/transport/syncApi';
 
 export interface Version {
   id: string;

@@ -1,9 +1,9 @@
 import { UNTOUCHED } from '../../../../../shared/records';
 import { toIso } from '../../../../../shared/time';
 import type { Records } from '../../../../services/storage/records';
-import type { BackupNotes } from '../../../../services/sync/backupNotes';
-import { isTombstone } from '../../../../services/sync/queue';
-import type { SyncApi } from '../../../../services/sync/syncApi';
+import type { BackupNotes } from '../../../../services/sync/savedBackupState';
+import { isTombstone } from '../../../../services/sync/engine/queue';
+import type { SyncApi } from '../../../../services/sync/transport/syncApi';
 import type { Player } from './player';
 import type { Foul } from './referee';
 import { versionsIn } from './server';

@@ -5,8 +5,8 @@ import type { BackupHead, Database } from '../../../../../backend/db/tables';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
 import { SETTINGS_ID } from '../../../../../shared/records';
 import { toIso } from '../../../../../shared/time';
-import type { Page } from '../../../../../shared/wire';
-import { SignInRequired, type SyncApi } from '../../../../services/sync/syncApi';
+import type { Page } from '../../../../../shared/api/wire';
+import { SignInRequired, type SyncApi } from '../../../../services/sync/transport/syncApi';
 import type { Network } from './network';
 import type { Referee, Version } from './referee';
 

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+
+import { useApp } from '../../hooks/data/useApp';
+import { useLibrary } from '../../hooks/data/useAppState';
+
+const DOCUMENT = 'damage-acknowledged';
+
+/** Whether there is damage that the user has not been told of, and a way to say they have. */
+export function useDamageNotice(): [isDue: boolean, acknowledge: () => Promise<void>] {
+  const { library, records } = useApp();
+  const copies = useLibrary((state) => state.status.damage.length);
+  const acknowledged = useSyncExternalStore(library.subscribe, () =>
+    records.readDocument(DOCUMENT)
+  );
+  return [copies > Number(acknowledged ?? 0), () => records.updateDocument(DOCUMENT, () => copies)];
+}

@@ -1,0 +1,54 @@
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+
+import { useKeyboardFocus } from '../../hooks/platform/useKeyboardFocus';
+import { ScreenProblemContext } from '../../hooks/data/useScreenProblem';
+import { t } from '../../i18n';
+import { Button } from '../ui/Button';
+import { TroubleScreen } from './TroubleScreen';
+
+function ScreenCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <TroubleScreen title={t('crash.title')} help={t('crash.help')} onRetry={resetErrorBoundary}>
+      <Button
+        kind="link"
+        label={t('crash.home')}
+        onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+      />
+    </TroubleScreen>
+  );
+}
+
+interface Props {
+  /** False for a tab, which leaves focus and the finger on the tab bar. */
+  isStacked: boolean;
+  children: ReactNode;
+}
+
+/** Wraps every screen: it contains a crash, and holds the screen's latest problem. */
+export function ScreenFrame({ isStacked, children }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  const isInFront = useIsFocused();
+  const [text, show] = useState<string | null>(null);
+  const problem = useMemo(() => ({ text, show }), [text]);
+  useKeyboardFocus(frame, isStacked && isInFront);
+  const [isAtLaunch, setIsAtLaunch] = useState(useRoute().name === 'Tabs');
+  if (isAtLaunch && !isInFront) setIsAtLaunch(false);
+  if (!isInFront && text !== null) show(null);
+
+  // The browser skips a covered screen but keeps its layout, so that its list holds its place.
+  return (
+    <View
+      ref={frame}
+      tabIndex={-1}
+      dataSet={{ arriving: isStacked && isInFront && !isAtLaunch }}
+      className={`flex-1 bg-page ${isInFront ? '' : 'web:[content-visibility:hidden]'}`}>
+      <ScreenProblemContext value={problem}>
+        <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>
+      </ScreenProblemContext>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { unparse } from 'papaparse';
+
+import type { Urge } from '../../../shared/records';
+import { priceOf, toMajorText } from '../money/amounts';
+import { statusAt } from '../urges/urges';
+
+const COLUMNS = [
+  'id',
+  'name',
+  'price',
+  'currency',
+  'category',
+  'note',
+  'parkedAt',
+  'coolHours',
+  'endsAt',
+  'status',
+  'decidedAt',
+] as const;
+
+type Row = Record<(typeof COLUMNS)[number], string | number | null>;
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+// Papa's own pattern misses a formula that has a line break in it.
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+/** Spreadsheets read the file as UTF-8 only if it starts with the mark. */
+export const CSV_HEADER = BYTE_ORDER_MARK + unparse([[...COLUMNS]]);
+
+/** The lines for some urges, to be appended to the header or to earlier lines. */
+export function csvLines(
+  urges: readonly Urge[],
+  categoryName: (id: string) => string | undefined,
+  now: number
+): string {
+  if (urges.length === 0) return '';
+  const rows = urges.map((urge): Row => ({
+    ...urge,
+    price: toMajorText(priceOf(urge)),
+    category: (urge.categoryId && categoryName(urge.categoryId)) ?? null,
+    status: statusAt(urge, now),
+  }));
+  return (
+    LINE_END +
+    unparse(rows, {
+      columns: [...COLUMNS],
+      header: false,
+      newline: LINE_END,
+      escapeFormulae: FORMULA_START,
+    })
+  );
+}

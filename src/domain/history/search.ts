@@ -1,0 +1,76 @@
+import type { DecidedUrge, Decision } from '../urges/urges';
+
+export interface HistoryQuery {
+  only: Decision | null;
+  search: string;
+  /** The name that an urge's category is shown under, which a search also looks in. */
+  categoryName(categoryId: string | null): string;
+}
+
+const UNACCENTED: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+};
+
+/** Longer than any name, and short enough that a stray paste cannot stall the search. */
+const MAX_SEARCH_LENGTH = 300;
+
+/** Drops case and accents, so that "zolta" finds "Żółta". */
+function fold(text: string): string {
+  const lower = text.toLowerCase();
+  if (!/[^\n\x20-\x7e]/.test(lower)) return lower;
+  return lower
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[łøđðßæœ’]/g, (letter) => UNACCENTED[letter] ?? letter);
+}
+
+const searchTexts = new WeakMap<DecidedUrge, string>();
+
+/** Worked out once for each urge. Calling it early makes the first search as quick as the rest. */
+export function searchTextOf(urge: DecidedUrge): string {
+  let text = searchTexts.get(urge);
+  if (text === undefined) {
+    text = fold(urge.note === null ? urge.name : `${urge.name}\n${urge.note}`);
+    searchTexts.set(urge, text);
+  }
+  return text;
+}
+
+function matcherFor({ only, search, categoryName }: HistoryQuery): (urge: DecidedUrge) => boolean {
+  const words = fold(search.slice(0, MAX_SEARCH_LENGTH)).split(/\s+/).filter(Boolean);
+  // For each category, the words that its name does not supply.
+  const missing = new Map<string | null, string[]>();
+  return (urge) => {
+    if (only !== null && urge.status !== only) return false;
+    let wanted = missing.get(urge.categoryId);
+    if (!wanted) {
+      const name = fold(categoryName(urge.categoryId));
+      wanted = words.filter((word) => !name.includes(word));
+      missing.set(urge.categoryId, wanted);
+    }
+    for (const word of wanted) if (!searchTextOf(urge).includes(word)) return false;
+    return true;
+  };
+}
+
+/** The newest matches, newest first. It stops at `limit`, so a long history is not walked for nothing. */
+export function findDecided(
+  decided: readonly DecidedUrge[],
+  query: HistoryQuery,
+  limit: number
+): DecidedUrge[] {
+  const matches = matcherFor(query);
+  const found: DecidedUrge[] = [];
+  for (let index = decided.length - 1; index >= 0 && found.length < limit; index -= 1) {
+    const urge = decided[index];
+    if (urge && matches(urge)) found.push(urge);
+  }
+  return found;
+}

@@ -1,3 +1,0 @@
-// One late chunk: Metro moves whatever two chunks share into a third that loads before Home.
-export * as screens from './navigation/laterScreens';
-export { createDeviceBackupLink } from './services/sync/deviceBackupLink';

@@ -1,0 +1,54 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+
+import { Loading } from '../components/ui/Loading';
+import { TroubleScreen } from '../components/layout/TroubleScreen';
+import { t } from '../i18n';
+import type * as laterScreens from './lazyScreens';
+
+export type LaterScreens = typeof laterScreens;
+
+type Loaded = { screens: LaterScreens } | { retry(): void } | null;
+
+const LoadedContext = createContext<Loaded>(null);
+
+interface ProviderProps {
+  load(): Promise<LaterScreens>;
+  children: ReactNode;
+}
+
+/** Not `React.lazy`, which shows its fallback for a moment even when the code is already there. */
+export function LaterScreensProvider({ load, children }: ProviderProps): ReactElement {
+  const [loaded, setLoaded] = useState<Loaded>(null);
+  useEffect(() => {
+    if (loaded !== null) return;
+    load().then(
+      (screens) => setLoaded({ screens }),
+      () => setLoaded({ retry: () => setLoaded(null) })
+    );
+  }, [load, loaded]);
+  return <LoadedContext value={loaded}>{children}</LoadedContext>;
+}
+
+/** Draws the screen that is named after its route. */
+export function LaterScreen(props: { route: { name: keyof LaterScreens } }): ReactElement {
+  const loaded = useContext(LoadedContext);
+  if (loaded === null) return <Loading />;
+  if ('retry' in loaded)
+    return (
+      <TroubleScreen
+        title={t('crash.notLoaded')}
+        help={t('crash.notLoadedHelp')}
+        onRetry={loaded.retry}
+      />
+    );
+  const Loaded = loaded.screens[props.route.name] as ComponentType<object>;
+  return <Loaded {...props} />;
+}

@@ -1,0 +1,62 @@
+/// <reference lib="webworker" />
+import { cacheNames, setCacheNameDetails } from 'workbox-core';
+import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+import { TAP_PARAMETER, type TapMessage } from '../../reminders/webTap';
+
+declare const self: ServiceWorkerGlobalScope;
+// The web build fills in these two.
+declare const BUILD_FILES: PrecacheEntry[];
+declare const BUILD_ID: string;
+
+const CACHE_PREFIX = 'impulse-spending-pause';
+const SERVER_PATHS = /^\/(auth|sync|account|health)([/?]|$)/;
+const HASHED_FILES = /^\/(_expo\/static|assets)\//;
+
+const openWindows = (): Promise<readonly WindowClient[]> =>
+  self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+
+/** Only when the app opens with no other window, as an open one may be running an older build. */
+async function dropOtherBuilds({ resultingClientId }: FetchEvent): Promise<void> {
+  const [names, windows] = await Promise.all([caches.keys(), openWindows()]);
+  if (self.registration.installing || windows.some(({ id }) => id !== resultingClientId)) return;
+  const others = names.filter(
+    (name) => name.startsWith(CACHE_PREFIX) && name !== cacheNames.precache
+  );
+  await Promise.all(others.map((name) => caches.delete(name)));
+}
+
+async function openUrge(urgeId: string): Promise<void> {
+  const app = (await openWindows()).find(({ url }) => !SERVER_PATHS.test(new URL(url).pathname));
+  if (app) {
+    app.postMessage({ tappedUrgeId: urgeId } satisfies TapMessage);
+    await app.focus();
+  } else {
+    await self.clients.openWindow(`/?${new URLSearchParams({ [TAP_PARAMETER]: urgeId })}`);
+  }
+}
+
+// A new build takes over at once, so the next load gets it even if the tab is never closed. Each
+// build has a cache of its own, where a page that is still open finds the chunks it has yet to load.
+setCacheNameDetails({ prefix: CACHE_PREFIX, suffix: BUILD_ID });
+self.addEventListener('install', () => void self.skipWaiting());
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+
+self.addEventListener('fetch', (event) => {
+  if (event.request.mode === 'navigate') event.waitUntil(dropOtherBuilds(event));
+});
+
+precacheAndRoute(BUILD_FILES);
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [SERVER_PATHS] })
+);
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && HASHED_FILES.test(url.pathname),
+  async ({ request }) => (await caches.match(request, { ignoreSearch: true })) ?? fetch(request)
+);
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openUrge(event.notification.tag));
+});

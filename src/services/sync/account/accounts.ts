@@ -1,0 +1,138 @@
+import type { AccountAnswer, Engine, EngineNeeds, SignInOutcome } from '../backupLink';
+import {
+  BLANK_NOTES,
+  isBackingUp,
+  isOwner,
+  wipesApartFrom,
+  type Account,
+  type BackupNotes,
+  type SignInPurpose,
+} from '../savedBackupState';
+import { isContent } from '../engine/queue';
+import { SignInRequired, type AuthCode, type SyncApi } from '../transport/syncApi';
+
+/** Shows the sign-in page. Resolves to null if the user closes it. */
+export type Authorize = () => Promise<AuthCode | null>;
+
+export type Accounts = Pick<Engine, 'signIn' | 'beginBackingUp' | 'answer' | 'deleteAccount'>;
+
+interface Arrival {
+  account: Account;
+  /** Absent when the device has this account's token already. */
+  token?: string;
+}
+
+function belongsElsewhere(
+  notes: BackupNotes,
+  account: Account
+): notes is BackupNotes & { owner: Account } {
+  return notes.owner !== null && !isOwner(notes, account.userId);
+}
+
+function backingUpTo(account: Account, notes: BackupNotes): BackupNotes {
+  const { era, wipes, notices } = notes;
+  const kept = isOwner(notes, account.userId)
+    ? notes
+    : { ...BLANK_NOTES, wipes, notices, joining: true };
+  return { ...kept, era: era + 1, account, owner: account, purpose: 'backUp', repair: 'queue' };
+}
+
+/** Each change here starts a new era, and the first sync follows from that. */
+export function createAccounts(api: SyncApi, authorize: Authorize, needs: EngineNeeds): Accounts {
+  const { records, notebook, clock, mayBackUp, report } = needs;
+  let asking: Arrival | undefined;
+
+  async function keepToken({ account: { userId }, token }: Arrival): Promise<void> {
+    if (token) await notebook.tokens.add({ userId, token });
+  }
+
+  /** Deletions made in one account must never reach another, which may hold the same ids. */
+  function addDataTo(account: Account): Promise<void> {
+    const notes = notebook.read();
+    return belongsElsewhere(notes, account)
+      ? notebook.erase({ at: clock.now(), leaves: 'content' }, backingUpTo(account, notes))
+      : notebook.revise((latest) => backingUpTo(account, latest));
+  }
+
+  function replaceDataFrom(account: Account): Promise<void> {
+    const joined = { ...backingUpTo(account, notebook.read()), notices: [] };
+    return notebook.erase({ at: clock.now(), leaves: 'nothing' }, joined);
+  }
+
+  async function holdCaughtUp<Result>(
+    work: (notes: BackupNotes) => Promise<Result>
+  ): Promise<Result> {
+    await records.whole();
+    return notebook.hold((notes) => records.catchUp().then(() => work(notes)));
+  }
+
+  function enter(arrival: Arrival, purpose: SignInPurpose): Promise<SignInOutcome> {
+    const { account } = arrival;
+    return holdCaughtUp(async (notes) => {
+      const isRenewal = isBackingUp(notes) && notes.account?.userId === account.userId;
+      const backsUp = purpose === 'backUp' || isRenewal;
+      if (backsUp && belongsElsewhere(notes, account) && records.all().some(isContent)) {
+        asking = arrival;
+        report({ accountQuestion: { email: account.email, previousEmail: notes.owner.email } });
+        return 'asking';
+      }
+      await keepToken(arrival);
+      if (backsUp) await addDataTo(account);
+      else await notebook.revise(({ era }) => ({ era: era + 1, account, purpose }));
+      return 'signedIn';
+    });
+  }
+
+  async function answer(choice: AccountAnswer): Promise<void> {
+    const arrival = asking;
+    if (!arrival) return;
+    asking = undefined;
+    report({ accountQuestion: null });
+    await holdCaughtUp(async () => {
+      // Kept after a cancel too, so that it is revoked like any other spent token.
+      await keepToken(arrival);
+      if (choice === 'add') await addDataTo(arrival.account);
+      if (choice === 'replace') await replaceDataFrom(arrival.account);
+    });
+  }
+
+  async function removeAccount(): Promise<void> {
+    const userId = notebook.read().account?.userId;
+    const token = userId && (await notebook.tokens.newestFor(userId));
+    if (!userId || !token) throw new SignInRequired();
+    await api.deleteAccount({ token });
+    await notebook.hold(() =>
+      notebook.revise((notes) => ({
+        era: notes.era + 1,
+        account: notes.account?.userId === userId ? null : notes.account,
+        wipes: wipesApartFrom(notes, userId),
+      }))
+    );
+  }
+
+  return {
+    answer,
+    async signIn(purpose) {
+      try {
+        const code = await authorize();
+        if (!code) return 'cancelled';
+        const { user_id: userId, email, access_token: token } = await api.exchangeCode(code);
+        await answer('cancel');
+        return await enter({ account: { userId, email }, token }, purpose);
+      } catch {
+        return 'failed';
+      }
+    },
+    async beginBackingUp() {
+      const { account, purpose } = notebook.read();
+      if (account && purpose === 'delete' && mayBackUp() && !asking) {
+        await enter({ account }, 'backUp');
+      }
+    },
+    deleteAccount: () =>
+      removeAccount().then(
+        () => 'deleted',
+        (error) => (error instanceof SignInRequired ? 'needsSignIn' : 'failed')
+      ),
+  };
+}

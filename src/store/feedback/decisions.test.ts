@@ -1,0 +1,75 @@
+import { trackDevices } from '../../__fixtures__/devices';
+import { aCategory, aDecidedUrge, anUrge } from '../../__fixtures__/records';
+import { DAY, START } from '../../__fixtures__/testDevice';
+import { bookOf } from '../../domain/history/urgeIndex';
+import { standingOf, streakAt } from '../../domain/categories/streaks';
+
+const launchWith = trackDevices();
+const ready = (changes = {}) => anUrge(START - 4 * DAY, changes);
+const settle = () => jest.advanceTimersByTimeAsync(500);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('one gesture decides one urge, however fast the second tap comes', async () => {
+  const [first, second] = [ready(), ready()];
+  const device = await launchWith({ urges: [first, second] });
+  const { decisions } = device.app;
+  await Promise.all([decisions.decide(first, 'kept'), decisions.decide(second, 'kept')]);
+  await jest.advanceTimersByTimeAsync(300);
+  await decisions.decide(second, 'kept');
+  expect(device.state.totals.beaten).toBe(1);
+  await settle();
+  await decisions.decide(second, 'kept');
+  expect(device.state.totals.beaten).toBe(2);
+});
+
+test('a stale screen cannot decide, edit, undo or delete what has moved on', async () => {
+  const urge = ready();
+  const device = await launchWith({ urges: [urge] });
+  const { urges } = device.app;
+  const kept = await urges.decide(urge, 'kept');
+  await expect(urges.decide(urge, 'bought')).rejects.toThrow('changed');
+  await expect(urges.edit(urge, { name: 'Boots' })).rejects.toThrow('changed');
+  await expect(urges.remove(urge)).rejects.toThrow('changed');
+  device.now += 1_000;
+  await urges.decide(await urges.undo(kept), 'bought');
+  await expect(urges.undo(kept)).rejects.toThrow('changed');
+  expect(device.state.urges.get(urge.id).status).toBe('bought');
+});
+
+test('letting go celebrates with its XP and a level-up, and undo takes all of it back', async () => {
+  const urge = ready();
+  const device = await launchWith({ urges: [aDecidedUrge('kept', START - DAY), urge] });
+  const { decisions } = device.app;
+  const before = device.state.totals;
+  await decisions.decide(urge, 'kept');
+  const { recent } = decisions.store.getState();
+  expect(recent).toMatchObject({ xpGained: 60, levelReached: 2 });
+  expect(device.haptics).toEqual(['celebrate']);
+  await settle();
+  await decisions.undo(recent.urge);
+  expect(device.state.totals).toEqual(before);
+  expect(decisions.store.getState().recent).toBeNull();
+});
+
+test.each(['undo', 'remove'])(
+  '%s of a purchase gives back the 40-day streak and the best',
+  async (takeBack) => {
+    const coffee = aCategory('Coffee', START - 40 * DAY, { bestStreakDays: 3 });
+    const urge = ready({ categoryId: coffee.id });
+    const device = await launchWith({ urges: [urge], categories: [coffee] });
+    const streak = () =>
+      streakAt(
+        standingOf(coffee, bookOf(device.state.ledger, [coffee.id]).purchaseTimes),
+        device.now
+      );
+    const before = streak();
+    const bought = await device.app.urges.decide(urge, 'bought');
+    expect(streak()).toMatchObject({ days: 0, bestDays: 40 });
+    device.now += 60_000;
+    await device.app.urges[takeBack](bought);
+    expect(streak()).toEqual(before);
+    expect(before.days).toBe(40);
+  }
+);
