@@ -14,7 +14,7 @@ import { createDeviceNotifier } from './services/reminders/deviceNotifier';
 import { createDeviceStorage } from './services/storage/deviceStorage';
 import { createApp } from './store/createApp';
 
-const loadLaterParts = (): Promise<typeof import('./lazyModules')> => import('./lazyModules');
+const loadLazyModules = (): Promise<typeof import('./lazyModules')> => import('./lazyModules');
 
 /** The app, built from the parts of the phone or browser that it is running on. */
 export function assembleForDevice(): RootProps {
@@ -22,7 +22,7 @@ export function assembleForDevice(): RootProps {
   const { region, ...locale } = readDeviceLocale();
   return {
     formats: createFormats(locale),
-    loadScreens: async () => (await loadLaterParts()).screens,
+    loadScreens: async () => (await loadLazyModules()).screens,
     app: createApp({
       storage,
       secrets: deviceSecrets,
@@ -38,7 +38,7 @@ export function assembleForDevice(): RootProps {
       onResume: onAppResume,
       regionCurrency: currencyOfRegion(region),
       newId,
-      loadBackupLink: async () => (await loadLaterParts()).createDeviceBackupLink(),
+      loadBackupLink: async () => (await loadLazyModules()).createDeviceBackupLink(),
     }),
   };
 }

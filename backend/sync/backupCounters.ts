@@ -5,22 +5,22 @@ import type { BackupHead, Database, Tables } from '../db/tables';
 import { signInRequired } from '../refusal';
 
 /** The account's row, held locked while its backup is written. */
-export interface Ledger extends BackupHead {
+export interface BackupCounters extends BackupHead {
   id: string;
   live_count: number;
   removed_count: number;
 }
 
-interface Ledgers {
+interface CounterRows {
   /**
    * Writers to one account queue here until the one ahead commits, so stamps rise in commit order
    * across processes.
    */
-  lock(trx: Transaction<Tables>, accountId: string): Promise<Ledger>;
-  save(trx: Transaction<Tables>, ledger: Ledger): Promise<void>;
+  lock(trx: Transaction<Tables>, accountId: string): Promise<BackupCounters>;
+  save(trx: Transaction<Tables>, counters: BackupCounters): Promise<void>;
 }
 
-export function createLedgers(db: Database): Ledgers {
+export function createCounterRows(db: Database): CounterRows {
   // An update takes the lock because SQLite has no `for update`.
   const lockRow = precompile((accountId: string) =>
     db
@@ -45,9 +45,9 @@ export function createLedgers(db: Database): Ledgers {
 
   return {
     async lock(trx, accountId) {
-      const [ledger] = await lockRow(trx, accountId);
-      if (!ledger) throw signInRequired();
-      return ledger;
+      const [counters] = await lockRow(trx, accountId);
+      if (!counters) throw signInRequired();
+      return counters;
     },
     async save(trx, { id, stamp, live_count, removed_count, wiped_at }) {
       await saveRow(trx, id, stamp, live_count, removed_count, wiped_at);

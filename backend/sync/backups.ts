@@ -9,7 +9,7 @@ import { precompile } from '../db/precompile';
 import type { BackupHead, Database } from '../db/tables';
 import { signInRequired } from '../refusal';
 import { readChanges, removalOf, type ChangesEnvelope } from './changes';
-import { createLedgers } from './backupCounters';
+import { createCounterRows } from './backupCounters';
 import { writeChanges, type Capacity } from './write';
 
 export interface BackupLimits extends Capacity {
@@ -37,7 +37,7 @@ export function createBackups(
 ): Backups {
   const { pageSize, ...capacity } = { ...DEFAULT_LIMITS, ...limits };
 
-  const ledgers = createLedgers(db);
+  const counterRows = createCounterRows(db);
 
   // One statement, so that a wipe cannot fall between the records and `wiped_at`.
   const selectChanged = precompile((accountId: string, stamp: number) => {
@@ -93,9 +93,9 @@ export function createBackups(
     const { changes, rejected } = readChanges(envelope);
     if (changes.length === 0) return { rejected };
     return db.transaction().execute(async (trx) => {
-      const ledger = await ledgers.lock(trx, accountId);
-      const refused = await writeChanges(trx, ledger, changes, { ...capacity, now: clock() });
-      await ledgers.save(trx, ledger);
+      const counters = await counterRows.lock(trx, accountId);
+      const refused = await writeChanges(trx, counters, changes, { ...capacity, now: clock() });
+      await counterRows.save(trx, counters);
       return { rejected: [...rejected, ...refused] };
     });
   }
@@ -103,8 +103,8 @@ export function createBackups(
   async function wipe(accountId: string, before?: IsoTime): Promise<void> {
     const cutoff = before === undefined ? Number.MAX_SAFE_INTEGER : toMillis(before);
     await db.transaction().execute(async (trx) => {
-      const ledger = await ledgers.lock(trx, accountId);
-      const isRepeat = ledger.wiped_at !== null && cutoff <= ledger.wiped_at;
+      const counters = await counterRows.lock(trx, accountId);
+      const isRepeat = counters.wiped_at !== null && cutoff <= counters.wiped_at;
       if (isRepeat) return;
 
       const now = clock();
@@ -124,10 +124,10 @@ export function createBackups(
       const removals = doomed.map(({ id }) => removalOf(id));
       while (removals.length > 0) {
         const batch = removals.splice(0, MAX_RECORDS_PER_PUSH);
-        await writeChanges(trx, ledger, batch, { ...capacity, now });
+        await writeChanges(trx, counters, batch, { ...capacity, now });
       }
-      const wiped_at = Math.max(ledger.wiped_at ?? 0, Math.min(cutoff, now));
-      await ledgers.save(trx, { ...ledger, wiped_at });
+      const wiped_at = Math.max(counters.wiped_at ?? 0, Math.min(cutoff, now));
+      await counterRows.save(trx, { ...counters, wiped_at });
     });
   }
 

@@ -4,7 +4,7 @@ import { supersedes, type Version } from '../../shared/records/merge';
 import { UNTOUCHED } from '../../shared/records';
 import type { RecordKind, RecordsTable, Tables } from '../db/tables';
 import type { Change, Rejection } from './changes';
-import type { Ledger } from './backupCounters';
+import type { BackupCounters } from './backupCounters';
 
 export interface Capacity {
   maxRecords: number;
@@ -24,17 +24,17 @@ function isLive(kind: RecordKind | undefined): boolean {
 function objectionTo(
   { kind }: Change,
   held: Held | undefined,
-  ledger: Ledger,
+  counters: BackupCounters,
   { maxRecords, maxRemoved }: Capacity
 ): string | null {
   if (held) {
     const isMismatch = isLive(kind) && isLive(held.kind) && kind !== held.kind;
     return isMismatch ? 'id: belongs to another kind of record' : null;
   }
-  if (isLive(kind) && ledger.live_count >= maxRecords) {
+  if (isLive(kind) && counters.live_count >= maxRecords) {
     return `the backup is full: it holds at most ${maxRecords} records`;
   }
-  if (kind !== 'settings' && ledger.removed_count >= maxRemoved) {
+  if (kind !== 'settings' && counters.removed_count >= maxRemoved) {
     return `the backup is full: it remembers at most ${maxRemoved} deleted records`;
   }
   return null;
@@ -45,10 +45,10 @@ function receivedAt({ kind }: Change, held: Held | undefined, now: number): numb
   return kind === 'settings' ? now : (held?.received_at ?? now);
 }
 
-/** Merges at most a push's worth of changes, and brings `ledger` up to date, to be saved. */
+/** Merges at most a push's worth of changes, and brings `counters` up to date, to be saved. */
 export async function writeChanges(
   trx: Transaction<Tables>,
-  ledger: Ledger,
+  counters: BackupCounters,
   changes: Change[],
   { now, ...capacity }: Capacity & { now: number }
 ): Promise<Rejection[]> {
@@ -56,7 +56,7 @@ export async function writeChanges(
   const heldRows = await trx
     .selectFrom('records')
     .select(['id', 'kind', 'updated_at', 'received_at'])
-    .where('account_id', '=', ledger.id)
+    .where('account_id', '=', counters.id)
     .where('id', 'in', ids)
     .execute();
   const heldById = new Map<string, Held>(heldRows.map((row) => [row.id, row]));
@@ -68,7 +68,7 @@ export async function writeChanges(
   for (const change of removalsFirst) {
     const { id, kind, record } = change;
     const held = accepted.get(id) ?? heldById.get(id);
-    const reason = objectionTo(change, held, ledger, capacity);
+    const reason = objectionTo(change, held, counters, capacity);
     if (reason) {
       rejected.push({ id, reason });
       continue;
@@ -76,13 +76,13 @@ export async function writeChanges(
     const updated_at = record?.updatedAt ?? null;
     if (held && !supersedes(versionOf({ kind, updated_at }), versionOf(held))) continue;
 
-    ledger.stamp = Math.max(now, ledger.stamp + 1);
-    ledger.live_count += Number(isLive(kind)) - Number(isLive(held?.kind));
-    ledger.removed_count += Number(kind === 'removed');
+    counters.stamp = Math.max(now, counters.stamp + 1);
+    counters.live_count += Number(isLive(kind)) - Number(isLive(held?.kind));
+    counters.removed_count += Number(kind === 'removed');
     accepted.set(id, {
-      account_id: ledger.id,
+      account_id: counters.id,
       id,
-      stamp: ledger.stamp,
+      stamp: counters.stamp,
       kind,
       body: record && JSON.stringify(record),
       updated_at,

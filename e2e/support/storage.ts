@@ -43,6 +43,6 @@ export async function storedUrges(page: Page) {
   disk.values = await readValues(page);
   const records = new StoredRecords(disk.connect());
   await records.open();
-  await records.whole();
+  await records.whenLoaded();
   return liveUrges(records.all());
 }

@@ -7,9 +7,9 @@ type Random = ReturnType<typeof seededRandom>;
 /** Does one thing a user might. A rule may refuse it, which must change nothing. */
 export async function actAtRandom(device: TestDevice, random: Random) {
   const { urges, categories, changeSettings } = device.app;
-  const { ledger, categories: groups } = device.state;
-  const waiting = random.pick(ledger.waiting);
-  const recent = random.pick(ledger.decided.slice(-3));
+  const { urgeIndex, categories: groups } = device.state;
+  const waiting = random.pick(urgeIndex.waiting);
+  const recent = random.pick(urgeIndex.decided.slice(-3));
   const anyUrge = random.pick([...device.state.urges.values()]);
   const category = random.pick(groups);
   const details = {

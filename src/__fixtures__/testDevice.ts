@@ -55,7 +55,7 @@ export class TestDevice {
     this.kill();
     this.app = this.build();
     await this.app.start();
-    await this.app.records.whole().catch(() => undefined);
+    await this.app.records.whenLoaded().catch(() => undefined);
     return this.app;
   }
 
@@ -69,7 +69,7 @@ export class TestDevice {
   }
 
   get state() {
-    return this.app.library.getState();
+    return this.app.recordsStore.getState();
   }
 
   park(details: Partial<Parameters<App['urges']['park']>[0]> = {}) {

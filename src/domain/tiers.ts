@@ -4,22 +4,22 @@ import type { Settings, ThemeId } from '../../shared/records';
 export const FREE_CATEGORY_LIMIT = 5;
 export const FREE_THEME: ThemeId = 'lime';
 
-export type Wish =
+export type ProFeature =
   | { to: 'addCategory'; categoryCount: number }
   | { to: 'useTheme'; themeId: ThemeId }
   | { to: 'coolFor'; hours: number }
   | { to: 'chooseLength' | 'export' | 'backUp' };
 
 /** Every Pro gate in the app is decided here. */
-export function isAllowed(wish: Wish, isPro: boolean): boolean {
+export function isAllowed(feature: ProFeature, isPro: boolean): boolean {
   if (isPro) return true;
-  switch (wish.to) {
+  switch (feature.to) {
     case 'addCategory':
-      return wish.categoryCount < FREE_CATEGORY_LIMIT;
+      return feature.categoryCount < FREE_CATEGORY_LIMIT;
     case 'useTheme':
-      return wish.themeId === FREE_THEME;
+      return feature.themeId === FREE_THEME;
     case 'coolFor':
-      return wish.hours === STANDARD_COOL_HOURS;
+      return feature.hours === STANDARD_COOL_HOURS;
     default:
       return false;
   }

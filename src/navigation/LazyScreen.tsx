@@ -11,21 +11,21 @@ import {
 import { Loading } from '../components/ui/Loading';
 import { TroubleScreen } from '../components/layout/TroubleScreen';
 import { t } from '../i18n';
-import type * as laterScreens from './lazyScreens';
+import type * as lazyScreens from './lazyScreens';
 
-export type LaterScreens = typeof laterScreens;
+export type LazyScreens = typeof lazyScreens;
 
-type Loaded = { screens: LaterScreens } | { retry(): void } | null;
+type Loaded = { screens: LazyScreens } | { retry(): void } | null;
 
 const LoadedContext = createContext<Loaded>(null);
 
 interface ProviderProps {
-  load(): Promise<LaterScreens>;
+  load(): Promise<LazyScreens>;
   children: ReactNode;
 }
 
 /** Not `React.lazy`, which shows its fallback for a moment even when the code is already there. */
-export function LaterScreensProvider({ load, children }: ProviderProps): ReactElement {
+export function LazyScreensProvider({ load, children }: ProviderProps): ReactElement {
   const [loaded, setLoaded] = useState<Loaded>(null);
   useEffect(() => {
     if (loaded !== null) return;
@@ -38,7 +38,7 @@ export function LaterScreensProvider({ load, children }: ProviderProps): ReactEl
 }
 
 /** Draws the screen that is named after its route. */
-export function LaterScreen(props: { route: { name: keyof LaterScreens } }): ReactElement {
+export function LazyScreen(props: { route: { name: keyof LazyScreens } }): ReactElement {
   const loaded = useContext(LoadedContext);
   if (loaded === null) return <Loading />;
   if ('retry' in loaded)

@@ -13,7 +13,7 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { useApp } from '../hooks/data/useApp';
 import { t } from '../i18n';
 import { useColorMode } from '../theme/ThemeScope';
-import { LaterScreen } from './LazyScreen';
+import { LazyScreen } from './LazyScreen';
 import { linking } from './linking';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -35,10 +35,10 @@ const SHEET_TITLES = {
   Pro: t('pro.title'),
 };
 
-type LaterRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+type LazyRoute = Exclude<keyof StackRoutes, 'Tabs'>;
 
-function laterScreens(
-  titles: Partial<Record<LaterRoute, string>>,
+function lazyScreens(
+  titles: Partial<Record<LazyRoute, string>>,
   onPhones?: 'modal'
 ): ReactElement[] {
   // On the web any other presentation collapses the screen below, and its list mounts every row.
@@ -47,8 +47,8 @@ function laterScreens(
   return Object.entries(titles).map(([name, title]) => (
     <Stack.Screen
       key={name}
-      name={name as LaterRoute}
-      component={LaterScreen}
+      name={name as LazyRoute}
+      component={LazyScreen}
       options={{ title, presentation }}
     />
   ));
@@ -87,8 +87,8 @@ export function Navigation(): ReactElement {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenLayout={frame} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {laterScreens(PAGE_TITLES)}
-        {laterScreens(SHEET_TITLES, 'modal')}
+        {lazyScreens(PAGE_TITLES)}
+        {lazyScreens(SHEET_TITLES, 'modal')}
       </Stack.Navigator>
     </NavigationContainer>
   );

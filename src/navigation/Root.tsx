@@ -9,7 +9,7 @@ import { AppContext, type AppHandle } from '../hooks/data/useApp';
 import { useSetting } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 import { ThemeScope } from '../theme/ThemeScope';
-import { LaterScreensProvider, type LaterScreens } from './LazyScreen';
+import { LazyScreensProvider, type LazyScreens } from './LazyScreen';
 import { Navigation } from './Navigation';
 
 function ChosenTheme({ children }: { children: ReactNode }): ReactElement {
@@ -23,7 +23,7 @@ function AppCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
 }
 
 export interface RootProps extends AppHandle {
-  loadScreens(): Promise<LaterScreens>;
+  loadScreens(): Promise<LazyScreens>;
 }
 
 export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
@@ -35,9 +35,9 @@ export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
           <StatusBar style="auto" />
           <ErrorBoundary FallbackComponent={AppCrash}>
             <StorageGate>
-              <LaterScreensProvider load={loadScreens}>
+              <LazyScreensProvider load={loadScreens}>
                 <Navigation />
-              </LaterScreensProvider>
+              </LazyScreensProvider>
             </StorageGate>
           </ErrorBoundary>
         </ChosenTheme>

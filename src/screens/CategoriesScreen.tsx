@@ -15,7 +15,7 @@ import { UndoBar } from '../components/urge/UndoBar';
 import type { CategoryGroup } from '../domain/categories/categories';
 import { FREE_CATEGORY_LIMIT } from '../domain/tiers';
 import { useAddCategory } from '../hooks/data/useAddCategory';
-import { useIsPro, useLibrary } from '../hooks/data/useAppState';
+import { useIsPro, useRecords } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 
 type Row = { type: 'category'; id: string; category: CategoryGroup };
@@ -43,7 +43,7 @@ function Header(): ReactElement {
 }
 
 function Footer(): ReactElement {
-  const used = useLibrary((state) => state.categories.length);
+  const used = useRecords((state) => state.categories.length);
   const isPro = useIsPro();
   return (
     <View className="gap-lg pt-sm">
@@ -61,15 +61,15 @@ function Footer(): ReactElement {
 }
 
 export function CategoriesScreen(): ReactElement {
-  const categories = useLibrary((state) => state.categories);
-  const isWhole = useLibrary((state) => state.isWhole);
+  const categories = useRecords((state) => state.categories);
+  const isLoaded = useRecords((state) => state.isLoaded);
   const rows = useMemo(
     () => categories.map((category): Row => ({ type: 'category', id: category.id, category })),
     [categories]
   );
   return (
     <Screen footer={<UndoBar />}>
-      {isWhole ? (
+      {isLoaded ? (
         <List
           data={rows}
           renderItem={renderRow}

@@ -12,8 +12,8 @@ import { DecidedCard } from '../components/urge/DecidedCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/urge/UndoBar';
 import type { DecidedUrge } from '../domain/urges/urges';
-import { useCategory, useLibrary } from '../hooks/data/useAppState';
-import { useCategoryBook } from '../hooks/data/useCategoryUrges';
+import { useCategory, useRecords } from '../hooks/data/useAppState';
+import { useCategoryUrges } from '../hooks/data/useCategoryUrges';
 import { useClose } from '../hooks/platform/useClose';
 import { useIsPastFirstFrame } from '../hooks/time/useOneStepBehind';
 import { usePages } from '../hooks/data/usePages';
@@ -34,8 +34,8 @@ function renderRow({ item }: { item: Row }): ReactElement {
 
 export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): ReactElement {
   const category = useCategory(route.params.id);
-  const isWhole = useLibrary((state) => state.isWhole);
-  const { waiting, decided } = useCategoryBook(category);
+  const isLoaded = useRecords((state) => state.isLoaded);
+  const { waiting, decided } = useCategoryUrges(category);
   const { ready, cooling } = useReadyAndCooling(waiting);
   const isPastFirstFrame = useIsPastFirstFrame();
   const [limit, showMore] = usePages(URGES_PER_PAGE);
@@ -59,7 +59,7 @@ export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): 
     if (isDeleted) close();
   }, [isDeleted, close]);
 
-  if (!category || !isWhole) return <GoneScreen subject="category" />;
+  if (!category || !isLoaded) return <GoneScreen subject="category" />;
 
   return (
     <Screen

@@ -10,14 +10,14 @@ import { changedFields } from '../domain/revisions';
 import { daysBefore, spanBetween } from '../domain/categories/streaks';
 import { useApp, useFormats } from '../hooks/data/useApp';
 import { useCategory } from '../hooks/data/useAppState';
-import { useAttempt } from '../hooks/data/useRunAction';
+import { useRunAction } from '../hooks/data/useRunAction';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 function EditForm({ opened }: { opened: CategoryGroup }): ReactElement {
   const { categories, clock } = useApp();
   const formats = useFormats();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const [isAsking, setIsAsking] = useState(false);
   const [isDeleted, setIsDeleted] = useState(false);
   const { id, name, emoji } = opened;
@@ -48,7 +48,7 @@ function EditForm({ opened }: { opened: CategoryGroup }): ReactElement {
         <ConfirmDialog
           title={t('categoryForm.deleteTitle', { name })}
           body={t('categoryForm.deleteBody')}
-          onConfirm={() => void attempt(categories.remove(id)).then(setIsDeleted)}
+          onConfirm={() => void runAction(categories.remove(id)).then(setIsDeleted)}
           onClose={() => setIsAsking(false)}
         />
       )}

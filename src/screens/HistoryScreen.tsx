@@ -14,15 +14,15 @@ import { DeleteUrgeDialog } from '../components/urge/DeleteUrgeDialog';
 import { UndoBar } from '../components/urge/UndoBar';
 import type { DecidedUrge, Decision } from '../domain/urges/urges';
 import { useFormats } from '../hooks/data/useApp';
-import { useLibrary } from '../hooks/data/useAppState';
+import { useRecords } from '../hooks/data/useAppState';
 import { useHistoryRows, type HistoryRow } from '../components/history/useHistoryRows';
 import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
 import { t } from '../i18n';
 
 function NoRows(): ReactElement {
-  const isWhole = useLibrary((state) => state.isWhole);
-  const hasDecisions = useLibrary((state) => state.ledger.decided.length > 0);
-  if (!isWhole) return <Loading />;
+  const isLoaded = useRecords((state) => state.isLoaded);
+  const hasDecisions = useRecords((state) => state.urgeIndex.decided.length > 0);
+  if (!isLoaded) return <Loading />;
   return hasDecisions ? (
     <EmptyState
       glyph={SearchIcon}

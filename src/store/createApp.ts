@@ -21,7 +21,7 @@ import type { Backup } from './backup/types';
 import { createCategoryActions, type CategoryActions } from './actions/categoryActions';
 import { createDecisions, type Decisions } from './feedback/decisions';
 import { createGestures, type Gestures } from './feedback/gestures';
-import { createLibrary, type Library } from './records/recordsStore';
+import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
 import { retryUnsaved } from './records/retryUnsaved';
@@ -48,7 +48,7 @@ export interface App {
   clock: Clock;
   ticker: Ticker;
   records: Records;
-  library: Library;
+  recordsStore: RecordsStore;
   pro: Pro;
   urges: UrgeActions;
   gestures: Gestures;
@@ -70,11 +70,11 @@ export function createApp(parts: AppParts): App {
   const firstSettings = untouchedSettings(parts.regionCurrency);
   const records = new StoredRecords(storage);
   const ticker = createTicker(clock);
-  // Ahead of the library's listener, so that a new record is never drawn against an older time.
+  // Ahead of the records store's listener, so that a new record is never drawn against an older time.
   records.subscribe((changedIds) => changedIds.length > 0 && ticker.tick());
-  const library = createLibrary(records, firstSettings);
+  const recordsStore = createRecordsStore(records, firstSettings);
   const pro = createPro(parts.billing);
-  const reminders = createReminders(notifier, library, ticker, clock);
+  const reminders = createReminders(notifier, recordsStore, ticker, clock);
   const backup = createBackup({
     records,
     exclusive: storage.exclusive,
@@ -88,7 +88,7 @@ export function createApp(parts: AppParts): App {
 
   const oneAtATime = new Mutex();
   const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
-  const context: ActionContext = { records, library, pro, newId, act };
+  const context: ActionContext = { records, recordsStore, pro, newId, act };
   const urges = createUrgeActions(context);
   const gestures = createGestures();
 
@@ -126,11 +126,11 @@ export function createApp(parts: AppParts): App {
     clock,
     ticker,
     records,
-    library,
+    recordsStore,
     pro,
     urges,
     gestures,
-    decisions: createDecisions({ urges, gestures, library, haptics, clock }),
+    decisions: createDecisions({ urges, gestures, recordsStore, haptics, clock }),
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),
     reminders,
@@ -138,8 +138,11 @@ export function createApp(parts: AppParts): App {
     backup,
     async exportCsv() {
       ensure(pro.allows({ to: 'export' }), 'needsPro');
-      const [{ shareCsv }] = await Promise.all([import('./actions/csvExport'), records.whole()]);
-      await shareCsv(library.getState(), files, clock.now());
+      const [{ shareCsv }] = await Promise.all([
+        import('./actions/csvExport'),
+        records.whenLoaded(),
+      ]);
+      await shareCsv(recordsStore.getState(), files, clock.now());
     },
     deleteAllData: () =>
       act(async () => {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isAllowed, type Wish } from '../domain/tiers';
+import { isAllowed, type ProFeature } from '../domain/tiers';
 import type { Billing, PurchaseOutcome } from '../services/billing/billing';
 
 export interface ProState {
@@ -11,7 +11,7 @@ export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
 
 export interface Pro {
   store: StoreApi<ProState>;
-  allows(wish: Wish): boolean;
+  allows(feature: ProFeature): boolean;
   /** Asks `Billing` again, which is how a refund is noticed. Keeps the last answer if it cannot. */
   refresh(): Promise<void>;
   buy(): Promise<PurchaseOutcome>;
@@ -29,7 +29,7 @@ export function createPro(billing: Billing): Pro {
   return {
     store,
     refresh,
-    allows: (wish) => isAllowed(wish, store.getState().isPro),
+    allows: (feature) => isAllowed(feature, store.getState().isPro),
     buy: () =>
       billing
         .purchasePro()

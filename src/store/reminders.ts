@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { reminderChanges, remindersFor } from '../domain/urges/reminders';
 import type { Clock } from '../services/device/clock';
 import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
-import type { Library } from './records/recordsStore';
+import type { RecordsStore } from './records/recordsStore';
 import type { Ticker } from './ticker';
 
 export interface RemindersState {
@@ -25,7 +25,7 @@ export interface Reminders {
 
 export function createReminders(
   notifier: Notifier,
-  library: Library,
+  recordsStore: RecordsStore,
   ticker: Ticker,
   clock: Clock
 ): Reminders {
@@ -39,10 +39,10 @@ export function createReminders(
       notifier.scheduled(),
     ]);
     store.setState({ permission });
-    const { ledger, settings, status } = library.getState();
+    const { urgeIndex, settings, status } = recordsStore.getState();
     // Records that could not be read are no reason to cancel their reminders.
     if (status.phase !== 'open') return;
-    const waiting = permission === 'granted' && settings.notificationsOn ? ledger.waiting : [];
+    const waiting = permission === 'granted' && settings.notificationsOn ? urgeIndex.waiting : [];
     nextDue = remindersFor(waiting, clock.now())[0]?.at ?? Infinity;
     const { cancel, schedule } = reminderChanges(scheduled, waiting, clock.now());
     for (const urgeId of cancel) await notifier.cancel(urgeId);
@@ -58,7 +58,7 @@ export function createReminders(
   const reconcile = (): Promise<void> => noteOutcome(oneAtATime.runExclusive(matchUrges));
 
   async function prompt(): Promise<void> {
-    if (!library.getState().settings.notificationsOn) return;
+    if (!recordsStore.getState().settings.notificationsOn) return;
     if ((await notifier.permission()) === 'undecided') await notifier.requestPermission();
     await oneAtATime.runExclusive(matchUrges);
   }
@@ -71,9 +71,9 @@ export function createReminders(
       void reconcile();
       // One that falls due makes room for the next beyond the platform's limit.
       const stopTicks = ticker.store.subscribe(({ now }) => now >= nextDue && void reconcile());
-      const stopChanges = library.subscribe((state, previous) => {
+      const stopChanges = recordsStore.subscribe((state, previous) => {
         const changed =
-          state.ledger.waiting !== previous.ledger.waiting ||
+          state.urgeIndex.waiting !== previous.urgeIndex.waiting ||
           state.settings !== previous.settings ||
           state.status.phase !== previous.status.phase;
         if (changed) void reconcile();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import type { AccountAnswer } from '../../store/backup/types';
 import { Button } from '../ui/Button';
@@ -11,11 +11,11 @@ import { Text } from '../ui/Text';
 
 export function AccountQuestion(): ReactElement | null {
   const { backup } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const question = useBackup((state) => state.accountQuestion);
   if (!question) return null;
   const answer = (choice: AccountAnswer): void =>
-    void attempt(backup.answerAccountQuestion(choice));
+    void runAction(backup.answerAccountQuestion(choice));
   return (
     <Dialog
       title={t('backup.question.title')}

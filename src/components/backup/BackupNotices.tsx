@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import type { BackupNotice } from '../../store/backup/types';
 import { Banner } from '../ui/Banner';
@@ -26,18 +26,18 @@ function wordsFor(notice: BackupNotice): string {
 
 export function BackupNotices(): ReactElement[] {
   const { backup } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   return useBackup((state) => state.notices).map((notice) => (
     <Banner
       key={notice.id}
       text={wordsFor(notice)}
-      onDismiss={() => void attempt(backup.dismissNotice(notice.id))}>
+      onDismiss={() => void runAction(backup.dismissNotice(notice.id))}>
       {notice.kind === 'decisionReplaced' && (
         <Button
           kind="secondary"
           label={t('backup.notice.putBack')}
           about={notice.name}
-          onPress={() => void attempt(backup.restoreDecision(notice.id))}
+          onPress={() => void runAction(backup.restoreDecision(notice.id))}
         />
       )}
     </Banner>

@@ -6,7 +6,7 @@ import type { CategoryGroup } from '../../domain/categories/categories';
 import { amountIn, inOtherCurrencies } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { useSetting } from '../../hooks/data/useAppState';
-import { useCategoryBook } from '../../hooks/data/useCategoryUrges';
+import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
 import { useStreak } from '../../hooks/data/useStreak';
 import { t } from '../../i18n';
 import { Card } from '../ui/Card';
@@ -22,7 +22,7 @@ export const CategoryCard = memo(function CategoryCard({
   const navigation = useNavigation();
   const formats = useFormats();
   const currency = useSetting('currency');
-  const { kept } = useCategoryBook(category).tally;
+  const { kept } = useCategoryUrges(category).tally;
   const streak = useStreak(category);
   if (!streak) return null;
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { findByName } from '../../domain/categories/categories';
 import { useApp } from '../../hooks/data/useApp';
-import { useLibrary } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRecords } from '../../hooks/data/useAppState';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Pill } from '../ui/Pill';
 import { Settles } from '../layout/Settles';
@@ -21,8 +21,8 @@ const SUGGESTED = [
 
 export function Suggestions(): ReactElement | null {
   const { categories, gestures } = useApp();
-  const attempt = useAttempt();
-  const existing = useLibrary((state) => state.categories);
+  const runAction = useRunAction();
+  const existing = useRecords((state) => state.categories);
   const offered = SUGGESTED.map(([key, emoji]) => ({
     name: t(`categories.suggested.${key}`),
     emoji,
@@ -40,7 +40,7 @@ export function Suggestions(): ReactElement | null {
             label={name}
             spokenLabel={t('categories.addSuggestion', { name })}
             emoji={emoji}
-            onPress={() => void attempt(gestures.once(() => categories.add({ name, emoji })))}
+            onPress={() => void runAction(gestures.once(() => categories.add({ name, emoji })))}
           />
         ))}
       </Settles>

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { useAttempt, type WordedRefusal } from '../../hooks/data/useRunAction';
+import { useRunAction, type WordedRefusal } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { FormActionsContext, REFUSED, type FormActions } from './formActions';
 import { FormScreen } from './FormScreen';
@@ -36,7 +36,7 @@ export function Form<Fields extends FieldValues, Values>({
   isAbandoned = false,
   children,
 }: Props<Fields, Values>): ReactElement {
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const isTaken = useRef(false);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
@@ -52,10 +52,10 @@ export function Form<Fields extends FieldValues, Values>({
     void handleSubmit(async (values) => {
       if (isTaken.current) return;
       isTaken.current = true;
-      isTaken.current = await attempt(save(values), showBesideField);
+      isTaken.current = await runAction(save(values), showBesideField);
       setIsSaved(isTaken.current);
     })();
-  }, [attempt, handleSubmit, refusalFields, save, setError]);
+  }, [runAction, handleSubmit, refusalFields, save, setError]);
   const actions = useMemo(
     (): FormActions => ({ submit, focus: (name) => setFocus(name as Path<Fields>) }),
     [submit, setFocus]

@@ -4,7 +4,7 @@ import { monthOf } from '../../domain/history/months';
 import { findDecided } from '../../domain/history/search';
 import type { DecidedUrge, Decision } from '../../domain/urges/urges';
 import { t } from '../../i18n';
-import { useLibrary } from '../../hooks/data/useAppState';
+import { useRecords } from '../../hooks/data/useAppState';
 import { usePages } from '../../hooks/data/usePages';
 import { useReadyToSearch } from './useReadyToSearch';
 
@@ -32,8 +32,8 @@ export function useHistoryRows(
   search: string,
   only: Decision | null
 ): { rows: HistoryRow[]; showMore?: () => void } {
-  const decided = useLibrary((state) => (state.isWhole ? state.ledger.decided : NONE));
-  const categories = useLibrary((state) => state.categoryByMember);
+  const decided = useRecords((state) => (state.isLoaded ? state.urgeIndex.decided : NONE));
+  const categories = useRecords((state) => state.categoryByMember);
   const [limit, showMore] = usePages(URGES_PER_PAGE, `${only} ${search}`);
   useReadyToSearch(decided);
   return useMemo(() => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useAllows, useBackup, useLibrary } from '../../hooks/data/useAppState';
+import { useAllows, useBackup, useRecords } from '../../hooks/data/useAppState';
 import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
@@ -24,7 +24,7 @@ function ReturningUserLink(): ReactElement {
 }
 
 export function EmptyHome(): ReactElement {
-  const isNew = useLibrary((state) => state.totals.urges === 0);
+  const isNew = useRecords((state) => state.totals.urges === 0);
   const isSignedOut = useBackup((state) => state.account === null);
   return (
     <EmptyState

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { levelProgress } from '../../domain/progress/levels';
-import { useLibrary } from '../../hooks/data/useAppState';
+import { useRecords } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -14,7 +14,7 @@ import { KeptTotal } from './KeptTotal';
 
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
-  const level = useLibrary((state) => levelProgress(state.totals.xp).level);
+  const level = useRecords((state) => levelProgress(state.totals.xp).level);
   return (
     <View className="pb-sm">
       <TabTitle

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useBackup } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { useDamageNotice } from './useDamageNotice';
 import { t } from '../../i18n';
 import { BackupNotices } from '../backup/BackupNotices';
@@ -10,7 +10,7 @@ import { SyncProgress } from '../backup/SyncProgress';
 import { Banner } from '../ui/Banner';
 
 export function HomeNotices(): ReactElement {
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const [hasDamage, acknowledgeDamage] = useDamageNotice();
   const needsSignIn = useBackup((state) => state.needsSignIn);
   return (
@@ -19,7 +19,7 @@ export function HomeNotices(): ReactElement {
         <Banner
           isError
           text={t('storage.damaged')}
-          onDismiss={() => void attempt(acknowledgeDamage())}
+          onDismiss={() => void runAction(acknowledgeDamage())}
         />
       )}
       {needsSignIn && <SignInAgain />}

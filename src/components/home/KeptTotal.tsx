@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { amountIn, type Money } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
-import { useLibrary, useSetting } from '../../hooks/data/useAppState';
+import { useRecords, useSetting } from '../../hooks/data/useAppState';
 import { useCountUp } from './useCountUp';
 import { t } from '../../i18n';
 import { BigFigure } from '../ui/BigFigure';
@@ -32,7 +32,7 @@ function RisingAmount({ minor, currency }: Money): ReactElement {
 }
 
 export function KeptTotal(): ReactElement {
-  const { kept, xp } = useLibrary((state) => state.totals);
+  const { kept, xp } = useRecords((state) => state.totals);
   const currency = useSetting('currency');
   return (
     <Card className="gap-md">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useLibrary } from '../../hooks/data/useAppState';
+import { useRecords } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
 import { EmptyState } from '../ui/EmptyState';
 import { HeaderBar } from './HeaderBar';
@@ -11,10 +11,10 @@ import { ScrollBody } from './ScrollBody';
 
 /** For a link to a record that is not there, or not read yet. */
 export function GoneScreen({ subject }: { subject: 'urge' | 'category' }): ReactElement {
-  const isWhole = useLibrary((state) => state.isWhole);
+  const isLoaded = useRecords((state) => state.isLoaded);
   return (
     <Screen header={<HeaderBar title={t(`${subject}.title`)} />}>
-      {isWhole ? (
+      {isLoaded ? (
         <ScrollBody>
           <EmptyState glyph={SearchIcon} title={t(`${subject}.gone`)} help={t('urge.goneHelp')} />
         </ScrollBody>

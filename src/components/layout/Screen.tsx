@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
-import { useLibrary } from '../../hooks/data/useAppState';
+import { useRecords } from '../../hooks/data/useAppState';
 import { useScreenProblem } from '../../hooks/data/useScreenProblem';
 import { t } from '../../i18n';
 import { Banner } from '../ui/Banner';
@@ -21,7 +21,7 @@ interface Props {
 /** One centred column inside the safe area, with anything that went wrong shown at its foot. */
 export function Screen({ header, footer, children }: Props): ReactElement {
   const problem = useScreenProblem();
-  const isUnsaved = useLibrary((state) => state.status.unsaved);
+  const isUnsaved = useRecords((state) => state.status.unsaved);
   return (
     <SafeAreaView edges={header ? ALL_EDGES : ABOVE_TAB_BAR} style={FILL}>
       <View role="main" className="w-full max-w-column flex-1 self-center">

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '../../hooks/data/useApp';
-import { useLibrary } from '../../hooks/data/useAppState';
+import { useRecords } from '../../hooks/data/useAppState';
 import { useLeavePageWarning } from '../../hooks/platform/useLeavePageWarning';
 import { t } from '../../i18n';
 import { TroubleScreen } from './TroubleScreen';
@@ -10,8 +10,8 @@ import { TroubleScreen } from './TroubleScreen';
 /** Shows the app only once its records are open, so empty state is never mistaken for them. */
 export function StorageGate({ children }: { children: ReactNode }): ReactElement {
   const app = useApp();
-  const phase = useLibrary((state) => state.status.phase);
-  useLeavePageWarning(useLibrary((state) => state.status.unsaved));
+  const phase = useRecords((state) => state.status.phase);
+  useLeavePageWarning(useRecords((state) => state.status.unsaved));
 
   useEffect(() => {
     void app.start();

@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 
 import { useAddCategory } from '../../hooks/data/useAddCategory';
-import { useCategory, useLibrary } from '../../hooks/data/useAppState';
+import { useCategory, useRecords } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Field } from '../ui/Field';
@@ -17,7 +17,7 @@ export const CategoryChoice = memo(function CategoryChoice({
   value,
   onChange,
 }: Props): ReactElement {
-  const categories = useLibrary((state) => state.categories);
+  const categories = useRecords((state) => state.categories);
   const chosen = useCategory(value);
   const addCategory = useAddCategory();
   const knownBeforeAdding = useRef<Set<string> | null>(null);

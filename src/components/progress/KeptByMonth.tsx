@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { keptByMonth } from '../../domain/history/months';
 import { amountIn } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
-import { useLibrary, useSetting } from '../../hooks/data/useAppState';
+import { useRecords, useSetting } from '../../hooks/data/useAppState';
 import { usePages } from '../../hooks/data/usePages';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
@@ -18,7 +18,7 @@ const MONTHS_PER_PAGE = 6;
 export function KeptByMonth(): ReactElement {
   const formats = useFormats();
   const currency = useSetting('currency');
-  const decided = useLibrary((state) => state.ledger.decided);
+  const decided = useRecords((state) => state.urgeIndex.decided);
   const [limit, showMore] = usePages(MONTHS_PER_PAGE);
   // One more than is shown, to know whether there are earlier ones.
   const months = useMemo(() => keptByMonth(decided, limit + 1), [decided, limit]);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { levelProgress } from '../../domain/progress/levels';
 import { useFormats } from '../../hooks/data/useApp';
-import { useLibrary } from '../../hooks/data/useAppState';
+import { useRecords } from '../../hooks/data/useAppState';
 import { useBestStreak } from './useBestStreak';
 import { t } from '../../i18n';
 import { BigFigure } from '../ui/BigFigure';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 
 export function ProgressStats(): ReactElement {
   const formats = useFormats();
-  const { xp, beaten } = useLibrary((state) => state.totals);
+  const { xp, beaten } = useRecords((state) => state.totals);
   const bestDays = useBestStreak();
   return (
     <View className="gap-sm">

@@ -7,7 +7,7 @@ import { ensure } from '../../domain/refusal';
 import { daysBefore } from '../../domain/categories/streaks';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useSetting } from '../../hooks/data/useAppState';
-import { useCategoryBook } from '../../hooks/data/useCategoryUrges';
+import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { PurchaseDayField } from './PurchaseDayField';
@@ -18,7 +18,7 @@ const REFUSAL_FIELDS = { boughtBeforeParked: 'daysAgo' } as const;
 export function PurchaseForm({ category }: { category: CategoryGroup }): ReactElement {
   const { urges, decisions, clock } = useApp();
   const { decimalMark } = useFormats();
-  const { waiting } = useCategoryBook(category);
+  const { waiting } = useCategoryUrges(category);
   const [currency] = useState(useSetting('currency'));
   const schema = useMemo(
     () => purchaseFormSchema({ currency, decimalMark }),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useAllows, useBackup } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
 import { openAccountPage } from '../../services/sync/account/openAccountPage';
@@ -17,7 +17,7 @@ import { SyncStatus } from './SyncStatus';
 
 export function BackupSection(): ReactElement {
   const { backup } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const signIn = useSignIn();
   const canBackUp = useAllows({ to: 'backUp' });
   const isSignedIn = useBackup((state) => state.account !== null);
@@ -46,14 +46,14 @@ export function BackupSection(): ReactElement {
           <Row
             label={t('backup.manage')}
             help={t('backup.manageHelp')}
-            onPress={() => void attempt(openAccountPage())}
+            onPress={() => void runAction(openAccountPage())}
           />
         )}
         {isSignedIn && (
           <Row
             label={t('backup.signOut')}
             help={t('backup.signOutHelp')}
-            onPress={() => void attempt(backup.signOut())}
+            onPress={() => void runAction(backup.signOut())}
           />
         )}
       </Section>

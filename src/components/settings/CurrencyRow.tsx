@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CURRENCIES } from '../../../shared/currencies';
 import { useApp } from '../../hooks/data/useApp';
 import { useSetting } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -16,7 +16,7 @@ import { Row } from './Row';
 
 export function CurrencyRow(): ReactElement {
   const { changeSettings } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const chosen = useSetting('currency');
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
@@ -33,7 +33,7 @@ export function CurrencyRow(): ReactElement {
                 aria-checked={currency === chosen}
                 aria-label={`${currency}, ${t(`currencies.${currency}`)}`}
                 className={`flex-row items-center gap-sm rounded-button px-sm ${currency === chosen ? 'bg-wash' : ''}`}
-                onPress={() => void attempt(changeSettings({ currency })).then(close)}>
+                onPress={() => void runAction(changeSettings({ currency })).then(close)}>
                 <Text variant="strong" className="w-[3rem]">
                   {currency}
                 </Text>

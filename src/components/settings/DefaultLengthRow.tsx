@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { isCoolHours } from '../../../shared/limits';
 import { useApp } from '../../hooks/data/useApp';
 import { useAllows, useSetting } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
 import { Button } from '../ui/Button';
@@ -16,7 +16,7 @@ import { Row } from './Row';
 export function DefaultLengthRow(): ReactElement {
   const { changeSettings } = useApp();
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const canChoose = useAllows({ to: 'chooseLength' });
   const defaultCoolHours = useSetting('defaultCoolHours');
   const [draft, setDraft] = useState<number | null>(null);
@@ -40,7 +40,7 @@ export function DefaultLengthRow(): ReactElement {
             label={t('common.save')}
             onPress={() =>
               isCoolHours(draft) &&
-              void attempt(changeSettings({ defaultCoolHours: draft })).then(close)
+              void runAction(changeSettings({ defaultCoolHours: draft })).then(close)
             }
           />
         </Dialog>

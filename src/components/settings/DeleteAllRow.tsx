@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -13,7 +13,7 @@ import { Row } from './Row';
 function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
   const { deleteAllData } = useApp();
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const isSignedIn = useBackup((state) => state.account !== null);
   const [typed, setTyped] = useState('');
   const [wasTried, setWasTried] = useState(false);
@@ -24,7 +24,7 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
     setWasTried(true);
     if (!matches || isWorking) return;
     setIsWorking(true);
-    const isDeleted = await attempt(deleteAllData());
+    const isDeleted = await runAction(deleteAllData());
     onClose();
     if (isDeleted) navigation.navigate('Tabs', { screen: 'Home' });
   }

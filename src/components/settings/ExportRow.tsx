@@ -2,18 +2,18 @@ import { useState, type ReactElement } from 'react';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useAllows } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Row } from './Row';
 
 export function ExportRow(): ReactElement {
   const { exportCsv } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const [isWorking, setIsWorking] = useState(false);
 
   async function run(): Promise<void> {
     setIsWorking(true);
-    await attempt(exportCsv());
+    await runAction(exportCsv());
     setIsWorking(false);
   }
 

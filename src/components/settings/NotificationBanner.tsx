@@ -3,14 +3,14 @@ import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../hooks/data/useApp';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 export function NotificationBanner(): ReactElement | null {
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const { store } = useApp().reminders;
   const isDenied = useStore(store, (state) => state.permission === 'denied');
   const failed = useStore(store, (state) => state.failed);
@@ -25,7 +25,7 @@ export function NotificationBanner(): ReactElement | null {
         <Button
           kind="secondary"
           label={t('settings.openSystemSettings')}
-          onPress={() => void attempt(Linking.openSettings())}
+          onPress={() => void runAction(Linking.openSettings())}
         />
       )}
     </Banner>

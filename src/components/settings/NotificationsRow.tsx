@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useSetting } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 /** The whole row is the switch, since a platform switch alone is too small a target. */
 export function NotificationsRow(): ReactElement {
   const { changeSettings, reminders } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const isOn = useSetting('notificationsOn');
   const help = t(
     Platform.OS === 'web' ? 'settings.notificationsHelpWeb' : 'settings.notificationsHelp'
@@ -22,7 +22,7 @@ export function NotificationsRow(): ReactElement {
       aria-checked={isOn}
       className="flex-row flex-wrap items-center gap-xs rounded-card px-md py-[12px]"
       onPress={() =>
-        void attempt(changeSettings({ notificationsOn: !isOn }).then(reminders.askPermission))
+        void runAction(changeSettings({ notificationsOn: !isOn }).then(reminders.askPermission))
       }>
       <Text className="grow">{t('settings.notifications')}</Text>
       <View

@@ -5,7 +5,7 @@ import { paletteFor } from '../../../shared/palette';
 import { THEME_IDS, type ThemeId } from '../../../shared/records';
 import { useApp } from '../../hooks/data/useApp';
 import { useAllows, useSetting } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { useColorMode } from '../../theme/ThemeScope';
 import { Icon } from '../ui/Icon';
@@ -20,7 +20,7 @@ interface SwatchProps {
 
 const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactElement {
   const { changeSettings } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const isLocked = !useAllows({ to: 'useTheme', themeId });
   const { accent } = paletteFor(themeId, useColorMode());
   const name = t(`themes.${themeId}`);
@@ -30,7 +30,7 @@ const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactEl
       aria-checked={selected}
       aria-label={isLocked ? `${name}, ${t('settings.locked')}` : name}
       className="w-1/5 items-center justify-center rounded-button"
-      onPress={() => void attempt(changeSettings({ themeId }))}>
+      onPress={() => void runAction(changeSettings({ themeId }))}>
       <View
         className="h-[40px] w-[40px] items-center justify-center rounded-pill"
         style={{ backgroundColor: accent }}>

@@ -7,7 +7,7 @@ import type { CategoryGroup } from '../../domain/categories/categories';
 import { amountIn } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { useSetting } from '../../hooks/data/useAppState';
-import { useCategoryBook } from '../../hooks/data/useCategoryUrges';
+import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
 import { useStreak } from '../../hooks/data/useStreak';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
@@ -28,7 +28,7 @@ export function CategoryOverview({ category, hasPast }: Props): ReactElement | n
   const navigation = useNavigation();
   const formats = useFormats();
   const currency = useSetting('currency');
-  const { tally, decided, purchaseTimes } = useCategoryBook(category);
+  const { tally, decided, purchaseTimes } = useCategoryUrges(category);
   const streak = useStreak(category);
   const { id } = category;
   if (!streak) return null;

@@ -5,7 +5,7 @@ import { priceOf } from '../../domain/money/amounts';
 import { canUndo, type DecidedUrge } from '../../domain/urges/urges';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useCategory } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
@@ -19,7 +19,7 @@ import { OpenUrge } from './OpenUrge';
 
 function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
   const { decisions } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   return (
     <Settles className="w-full">
       <Button
@@ -28,7 +28,7 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
         label={t('decide.undo')}
         about={urge.name}
 
-        onPress={() => void attempt(decisions.undo(urge))}
+        onPress={() => void runAction(decisions.undo(urge))}
       />
     </Settles>
   );

@@ -6,7 +6,7 @@ import { priceOf } from '../../domain/money/amounts';
 import { isDecided } from '../../domain/urges/urges';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useCategory } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
@@ -30,12 +30,12 @@ interface Props {
 
 export function DeleteUrgeDialog({ urge, onClose, onDeleted }: Props): ReactElement {
   const { urges } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   return (
     <ConfirmDialog
       title={t('deleteUrge.title', { name: urge.name })}
       body={useDeletingEffect(urge)}
-      onConfirm={() => void attempt(urges.remove(urge).then(onDeleted))}
+      onConfirm={() => void runAction(urges.remove(urge).then(onDeleted))}
       onClose={onClose}
     />
   );

@@ -3,8 +3,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
 import { useApp, useFormats } from '../../hooks/data/useApp';
-import { useLibrary } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRecords } from '../../hooks/data/useAppState';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { useBuyingEffect } from './useBuyingEffect';
 import { t } from '../../i18n';
 import { Card } from '../ui/Card';
@@ -21,7 +21,7 @@ function FadesOnceDecided({
   urgeId: string;
   children: ReactNode;
 }): ReactElement {
-  const isLeaving = useLibrary((state) => state.urges.get(urgeId)?.decidedAt !== null);
+  const isLeaving = useRecords((state) => state.urges.get(urgeId)?.decidedAt !== null);
   return (
     <Card
       flush
@@ -37,7 +37,7 @@ function FadesOnceDecided({
 export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): ReactElement {
   const { decisions } = useApp();
   const formats = useFormats();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   return (
     <FadesOnceDecided urgeId={urge.id}>
       <OpenUrge urge={urge} state={t('urge.status.ready')}>
@@ -50,7 +50,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           label={t('decide.letGo')}
           about={urge.name}
           effect={t('decide.keeps', { amount: formats.money(priceOf(urge)) })}
-          onPress={() => void attempt(decisions.decide(urge, 'kept'))}
+          onPress={() => void runAction(decisions.decide(urge, 'kept'))}
         />
         <Choice
           className="shrink grow basis-[7rem]"
@@ -58,7 +58,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           label={t('decide.buy')}
           about={urge.name}
           effect={useBuyingEffect(urge)}
-          onPress={() => void attempt(decisions.decide(urge, 'bought'))}
+          onPress={() => void runAction(decisions.decide(urge, 'bought'))}
         />
       </Settles>
     </FadesOnceDecided>

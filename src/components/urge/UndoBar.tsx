@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useApp } from '../../hooks/data/useApp';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { useOutcomeWords } from './useOutcomeWords';
 import { useRecentDecision } from '../../hooks/data/useRecentDecision';
 import { useWaitingUrges } from '../../hooks/data/useWaitingUrges';
@@ -68,7 +68,7 @@ function Message({ recent }: { recent: RecentDecision }): ReactElement {
 
 function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
   const { decisions } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   return (
     <View
       testID="undo-bar"
@@ -84,7 +84,7 @@ function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
               kind="link"
               label={t('decide.undo')}
 
-              onPress={() => void attempt(decisions.undo(recent.urge))}
+              onPress={() => void runAction(decisions.undo(recent.urge))}
             />
           </Settles>
         </View>

@@ -8,7 +8,7 @@ import { wasNeverParked } from '../../domain/urges/purchases';
 import { canUndo, endOfNextWait, type Decision } from '../../domain/urges/urges';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useSetting } from '../../hooks/data/useAppState';
-import { useAttempt } from '../../hooks/data/useRunAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
 import { useBuyingEffect } from './useBuyingEffect';
 import { useClose } from '../../hooks/platform/useClose';
 import { useNow } from '../../hooks/time/useNow';
@@ -18,7 +18,7 @@ import { Choice } from './Choice';
 function WaitAgainChoice({ urge }: { urge: Urge }): ReactElement {
   const { decisions } = useApp();
   const formats = useFormats();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const defaultCoolHours = useSetting('defaultCoolHours');
   const time = useNow((now) => formats.time(endOfNextWait(urge, defaultCoolHours, now), 'moment'));
   return (
@@ -27,14 +27,14 @@ function WaitAgainChoice({ urge }: { urge: Urge }): ReactElement {
       kind="secondary"
       label={t('decide.waitAgain')}
       effect={t('decide.waitsUntil', { time })}
-      onPress={() => void attempt(decisions.waitAgain(urge))}
+      onPress={() => void runAction(decisions.waitAgain(urge))}
     />
   );
 }
 
 function UndoChoice({ urge }: { urge: Urge }): ReactElement | null {
   const { decisions } = useApp();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const close = useClose();
   const isRemoved = wasNeverParked(urge);
   if (!useNow((now) => canUndo(urge, now))) return null;
@@ -43,7 +43,7 @@ function UndoChoice({ urge }: { urge: Urge }): ReactElement | null {
       kind="secondary"
       label={t('decide.undo')}
       effect={t(isRemoved ? 'decide.undoRemoves' : 'decide.undoReopens')}
-      onPress={() => void attempt(decisions.undo(urge).then(() => isRemoved && close()))}
+      onPress={() => void runAction(decisions.undo(urge).then(() => isRemoved && close()))}
     />
   );
 }
@@ -51,11 +51,11 @@ function UndoChoice({ urge }: { urge: Urge }): ReactElement | null {
 export function UrgeChoices({ urge, status }: { urge: Urge; status: UrgeStatus }): ReactElement {
   const { decisions } = useApp();
   const formats = useFormats();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const close = useClose();
   const buyingEffect = useBuyingEffect(urge);
   const decide = (decision: Decision): void =>
-    void attempt(decisions.decide(urge, decision, { offersNext: true }).then(close));
+    void runAction(decisions.decide(urge, decision, { offersNext: true }).then(close));
 
   if (status === 'kept' || status === 'bought') return <UndoChoice urge={urge} />;
   return (

@@ -5,7 +5,7 @@ import { addTally, EMPTY_TALLY, subtractTally, tallyOf, type Tally } from '../pr
 import { isDecided, type DecidedUrge } from '../urges/urges';
 
 /** A set of urges, kept sorted and summed so that no screen has to walk them all. */
-export interface Book {
+export interface SortedUrges {
   /** Soonest end first. */
   waiting: readonly Urge[];
   /** Oldest decision first. */
@@ -13,18 +13,18 @@ export interface Book {
   tally: Tally;
 }
 
-export interface CategoryBook extends Book {
+export interface CategoryUrges extends SortedUrges {
   /** When each bought urge was decided, oldest first. */
   purchaseTimes: readonly number[];
 }
 
-export interface Ledger extends Book {
-  byCategory: ReadonlyMap<string, CategoryBook>;
+export interface UrgeIndex extends SortedUrges {
+  byCategory: ReadonlyMap<string, CategoryUrges>;
 }
 
-const EMPTY_BOOK: Book = { waiting: [], decided: [], tally: EMPTY_TALLY };
-const EMPTY_CATEGORY_BOOK: CategoryBook = { ...EMPTY_BOOK, purchaseTimes: [] };
-export const EMPTY_LEDGER: Ledger = { ...EMPTY_BOOK, byCategory: new Map() };
+const NO_URGES: SortedUrges = { waiting: [], decided: [], tally: EMPTY_TALLY };
+const NO_CATEGORY_URGES: CategoryUrges = { ...NO_URGES, purchaseTimes: [] };
+export const EMPTY_URGE_INDEX: UrgeIndex = { ...NO_URGES, byCategory: new Map() };
 
 /** An edit removes the old version of an urge and adds the new one. */
 export interface UrgeChanges {
@@ -40,16 +40,21 @@ const ascending: Order<number> = (left, right) => left - right;
 
 const isWaiting = (urge: Urge): boolean => !isDecided(urge);
 
-function updateBook(book: Book, { removed, added }: UrgeChanges): Book {
+function updateSortedUrges(sorted: SortedUrges, { removed, added }: UrgeChanges): SortedUrges {
   return {
-    waiting: updateSorted(book.waiting, removed.filter(isWaiting), added.filter(isWaiting), byEnd),
+    waiting: updateSorted(
+      sorted.waiting,
+      removed.filter(isWaiting),
+      added.filter(isWaiting),
+      byEnd
+    ),
     decided: updateSorted(
-      book.decided,
+      sorted.decided,
       removed.filter(isDecided),
       added.filter(isDecided),
       byDecision
     ),
-    tally: addTally(subtractTally(book.tally, tallyOf(removed)), tallyOf(added)),
+    tally: addTally(subtractTally(sorted.tally, tallyOf(removed)), tallyOf(added)),
   };
 }
 
@@ -59,12 +64,12 @@ function purchaseTimesOf(urges: readonly Urge[]): number[] {
     .map((urge) => toMillis(urge.decidedAt));
 }
 
-function updateCategoryBook(book: CategoryBook, changes: UrgeChanges): CategoryBook {
-  const updated = updateBook(book, changes);
+function updateCategoryUrges(sorted: CategoryUrges, changes: UrgeChanges): CategoryUrges {
+  const updated = updateSortedUrges(sorted, changes);
   // Two purchases can share a time, so one cannot be removed by its value.
   const purchaseTimes = changes.removed.some((urge) => urge.status === 'bought')
     ? purchaseTimesOf(updated.decided)
-    : updateSorted(book.purchaseTimes, [], purchaseTimesOf(changes.added), ascending);
+    : updateSorted(sorted.purchaseTimes, [], purchaseTimesOf(changes.added), ascending);
   return { ...updated, purchaseTimes };
 }
 
@@ -81,26 +86,29 @@ function splitByCategory(changes: UrgeChanges): Map<string, UrgeChanges> {
   return split;
 }
 
-export function updateLedger(ledger: Ledger, changes: UrgeChanges): Ledger {
-  if (changes.removed.length === 0 && changes.added.length === 0) return ledger;
-  const byCategory = new Map(ledger.byCategory);
+export function updateUrgeIndex(urgeIndex: UrgeIndex, changes: UrgeChanges): UrgeIndex {
+  if (changes.removed.length === 0 && changes.added.length === 0) return urgeIndex;
+  const byCategory = new Map(urgeIndex.byCategory);
   for (const [id, share] of splitByCategory(changes)) {
-    byCategory.set(id, updateCategoryBook(byCategory.get(id) ?? EMPTY_CATEGORY_BOOK, share));
+    byCategory.set(id, updateCategoryUrges(byCategory.get(id) ?? NO_CATEGORY_URGES, share));
   }
-  return { ...updateBook(ledger, changes), byCategory };
+  return { ...updateSortedUrges(urgeIndex, changes), byCategory };
 }
 
-export function booksOf(ledger: Ledger, categoryIds: readonly string[]): CategoryBook[] {
-  return categoryIds.flatMap((id) => ledger.byCategory.get(id) ?? []);
+export function urgesOfEachCategory(
+  urgeIndex: UrgeIndex,
+  categoryIds: readonly string[]
+): CategoryUrges[] {
+  return categoryIds.flatMap((id) => urgeIndex.byCategory.get(id) ?? []);
 }
 
-export function mergeBooks([
-  first = EMPTY_CATEGORY_BOOK,
+export function mergeCategoryUrges([
+  first = NO_CATEGORY_URGES,
   ...others
-]: readonly CategoryBook[]): CategoryBook {
+]: readonly CategoryUrges[]): CategoryUrges {
   return others.reduce(
-    (book, other) =>
-      updateCategoryBook(book, { removed: [], added: [...other.waiting, ...other.decided] }),
+    (sorted, other) =>
+      updateCategoryUrges(sorted, { removed: [], added: [...other.waiting, ...other.decided] }),
     first
   );
 }
@@ -112,7 +120,10 @@ export function mergeTimes([
   return updateSorted(first, [], others.flat(), ascending);
 }
 
-/** The urges of several categories as one book. */
-export function bookOf(ledger: Ledger, categoryIds: readonly string[]): CategoryBook {
-  return mergeBooks(booksOf(ledger, categoryIds));
+/** The urges of several categories as one set. */
+export function urgesInCategories(
+  urgeIndex: UrgeIndex,
+  categoryIds: readonly string[]
+): CategoryUrges {
+  return mergeCategoryUrges(urgesOfEachCategory(urgeIndex, categoryIds));
 }

@@ -2,10 +2,16 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CategoryGroup } from '../../domain/categories/categories';
-import { booksOf, mergeBooks, type CategoryBook } from '../../domain/history/urgeIndex';
-import { useLibrary } from './useAppState';
+import {
+  urgesOfEachCategory,
+  mergeCategoryUrges,
+  type CategoryUrges,
+} from '../../domain/history/urgeIndex';
+import { useRecords } from './useAppState';
 
-export function useCategoryBook(category: CategoryGroup | undefined): CategoryBook {
-  const books = useLibrary(useShallow((state) => booksOf(state.ledger, category?.memberIds ?? [])));
-  return useMemo(() => mergeBooks(books), [books]);
+export function useCategoryUrges(category: CategoryGroup | undefined): CategoryUrges {
+  const sortedSets = useRecords(
+    useShallow((state) => urgesOfEachCategory(state.urgeIndex, category?.memberIds ?? []))
+  );
+  return useMemo(() => mergeCategoryUrges(sortedSets), [sortedSets]);
 }

@@ -9,13 +9,13 @@ import { useScreenProblem } from './useScreenProblem';
 export type WordedRefusal = Exclude<RefusalReason, 'needsPro'>;
 
 /** `showElsewhere` may show a refusal itself, and answers whether it did. */
-type Attempt = (
+type RunAction = (
   action: Promise<unknown>,
   showElsewhere?: (reason: WordedRefusal) => boolean
 ) => Promise<boolean>;
 
 /** Waits for an action and resolves to whether it worked. If it did not, the user is told why. */
-export function useAttempt(): Attempt {
+export function useRunAction(): RunAction {
   const { show } = useScreenProblem();
   const navigation = useNavigation();
   return useCallback(

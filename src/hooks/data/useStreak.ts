@@ -3,25 +3,26 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CategoryGroup } from '../../domain/categories/categories';
-import { booksOf, mergeTimes } from '../../domain/history/urgeIndex';
+import { urgesOfEachCategory, mergeTimes } from '../../domain/history/urgeIndex';
 import { standingOf, streakAt, type Streak } from '../../domain/categories/streaks';
-import { useLibrary } from './useAppState';
+import { useRecords } from './useAppState';
 import { useNowInSteps } from '../time/useNow';
 
 /** Undefined without a category, and for the moment after launch in which old purchases are unread. */
 export function useStreak(category: CategoryGroup | undefined): Streak | undefined {
-  const isWhole = useLibrary((state) => state.isWhole);
+  const isLoaded = useRecords((state) => state.isLoaded);
   // Only purchases, so that letting an urge go redraws no streak.
-  const purchases = useLibrary(
+  const purchases = useRecords(
     useShallow((state) =>
-      booksOf(state.ledger, state.isWhole && category ? category.memberIds : []).map(
-        (book) => book.purchaseTimes
-      )
+      urgesOfEachCategory(
+        state.urgeIndex,
+        state.isLoaded && category ? category.memberIds : []
+      ).map((sorted) => sorted.purchaseTimes)
     )
   );
   const standing = useMemo(
-    () => (isWhole && category ? standingOf(category, mergeTimes(purchases)) : undefined),
-    [isWhole, category, purchases]
+    () => (isLoaded && category ? standingOf(category, mergeTimes(purchases)) : undefined),
+    [isLoaded, category, purchases]
   );
   const now = useNowInSteps(millisecondsInHour, standing?.since);
   return standing && streakAt(standing, now);

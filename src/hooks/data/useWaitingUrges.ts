@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Urge } from '../../../shared/records';
 import { partitionPoint } from '../../domain/history/sortedList';
 import { hasTimeLeft } from '../../domain/urges/urges';
-import { useLibrary } from './useAppState';
+import { useRecords } from './useAppState';
 import { useNow } from '../time/useNow';
 
 export interface WaitingUrges {
@@ -25,5 +25,5 @@ export function useReadyAndCooling(waiting: readonly Urge[]): WaitingUrges {
 }
 
 export function useWaitingUrges(): WaitingUrges {
-  return useReadyAndCooling(useLibrary((state) => state.ledger.waiting));
+  return useReadyAndCooling(useRecords((state) => state.urgeIndex.waiting));
 }

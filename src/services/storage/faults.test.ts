@@ -24,7 +24,7 @@ function startingDisk(seed) {
 }
 
 /** The same action on a copy of the disk, with `onWrite` called before each write or removal. */
-async function attempt(step, onWrite) {
+async function runStep(step, onWrite) {
   const random = seededRandom(step.seed);
   const device = new TestDevice({ newId: random.uuid });
   device.disk = step.disk.copy();
@@ -47,7 +47,7 @@ async function reopen(device) {
   const app = (device.app = device.build());
   await app.start();
   const firstTotals = device.state.totals;
-  await app.records.whole();
+  await app.records.whenLoaded();
   expect(firstTotals).toEqual(tallyOf(liveUrges(app.records.all())));
   expect(app.records.status()).toMatchObject({ phase: 'open', damage: [] });
   const content = contentOf(device);
@@ -57,7 +57,7 @@ async function reopen(device) {
 
 async function stopAt(step, failing, { before, after }) {
   let shown;
-  const { device } = await attempt(step, (write, running, stop) => {
+  const { device } = await runStep(step, (write, running, stop) => {
     if (write !== failing) return;
     shown = running.state;
     running.disk.cutPower();
@@ -74,7 +74,7 @@ async function stopAt(step, failing, { before, after }) {
 }
 
 async function failFrom(step, failing, { before, after }) {
-  const { device } = await attempt(step, (write) => {
+  const { device } = await runStep(step, (write) => {
     if (write >= failing) throw new Error('database or disk is full');
   });
   const { unsaved } = device.state.status;
@@ -102,7 +102,7 @@ test('stopping or failing at any write leaves each action wholly there or wholly
         seed: (seed * 1_000 + index) * 7_919,
         wipes: index === ACTIONS_PER_SEED - 1,
       };
-      const clean = await attempt(step, () => undefined);
+      const clean = await runStep(step, () => undefined);
       const after = await reopen(clean.device);
       for (let failing = 0; failing < clean.writes; failing += 1) {
         await stopAt(step, failing, { before, after });

@@ -28,7 +28,7 @@ export interface Records {
   close(): void;
   status(): RecordsStatus;
   /** Resolves once every record is in memory, and rejects if they cannot be read. */
-  whole(): Promise<void>;
+  whenLoaded(): Promise<void>;
 
   /** Sees a `write` at once, even before it is saved. */
   get(id: string): Entry | undefined;

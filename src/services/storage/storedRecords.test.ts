@@ -19,7 +19,7 @@ describe('cost', () => {
     const { urges, categories, records } = device.app;
     expect(device.disk.log).toEqual([]);
 
-    const kept = await urges.decide(device.state.ledger.waiting[0], 'kept');
+    const kept = await urges.decide(device.state.urgeIndex.waiting[0], 'kept');
     expect(device.disk.log).toHaveLength(1);
     const changes = [
       () => urges.undo(kept),
@@ -135,7 +135,7 @@ describe('damage', () => {
       rewrite('records/urge/0', (text) => text.replace('"USD"', '"XXX"'))(unlaunched);
       unlaunched.disk.limits.totalBytes = unlaunched.disk.usedBytes;
     });
-    await device.app.urges.remove(device.state.ledger.waiting[0]);
+    await device.app.urges.remove(device.state.urgeIndex.waiting[0]);
     expect(device.disk.values.get('records/urge/0')).toContain('"XXX"');
     expect(device.state.status.unsaved).toBe(true);
   });
@@ -186,8 +186,8 @@ describe('data that cannot be opened', () => {
 
       device.disk.fault = () => undefined;
       await device.app.start();
-      await device.app.records.whole();
-      expect(device.state).toMatchObject({ isWhole: true, totals: { urges: 500 } });
+      await device.app.records.whenLoaded();
+      expect(device.state).toMatchObject({ isLoaded: true, totals: { urges: 500 } });
     }
   );
 
@@ -218,10 +218,10 @@ describe('two tabs', () => {
     const device = await launchWith(contents);
     const other = device.build();
     await other.start();
-    await other.records.whole();
+    await other.records.whenLoaded();
     const inStep = async () => {
       for (const { records } of [device.app, other]) await records.catchUp();
-      const seen = other.library.getState().totals;
+      const seen = other.recordsStore.getState().totals;
       other.stop();
       expect(device.state.totals).toEqual(seen);
       await device.launch();

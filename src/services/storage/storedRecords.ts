@@ -34,7 +34,7 @@ export class StoredRecords extends RecordsInMemory implements Records {
     this.stopWatching = undefined;
   }
 
-  async whole(): Promise<void> {
+  async whenLoaded(): Promise<void> {
     await this.reading;
     this.ensureOpen();
   }
@@ -84,7 +84,7 @@ export class StoredRecords extends RecordsInMemory implements Records {
   }
 
   async erase({ settings, documents, ...terms }: EraseRequest): Promise<void> {
-    await this.whole();
+    await this.whenLoaded();
     await this.locked(async (keys) => {
       const survivors: StoredEntry[] = Object.entries(documents).map(([name, value]) =>
         documentEntry(name, value)

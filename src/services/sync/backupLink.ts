@@ -2,7 +2,7 @@ import type { Settings } from '../../../shared/records';
 import type { Clock } from '../device/clock';
 import type { Records } from '../storage/records';
 import type { SignInPurpose } from './savedBackupState';
-import type { Notebook } from './backupStorage';
+import type { BackupStorage } from './backupStorage';
 
 export type SignInOutcome = 'signedIn' | 'asking' | 'cancelled' | 'needsPro' | 'failed';
 export type AccountAnswer = 'add' | 'replace' | 'cancel';
@@ -21,7 +21,7 @@ export interface Activity {
 
 export interface EngineNeeds {
   records: Records;
-  notebook: Notebook;
+  backupStorage: BackupStorage;
   clock: Clock;
   firstSettings: Settings;
   mayBackUp(): boolean;

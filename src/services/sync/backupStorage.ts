@@ -3,48 +3,48 @@ import { createTokenVault, type TokenVault } from './account/tokenVault';
 import type { Secrets } from '../device/secrets';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { EraseRequest, Records } from '../storage/records';
-import { BLANK_NOTES, type BackupNotes } from './savedBackupState';
+import { BLANK_STATE, type SavedBackupState } from './savedBackupState';
 
 const DOCUMENT = 'backup';
 
-type Revision = (notes: BackupNotes) => Partial<BackupNotes>;
+type Revision = (saved: SavedBackupState) => Partial<SavedBackupState>;
 
 /** Backup's notes and tokens, shared by every tab. */
-export interface Notebook {
+export interface BackupStorage {
   tokens: TokenVault;
   /** As last heard. Inside `hold`, as stored. */
-  read(): BackupNotes;
+  read(): SavedBackupState;
   /** True until the first sign-in on this install. */
   isBlank(): boolean;
   /** Rejects if the change is not saved. */
   revise(revision: Revision): Promise<void>;
   /** Erases records and replaces the notes, as one step. Blank notes stay blank. */
-  erase(terms: Pick<EraseRequest, 'at' | 'leaves'>, notes: BackupNotes): Promise<void>;
+  erase(terms: Pick<EraseRequest, 'at' | 'leaves'>, saved: SavedBackupState): Promise<void>;
   /** Runs `work` while no tab can change era. It must never wait for the network. */
-  hold<Result>(work: (notes: BackupNotes) => Promise<Result> | Result): Promise<Result>;
+  hold<Result>(work: (saved: SavedBackupState) => Promise<Result> | Result): Promise<Result>;
   /** Runs `work` while no other tab syncs. */
   syncAlone(work: () => Promise<void>): Promise<void>;
 }
 
-interface NotebookParts {
+interface BackupStorageParts {
   records: Records;
   exclusive: KeyValueStore['exclusive'];
   secrets: Secrets;
   firstSettings: Settings;
 }
 
-function notesIn(stored: unknown): BackupNotes {
-  return { ...BLANK_NOTES, ...(stored as Partial<BackupNotes> | undefined) };
+function stateIn(stored: unknown): SavedBackupState {
+  return { ...BLANK_STATE, ...(stored as Partial<SavedBackupState> | undefined) };
 }
 
-function revised(stored: unknown, revision: Revision): BackupNotes {
-  const notes = notesIn(stored);
-  return { ...notes, ...revision(notes) };
+function revised(stored: unknown, revision: Revision): SavedBackupState {
+  const saved = stateIn(stored);
+  return { ...saved, ...revision(saved) };
 }
 
-export function createNotebook(parts: NotebookParts): Notebook {
+export function createBackupStorage(parts: BackupStorageParts): BackupStorage {
   const { records, exclusive, secrets, firstSettings } = parts;
-  const read = (): BackupNotes => notesIn(records.readDocument(DOCUMENT));
+  const read = (): SavedBackupState => stateIn(records.readDocument(DOCUMENT));
   const isBlank = (): boolean => records.readDocument(DOCUMENT) === undefined;
 
   return {
@@ -52,11 +52,11 @@ export function createNotebook(parts: NotebookParts): Notebook {
     tokens: createTokenVault(secrets),
     isBlank,
     revise: (revision) => records.updateDocument(DOCUMENT, (stored) => revised(stored, revision)),
-    erase: (terms, notes) =>
+    erase: (terms, saved) =>
       records.erase({
         ...terms,
         settings: firstSettings,
-        documents: isBlank() ? {} : { [DOCUMENT]: notes },
+        documents: isBlank() ? {} : { [DOCUMENT]: saved },
       }),
     hold: (work) =>
       exclusive('backup-notes', async () => {

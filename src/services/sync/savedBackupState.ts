@@ -28,7 +28,7 @@ export type StoredNotice = { id: string } & (
 );
 
 /** All that backup stores on the device, apart from tokens and the queue marks on records. */
-export interface BackupNotes {
+export interface SavedBackupState {
   /** Rises at each sign-in, sign-out and wipe. An answer from an earlier era is dropped. */
   era: number;
   account: Account | null;
@@ -53,7 +53,7 @@ export interface BackupNotes {
   notices: StoredNotice[];
 }
 
-export const BLANK_NOTES: BackupNotes = {
+export const BLANK_STATE: SavedBackupState = {
   era: 0,
   account: null,
   purpose: 'backUp',
@@ -69,25 +69,25 @@ export const BLANK_NOTES: BackupNotes = {
   notices: [],
 };
 
-export function isBackingUp({ account, purpose }: BackupNotes): boolean {
+export function isBackingUp({ account, purpose }: SavedBackupState): boolean {
   return account !== null && purpose === 'backUp';
 }
 
-export function isOwner({ owner }: BackupNotes, userId: string): boolean {
+export function isOwner({ owner }: SavedBackupState, userId: string): boolean {
   return owner?.userId === userId;
 }
 
-export function wipeFor({ wipes }: BackupNotes, userId: string): QueuedWipe | undefined {
+export function wipeFor({ wipes }: SavedBackupState, userId: string): QueuedWipe | undefined {
   return wipes.find((wipe) => wipe.userId === userId);
 }
 
-export function wipesApartFrom({ wipes }: BackupNotes, userId: string): QueuedWipe[] {
+export function wipesApartFrom({ wipes }: SavedBackupState, userId: string): QueuedWipe[] {
   return wipes.filter((wipe) => wipe.userId !== userId);
 }
 
 export function withWipeKnown(
-  { knownWipe }: BackupNotes,
+  { knownWipe }: SavedBackupState,
   wipedAt: IsoTime
-): Pick<BackupNotes, 'knownWipe'> {
+): Pick<SavedBackupState, 'knownWipe'> {
   return { knownWipe: knownWipe !== null && knownWipe > wipedAt ? knownWipe : wipedAt };
 }

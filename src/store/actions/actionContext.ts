@@ -1,12 +1,12 @@
 import { MAX_RECORDS } from '../../../shared/limits';
 import { ensure } from '../../domain/refusal';
 import type { Records } from '../../services/storage/records';
-import type { Library } from '../records/recordsStore';
+import type { RecordsStore } from '../records/recordsStore';
 import type { Pro } from '../pro';
 
 export interface ActionContext {
   records: Records;
-  library: Library;
+  recordsStore: RecordsStore;
   pro: Pro;
   newId(): string;
   /**
@@ -16,7 +16,7 @@ export interface ActionContext {
   act<Result>(action: (now: number) => Promise<Result>): Promise<Result>;
 }
 
-export function ensureRoom({ library }: ActionContext): void {
-  const { totals, categoryByMember } = library.getState();
+export function ensureRoom({ recordsStore }: ActionContext): void {
+  const { totals, categoryByMember } = recordsStore.getState();
   ensure(totals.urges + categoryByMember.size < MAX_RECORDS, 'recordLimit');
 }

@@ -1,7 +1,7 @@
 import { trackDevices } from '../../__fixtures__/devices';
 import { aCategory, aDecidedUrge } from '../../__fixtures__/records';
 import { DAY, START } from '../../__fixtures__/testDevice';
-import { bookOf } from '../../domain/history/urgeIndex';
+import { urgesInCategories } from '../../domain/history/urgeIndex';
 import { settingsInEffect } from '../../domain/tiers';
 
 const launchWith = trackDevices();
@@ -40,7 +40,7 @@ test('records with one name are one category, and every change reaches all of th
   const device = await launchWith({ categories: [...twins, ...named('a', 'b', 'c')], urges });
   const group = () => device.state.categoryByMember.get(twins[1].id);
   expect(group()).toMatchObject({ name: 'Coffee', cleanSince: twins[1].cleanSince });
-  expect(bookOf(device.state.ledger, group().memberIds).tally.beaten).toBe(2);
+  expect(urgesInCategories(device.state.urgeIndex, group().memberIds).tally.beaten).toBe(2);
   expect(device.app.categories.canAdd()).toBe(true);
 
   await device.app.categories.edit(twins[1].id, { name: 'Tea' });

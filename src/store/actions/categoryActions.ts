@@ -7,7 +7,7 @@ import {
   type CategoryDetails,
   type CategoryGroup,
 } from '../../domain/categories/categories';
-import { bookOf } from '../../domain/history/urgeIndex';
+import { urgesInCategories } from '../../domain/history/urgeIndex';
 import { ensure } from '../../domain/refusal';
 import { tombstoneOf } from '../../domain/revisions';
 import { liveCategory, type Entry } from '../../services/storage/entries';
@@ -28,13 +28,13 @@ const entryOf = (record: Category | Tombstone): Entry => ({
 });
 
 export function createCategoryActions(context: ActionContext): CategoryActions {
-  const { records, library, pro, newId, act } = context;
+  const { records, recordsStore, pro, newId, act } = context;
 
   const canAdd = (): boolean =>
-    pro.allows({ to: 'addCategory', categoryCount: library.getState().categories.length });
+    pro.allows({ to: 'addCategory', categoryCount: recordsStore.getState().categories.length });
 
   function ensureNameIsFree(name: string, owner?: CategoryGroup): void {
-    const holder = findByName(library.getState().categories, name);
+    const holder = findByName(recordsStore.getState().categories, name);
     ensure(holder === undefined || holder === owner, 'duplicateName');
   }
 
@@ -43,10 +43,10 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
     rule: (members: Category[], group: CategoryGroup, now: number) => (Category | Tombstone)[]
   ): Promise<void> {
     // Correcting a start depends on every purchase, however old.
-    await records.whole();
+    await records.whenLoaded();
     await act((now) =>
       records.apply(() => {
-        const group = library.getState().categoryByMember.get(id);
+        const group = recordsStore.getState().categoryByMember.get(id);
         ensure(group !== undefined, 'changed');
         const members = group.memberIds.flatMap(
           (member) => liveCategory(records.get(member)) ?? []
@@ -70,7 +70,10 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
     edit: (id, changes) =>
       changeMembers(id, (members, group, now) => {
         if (changes.name !== undefined) ensureNameIsFree(changes.name, group);
-        const { purchaseTimes } = bookOf(library.getState().ledger, group.memberIds);
+        const { purchaseTimes } = urgesInCategories(
+          recordsStore.getState().urgeIndex,
+          group.memberIds
+        );
         return editCategory(members, changes, firstPurchaseOf(group, purchaseTimes), now);
       }),
     remove: (id) =>

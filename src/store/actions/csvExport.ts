@@ -1,17 +1,17 @@
 import { CSV_HEADER, csvLines } from '../../domain/history/csv';
 import type { FileSharer } from '../../services/files/fileSharer';
-import type { LibraryState } from '../records/recordsStore';
+import type { RecordsState } from '../records/recordsStore';
 
 const URGES_PER_STEP = 500;
 
 const letTheScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 export async function shareCsv(
-  { ledger, categoryByMember }: LibraryState,
+  { urgeIndex, categoryByMember }: RecordsState,
   files: FileSharer,
   now: number
 ): Promise<void> {
-  const urges = [...ledger.decided, ...ledger.waiting];
+  const urges = [...urgeIndex.decided, ...urgeIndex.waiting];
   const categoryName = (id: string): string | undefined => categoryByMember.get(id)?.name;
   const parts = [CSV_HEADER];
   for (let first = 0; first < urges.length; first += URGES_PER_STEP) {

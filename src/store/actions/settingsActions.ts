@@ -8,7 +8,7 @@ export type ChangeSettings = (changes: Partial<Omit<Settings, 'updatedAt'>>) => 
 
 export function createChangeSettings({
   records,
-  library,
+  recordsStore,
   pro,
   act,
 }: ActionContext): ChangeSettings {
@@ -23,7 +23,7 @@ export function createChangeSettings({
       await records.apply(() => [
         {
           kind: 'settings',
-          record: revise(library.getState().settings, changes, now),
+          record: revise(recordsStore.getState().settings, changes, now),
           queued: true,
         },
       ]);

@@ -33,7 +33,7 @@ export interface UrgeActions {
 }
 
 export function createUrgeActions(context: ActionContext): UrgeActions {
-  const { records, library, pro, newId, act } = context;
+  const { records, recordsStore, pro, newId, act } = context;
 
   function save<Saved extends Urge | Tombstone>(rule: (now: number) => Saved): Promise<Saved> {
     return act(async (now) => {
@@ -82,7 +82,10 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
     decide: (shown, decision) => change(shown, (current, now) => decide(current, decision, now)),
     waitAgain: (shown) =>
       change(shown, (current, now) => {
-        const settings = settingsInEffect(library.getState().settings, pro.store.getState().isPro);
+        const settings = settingsInEffect(
+          recordsStore.getState().settings,
+          pro.store.getState().isPro
+        );
         return waitAgain(current, settings.defaultCoolHours, now);
       }),
     undo: (shown) => change(shown, undo),

@@ -3,7 +3,7 @@ import type { Activity } from '../../services/sync/backupLink';
 import {
   isBackingUp,
   wipeFor,
-  type BackupNotes,
+  type SavedBackupState,
   type StoredNotice,
 } from '../../services/sync/savedBackupState';
 import { urgeToRestore } from '../../services/sync/notices';
@@ -24,20 +24,20 @@ function shown(notice: StoredNotice, records: Records): BackupNotice[] {
 }
 
 export function backupStateOf(
-  notes: BackupNotes,
+  saved: SavedBackupState,
   { phase, ...activity }: Activity,
   records: Records,
   mayBackUp: boolean
 ): BackupState {
-  const { account, wipes } = notes;
-  const backsUp = isBackingUp(notes);
+  const { account, wipes } = saved;
+  const backsUp = isBackingUp(saved);
   return {
     ...activity,
     account,
     syncState: backsUp && mayBackUp ? phase : 'off',
-    lastSyncAt: backsUp ? notes.lastSyncAt : null,
+    lastSyncAt: backsUp ? saved.lastSyncAt : null,
     waitingChanges: backsUp ? countWaiting(records) : 0,
-    cloudWipeWaiting: account ? wipeFor(notes, account.userId) !== undefined : wipes.length > 0,
-    notices: notes.notices.flatMap((notice) => shown(notice, records)),
+    cloudWipeWaiting: account ? wipeFor(saved, account.userId) !== undefined : wipes.length > 0,
+    notices: saved.notices.flatMap((notice) => shown(notice, records)),
   };
 }

@@ -5,7 +5,7 @@ import type { Entry } from '../../services/storage/entries';
 import type { Activity } from '../../services/sync/backupLink';
 import { isBackingUp } from '../../services/sync/savedBackupState';
 import { eraseDevice } from '../../services/sync/wipe/eraseDevice';
-import { createNotebook } from '../../services/sync/backupStorage';
+import { createBackupStorage } from '../../services/sync/backupStorage';
 import { urgeToRestore, withoutNotice } from '../../services/sync/notices';
 import { AT_REST, backupStateOf } from './backupState';
 import { createLazyEngine } from './lazyEngine';
@@ -17,12 +17,12 @@ const isSameJson = (left: unknown, right: unknown): boolean =>
 /** The part of backup that every launch loads. Whatever needs the network is in the engine. */
 export function createBackup(needs: BackupNeeds): Backup {
   const { records, pro, clock, onResume, firstSettings, loadLink } = needs;
-  const notebook = createNotebook(needs);
+  const backupStorage = createBackupStorage(needs);
   const mayBackUp = (): boolean => pro.allows({ to: 'backUp' });
 
   let activity = AT_REST;
   const stateNow = (): BackupState =>
-    backupStateOf(notebook.read(), activity, records, mayBackUp());
+    backupStateOf(backupStorage.read(), activity, records, mayBackUp());
   const store = createStore<BackupState>(stateNow);
 
   function report(changes: Partial<Activity> = {}): void {
@@ -32,7 +32,7 @@ export function createBackup(needs: BackupNeeds): Backup {
     if (Object.keys(changed).length > 0) store.setState(changed);
   }
 
-  const engineNeeds = { records, notebook, clock, firstSettings, mayBackUp, report };
+  const engineNeeds = { records, backupStorage, clock, firstSettings, mayBackUp, report };
   const lazy = createLazyEngine(loadLink, engineNeeds);
   const sync = (): void => void lazy.ifNeeded((engine) => engine.sync());
 
@@ -43,15 +43,15 @@ export function createBackup(needs: BackupNeeds): Backup {
 
   /** Following the stored notes is what makes a sign-out or wipe in another tab hold here. */
   function followRecords(): () => void {
-    let { era } = notebook.read();
+    let { era } = backupStorage.read();
     return records.subscribe((changedIds) => {
-      const notes = notebook.read();
-      if (notes.era !== era) {
-        era = notes.era;
+      const saved = backupStorage.read();
+      if (saved.era !== era) {
+        era = saved.era;
         return restart();
       }
       report();
-      if (isBackingUp(notes) && changedIds.some((id) => records.queuedIds().has(id))) {
+      if (isBackingUp(saved) && changedIds.some((id) => records.queuedIds().has(id))) {
         void lazy.ifNeeded((engine) => engine.syncSoon());
       }
     });
@@ -59,12 +59,14 @@ export function createBackup(needs: BackupNeeds): Backup {
 
   /** The iOS keychain outlives an uninstall, and a new install must start signed out. */
   async function dropOrphanedTokens(): Promise<void> {
-    if (!notebook.isBlank() || (await notebook.tokens.all()).length === 0) return;
-    await notebook.hold(() => (notebook.isBlank() ? notebook.tokens.clear() : undefined));
+    if (!backupStorage.isBlank() || (await backupStorage.tokens.all()).length === 0) return;
+    await backupStorage.hold(() =>
+      backupStorage.isBlank() ? backupStorage.tokens.clear() : undefined
+    );
   }
 
   const dismissNotice = (id: string): Promise<void> =>
-    notebook.revise(({ notices }) => ({ notices: withoutNotice(notices, id) }));
+    backupStorage.revise(({ notices }) => ({ notices: withoutNotice(notices, id) }));
 
   return {
     store,
@@ -88,22 +90,22 @@ export function createBackup(needs: BackupNeeds): Backup {
     },
     answerAccountQuestion: async (answer) => (await lazy.load()).answer(answer),
     signOut: () =>
-      notebook.hold(async ({ account, era }) => {
-        if (account) await notebook.revise(() => ({ account: null, era: era + 1 }));
+      backupStorage.hold(async ({ account, era }) => {
+        if (account) await backupStorage.revise(() => ({ account: null, era: era + 1 }));
       }),
     syncNow: () =>
       lazy.ifNeeded(async (engine) => {
         await engine.beginBackingUp();
         await engine.sync();
       }),
-    deleteAllData: () => eraseDevice(records, notebook, clock.now()),
+    deleteAllData: () => eraseDevice(records, backupStorage, clock.now()),
     deleteAccount: () =>
       lazy.load().then(
         (engine) => engine.deleteAccount(),
         () => 'failed'
       ),
     async restoreDecision(noticeId) {
-      const notice = notebook.read().notices.find(({ id }) => id === noticeId);
+      const notice = backupStorage.read().notices.find(({ id }) => id === noticeId);
       if (notice?.kind !== 'decisionReplaced') return;
       await records.apply((): Entry[] => {
         const urge = urgeToRestore(notice, records);

@@ -11,7 +11,7 @@ export function createLazyEngine(
   loadLink: () => Promise<BackupLink>,
   needs: EngineNeeds
 ): LazyEngine {
-  const { records, notebook, report } = needs;
+  const { records, backupStorage, report } = needs;
   let engine: Engine | undefined;
   let stops = 0;
 
@@ -23,9 +23,9 @@ export function createLazyEngine(
   }
 
   async function isNeeded(): Promise<boolean> {
-    if (notebook.isBlank()) return false;
-    const { account, wipes } = notebook.read();
-    return account !== null || wipes.length > 0 || (await notebook.tokens.all()).length > 0;
+    if (backupStorage.isBlank()) return false;
+    const { account, wipes } = backupStorage.read();
+    return account !== null || wipes.length > 0 || (await backupStorage.tokens.all()).length > 0;
   }
 
   return {
@@ -34,7 +34,7 @@ export function createLazyEngine(
       const stopsAtCall = stops;
       try {
         if (engine) return await work(engine);
-        await records.whole();
+        await records.whenLoaded();
         if (await isNeeded()) await work(await load(stopsAtCall));
       } catch {
         if (stops === stopsAtCall) report({ phase: 'error' });

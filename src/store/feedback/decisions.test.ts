@@ -1,7 +1,7 @@
 import { trackDevices } from '../../__fixtures__/devices';
 import { aCategory, aDecidedUrge, anUrge } from '../../__fixtures__/records';
 import { DAY, START } from '../../__fixtures__/testDevice';
-import { bookOf } from '../../domain/history/urgeIndex';
+import { urgesInCategories } from '../../domain/history/urgeIndex';
 import { standingOf, streakAt } from '../../domain/categories/streaks';
 
 const launchWith = trackDevices();
@@ -61,7 +61,7 @@ test.each(['undo', 'remove'])(
     const device = await launchWith({ urges: [urge], categories: [coffee] });
     const streak = () =>
       streakAt(
-        standingOf(coffee, bookOf(device.state.ledger, [coffee.id]).purchaseTimes),
+        standingOf(coffee, urgesInCategories(device.state.urgeIndex, [coffee.id]).purchaseTimes),
         device.now
       );
     const before = streak();

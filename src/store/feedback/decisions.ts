@@ -6,7 +6,7 @@ import type { Decision } from '../../domain/urges/urges';
 import type { Clock } from '../../services/device/clock';
 import type { Haptics } from '../../services/device/haptics';
 import type { Gestures } from './gestures';
-import type { Library } from '../records/recordsStore';
+import type { RecordsStore } from '../records/recordsStore';
 import type { UrgeActions } from '../actions/urgeActions';
 
 export interface RecentDecision {
@@ -39,18 +39,24 @@ export interface Decisions {
 interface Needs {
   urges: UrgeActions;
   gestures: Gestures;
-  library: Library;
+  recordsStore: RecordsStore;
   haptics: Haptics;
   clock: Clock;
 }
 
-export function createDecisions({ urges, gestures, library, haptics, clock }: Needs): Decisions {
+export function createDecisions({
+  urges,
+  gestures,
+  recordsStore,
+  haptics,
+  clock,
+}: Needs): Decisions {
   const store = createStore<DecisionsState>(() => ({ recent: null, justParked: null }));
   const dismiss = (): void => store.setState({ recent: null, justParked: null });
 
   function announce(urge: Urge, offersNext = false): void {
     const xpGained = urge.status === 'kept' ? xpForKeeping(urge) : 0;
-    const { xp } = library.getState().totals;
+    const { xp } = recordsStore.getState().totals;
     const { level } = levelProgress(xp);
     const levelReached = level > levelProgress(xp - xpGained).level ? level : null;
     store.setState({
@@ -62,7 +68,7 @@ export function createDecisions({ urges, gestures, library, haptics, clock }: Ne
   }
 
   // The bar goes when its decision does, whether by undo, deletion, sync or another tab.
-  library.subscribe((state) => {
+  recordsStore.subscribe((state) => {
     const { recent, justParked } = store.getState();
     if (justParked && state.urges.get(justParked.id)?.endsAt !== justParked.endsAt) dismiss();
     if (recent && state.urges.get(recent.urge.id)?.decidedAt !== recent.urge.decidedAt) dismiss();

@@ -6,7 +6,7 @@ import { seededRandom } from '../../__fixtures__/random';
 import { actAtRandom } from '../../__fixtures__/randomActions';
 import { aHistory } from '../../__fixtures__/records';
 import { START } from '../../__fixtures__/testDevice';
-import { bookOf } from '../../domain/history/urgeIndex';
+import { urgesInCategories } from '../../domain/history/urgeIndex';
 import { liveUrges } from '../../services/storage/entries';
 
 const launchWith = trackDevices();
@@ -26,20 +26,20 @@ function recount(urges) {
 
 function expectRecount(device) {
   const urges = liveUrges(device.app.records.all());
-  const { totals, ledger, categories } = device.state;
+  const { totals, urgeIndex, categories } = device.state;
   expect(totals).toEqual(recount(urges));
-  expect(ledger.decided.map((urge) => urge.decidedAt)).toEqual(
+  expect(urgeIndex.decided.map((urge) => urge.decidedAt)).toEqual(
     urges.flatMap((urge) => urge.decidedAt ?? []).sort()
   );
-  expect(ledger.waiting.map((urge) => urge.endsAt)).toEqual(
+  expect(urgeIndex.waiting.map((urge) => urge.endsAt)).toEqual(
     urges.flatMap((urge) => (urge.decidedAt ? [] : urge.endsAt)).sort()
   );
   for (const { memberIds } of categories) {
     const own = urges.filter((urge) => memberIds.includes(urge.categoryId));
     const bought = own.filter((urge) => urge.status === 'bought').map((urge) => urge.decidedAt);
-    const book = bookOf(ledger, memberIds);
-    expect(book.tally).toEqual(recount(own));
-    expect(book.purchaseTimes).toEqual(bought.sort().map((time) => Date.parse(time)));
+    const sorted = urgesInCategories(urgeIndex, memberIds);
+    expect(sorted.tally).toEqual(recount(own));
+    expect(sorted.purchaseTimes).toEqual(bought.sort().map((time) => Date.parse(time)));
   }
 }
 
@@ -59,9 +59,9 @@ test('after any sequence of actions, the total, XP and streak inputs equal a pla
     // The first frame has the same totals, though it has not read the old urges yet.
     const app = device.build();
     const shown = [];
-    app.library.subscribe((state) => shown.push(state.totals));
+    app.recordsStore.subscribe((state) => shown.push(state.totals));
     await app.start();
-    await app.records.whole();
+    await app.records.whenLoaded();
     app.stop();
     expect([...new Set(shown)]).toEqual([totals]);
   });
@@ -75,8 +75,9 @@ test('a change reads only the urge that changed, with 100 categories and 10,000 
     const { status } = urge;
     Object.defineProperty(urge, 'status', { get: () => (touched.add(urge.id), status) });
   }
-  await device.app.urges.decide(device.state.ledger.waiting[0], 'kept');
-  for (const { memberIds } of device.state.categories) bookOf(device.state.ledger, memberIds);
+  await device.app.urges.decide(device.state.urgeIndex.waiting[0], 'kept');
+  for (const { memberIds } of device.state.categories)
+    urgesInCategories(device.state.urgeIndex, memberIds);
   // The others are its neighbours in the buckets that storage looks at.
   expect(touched.size).toBeGreaterThan(0);
   expect(touched.size).toBeLessThan(200);

@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SETTINGS_ID, type Category, type Settings, type Urge } from '../../../shared/records';
 import { groupCategories, type CategoryGroup } from '../../domain/categories/categories';
 import {
-  EMPTY_LEDGER,
-  updateLedger,
-  type Ledger,
+  EMPTY_URGE_INDEX,
+  updateUrgeIndex,
+  type UrgeIndex,
   type UrgeChanges,
 } from '../../domain/history/urgeIndex';
 import { addTally, isSameTally, type Tally } from '../../domain/progress/tally';
@@ -13,13 +13,13 @@ import { liveCategory, liveUrge } from '../../services/storage/entries';
 import type { Records, RecordsStatus } from '../../services/storage/records';
 
 /** The records, arranged for the screens. */
-export interface LibraryState {
+export interface RecordsState {
   status: RecordsStatus;
   /** False for the moment after launch in which old urges are still being read. */
-  isWhole: boolean;
+  isLoaded: boolean;
   urges: ReadonlyMap<string, Urge>;
-  ledger: Ledger;
-  /** Right from the first frame, whether or not the library is whole. */
+  urgeIndex: UrgeIndex;
+  /** Right from the first frame, whether or not every urge has loaded. */
   totals: Tally;
   categories: readonly CategoryGroup[];
   categoryByMember: ReadonlyMap<string, CategoryGroup>;
@@ -27,7 +27,7 @@ export interface LibraryState {
   settings: Settings;
 }
 
-export type Library = StoreApi<LibraryState>;
+export type RecordsStore = StoreApi<RecordsState>;
 
 function replace<Value>(map: Map<string, Value>, id: string, value: Value | undefined): void {
   if (value) map.set(id, value);
@@ -36,23 +36,23 @@ function replace<Value>(map: Map<string, Value>, id: string, value: Value | unde
 
 function indexCategories(
   records: Iterable<Category>
-): Pick<LibraryState, 'categories' | 'categoryByMember'> {
+): Pick<RecordsState, 'categories' | 'categoryByMember'> {
   const categories = groupCategories(records);
   const members = categories.flatMap((group) => group.memberIds.map((id) => [id, group] as const));
   return { categories, categoryByMember: new Map(members) };
 }
 
-export function createLibrary(records: Records, firstSettings: Settings): Library {
+export function createRecordsStore(records: Records, firstSettings: Settings): RecordsStore {
   // Changed in place: copying them would make every tap cost as much as the whole history.
   const urges = new Map<string, Urge>();
   const categories = new Map<string, Category>();
 
-  const library = createStore<LibraryState>(() => ({
+  const recordsStore = createStore<RecordsState>(() => ({
     status: records.status(),
-    isWhole: false,
+    isLoaded: false,
     urges,
-    ledger: EMPTY_LEDGER,
-    totals: EMPTY_LEDGER.tally,
+    urgeIndex: EMPTY_URGE_INDEX,
+    totals: EMPTY_URGE_INDEX.tally,
     ...indexCategories([]),
     settings: firstSettings,
   }));
@@ -74,20 +74,20 @@ export function createLibrary(records: Records, firstSettings: Settings): Librar
       }
     }
 
-    const previous = library.getState();
+    const previous = recordsStore.getState();
     const status = records.status();
-    const ledger = updateLedger(previous.ledger, changes);
-    const totals = status.unread ? addTally(ledger.tally, status.unread) : ledger.tally;
+    const urgeIndex = updateUrgeIndex(previous.urgeIndex, changes);
+    const totals = status.unread ? addTally(urgeIndex.tally, status.unread) : urgeIndex.tally;
     const settings = records.get(SETTINGS_ID);
-    library.setState({
+    recordsStore.setState({
       status,
-      isWhole: status.phase === 'open' && status.unread === null,
-      ledger,
+      isLoaded: status.phase === 'open' && status.unread === null,
+      urgeIndex,
       totals: isSameTally(totals, previous.totals) ? previous.totals : totals,
       ...(categoriesChanged && indexCategories(categories.values())),
       settings: settings?.kind === 'settings' ? settings.record : firstSettings,
     });
   });
 
-  return library;
+  return recordsStore;
 }

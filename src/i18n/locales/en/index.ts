@@ -179,7 +179,7 @@ export const en = {
       takeaway: 'Takeaway',
       gadgets: 'Gadgets',
       beauty: 'Beauty',
-      books: 'Books',
+      sortedSets: 'Books',
     },
     daysClean_one: 'day clean',
     daysClean_other: 'days clean',

@@ -1,11 +1,11 @@
 import type { AccountAnswer, Engine, EngineNeeds, SignInOutcome } from '../backupLink';
 import {
-  BLANK_NOTES,
+  BLANK_STATE,
   isBackingUp,
   isOwner,
   wipesApartFrom,
   type Account,
-  type BackupNotes,
+  type SavedBackupState,
   type SignInPurpose,
 } from '../savedBackupState';
 import { isContent } from '../engine/queue';
@@ -23,62 +23,62 @@ interface Arrival {
 }
 
 function belongsElsewhere(
-  notes: BackupNotes,
+  saved: SavedBackupState,
   account: Account
-): notes is BackupNotes & { owner: Account } {
-  return notes.owner !== null && !isOwner(notes, account.userId);
+): saved is SavedBackupState & { owner: Account } {
+  return saved.owner !== null && !isOwner(saved, account.userId);
 }
 
-function backingUpTo(account: Account, notes: BackupNotes): BackupNotes {
-  const { era, wipes, notices } = notes;
-  const kept = isOwner(notes, account.userId)
-    ? notes
-    : { ...BLANK_NOTES, wipes, notices, joining: true };
+function backingUpTo(account: Account, saved: SavedBackupState): SavedBackupState {
+  const { era, wipes, notices } = saved;
+  const kept = isOwner(saved, account.userId)
+    ? saved
+    : { ...BLANK_STATE, wipes, notices, joining: true };
   return { ...kept, era: era + 1, account, owner: account, purpose: 'backUp', repair: 'queue' };
 }
 
 /** Each change here starts a new era, and the first sync follows from that. */
 export function createAccounts(api: SyncApi, authorize: Authorize, needs: EngineNeeds): Accounts {
-  const { records, notebook, clock, mayBackUp, report } = needs;
+  const { records, backupStorage, clock, mayBackUp, report } = needs;
   let asking: Arrival | undefined;
 
   async function keepToken({ account: { userId }, token }: Arrival): Promise<void> {
-    if (token) await notebook.tokens.add({ userId, token });
+    if (token) await backupStorage.tokens.add({ userId, token });
   }
 
   /** Deletions made in one account must never reach another, which may hold the same ids. */
   function addDataTo(account: Account): Promise<void> {
-    const notes = notebook.read();
-    return belongsElsewhere(notes, account)
-      ? notebook.erase({ at: clock.now(), leaves: 'content' }, backingUpTo(account, notes))
-      : notebook.revise((latest) => backingUpTo(account, latest));
+    const saved = backupStorage.read();
+    return belongsElsewhere(saved, account)
+      ? backupStorage.erase({ at: clock.now(), leaves: 'content' }, backingUpTo(account, saved))
+      : backupStorage.revise((latest) => backingUpTo(account, latest));
   }
 
   function replaceDataFrom(account: Account): Promise<void> {
-    const joined = { ...backingUpTo(account, notebook.read()), notices: [] };
-    return notebook.erase({ at: clock.now(), leaves: 'nothing' }, joined);
+    const joined = { ...backingUpTo(account, backupStorage.read()), notices: [] };
+    return backupStorage.erase({ at: clock.now(), leaves: 'nothing' }, joined);
   }
 
   async function holdCaughtUp<Result>(
-    work: (notes: BackupNotes) => Promise<Result>
+    work: (saved: SavedBackupState) => Promise<Result>
   ): Promise<Result> {
-    await records.whole();
-    return notebook.hold((notes) => records.catchUp().then(() => work(notes)));
+    await records.whenLoaded();
+    return backupStorage.hold((saved) => records.catchUp().then(() => work(saved)));
   }
 
   function enter(arrival: Arrival, purpose: SignInPurpose): Promise<SignInOutcome> {
     const { account } = arrival;
-    return holdCaughtUp(async (notes) => {
-      const isRenewal = isBackingUp(notes) && notes.account?.userId === account.userId;
+    return holdCaughtUp(async (saved) => {
+      const isRenewal = isBackingUp(saved) && saved.account?.userId === account.userId;
       const backsUp = purpose === 'backUp' || isRenewal;
-      if (backsUp && belongsElsewhere(notes, account) && records.all().some(isContent)) {
+      if (backsUp && belongsElsewhere(saved, account) && records.all().some(isContent)) {
         asking = arrival;
-        report({ accountQuestion: { email: account.email, previousEmail: notes.owner.email } });
+        report({ accountQuestion: { email: account.email, previousEmail: saved.owner.email } });
         return 'asking';
       }
       await keepToken(arrival);
       if (backsUp) await addDataTo(account);
-      else await notebook.revise(({ era }) => ({ era: era + 1, account, purpose }));
+      else await backupStorage.revise(({ era }) => ({ era: era + 1, account, purpose }));
       return 'signedIn';
     });
   }
@@ -97,15 +97,15 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
   }
 
   async function removeAccount(): Promise<void> {
-    const userId = notebook.read().account?.userId;
-    const token = userId && (await notebook.tokens.newestFor(userId));
+    const userId = backupStorage.read().account?.userId;
+    const token = userId && (await backupStorage.tokens.newestFor(userId));
     if (!userId || !token) throw new SignInRequired();
     await api.deleteAccount({ token });
-    await notebook.hold(() =>
-      notebook.revise((notes) => ({
-        era: notes.era + 1,
-        account: notes.account?.userId === userId ? null : notes.account,
-        wipes: wipesApartFrom(notes, userId),
+    await backupStorage.hold(() =>
+      backupStorage.revise((saved) => ({
+        era: saved.era + 1,
+        account: saved.account?.userId === userId ? null : saved.account,
+        wipes: wipesApartFrom(saved, userId),
       }))
     );
   }
@@ -124,7 +124,7 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
       }
     },
     async beginBackingUp() {
-      const { account, purpose } = notebook.read();
+      const { account, purpose } = backupStorage.read();
       if (account && purpose === 'delete' && mayBackUp() && !asking) {
         await enter({ account }, 'backUp');
       }

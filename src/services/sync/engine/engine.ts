@@ -1,5 +1,5 @@
 import { createAccounts, type Authorize } from '../account/accounts';
-import { createAttemptRunner } from './syncRun';
+import { createSyncRunner } from './syncRun';
 import type { Activity, Engine, EngineNeeds } from '../backupLink';
 import { retireTokens } from '../account/retireTokens';
 import { createRetrier } from './retrier';
@@ -18,7 +18,7 @@ export interface Outside {
 
 export function startEngine({ api, authorize, onReconnect }: Outside, needs: EngineNeeds): Engine {
   const accounts = createAccounts(api, authorize, needs);
-  const runAttempt = createAttemptRunner(api, needs);
+  const runSync = createSyncRunner(api, needs);
 
   const reportUnless =
     (signal: AbortSignal) =>
@@ -27,11 +27,11 @@ export function startEngine({ api, authorize, onReconnect }: Outside, needs: Eng
     };
 
   const backingUp = createRetrier(async (signal) => {
-    if (!needs.notebook.read().account) return;
+    if (!needs.backupStorage.read().account) return;
     const report = reportUnless(signal);
     report({ phase: 'syncing' });
     try {
-      await runAttempt(signal, (attempt) => syncAccount({ ...attempt, report }));
+      await runSync(signal, (run) => syncAccount({ ...run, report }));
       report({ phase: 'idle', needsSignIn: false });
     } catch (error) {
       const refused = error instanceof SignInRequired;
@@ -43,8 +43,8 @@ export function startEngine({ api, authorize, onReconnect }: Outside, needs: Eng
   // Apart from the backup, so that trouble with an old sign-in never pauses the new one.
   const retiring = createRetrier((signal) => {
     const report = reportUnless(signal);
-    return runAttempt(signal, (attempt) =>
-      retireTokens({ ...attempt, report }).finally(() => report({ progress: null }))
+    return runSync(signal, (run) =>
+      retireTokens({ ...run, report }).finally(() => report({ progress: null }))
     );
   });
 

@@ -1,7 +1,7 @@
 import { idOf, type Entry } from '../../storage/entries';
 import { isSameEntry } from '../../storage/entryRows';
 import type { Records } from '../../storage/records';
-import { saveOrFail, type Attempt } from './syncRun';
+import { saveOrFail, type SyncRun } from './syncRun';
 import { changesIn, intoBatches } from '../transport/batches';
 import { withNotices, withoutNotice } from '../notices';
 import { hasUntouchedSettingsQueued, isContent, isTombstone, queuedEntries } from './queue';
@@ -22,7 +22,7 @@ function markDelivered(records: Records, delivered: readonly Entry[]): Promise<v
 
 /** Resolves to how many the server refused. Those stay queued. */
 export async function pushEntries(
-  { api, records, step, report }: Attempt,
+  { api, records, step, report }: SyncRun,
   caller: Caller,
   entries: readonly Entry[]
 ): Promise<number> {
@@ -48,12 +48,12 @@ function readyToSend(records: Records): Entry[] {
   return queuedEntries(records).filter((entry) => !holdsBack || entry.kind !== 'settings');
 }
 
-export async function pushQueue(attempt: Attempt, caller: Caller): Promise<void> {
-  const { records, notebook, step } = attempt;
-  const count = await pushEntries(attempt, caller, await step(() => readyToSend(records)));
-  if (count === notebook.read().rejectedCount) return;
+export async function pushQueue(run: SyncRun, caller: Caller): Promise<void> {
+  const { records, backupStorage, step } = run;
+  const count = await pushEntries(run, caller, await step(() => readyToSend(records)));
+  if (count === backupStorage.read().rejectedCount) return;
   await step(() =>
-    notebook.revise(({ notices }) => ({
+    backupStorage.revise(({ notices }) => ({
       rejectedCount: count,
       notices:
         count > 0

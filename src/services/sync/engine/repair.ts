@@ -1,7 +1,7 @@
 import { SETTINGS_ID } from '../../../../shared/records';
 import type { Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
-import { saveOrFail, type Attempt } from './syncRun';
+import { saveOrFail, type SyncRun } from './syncRun';
 import { pullChanges } from './pull';
 import type { Caller } from '../transport/syncApi';
 
@@ -16,24 +16,24 @@ function queueAgain(records: Records, entries: readonly (Entry | undefined)[]): 
  * After a sign-in or local damage, either side may lack what the other has. Every record is
  * queued and everything is pulled, which unmarks the records that the server turns out to have.
  */
-export async function repairIfDue(attempt: Attempt, caller: Caller): Promise<void> {
-  const { records, notebook, step } = attempt;
+export async function repairIfDue(run: SyncRun, caller: Caller): Promise<void> {
+  const { records, backupStorage, step } = run;
   const { damage } = records.status();
-  const { repair, repairedDamage } = notebook.read();
+  const { repair, repairedDamage } = backupStorage.read();
 
   if (repair === 'queue' || damage.some((copy) => !repairedDamage.includes(copy))) {
     await step(async () => {
       const content = records.all().filter(({ kind }) => kind !== 'settings');
       await queueAgain(records, content);
-      await notebook.revise(() => ({ repair: 'pull', cursor: null, repairedDamage: damage }));
+      await backupStorage.revise(() => ({ repair: 'pull', cursor: null, repairedDamage: damage }));
     });
   }
-  if (notebook.read().repair !== 'pull') return;
+  if (backupStorage.read().repair !== 'pull') return;
 
-  await pullChanges(attempt, caller);
+  await pullChanges(run, caller);
   await step(async () => {
     // Queued last: a mark would have carried them through a wipe that the pull told of.
     await queueAgain(records, [records.get(SETTINGS_ID)]);
-    await notebook.revise(() => ({ repair: null, joining: false }));
+    await backupStorage.revise(() => ({ repair: null, joining: false }));
   });
 }

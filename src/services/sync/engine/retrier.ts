@@ -13,7 +13,7 @@ export interface Retrier {
 }
 
 /** Runs one attempt at a time, and after a failure keeps trying until one succeeds. */
-export function createRetrier(attempt: (signal: AbortSignal) => Promise<void>): Retrier {
+export function createRetrier(task: (signal: AbortSignal) => Promise<void>): Retrier {
   const client = new QueryClient();
   let failures = 0;
   let isStopped = false;
@@ -22,7 +22,7 @@ export function createRetrier(attempt: (signal: AbortSignal) => Promise<void>): 
     queryKey: ['attempt'],
     async queryFn({ signal }) {
       try {
-        await attempt(signal);
+        await task(signal);
         failures = 0;
         return null;
       } catch (error) {

@@ -4,25 +4,25 @@ import { untouchedSettings } from '../../../domain/settings';
 import { StoredRecords } from '../../storage/storedRecords';
 import { MemoryCloud } from '../__fixtures__/memoryCloud';
 import { MemorySyncApi } from '../__fixtures__/memorySyncApi';
-import { createAttemptRunner } from './syncRun';
-import { createNotebook } from '../backupStorage';
+import { createSyncRunner } from './syncRun';
+import { createBackupStorage } from '../backupStorage';
 
 test('an attempt takes no step in a later era, even if nothing has aborted it', async () => {
   const storage = new MemoryDisk().connect();
   const records = new StoredRecords(storage);
   await records.open();
   const parts = { records, firstSettings: untouchedSettings('USD') };
-  const notebook = createNotebook({ ...parts, ...storage, secrets: memorySecrets() });
-  const needs = { ...parts, notebook, clock: Date, mayBackUp: () => true, report: jest.fn() };
-  const runAttempt = createAttemptRunner(new MemorySyncApi(new MemoryCloud()), needs);
+  const backupStorage = createBackupStorage({ ...parts, ...storage, secrets: memorySecrets() });
+  const needs = { ...parts, backupStorage, clock: Date, mayBackUp: () => true, report: jest.fn() };
+  const runSync = createSyncRunner(new MemorySyncApi(new MemoryCloud()), needs);
   const work = jest.fn();
 
-  const attempt = runAttempt(new AbortController().signal, async ({ step }) => {
+  const run = runSync(new AbortController().signal, async ({ step }) => {
     await step(work);
-    await notebook.revise(({ era }) => ({ era: era + 1 }));
+    await backupStorage.revise(({ era }) => ({ era: era + 1 }));
     await step(work);
   });
 
-  await expect(attempt).rejects.toThrow('overtaken');
+  await expect(run).rejects.toThrow('overtaken');
   expect(work).toHaveBeenCalledTimes(1);
 });

@@ -3,13 +3,13 @@ import { SETTINGS_ID } from '../../../../shared/records';
 import { idOf } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import {
-  BLANK_NOTES,
+  BLANK_STATE,
   isOwner,
   wipeFor,
   wipesApartFrom,
-  type BackupNotes,
+  type SavedBackupState,
 } from '../savedBackupState';
-import type { Notebook } from '../backupStorage';
+import type { BackupStorage } from '../backupStorage';
 
 /** Those most likely to reach the server around the tap come first: the queued, then the newest. */
 function idsAtRisk(records: Records): string[] {
@@ -17,25 +17,33 @@ function idsAtRisk(records: Records): string[] {
   return ids.filter((id) => id !== SETTINGS_ID);
 }
 
-function withWipeQueued(notes: BackupNotes, tappedAt: number, ids: string[]): BackupNotes {
-  if (!notes.account) return notes;
-  const { userId } = notes.account;
-  const wanted = new Set([...ids, ...(wipeFor(notes, userId)?.recentIds ?? [])]);
+function withWipeQueued(
+  saved: SavedBackupState,
+  tappedAt: number,
+  ids: string[]
+): SavedBackupState {
+  if (!saved.account) return saved;
+  const { userId } = saved.account;
+  const wanted = new Set([...ids, ...(wipeFor(saved, userId)?.recentIds ?? [])]);
   const recentIds = [...wanted].slice(0, MAX_RECORDS_PER_PUSH);
   const wipe = { userId, tappedAt, before: null, recentIds };
-  return { ...notes, wipes: [...wipesApartFrom(notes, userId), wipe] };
+  return { ...saved, wipes: [...wipesApartFrom(saved, userId), wipe] };
 }
 
 /** "Delete all data": empties the device at once and, if signed in, queues the cloud's wipe. */
-export async function eraseDevice(records: Records, notebook: Notebook, at: number): Promise<void> {
-  await records.whole();
-  await notebook.hold((notes) => {
-    const { era, account, purpose, owner, knownWipe, wipes } = notes;
-    const wipesOwner = account !== null && isOwner(notes, account.userId);
+export async function eraseDevice(
+  records: Records,
+  backupStorage: BackupStorage,
+  at: number
+): Promise<void> {
+  await records.whenLoaded();
+  await backupStorage.hold((saved) => {
+    const { era, account, purpose, owner, knownWipe, wipes } = saved;
+    const wipesOwner = account !== null && isOwner(saved, account.userId);
     const kept = { era: era + 1, account, purpose, wipes, ...(wipesOwner && { owner, knownWipe }) };
-    return notebook.erase(
+    return backupStorage.erase(
       { at, leaves: wipesOwner ? 'tombstones' : 'nothing' },
-      withWipeQueued({ ...BLANK_NOTES, ...kept }, at, wipesOwner ? idsAtRisk(records) : [])
+      withWipeQueued({ ...BLANK_STATE, ...kept }, at, wipesOwner ? idsAtRisk(records) : [])
     );
   });
 }

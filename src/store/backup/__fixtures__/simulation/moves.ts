@@ -123,7 +123,7 @@ const TROUBLE: Move[] = [
     weight: 2,
     happen(player, { dice }) {
       // The one thing a wipe takes from the device's clock is the time since its tap.
-      if (player.notes.wipes.every(({ before }) => before)) player.skew = skewOf(dice);
+      if (player.saved.wipes.every(({ before }) => before)) player.skew = skewOf(dice);
     },
   },
   { name: 'crash', weight: 4, happen: (player) => player.crash() },

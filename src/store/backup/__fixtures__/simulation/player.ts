@@ -3,7 +3,7 @@ import { TestDevice } from '../../../../__fixtures__/testDevice';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 import { ERASURE_KEY, isKeyOfKind } from '../../../../services/storage/keys';
 import type { Records } from '../../../../services/storage/records';
-import { BLANK_NOTES, type BackupNotes } from '../../../../services/sync/savedBackupState';
+import { BLANK_STATE, type SavedBackupState } from '../../../../services/sync/savedBackupState';
 import { startEngine } from '../../../../services/sync/engine/engine';
 import { isContent } from '../../../../services/sync/engine/queue';
 import type { AccountAnswer, SignInPurpose } from '../../types';
@@ -47,8 +47,8 @@ export class Player extends TestDevice implements Holder {
     return this.app.backup.store.getState();
   }
 
-  get notes() {
-    return (this.app.records.readDocument('backup') ?? BLANK_NOTES) as BackupNotes;
+  get saved() {
+    return (this.app.records.readDocument('backup') ?? BLANK_STATE) as SavedBackupState;
   }
 
   get held() {
@@ -140,7 +140,7 @@ export class Player extends TestDevice implements Holder {
 
   private checkOwner() {
     const { records } = this.app;
-    const userId = this.notes.owner?.userId;
+    const userId = this.saved.owner?.userId;
     if (!userId || userId === this.owner) return;
     if (this.owner !== null) this.world.count('account changes');
     if (this.owner !== null && !this.agreedToMove && records.all().some(isContent)) {
@@ -177,7 +177,7 @@ export class Player extends TestDevice implements Holder {
   private watchChanges(records: Records) {
     const apply = records.apply.bind(records);
     records.apply = async (rule) => {
-      const { promised, notes } = this;
+      const { promised, saved } = this;
       const made = await apply(() => {
         const entries = rule();
         for (const change of entries.map(versionOf)) {
@@ -187,7 +187,7 @@ export class Player extends TestDevice implements Holder {
         return entries;
       });
       // Settings changed while joining give way to the backup's.
-      const binding = made.filter(({ kind }) => kind !== 'settings' || !notes.joining);
+      const binding = made.filter(({ kind }) => kind !== 'settings' || !saved.joining);
       if (!records.status().unsaved) promised.push(...binding.map(versionOf));
       return made;
     };

@@ -19,7 +19,7 @@ export const fingerprintOf = (version: Version) =>
   JSON.stringify(version, Object.keys(version).sort());
 
 /** What the users' actions allow and require of one account. */
-class Book {
+class SortedUrges {
   /** Versions that were made in this account, or that a user agreed to add to it. */
   allowed = new Set<string>();
   /** Settings brought to a backup that had its own. They may go up only if a wipe emptied it. */
@@ -42,7 +42,7 @@ export interface Holder {
 /** Works out from the users' actions alone how each account must end up. */
 export class Referee {
   fouls: { foul: Foul; detail: string }[] = [];
-  private books = new Map<string, Book>();
+  private sortedSets = new Map<string, SortedUrges>();
 
   constructor(private readonly now: () => number) {}
 
@@ -51,9 +51,9 @@ export class Referee {
   }
 
   sawChange(userId: string, version: Version) {
-    const book = this.bookOf(userId);
-    if (version.deleted) book.deletable.add(version.id);
-    else book.allowed.add(fingerprintOf(version));
+    const sorted = this.urgesInCategories(userId);
+    if (version.deleted) sorted.deletable.add(version.id);
+    else sorted.allowed.add(fingerprintOf(version));
   }
 
   /** The user agreed to add what the device holds to this account. */
@@ -61,7 +61,7 @@ export class Referee {
     const isFirst = holder.owner === null;
     const brought = held.filter(({ id, deleted }) => id !== SETTINGS_ID && (isFirst || !deleted));
     for (const version of brought) this.sawChange(userId, version);
-    const { firstReceived, allowed, spareSettings } = this.bookOf(userId);
+    const { firstReceived, allowed, spareSettings } = this.urgesInCategories(userId);
     for (const settings of held.filter(({ id }) => id === SETTINGS_ID)) {
       (firstReceived.has(SETTINGS_ID) ? spareSettings : allowed).add(fingerprintOf(settings));
     }
@@ -69,57 +69,57 @@ export class Referee {
   }
 
   sawWipe(userId: string, heldIds: string[]) {
-    const book = this.bookOf(userId);
-    book.wasWiped = true;
+    const sorted = this.urgesInCategories(userId);
+    sorted.wasWiped = true;
     for (const id of heldIds) {
-      book.deletable.add(id);
-      book.mustGo.add(id);
+      sorted.deletable.add(id);
+      sorted.mustGo.add(id);
     }
-    for (const [id, receivedAt] of book.firstReceived) {
-      book.deletable.add(id);
+    for (const [id, receivedAt] of sorted.firstReceived) {
+      sorted.deletable.add(id);
       // A slow answer makes the server's time look that much earlier.
-      if (receivedAt <= this.now() - REQUEST_TIMEOUT_MS) book.mustGo.add(id);
+      if (receivedAt <= this.now() - REQUEST_TIMEOUT_MS) sorted.mustGo.add(id);
     }
   }
 
   sawPush(userId: string, versions: Version[], { rejected }: PushResult) {
-    const book = this.bookOf(userId);
+    const sorted = this.urgesInCategories(userId);
     if (rejected.length > 0) this.call('an action was lost', rejected);
     for (const version of versions) {
-      if (!this.belongs(book, version)) this.call('something is in the wrong account', version);
-      if (!book.firstReceived.has(version.id)) book.firstReceived.set(version.id, this.now());
-      book.owed.push(version);
+      if (!this.belongs(sorted, version)) this.call('something is in the wrong account', version);
+      if (!sorted.firstReceived.has(version.id)) sorted.firstReceived.set(version.id, this.now());
+      sorted.owed.push(version);
     }
   }
 
   /** Call when every device has synced. */
   judge(userId: string, backup: Map<string, Version>, holders: Holder[]) {
-    const book = this.bookOf(userId);
+    const sorted = this.urgesInCategories(userId);
     const promised = holders.flatMap((holder) => (holder.owner === userId ? holder.promised : []));
-    for (const version of [...book.owed, ...promised]) {
+    for (const version of [...sorted.owed, ...promised]) {
       const stored = backup.get(version.id);
-      if (version.deleted) book.mustGo.add(version.id);
-      else if (version.id === SETTINGS_ID && book.wasWiped) continue;
-      else if (stored ? stored.updatedAt < version.updatedAt : !book.deletable.has(version.id)) {
+      if (version.deleted) sorted.mustGo.add(version.id);
+      else if (version.id === SETTINGS_ID && sorted.wasWiped) continue;
+      else if (stored ? stored.updatedAt < version.updatedAt : !sorted.deletable.has(version.id)) {
         this.call('an action was lost', version);
       }
     }
-    book.mustGo.delete(SETTINGS_ID);
-    for (const id of book.mustGo) {
+    sorted.mustGo.delete(SETTINGS_ID);
+    for (const id of sorted.mustGo) {
       if (backup.has(id)) this.call('something deleted came back', backup.get(id));
     }
   }
 
-  private belongs(book: Book, version: Version) {
-    if (version.deleted) return book.deletable.has(version.id);
+  private belongs(sorted: SortedUrges, version: Version) {
+    if (version.deleted) return sorted.deletable.has(version.id);
     const fingerprint = fingerprintOf(version);
-    if (book.allowed.has(fingerprint) || version.updatedAt === UNTOUCHED) return true;
-    return book.wasWiped && book.spareSettings.has(fingerprint);
+    if (sorted.allowed.has(fingerprint) || version.updatedAt === UNTOUCHED) return true;
+    return sorted.wasWiped && sorted.spareSettings.has(fingerprint);
   }
 
-  private bookOf(userId: string) {
-    const book = this.books.get(userId) ?? new Book();
-    this.books.set(userId, book);
-    return book;
+  private urgesInCategories(userId: string) {
+    const sorted = this.sortedSets.get(userId) ?? new SortedUrges();
+    this.sortedSets.set(userId, sorted);
+    return sorted;
   }
 }

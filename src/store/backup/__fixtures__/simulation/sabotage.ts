@@ -1,7 +1,7 @@
 import { UNTOUCHED } from '../../../../../shared/records';
 import { toIso } from '../../../../../shared/time';
 import type { Records } from '../../../../services/storage/records';
-import type { BackupNotes } from '../../../../services/sync/savedBackupState';
+import type { SavedBackupState } from '../../../../services/sync/savedBackupState';
 import { isTombstone } from '../../../../services/sync/engine/queue';
 import type { SyncApi } from '../../../../services/sync/transport/syncApi';
 import type { Player } from './player';
@@ -14,8 +14,11 @@ export interface Sabotage {
   records?(records: Records, player: Player): void;
 }
 
-function rewriteNotes(rewrite: (notes: BackupNotes) => Partial<BackupNotes>): Sabotage {
-  const rewritten = (notes: unknown) => notes && { ...notes, ...rewrite(notes as BackupNotes) };
+function rewriteSavedState(
+  rewrite: (saved: SavedBackupState) => Partial<SavedBackupState>
+): Sabotage {
+  const rewritten = (saved: unknown) =>
+    saved && { ...saved, ...rewrite(saved as SavedBackupState) };
   return {
     records(records) {
       const updateDocument = records.updateDocument.bind(records);
@@ -91,7 +94,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   [
     'a joining device takes the backup’s settings',
     'something is in the wrong account',
-    rewriteNotes(() => ({ joining: false })),
+    rewriteSavedState(() => ({ joining: false })),
   ],
   [
     'deletions stay with their account',
@@ -109,7 +112,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   [
     'an answer from before a wipe or account change is dropped',
     'something is in the wrong account',
-    rewriteNotes(() => ({ era: 0 })),
+    rewriteSavedState(() => ({ era: 0 })),
   ],
   [
     'a wipe removes nothing newer than the tap',
@@ -136,7 +139,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
             ...request,
             leaves: request.leaves === 'tombstones' ? 'nothing' : request.leaves,
           });
-        rewriteNotes(({ wipes }) => ({
+        rewriteSavedState(({ wipes }) => ({
           wipes: wipes.map((wipe) => ({ ...wipe, recentIds: [] })),
         })).records?.(records, player);
       },
@@ -145,7 +148,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   [
     'a queued wipe outlives a sign-out or account change',
     'something deleted came back',
-    rewriteNotes(({ wipes, account }) => ({
+    rewriteSavedState(({ wipes, account }) => ({
       wipes: wipes.filter(({ userId }) => userId === account?.userId),
     })),
   ],
@@ -161,12 +164,12 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   [
     'a sign-in queues everything',
     'an action was lost',
-    rewriteNotes(({ repair }) => ({ repair: repair && 'pull' })),
+    rewriteSavedState(({ repair }) => ({ repair: repair && 'pull' })),
   ],
   [
     'a replaced decision is told',
     'a decision was replaced silently',
-    rewriteNotes(({ notices }) => ({
+    rewriteSavedState(({ notices }) => ({
       notices: notices.map(({ id }) => ({ id, kind: 'wipedElsewhere' })),
     })),
   ],

@@ -113,7 +113,7 @@ export class World {
       await this.tap(player.app.backup.syncNow());
       await this.drain();
       await this.tap(player.answer('cancel'));
-      for (const { userId } of player.notes.wipes) {
+      for (const { userId } of player.saved.wipes) {
         await this.tap(player.signIn(userId, 'delete'));
         await this.drain();
       }
@@ -142,8 +142,8 @@ export class World {
         }
       }
     }
-    for (const { backup, notes } of this.players) {
-      if (backup.syncState !== 'idle' || backup.waitingChanges + notes.wipes.length > 0) {
+    for (const { backup, saved } of this.players) {
+      if (backup.syncState !== 'idle' || backup.waitingChanges + saved.wipes.length > 0) {
         this.referee.call('devices disagree', backup);
       }
     }
