@@ -23,6 +23,17 @@ const oneWayImports = [
     from: inSrc(layer),
     except: layer === 'navigation' ? [ROUTE_TYPES] : [],
   })),
+  {
+    target: LAYERS.slice(0, LAYERS.indexOf('store')).map(inSrc),
+    from: inSrc('services'),
+    message: 'Screens reach a service only through the store.',
+  },
+  {
+    target: inSrc('components/ui'),
+    from: ['store', 'domain', 'hooks/data', 'hooks/time'].map(inSrc),
+    message: 'A ui/ part reads no app state. Pass it in as a prop.',
+  },
+  { target: inSrc('components/ui'), from: inSrc('components'), except: ['./ui'] },
   { target: LEAVES.map(inSrc), from: inSrc('domain') },
   { target: inSrc('domain'), from: [...LEAVES, 'navigation'].map(inSrc) },
   { target: './backend', from: ['./src', './scripts', './bench', './e2e'] },

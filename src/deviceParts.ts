@@ -12,6 +12,7 @@ import { deviceFiles } from './services/files/deviceFiles';
 import { newId } from './services/device/newId';
 import { createDeviceNotifier } from './services/reminders/deviceNotifier';
 import { createDeviceStorage } from './services/storage/deviceStorage';
+import { openAccountPage } from './services/sync/account/openAccountPage';
 import { createApp } from './store/createApp';
 
 const loadLazyModules = (): Promise<typeof import('./lazyModules')> => import('./lazyModules');
@@ -38,6 +39,7 @@ export function assembleForDevice(): RootProps {
       onResume: onAppResume,
       regionCurrency: currencyOfRegion(region),
       newId,
+      openAccountPage,
       loadBackupLink: async () => (await loadLazyModules()).createDeviceBackupLink(),
     }),
   };

@@ -1,6 +1,6 @@
 import '../config/zod';
 // Run as the chunk arrives, so that the first tap on "Park an urge" does not pay for them.
-import '../domain/formSchemas';
+import '../domain/urges/urgeForm';
 import 'react-hook-form';
 
 /** Every screen but Home. The web build fetches these after Home has been drawn. */

@@ -42,6 +42,7 @@ export interface AppParts {
   regionCurrency: Currency;
   newId(): string;
   loadBackupLink(): Promise<BackupLink>;
+  openAccountPage(): Promise<void>;
 }
 
 export interface App {
@@ -58,6 +59,7 @@ export interface App {
   reminders: Reminders;
   onReminderTap: Notifier['onTap'];
   backup: Backup;
+  openAccountPage(): Promise<void>;
   exportCsv(): Promise<void>;
   deleteAllData(): Promise<void>;
   /** Opens the records and starts what follows them. Call it again to retry a failed opening. */
@@ -136,6 +138,7 @@ export function createApp(parts: AppParts): App {
     reminders,
     onReminderTap: notifier.onTap,
     backup,
+    openAccountPage: parts.openAccountPage,
     async exportCsv() {
       ensure(pro.allows({ to: 'export' }), 'needsPro');
       const [{ shareCsv }] = await Promise.all([

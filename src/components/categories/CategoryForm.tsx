@@ -6,7 +6,7 @@ import {
   categoryFormSchema,
   type CategoryFields,
   type CategoryValues,
-} from '../../domain/formSchemas';
+} from '../../domain/categories/categoryForm';
 import { readDays } from '../../domain/categories/readDays';
 import { t } from '../../i18n';
 import { DaysField } from '../forms/DaysField';

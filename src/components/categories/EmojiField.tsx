@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
 
-import type { CategoryFields } from '../../domain/formSchemas';
+import type { CategoryFields } from '../../domain/categories/categoryForm';
 import { t } from '../../i18n';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Field } from '../ui/Field';

@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 
 import type { Currency } from '../../../shared/currencies';
 import { NOTE_LIMIT, URGE_NAME_LIMIT } from '../../../shared/limits';
-import { urgeFormSchema, type UrgeFields } from '../../domain/formSchemas';
+import { urgeFormSchema, type UrgeFields } from '../../domain/urges/urgeForm';
 import type { UrgeDetails } from '../../domain/urges/urges';
 import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';

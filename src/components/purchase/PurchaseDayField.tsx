@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Urge } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
 import type { CategoryGroup } from '../../domain/categories/categories';
-import type { PurchaseFields } from '../../domain/formSchemas';
+import type { PurchaseFields } from '../../domain/urges/purchaseForm';
 import { isBeforeParking } from '../../domain/urges/purchases';
 import { readDays } from '../../domain/categories/readDays';
 import { daysBefore } from '../../domain/categories/streaks';

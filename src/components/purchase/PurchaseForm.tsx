@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../../shared/records';
 import type { CategoryGroup } from '../../domain/categories/categories';
-import { purchaseFormSchema, type PurchaseValues } from '../../domain/formSchemas';
+import { purchaseFormSchema, type PurchaseValues } from '../../domain/urges/purchaseForm';
 import { ensure } from '../../domain/refusal';
 import { daysBefore } from '../../domain/categories/streaks';
 import { useApp, useFormats } from '../../hooks/data/useApp';

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import type { Currency } from '../../../shared/currencies';
 import { URGE_NAME_LIMIT } from '../../../shared/limits';
 import type { Urge } from '../../../shared/records';
-import type { PurchaseFields } from '../../domain/formSchemas';
+import type { PurchaseFields } from '../../domain/urges/purchaseForm';
 import { priceOf } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';

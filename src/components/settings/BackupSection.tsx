@@ -6,7 +6,6 @@ import { useAllows, useBackup } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
-import { openAccountPage } from '../../services/sync/account/openAccountPage';
 import { AccountQuestion } from '../backup/AccountQuestion';
 import { BackupNotices } from '../backup/BackupNotices';
 import { SignInAgain } from '../backup/SignInAgain';
@@ -16,7 +15,7 @@ import { Section } from './Section';
 import { SyncStatus } from './SyncStatus';
 
 export function BackupSection(): ReactElement {
-  const { backup } = useApp();
+  const { backup, openAccountPage } = useApp();
   const runAction = useRunAction();
   const signIn = useSignIn();
   const canBackUp = useAllows({ to: 'backUp' });

@@ -8,7 +8,7 @@ import { useOutcomeWords } from './useOutcomeWords';
 import { useRecentDecision } from '../../hooks/data/useRecentDecision';
 import { useWaitingUrges } from '../../hooks/data/useWaitingUrges';
 import { t } from '../../i18n';
-import { drawAttention } from '../../services/device/attention';
+import { drawAttention } from '../../hooks/platform/drawAttention';
 import type { RecentDecision } from '../../store/feedback/decisions';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
