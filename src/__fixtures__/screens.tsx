@@ -9,7 +9,7 @@ import { TestDevice } from './testDevice';
 const formats = createFormats({ languageTag: 'en-US', decimalMark: '.', weekStartsOn: 0 });
 const loadScreens = async () => screens;
 
-/** Lets timers and storage run: long enough for buttons to settle and the shared clock to tick. */
+/** Lets timers and storage run: long enough for a tap to be a new gesture and the shared clock to tick. */
 export const pause = (milliseconds = 1_000) =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
 

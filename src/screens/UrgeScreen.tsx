@@ -8,7 +8,6 @@ import { GoneScreen } from '../components/layout/GoneScreen';
 import { HeaderBar } from '../components/layout/HeaderBar';
 import { Screen } from '../components/layout/Screen';
 import { ScrollBody } from '../components/layout/ScrollBody';
-import { Settles } from '../components/layout/Settles';
 import { Text } from '../components/ui/Text';
 import { DeleteUrgeDialog } from '../components/urge/DeleteUrgeDialog';
 import { UrgeChoices } from '../components/urge/UrgeChoices';
@@ -45,10 +44,10 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
           )}
           <UrgeWait urge={urge} status={status} />
         </View>
-        <Settles className="mt-auto gap-sm">
+        <View className="mt-auto gap-sm">
           <UrgeChoices urge={urge} status={status} />
           <Button kind="dangerLink" label={t('common.delete')} onPress={() => setToDelete(urge)} />
-        </Settles>
+        </View>
       </ScrollBody>
       {toDelete && (
         <DeleteUrgeDialog urge={toDelete} onClose={() => setToDelete(null)} onDeleted={close} />

@@ -20,7 +20,6 @@ import { createBackup } from './backup/createBackup';
 import type { Backup } from './backup/types';
 import { createCategoryActions, type CategoryActions } from './actions/categoryActions';
 import { createDecisions, type Decisions } from './feedback/decisions';
-import { createGestures, type Gestures } from './feedback/gestures';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
@@ -52,7 +51,6 @@ export interface App {
   recordsStore: RecordsStore;
   pro: Pro;
   urges: UrgeActions;
-  gestures: Gestures;
   decisions: Decisions;
   categories: CategoryActions;
   changeSettings: ChangeSettings;
@@ -92,7 +90,6 @@ export function createApp(parts: AppParts): App {
   const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
   const context: ActionContext = { records, recordsStore, pro, newId, act };
   const urges = createUrgeActions(context);
-  const gestures = createGestures();
 
   let running: (() => void)[] = [];
 
@@ -131,8 +128,7 @@ export function createApp(parts: AppParts): App {
     recordsStore,
     pro,
     urges,
-    gestures,
-    decisions: createDecisions({ urges, gestures, recordsStore, haptics, clock }),
+    decisions: createDecisions({ urges, recordsStore, haptics, clock }),
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),
     reminders,

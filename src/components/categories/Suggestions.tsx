@@ -7,7 +7,6 @@ import { useRecords } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Pill } from '../ui/Pill';
-import { Settles } from '../layout/Settles';
 import { Text } from '../ui/Text';
 
 const SUGGESTED = [
@@ -20,7 +19,7 @@ const SUGGESTED = [
 ] as const;
 
 export function Suggestions(): ReactElement | null {
-  const { categories, gestures } = useApp();
+  const { categories } = useApp();
   const runAction = useRunAction();
   const existing = useRecords((state) => state.categories);
   const offered = SUGGESTED.map(([key, emoji]) => ({
@@ -33,17 +32,17 @@ export function Suggestions(): ReactElement | null {
       <Text variant="caption" tone="muted">
         {t('categories.suggestions')}
       </Text>
-      <Settles className="max-w-full flex-row flex-wrap justify-center gap-sm">
+      <View className="max-w-full flex-row flex-wrap justify-center gap-sm">
         {offered.map(({ name, emoji }) => (
           <Pill
             key={name}
             label={name}
             spokenLabel={t('categories.addSuggestion', { name })}
             emoji={emoji}
-            onPress={() => void runAction(gestures.once(() => categories.add({ name, emoji })))}
+            onPress={() => void runAction(categories.add({ name, emoji }))}
           />
         ))}
-      </Settles>
+      </View>
     </View>
   );
 }

@@ -13,7 +13,6 @@ import { Card } from '../ui/Card';
 import { EmojiTile } from '../ui/EmojiTile';
 import { IconButton } from '../ui/IconButton';
 import { TrashIcon } from '../ui/icons';
-import { Settles } from '../layout/Settles';
 import { Text } from '../ui/Text';
 import { OpenUrge } from './OpenUrge';
 
@@ -21,16 +20,13 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
   const { decisions } = useApp();
   const runAction = useRunAction();
   return (
-    <Settles className="w-full">
-      <Button
-        kind="link"
-        className="border-t border-raised"
-        label={t('decide.undo')}
-        about={urge.name}
-
-        onPress={() => void runAction(decisions.undo(urge))}
-      />
-    </Settles>
+    <Button
+      kind="link"
+      className="w-full border-t border-raised"
+      label={t('decide.undo')}
+      about={urge.name}
+      onPress={() => void runAction(decisions.undo(urge))}
+    />
   );
 }
 

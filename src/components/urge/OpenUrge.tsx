@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
-import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useFormats } from '../../hooks/data/useApp';
 import { useCategory } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
 import { Touchable } from '../ui/Touchable';
@@ -19,7 +19,6 @@ interface Props {
 /** The part of a card that opens its urge. */
 export function OpenUrge({ urge, state, className = '', children }: Props): ReactElement {
   const navigation = useNavigation();
-  const { gestures } = useApp();
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
   const spoken = [
@@ -32,9 +31,7 @@ export function OpenUrge({ urge, state, className = '', children }: Props): Reac
     <Touchable
       aria-label={spoken.join(', ')}
       className={`gap-[12px] rounded-card p-md ${className}`}
-      onPress={() =>
-        !gestures.store.getState().settling && navigation.navigate('Urge', { id: urge.id })
-      }>
+      onPress={() => navigation.navigate('Urge', { id: urge.id })}>
       {children}
     </Touchable>
   );

@@ -1,4 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
@@ -8,7 +9,6 @@ import { useRunAction } from '../../hooks/data/useRunAction';
 import { useBuyingEffect } from './useBuyingEffect';
 import { t } from '../../i18n';
 import { Card } from '../ui/Card';
-import { Settles } from '../layout/Settles';
 import { Choice } from './Choice';
 import { OpenUrge } from './OpenUrge';
 import { UrgeSummary } from './UrgeSummary';
@@ -44,7 +44,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
         <UrgeSummary urge={urge} />
       </OpenUrge>
       {/* The list reuses cards. The key stops a press begun on one urge from ending on another. */}
-      <Settles key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
+      <View key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
         <Choice
           className="shrink grow basis-[7rem]"
           label={t('decide.letGo')}
@@ -60,7 +60,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           effect={useBuyingEffect(urge)}
           onPress={() => void runAction(decisions.decide(urge, 'bought'))}
         />
-      </Settles>
+      </View>
     </FadesOnceDecided>
   );
 });

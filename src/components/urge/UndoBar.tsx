@@ -14,7 +14,6 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { BagIcon, CloseIcon, SparklesIcon } from '../ui/icons';
-import { Settles } from '../layout/Settles';
 import { Text } from '../ui/Text';
 import { Burst } from './Burst';
 import { ParkedNote } from './ParkedNote';
@@ -79,14 +78,12 @@ function Outcome({ recent }: { recent: RecentDecision }): ReactElement {
         </ScrollView>
         <View className="items-end justify-between pr-xs">
           <IconButton glyph={CloseIcon} label={t('common.dismiss')} onPress={decisions.dismiss} />
-          <Settles>
-            <Button
-              kind="link"
-              label={t('decide.undo')}
 
-              onPress={() => void runAction(decisions.undo(recent.urge))}
-            />
-          </Settles>
+          <Button
+            kind="link"
+            label={t('decide.undo')}
+            onPress={() => void runAction(decisions.undo(recent.urge))}
+          />
         </View>
       </View>
       {recent.offersNext && <NextButton />}

@@ -5,7 +5,6 @@ import { levelProgress, xpForKeeping } from '../../domain/progress/levels';
 import type { Decision } from '../../domain/urges/urges';
 import type { Clock } from '../../services/device/clock';
 import type { Haptics } from '../../services/device/haptics';
-import type { Gestures } from './gestures';
 import type { RecordsStore } from '../records/recordsStore';
 import type { UrgeActions } from '../actions/urgeActions';
 
@@ -24,7 +23,7 @@ export interface DecisionsState {
   justParked: Urge | null;
 }
 
-/** Deciding as the screens do it: one urge per gesture, with feedback and a way back. */
+/** Deciding as the screens do it: with feedback and a way back. */
 export interface Decisions {
   store: StoreApi<DecisionsState>;
   decide(shown: Urge, decision: Decision, options?: { offersNext: boolean }): Promise<void>;
@@ -38,19 +37,12 @@ export interface Decisions {
 
 interface Needs {
   urges: UrgeActions;
-  gestures: Gestures;
   recordsStore: RecordsStore;
   haptics: Haptics;
   clock: Clock;
 }
 
-export function createDecisions({
-  urges,
-  gestures,
-  recordsStore,
-  haptics,
-  clock,
-}: Needs): Decisions {
+export function createDecisions({ urges, recordsStore, haptics, clock }: Needs): Decisions {
   const store = createStore<DecisionsState>(() => ({ recent: null, justParked: null }));
   const dismiss = (): void => store.setState({ recent: null, justParked: null });
 
@@ -79,13 +71,14 @@ export function createDecisions({
     announce,
     announceParked: (justParked) => store.setState({ recent: null, justParked }),
     dismiss,
-    decide: (shown, decision, options) =>
-      gestures.once(async () => announce(await urges.decide(shown, decision), options?.offersNext)),
-    waitAgain: (shown) => gestures.once(() => urges.waitAgain(shown)),
-    undo: (shown) =>
-      gestures.once(async () => {
-        await urges.undo(shown);
-        haptics.acknowledge();
-      }),
+    decide: async (shown, decision, options) =>
+      announce(await urges.decide(shown, decision), options?.offersNext),
+    async waitAgain(shown) {
+      await urges.waitAgain(shown);
+    },
+    async undo(shown) {
+      await urges.undo(shown);
+      haptics.acknowledge();
+    },
   };
 }
