@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { Flow } from '../__fixtures__/visitor';
+import { Flow } from '../backend/__fixtures__/visitor';
 
 const PASSWORD = 'a quiet long password';
 
