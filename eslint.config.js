@@ -8,7 +8,7 @@ const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'servic
 const LEAVES = ['theme', 'i18n', 'config'];
 const ROUTE_TYPES = './routes.ts';
 
-const TESTS = ['**/*.test.*', '**/*.postgres.ts', '**/__fixtures__/**', 'e2e/**'];
+const TESTS = ['**/*.{test,spec,journey,postgres}.*', '**/__fixtures__/**', 'e2e/**/support/**'];
 
 const inSrc = (folder) => `./src/${folder}`;
 
