@@ -10,6 +10,9 @@ export const NOTE_LIMIT: TextLimit = { characters: 280, bytes: 10_080 };
 export const CATEGORY_NAME_LIMIT: TextLimit = { characters: 30, bytes: 1_080 };
 export const EMOJI_LIMIT: TextLimit = { characters: 1, bytes: 64 };
 
+/** The JSON of the fields in one record that this build does not know. */
+export const MAX_UNKNOWN_FIELD_BYTES = 4_096;
+
 export const MAX_PRICE_MAJOR = 10_000_000;
 
 export const MIN_COOL_HOURS = 24;

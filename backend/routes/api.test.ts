@@ -39,14 +39,14 @@ test.each([
   }
 });
 
-test('syncs in the wire format, and stores no field outside it', async () => {
+test('syncs in the wire format, keeping unknown fields but never Pro', async () => {
   const [urge, settings] = [anUrge(), someSettings()];
   const body = { urges: [{ ...urge, extra: 1 }], settings: { ...settings, proUnlocked: true } };
   const pushed = await call('POST', '/sync', body);
   expect(pushResultSchema.parse(pushed.json())).toEqual({ rejected: [] });
   expect(pushed.headers['cache-control']).toBe('no-store');
   const page = await pull();
-  expect([page.urges, page.settings]).toEqual([[urge], settings]);
+  expect([page.urges, page.settings]).toEqual([body.urges, settings]);
   expect((await call('GET', `/sync?since=${page.cursor}`)).json().urges).toEqual([]);
 });
 

@@ -1,9 +1,12 @@
-import { aCategory, anUrge } from '../../src/__fixtures__/records';
-import { nextUpdatedAt, supersedes } from './merge';
+import { aCategory, aDecidedUrge, anUrge } from '../../src/__fixtures__/records';
+import { untouchedSettings } from '../../src/domain/settings';
+import { MAX_UNKNOWN_FIELD_BYTES } from '../limits';
+import { nextUpdatedAt, supersedes, withFieldsLeftOut } from './merge';
 import {
   categoryNameSchema,
   categorySchema,
   noteSchema,
+  settingsSchema,
   timeSchema,
   urgeNameSchema,
   urgeSchema,
@@ -71,5 +74,36 @@ describe('the merge rule', () => {
 
   test('an edit outranks its original on a clock that is behind', () => {
     expect(nextUpdatedAt(newer, NOW)).toBe('2027-01-02T00:00:00.001Z');
+  });
+});
+
+describe('fields that this build does not know', () => {
+  const settings = untouchedSettings('EUR');
+
+  test('survive in every record', () => {
+    const later = { mood: { tags: ['calm'] }, shelf: null };
+    expect(urgeSchema.parse({ ...anUrge(NOW), ...later })).toMatchObject(later);
+    expect(categorySchema.parse({ ...aCategory('Tea', NOW), ...later })).toMatchObject(later);
+    expect(settingsSchema.parse({ ...settings, ...later })).toMatchObject(later);
+  });
+
+  test('are refused past their cap, however they are nested', () => {
+    const fits = (extra: unknown) => urgeSchema.safeParse({ ...anUrge(NOW), extra }).success;
+    const room = MAX_UNKNOWN_FIELD_BYTES - '{"extra":""}'.length;
+    expect([fits('a'.repeat(room)), fits('a'.repeat(room + 1))]).toEqual([true, false]);
+    expect(fits(JSON.parse('['.repeat(100_000) + ']'.repeat(100_000)))).toBe(false);
+  });
+
+  test('never include Pro', () => {
+    expect(settingsSchema.parse({ ...settings, proUnlocked: true })).toEqual(settings);
+  });
+
+  test('keep their value when a push leaves them out, unless they told of another decision', () => {
+    const pushed = aDecidedUrge('kept', NOW);
+    const held = { ...pushed, shelf: 3, decisionEnteredAt: pushed.updatedAt };
+    const { decisionEnteredAt: _unknownTo, ...fromOlderApp } = pushed;
+    expect(withFieldsLeftOut(fromOlderApp, held)).toEqual(held);
+    const undone = { ...fromOlderApp, status: 'ready', decidedAt: null } as const;
+    expect(withFieldsLeftOut<object>(undone, held)).toEqual({ ...undone, shelf: 3 });
   });
 });

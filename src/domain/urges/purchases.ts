@@ -5,21 +5,22 @@ import type { Tombstone, Urge } from '../../../shared/records';
 import { toIso, toMillis } from '../../../shared/time';
 import { ensure } from '../refusal';
 import { revise, tombstoneOf } from '../revisions';
-import { canUndo, isDecided, park, reopen, type NewUrge } from './urges';
+import { canUndo, decisionFields, isDecided, park, reopen, type NewUrge } from './urges';
 
 export type OutsidePurchase = Omit<NewUrge, 'coolHours' | 'note'>;
 
 /** A purchase recorded with "I bought something", which never waited. */
 export function wasNeverParked(urge: Urge): boolean {
-  return urge.status === 'bought' && urge.parkedAt === urge.decidedAt;
+  // Version 1.0 of the app says so only by giving both the same time.
+  return urge.status === 'bought' && (urge.neverParked ?? urge.parkedAt === urge.decidedAt);
 }
 
 export function recordPurchase(purchase: OutsidePurchase, boughtAt: number, now: number): Urge {
   ensure(boughtAt <= now, 'boughtInFuture');
   return {
     ...park({ ...purchase, note: null, coolHours: STANDARD_COOL_HOURS }, boughtAt),
-    status: 'bought',
-    decidedAt: toIso(boughtAt),
+    ...decisionFields('bought', boughtAt, now),
+    neverParked: true,
     updatedAt: toIso(now),
   };
 }
@@ -33,9 +34,7 @@ export function markBought(urge: Urge, boughtAt: number, now: number): Urge {
   ensure(!isDecided(urge), 'changed');
   ensure(boughtAt <= now, 'boughtInFuture');
   ensure(!isBeforeParking(urge, boughtAt), 'boughtBeforeParked');
-  // Strictly after parking, or it would read as never parked and its undo would delete it.
-  const decidedAt = toIso(Math.max(boughtAt, parkedAt + 1));
-  return revise(urge, { status: 'bought', decidedAt }, now);
+  return revise(urge, decisionFields('bought', Math.max(boughtAt, parkedAt), now), now);
 }
 
 export function undo(urge: Urge, now: number): Urge | Tombstone {

@@ -50,10 +50,15 @@ export function edit(urge: Urge, changes: Partial<UrgeDetails>, now: number): Ur
   return revise(urge, { ...changes, ...timer(toMillis(urge.parkedAt), coolHours) }, now);
 }
 
+/** Everything that a decision made at `decidedAt`, and entered now, sets on a parked urge. */
+export function decisionFields(status: Decision, decidedAt: number, now: number): Partial<Urge> {
+  return { status, decidedAt: toIso(decidedAt), decisionEnteredAt: toIso(now), neverParked: false };
+}
+
 /** Letting go is open at any time; buying only once the wait is over. */
 export function decide(urge: Urge, decision: Decision, now: number): Urge {
   ensure(decision === 'kept' ? !isDecided(urge) : statusAt(urge, now) === 'ready', 'changed');
-  return revise(urge, { status: decision, decidedAt: toIso(now) }, now);
+  return revise(urge, decisionFields(decision, now, now), now);
 }
 
 /** True for an urge that an undo made ready before its own timer ran out. */
@@ -72,13 +77,15 @@ export function waitAgain(urge: Urge, defaultCoolHours: number, now: number): Ur
   return revise(urge, { ...restart, status: 'cooling' }, now);
 }
 
+/** Version 1.0 of the app does not say. A change to `decidedAt` must first store this. */
+export function decisionEnteredAt(urge: DecidedUrge): IsoTime {
+  return urge.decisionEnteredAt ?? urge.decidedAt;
+}
+
 export function canUndo(urge: Urge, now: number): boolean {
-  if (!isDecided(urge)) return false;
-  // A back-dated purchase was entered later than its date, and nothing edits it afterwards.
-  const madeAt = urge.status === 'bought' ? urge.updatedAt : urge.decidedAt;
-  return now <= addHours(madeAt, UNDO_HOURS).getTime();
+  return isDecided(urge) && now <= addHours(decisionEnteredAt(urge), UNDO_HOURS).getTime();
 }
 
 export function reopen(urge: Urge, now: number): Urge {
-  return revise(urge, { status: 'ready', decidedAt: null }, now);
+  return revise(urge, { status: 'ready', decidedAt: null, decisionEnteredAt: null }, now);
 }

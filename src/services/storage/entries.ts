@@ -6,12 +6,26 @@ import {
   type Urge,
 } from '../../../shared/records';
 
-/** A record with its mark in the sync queue. The two are always saved in one write. */
-export type Entry = { queued: boolean } & (
-  | { kind: 'urge'; record: Urge | Tombstone }
-  | { kind: 'category'; record: Category | Tombstone }
-  | { kind: 'settings'; record: Settings }
-);
+interface Row<Kind, Fields> {
+  kind: Kind;
+  record: Fields;
+  /** Not yet delivered to the backup. */
+  queued: boolean;
+  /**
+   * The synced copy that a queued change started from. A deletion keeps none of its content: its
+   * base is a tombstone with that copy's `updatedAt`. Absent if there was no synced copy.
+   */
+  base?: Fields;
+}
+
+/** A record with its marks for the backup. They are always saved in one write. */
+export type Entry =
+  Row<'urge', Urge | Tombstone> | Row<'category', Category | Tombstone> | Row<'settings', Settings>;
+
+/** Takes a record off the device and leaves no tombstone. */
+export interface Removal {
+  removedId: string;
+}
 
 /** State that stays on this device, such as the account and the sync cursor. */
 export interface DocumentEntry {
@@ -41,3 +55,21 @@ export function liveCategory(entry: StoredEntry | undefined): Category | undefin
 export function liveUrges(entries: readonly StoredEntry[]): Urge[] {
   return entries.map(liveUrge).filter((urge) => urge !== undefined);
 }
+
+/** What is stored when an action turns `held` into `next`. Marks stay while a record is queued. */
+export function withBase(next: Entry, held: Entry | undefined): Entry {
+  if (!held) return next;
+  const entry = { ...(held.queued ? held : { base: held.record }), ...next } as Entry;
+  if (entry.kind === 'settings' || !entry.record.deleted || !entry.base) return entry;
+  return { ...entry, base: { ...entry.record, updatedAt: entry.base.updatedAt } };
+}
+
+function isSameValue(left: unknown, right: unknown): boolean {
+  if (left === right) return true;
+  if (typeof left !== 'object' || typeof right !== 'object' || !left || !right) return false;
+  const [one, other] = [left, right] as [Record<string, unknown>, Record<string, unknown>];
+  return Object.keys({ ...one, ...other }).every((name) => isSameValue(one[name], other[name]));
+}
+
+/** Equal in every field and mark, in whatever order they were written. */
+export const isSameEntry: (left?: StoredEntry, right?: StoredEntry) => boolean = isSameValue;

@@ -1,15 +1,10 @@
 import { CURRENCIES } from '../../../shared/currencies';
-import {
-  THEME_IDS,
-  URGE_STATUSES,
-  type Category,
-  type Settings,
-  type Urge,
-} from '../../../shared/records';
-import type { DocumentEntry, StoredEntry } from './entries';
+import { THEME_IDS } from '../../../shared/records';
+import type { StoredEntry } from './entries';
+
+export { isSameEntry } from './entries';
 
 type Check = (value: unknown) => boolean;
-type Columns<Row> = Record<Exclude<keyof Row, 'deleted'>, Check>;
 
 // Input meets the full schemas before it is saved. These checks only have to notice damage, and
 // they run on every record at every launch.
@@ -40,9 +35,9 @@ const COLUMNS = {
     parkedAt: time,
     coolHours: whole,
     endsAt: time,
-    status: oneOf(URGE_STATUSES),
+    status: oneOf(['cooling', 'ready', 'kept', 'bought']),
     decidedAt: orNull(time),
-  } satisfies Columns<Urge>),
+  }),
   category: Object.entries({
     ...TOMBSTONE,
     name: text,
@@ -50,41 +45,37 @@ const COLUMNS = {
     cleanSince: time,
     bestStreakDays: whole,
     createdAt: time,
-  } satisfies Columns<Category>),
+  }),
   settings: Object.entries({
     updatedAt: time,
     currency: oneOf(CURRENCIES),
     themeId: oneOf(THEME_IDS),
     defaultCoolHours: whole,
     notificationsOn: flag,
-  } satisfies Columns<Settings>),
-  document: Object.entries({ id: text, value: () => true } satisfies Columns<
-    DocumentEntry['record']
-  >),
+  }),
+  document: Object.entries({ id: text, value: () => true }),
 };
 const TOMBSTONE_COLUMNS = Object.entries(TOMBSTONE);
 const LEADING_CELLS = 2;
 
-export function toRow({ kind, queued, record }: StoredEntry): unknown[] {
-  const columns = 'deleted' in record && record.deleted ? TOMBSTONE_COLUMNS : COLUMNS[kind];
-  return [kind, queued ? 1 : 0, ...columns.map(([name]) => record[name as keyof typeof record])];
+export function toRow(entry: StoredEntry): unknown {
+  return entry.queued || !('base' in entry) ? entry : { ...entry, base: undefined };
 }
 
 const isKind = oneOf(Object.keys(COLUMNS));
 
-const categoryIds = new Map<unknown, unknown>();
-
-/** Parsing gives every urge its own copy of these two, which adds up over a long history. */
-function shareRepeatedText(urge: Record<string, unknown>): void {
-  if (urge.updatedAt === urge.decidedAt) urge.updatedAt = urge.decidedAt;
-  if (!urge.categoryId) return;
-  urge.categoryId = categoryIds.get(urge.categoryId) ?? urge.categoryId;
-  categoryIds.set(urge.categoryId, urge.categoryId);
+function fromNamedRow(row: unknown): StoredEntry | undefined {
+  const { kind, record } = Object(row) as StoredEntry;
+  if (!isKind(kind)) return undefined;
+  const fields = Object(record) as Record<string, unknown>;
+  const columns = fields.deleted ? TOMBSTONE_COLUMNS : COLUMNS[kind];
+  return columns.every(([name, check]) => check(fields[name])) ? (row as StoredEntry) : undefined;
 }
 
 /** Undefined for a damaged row. */
 function fromRow(row: unknown): StoredEntry | undefined {
-  if (!Array.isArray(row) || !isKind(row[0])) return undefined;
+  if (!Array.isArray(row)) return fromNamedRow(row);
+  if (!isKind(row[0])) return undefined;
   const kind = row[0] as StoredEntry['kind'];
   const deletable = kind === 'urge' || kind === 'category';
   const deleted = deletable && row.length === LEADING_CELLS + TOMBSTONE_COLUMNS.length;
@@ -95,19 +86,9 @@ function fromRow(row: unknown): StoredEntry | undefined {
     if (!column[1](value)) return undefined;
     record[column[0]] = value;
   }
-  if (kind === 'urge') shareRepeatedText(record);
   const isDecided = record.status === 'kept' || record.status === 'bought';
   if (isDecided !== Boolean(record.decidedAt)) return undefined;
   return { kind, queued: row[1] !== 0, record } as unknown as StoredEntry;
-}
-
-export function isSameEntry(
-  left: StoredEntry | undefined,
-  right: StoredEntry | undefined
-): boolean {
-  if (left === right) return true;
-  if (!left || !right) return false;
-  return JSON.stringify(toRow(left)) === JSON.stringify(toRow(right));
 }
 
 export function fromRows(rows: readonly unknown[]): StoredEntry[] {

@@ -1,6 +1,6 @@
 import type { Settings } from '../../../shared/records';
 import type { Tally } from '../../domain/progress/tally';
-import type { Entry } from './entries';
+import type { Entry, Removal } from './entries';
 import type { Erasure } from './erasure';
 
 export interface RecordsStatus {
@@ -37,7 +37,7 @@ export interface Records {
   queuedIds(): ReadonlySet<string>;
 
   /**
-   * Stores entries and takes `removedIds` off the device. Listeners hear of it once storage has
+   * Stores entries as given, and takes `removedIds` off the device. Listeners hear of it once storage has
    * answered. Resolves to false if it is not saved yet; it stays in memory and goes with the next
    * `write` or `save`.
    */
@@ -45,8 +45,9 @@ export interface Records {
   /**
    * Writes what a user's action makes of the current records: all of it or, after a stop midway,
    * none. If another tab changed one of them first, `rule` runs again on that tab's result.
+   * Each entry gets its `base`, and keeps the marks of an earlier queued change.
    */
-  apply<Made extends readonly Entry[]>(rule: () => Made): Promise<Made>;
+  apply<Made extends readonly (Entry | Removal)[]>(rule: () => Made): Promise<Made>;
   /** Tries again to save what is only in memory. */
   save(): Promise<boolean>;
   /** Reads whatever other tabs have written, without waiting to hear from them. */

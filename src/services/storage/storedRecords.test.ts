@@ -102,7 +102,7 @@ describe('limits', () => {
 
 describe('damage', () => {
   const damages = {
-    'a garbled record': [(text) => text.replace('\n["urge"', '\n["ur\u0000'), 1],
+    'a garbled record': [(text) => text.replace('"urge"', '"ur\u0000'), 1],
     'a record with a wrong value': [(text) => text.replace('"USD"', '"XXX"'), 1],
     'a cut-off bucket': [(text) => text.split('\n').slice(0, -3).join('\n'), 3],
     'a garbled header': [(text) => `#${text}`, 0],

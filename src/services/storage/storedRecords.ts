@@ -1,6 +1,13 @@
 import { commit } from './commit';
-import { documentEntry, idOf, type Entry, type StoredEntry } from './entries';
-import { isSameEntry } from './entryRows';
+import {
+  documentEntry,
+  idOf,
+  isSameEntry,
+  withBase,
+  type Entry,
+  type Removal,
+  type StoredEntry,
+} from './entries';
 import { beginErasure } from './erasure';
 import { documentKey, ERASURE_KEY, RECORDS_LOCK, SUMMARY_KEY } from './keys';
 import type { KeyValueStore } from './keyValueStore';
@@ -45,13 +52,18 @@ export class StoredRecords extends RecordsInMemory implements Records {
     return this.save();
   }
 
-  async apply<Made extends readonly Entry[]>(rule: () => Made): Promise<Made> {
-    const entries = rule();
-    for (const next of entries)
-      this.pending.hold(idOf(next), { next, linked: entries.length > 1, yields: true });
+  async apply<Made extends readonly (Entry | Removal)[]>(rule: () => Made): Promise<Made> {
+    const made = rule();
+    const changes = made.map((item): [string, Entry | null] =>
+      'removedId' in item
+        ? [item.removedId, null]
+        : [idOf(item), withBase(item, this.get(idOf(item)))]
+    );
+    for (const [id, next] of changes)
+      this.pending.hold(id, { next, linked: made.length > 1, yields: true });
     await this.save();
-    const stands = (entry: Entry): boolean => isSameEntry(this.get(idOf(entry)), entry);
-    return entries.every(stands) ? entries : this.apply(rule);
+    const stands = changes.every(([id, next]) => isSameEntry(this.get(id), next ?? undefined));
+    return stands ? made : this.apply(rule);
   }
 
   async save(): Promise<boolean> {
