@@ -46,7 +46,7 @@ async function splitEntry(webDir: string): Promise<void> {
  */
 export async function addCompileHints(webDir: string): Promise<void> {
   await splitEntry(webDir);
-  const [later] = await glob('**/laterParts-*.js', { cwd: webDir, absolute: true });
+  const [later] = await glob('**/lazyModules-*.js', { cwd: webDir, absolute: true });
   if (!later) throw new Error('The build has no script for the later screens.');
   await writeFile(later, COMPILE_WHILE_LOADING + (await readFile(later, 'utf8')));
 }
