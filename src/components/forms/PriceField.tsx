@@ -4,7 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { minorPerMajor, type Currency } from '../../../shared/currencies';
 import { MAX_PRICE_MAJOR } from '../../../shared/limits';
 import { signOf } from '../../domain/money/currencySigns';
-import { readPrice, type PriceProblem } from '../../domain/money/readPrice';
+import type { PriceProblem } from '../../domain/money/readings';
+import { readPrice } from '../../domain/money/readPrice';
 import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
 import { Text } from '../ui/Text';
@@ -38,9 +39,7 @@ export function PriceField({ currency, autoFocus }: Props): ReactElement {
       }
       errorTestID="price-error"
       hint={
-        'minor' in reading
-          ? t('park.understood', { amount: formats.money({ ...reading, currency }) })
-          : undefined
+        'minor' in reading ? t('park.understood', { amount: formats.money(reading) }) : undefined
       }
       autoFocus={autoFocus}
       inputMode="decimal"

@@ -2,32 +2,89 @@ import { CURRENCIES, type Currency } from '../../../shared/currencies';
 
 /** How each currency is written in shops, besides its code. Forms show the first. */
 const SIGNS: Record<Currency, readonly [string, ...string[]]> = {
-  EUR: ['€', 'euro', 'euros'],
-  GBP: ['£', 'GB£', '£GB'],
-  CHF: ['CHF', 'Fr', 'SFr'],
+  EUR: ['€', 'euro', 'euros', 'eurot', 'euroa', 'eura', 'евро', 'ευρώ'],
+  GBP: ['£', '₤', 'GB£', '£GB', 'UK£'],
+  CHF: ['CHF', 'Fr', 'SFr', 'Franken'],
   SEK: ['kr', 'Skr', 'kronor'],
   NOK: ['kr', 'Nkr', 'kroner'],
   DKK: ['kr', 'Dkr', 'kroner'],
   ISK: ['kr', 'Íkr', 'Ikr', 'krónur'],
-  PLN: ['zł', 'zl'],
-  CZK: ['Kč', 'Kc'],
+  PLN: ['zł', 'zl', 'złotych'],
+  CZK: ['Kč', 'Kc', 'korun'],
   HUF: ['Ft', 'forint'],
   RON: ['lei', 'leu'],
   BGN: ['лв', 'лева', 'lv'],
-  USD: ['$', 'US$', '$US', 'щд', 'dollar', 'dollars'],
-  CAD: ['$', 'CA$', 'C$', 'Can$', 'CDN$', '$CA', 'dollar', 'dollars'],
+  USD: ['$', 'US$', '$US', 'U$S', 'U$', 'щд', 'dollar', 'dollars'],
+  CAD: ['$', 'CA$', 'C$', 'Can$', 'CDN$', '$CA', '$CAN', '$CDN', 'dollar', 'dollars'],
+};
+
+/** Currencies that the app does not have, where they are written with letters. */
+const OTHER_SIGNS = `AED ARS AUD BAM BRL BYN CLP CNY COP EGP HKD HRK IDR ILS INR JPY KRW MDL MKD MXN
+  MYR NZD PHP RMB RSD RUB SAR SGD THB TRY TWD UAH VND ZAR AU$ AUS$ HK$ MX$ NT$ NZ$ SG$ $AU $NZ $MX
+  KM RM Rp Rs TL kn din pesos yen yuan руб грн ден дин р 円 元 원`.split(/\s+/);
+
+/** Signs that make the number before them hundredths. */
+const CENT_SIGNS: Record<string, readonly Currency[]> = {
+  p: ['GBP'],
+  pence: ['GBP'],
+  '¢': ['USD', 'CAD', 'EUR'],
+  cent: ['USD', 'CAD', 'EUR'],
+  cents: ['USD', 'CAD', 'EUR'],
 };
 
 export function signOf(currency: Currency): string {
   return SIGNS[currency][0];
 }
 
-/** The currencies that a sign or code can mean: "kr" is four of them. */
-export function currenciesWrittenAs(text: string): Currency[] {
-  const written = text.replace(/[\s.]/g, '').toLowerCase();
-  return CURRENCIES.filter((currency) => {
-    const signs = SIGNS[currency];
-    const spellings = [currency, currency + signs[0], signs[0] + currency, ...signs];
-    return spellings.some((spelling) => spelling.toLowerCase() === written);
-  });
+const keyOf = (sign: string): string => sign.replace(/[\s.]/g, '').toLowerCase();
+
+const MEANINGS = new Map<string, Currency[]>(OTHER_SIGNS.map((sign) => [keyOf(sign), []]));
+for (const currency of CURRENCIES) {
+  const sign = signOf(currency);
+  const withCode = sign.length === 1 ? [currency + sign, sign + currency] : [];
+  for (const key of [currency, ...withCode, ...SIGNS[currency]].map(keyOf)) {
+    MEANINGS.set(key, [...new Set([...(MEANINGS.get(key) ?? []), currency])]);
+  }
+}
+
+function patternOf(key: string): string {
+  const lettersEnd = (end: RegExp, guard: string): string => (end.test(key) ? guard : '');
+  return (
+    lettersEnd(/^[^$€£₤]/, String.raw`(?<!\p{L})`) +
+    key.replace(/(?<=\p{L})(?=[$€£])|(?<=[$€£])(?=\p{L})/gu, '[ \u00a0]?').replace(/\$/g, '\\$') +
+    lettersEnd(/[^$€£₤]$/, String.raw`(?!\p{L})`)
+  );
+}
+
+const longestFirst = [...MEANINGS.keys()].sort((left, right) => right.length - left.length);
+// The last two find the signs that have no entry, such as `R$` and `¥`.
+const SIGN = new RegExp(
+  [...longestFirst.map(patternOf), String.raw`(?<!\p{L})[a-z]{1,2}\$`, String.raw`\p{Sc}`].join(
+    '|'
+  ),
+  'giu'
+);
+
+export interface Sign {
+  written: string;
+  start: number;
+  end: number;
+  /** What it can mean: "kr" is four currencies, and "¥" is none of ours. */
+  currencies: readonly Currency[];
+}
+
+export function findSigns(text: string): Sign[] {
+  return [...text.matchAll(SIGN)].map(({ 0: written, index: start }) => ({
+    written,
+    start,
+    end: start + written.length,
+    currencies: MEANINGS.get(keyOf(written)) ?? [],
+  }));
+}
+
+/** The sign for hundredths that `text` starts with, as in `99p`. */
+export function readCentSign(text: string): Pick<Sign, 'written' | 'currencies'> | undefined {
+  const [written = ''] = /^(?:p| ?(?:¢|pence|cents?))(?!\p{L})/iu.exec(text) ?? [];
+  const currencies = CENT_SIGNS[keyOf(written)];
+  return currencies && { written, currencies };
 }

@@ -1,105 +1,107 @@
-import BigNumber from 'bignumber.js';
+import type { Currency } from '../../../shared/currencies';
+import { findSigns } from './currencySigns';
+import {
+  findFigures,
+  followsWord,
+  hasCents,
+  isMarked,
+  isUnfinished,
+  precedesWord,
+  type Figure,
+} from './figures';
+import { toPlainText } from './plainText';
+import {
+  candidateOf,
+  choicesOf,
+  currenciesOf,
+  readCandidates,
+  type Candidate,
+  type PriceReading,
+} from './readings';
+import type { WrittenNumber } from './toMinor';
 
-import { decimalPlaces, type Currency } from '../../../shared/currencies';
-import { MAX_PRICE_MAJOR } from '../../../shared/limits';
-import { currenciesWrittenAs } from './currencySigns';
+export const MAX_PRICE_TEXT_LENGTH = 200;
 
-export type PriceProblem =
-  | 'required'
-  | 'notANumber'
-  | 'exponent'
-  | 'negative'
-  | 'zero'
-  | 'tooLarge'
-  | 'tooLong'
-  | 'grouping'
-  | 'tooManyDecimals'
-  | 'noDecimals'
-  | 'otherCurrency';
+const ONE_WORD = /^\s?\p{L}+\.?\s?$/u;
 
-export type PriceReading = { minor: number } | { problem: PriceProblem };
+/** Tells a count, a size or a footnote beside an amount from what could be another amount. */
+function isBesideTheAmount(figure: Figure, amount: Figure): boolean {
+  if (isMarked(figure)) return false;
+  const isAfter = figure.start > amount.start;
+  const towardsAmount = isAfter ? figure.before : figure.after;
+  // The other end of a range, or a multiple: `£5 - 9`, `3 x 19,99 €`.
+  if (/^\s?[-~x×+]\s?$/i.test(towardsAmount)) return false;
+  // What the price is for: `/ 100 g`, `/ 0,75 l`.
+  if (isAfter && /\/\s?$/.test(figure.before) && precedesWord(figure)) return true;
+  if (!/^\d+$/.test(figure.number.digits) || hasCents(figure)) return false;
+  if (figure.number.digits === '1' || /\p{L}$/u.test(figure.before)) return true;
+  // Two prices are written alike, so a whole number is no rival to one with cents.
+  if (!hasCents(amount)) return false;
+  if (!isAfter) return precedesWord(figure) && !ONE_WORD.test(figure.after);
+  return precedesWord(figure) || /^\s?[([*]?\d[)\]]?$/.test(figure.before + figure.number.digits);
+}
 
-const MAX_TEXT_LENGTH = 64;
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-/** A sign, the figures, then another sign. A leading mark belongs to the figures: `.99`. */
-const AROUND_FIGURES = /^(\D*?)((?:[.,](?=\d))?\d(?:.*\d)?)(\D*)$/;
-/** Shop windows write a whole amount as `49,-`, `49.–`, `49:-` or `49,=`. */
-const WHOLE_AMOUNT_MARK = /[.,:] ?[-=]{1,2}/;
-/** `14€99`, and the Swedish `49:90`. */
-const MARK_AS_DECIMAL = /^(.*\d) ?([€:]) ?(\d\d)$/;
-const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
+/** `Size 42 99 €` and `$14. 50 sold` may each be one number or two. */
+function partsOf(figure: Figure): WrittenNumber[] {
+  const startsWithSymbol = /[$£€]/.test(figure.signBefore?.written ?? '');
+  return figure.number.gaps.flatMap(({ kind, head, tail }) => [
+    ...(kind === 'bareCents' && followsWord(figure) ? [tail] : []),
+    ...(precedesWord(figure) && (kind !== 'thousands' || (startsWithSymbol && !hasCents(figure)))
+      ? [head]
+      : []),
+  ]);
+}
 
-function tidy(text: string): string {
-  return (
-    text
-      .replace(/[’‘ʼ´`]/g, "'")
-      // Normalising would turn `12²` into 122.
-      .replace(/[²³¹\u2070-\u2089]/g, '?')
-      .normalize('NFKC')
-      .replace(INVISIBLE, '')
-      .replace(/[\u2010-\u2015\u2212]/g, '-')
-      .replace(/\s+/g, ' ')
-      .trim()
+/** A currency named anywhere also holds for a figure with no sign, and narrows a shared one. */
+function currenciesIn(text: string, figure: Figure, own: Currency): readonly Currency[] {
+  const named = findSigns(text).map(({ currencies }) => currencies);
+  const ofFigure = currenciesOf(figure, own);
+  if (!ofFigure && named.some((currencies) => currencies.length === 0)) return [];
+  return named.reduce(
+    (possible, currencies) => {
+      const common = possible.filter((currency) => currencies.includes(currency));
+      return common.length > 0 ? common : possible;
+    },
+    ofFigure ?? named[0] ?? [own]
   );
 }
 
-function problemWithSigns(signs: readonly string[], currency: Currency): PriceProblem | undefined {
-  for (const sign of signs) {
-    const written = sign.replace(/[-+.,\s]/g, '');
-    if (written === '') continue;
-    const meanings = currenciesWrittenAs(written);
-    if (!meanings.includes(currency)) return meanings.length > 0 ? 'otherCurrency' : 'notANumber';
-  }
-  return signs.some((sign) => sign.includes('-')) ? 'negative' : undefined;
-}
-
-/** Splits at the decimal mark. `canBeDecimal` settles `1,234`, which could go either way. */
-function splitFigures(figures: string, canBeDecimal: (mark: string) => boolean): [string, string] {
-  const [, whole = figures, mark, fraction = ''] = /^(.*)([.,])(\d+)$/.exec(figures) ?? [];
-  if (mark === undefined || whole.includes(mark)) return [figures, ''];
-  return GROUPED.test(figures) && !canBeDecimal(mark) ? [figures, ''] : [whole, fraction];
-}
-
-function toMinor(whole: string, fraction: string, places: number): PriceReading {
-  if (!/^\d*$/.test(whole) && !GROUPED.test(whole)) return { problem: 'grouping' };
-  // `4990,00` is a fine way to write forints. Three zeros could be a mistyped thousand.
-  if (fraction.length > places && !/^00?$/.test(fraction)) {
-    return { problem: places === 0 ? 'noDecimals' : 'tooManyDecimals' };
-  }
-  const major = new BigNumber(`0${whole.replace(/\D/g, '')}.${fraction}0`);
-  if (major.isZero()) return { problem: 'zero' };
-  if (major.isGreaterThan(MAX_PRICE_MAJOR)) return { problem: 'tooLarge' };
-  return { minor: major.shiftedBy(places).toNumber() };
-}
-
-/** Reads a price as people type or paste it, or names what is wrong with it. */
-export function readPrice(
-  typed: string,
-  currency: Currency,
-  deviceDecimalMark: string
-): PriceReading {
-  if (typed.trim().length > MAX_TEXT_LENGTH) return { problem: 'tooLong' };
-  const text = tidy(typed)
-    // The dot of `kr.99` ends the abbreviation; it is no decimal mark.
-    .replace(/^(kr|s?fr|лв)\./i, '$1 ');
+/**
+ * Reads text that is meant as one price, or names what is wrong with it. Words around the amount
+ * are skipped by where they stand, so their language does not matter.
+ */
+export function readPrice(typed: string, currency: Currency, decimalMark: string): PriceReading {
+  const trimmed = typed.trim();
+  // A page's indentation comes along when its price is copied.
+  if (trimmed.length > MAX_PRICE_TEXT_LENGTH * 10) return { problem: 'tooLong' };
+  const text = toPlainText(trimmed).text.trim();
   if (text === '') return { problem: 'required' };
+  if (text.length > MAX_PRICE_TEXT_LENGTH) return { problem: 'tooLong' };
+  if (/\de[-+]?\d/i.test(text)) return { problem: 'exponent' };
+  // Fifty euros in Italy, and fifty cents in Ireland.
+  if (/(?:€[.,]|(?:^|[$£])\s?[.,]\s)\d\d(?![.,]?\d)/.test(text)) return { problem: 'grouping' };
 
-  const [, before = '', inner, after = ''] = AROUND_FIGURES.exec(text) ?? [];
-  if (inner === undefined) return { problem: 'notANumber' };
-  if (/\de[-+]?\d/i.test(inner)) return { problem: 'exponent' };
-
-  const [, units, mark, cents] = MARK_AS_DECIMAL.exec(inner) ?? [];
-  const isWhole = WHOLE_AMOUNT_MARK.test(after);
-  const signs = [before, after.replace(WHOLE_AMOUNT_MARK, ''), mark === '€' ? mark : ''];
-  const problem = problemWithSigns(signs, currency);
-  if (problem) return { problem };
-  if (/[^\d.,' ]/.test(units ?? inner)) return { problem: 'notANumber' };
-
-  const places = decimalPlaces(currency);
-  if (units !== undefined || isWhole) return toMinor(units ?? inner, cents ?? '', places);
-  const [whole, fraction] = splitFigures(
-    inner,
-    (found) => places > 0 && found === deviceDecimalMark
+  const all = findFigures(text);
+  const amount = all.find(isMarked) ?? all.find(hasCents);
+  const figures = all.filter(
+    (figure) => !amount || figure === amount || !isBesideTheAmount(figure, amount)
   );
-  return toMinor(whole, fraction, places);
+  if (figures.some(isUnfinished)) return { problem: 'notANumber' };
+
+  const candidates = figures.flatMap((figure): Candidate[] => {
+    const currencies = currenciesIn(text, figure, currency);
+    return [
+      candidateOf(figure, currencies),
+      ...partsOf(figure).map((number) => ({ number, currencies })),
+    ];
+  });
+  const reading = readCandidates(candidates, { currency, decimalMark });
+  const [first, second] = figures;
+  if (!first) return reading;
+  if (!second && (first.isNegative || /^-\s?$/.test(first.before))) return { problem: 'negative' };
+  // The word may be a unit or a currency that we do not know: `5 kg`, `50 öre`, `A4`.
+  const isDoubtful = !amount && (precedesWord(first) || /\p{L}$/u.test(first.before));
+  return isDoubtful && 'minor' in reading
+    ? { problem: 'notANumber', choices: choicesOf(reading) }
+    : reading;
 }

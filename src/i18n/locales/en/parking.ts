@@ -37,6 +37,10 @@ export const parking = {
       grouping: 'The separators are out of place. Write it like {{example}}.',
       tooManyDecimals: 'Use at most 2 decimal places. For thousands, leave the separator out.',
       noDecimals: 'The {{currencyName}} has no decimals. Enter a whole amount.',
+      whichAmount: 'That could be more than one amount. Which is the price?',
+      whichCurrency: 'More than one currency is written that way. Which is it?',
+      unknownCurrency:
+        'The app does not have that currency. Enter about what it costs in {{currency}}.',
       otherCurrency:
         'That is another currency. This price is in {{currency}}, and nothing is converted.',
     },
