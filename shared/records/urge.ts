@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { CURRENCIES, minorPerMajor } from '../currencies';
 import { MAX_PRICE_MAJOR, NOTE_LIMIT, URGE_NAME_LIMIT } from '../limits';
+import { isLink, MAX_LINK_LENGTH } from '../links';
 import { toMillis } from '../time';
 import { coolHoursSchema, idSchema, recordSchema, textSchema, timeSchema } from './fields';
 
@@ -17,6 +18,11 @@ export const urgeSchema = recordSchema({
   currency: z.enum(CURRENCIES),
   categoryId: idSchema.nullable(),
   note: noteSchema.nullable(),
+  /** The shop's page. */
+  link: z
+    .string()
+    .refine(isLink, `must be an http or https address of at most ${MAX_LINK_LENGTH} characters`)
+    .nullish(),
   parkedAt: timeSchema,
   coolHours: coolHoursSchema,
   endsAt: timeSchema,

@@ -39,6 +39,7 @@ export function csvLines(
     ...urge,
     price: toMajorText(priceOf(urge)),
     category: (urge.categoryId && categoryName(urge.categoryId)) ?? null,
+    note: [urge.note, urge.link].filter(Boolean).join(' '),
     status: statusAt(urge, now),
   }));
   return (

@@ -78,3 +78,12 @@ test('a free user is refused, and deleting all data removes the exported file', 
   await device.app.deleteAllData();
   expect(device.files.csv).toBeNull();
 });
+
+test('a link follows the note in its cell, after one space', async () => {
+  const link = 'https://shop.example/lamp?size=m,l';
+  const urges = [anUrge(START, { note: 'For the hall', link }), anUrge(START + 1, { link })];
+  expect(rowsOf(await exported({ urges })).map(({ note }) => note)).toEqual([
+    `For the hall ${link}`,
+    link,
+  ]);
+});
