@@ -24,3 +24,26 @@ export function changedFields<Fields extends object>(
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }
+
+/** Whether two copies of a record say the same, whenever each was written. */
+export function isSameContent(left: Version, right: Version): boolean {
+  const differences = changedFields(
+    { ...withoutValues(right), ...left, updatedAt: right.updatedAt },
+    right,
+    (one, other) => JSON.stringify(one ?? null) === JSON.stringify(other ?? null)
+  );
+  return Object.keys(differences).length === 0;
+}
+
+/** A new revision that says what `earlier` said. Only `null` clears a field in the backup. */
+export function revertTo<Revised extends Version>(
+  earlier: Revised,
+  current: Revised,
+  now: number
+): Revised {
+  return revise(current, { ...withoutValues(current), ...earlier }, now);
+}
+
+function withoutValues(record: object): object {
+  return Object.fromEntries(Object.keys(record).map((name) => [name, null]));
+}

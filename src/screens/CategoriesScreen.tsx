@@ -11,7 +11,7 @@ import { Loading } from '../components/ui/Loading';
 import { Screen } from '../components/layout/Screen';
 import { TabTitle } from '../components/layout/TabTitle';
 import { Text } from '../components/ui/Text';
-import { UndoBar } from '../components/urge/UndoBar';
+import { UndoBar } from '../components/undoBar/UndoBar';
 import type { CategoryGroup } from '../domain/categories/categories';
 import { FREE_CATEGORY_LIMIT } from '../domain/tiers';
 import { useAddCategory } from '../hooks/data/useAddCategory';

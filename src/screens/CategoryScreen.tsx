@@ -10,7 +10,7 @@ import { CategoryOverview } from '../components/streak/CategoryOverview';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { DecidedCard } from '../components/urge/DecidedCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
-import { UndoBar } from '../components/urge/UndoBar';
+import { UndoBar } from '../components/undoBar/UndoBar';
 import type { DecidedUrge } from '../domain/urges/urges';
 import { useCategory, useRecords } from '../hooks/data/useAppState';
 import { useCategoryUrges } from '../hooks/data/useCategoryUrges';

@@ -11,7 +11,7 @@ import { SectionTitle } from '../components/ui/SectionTitle';
 import { HistoryFilters } from '../components/history/HistoryFilters';
 import { DecidedCard } from '../components/urge/DecidedCard';
 import { DeleteUrgeDialog } from '../components/urge/DeleteUrgeDialog';
-import { UndoBar } from '../components/urge/UndoBar';
+import { UndoBar } from '../components/undoBar/UndoBar';
 import type { DecidedUrge, Decision } from '../domain/urges/urges';
 import { useFormats } from '../hooks/data/useApp';
 import { useRecords } from '../hooks/data/useAppState';

@@ -6,10 +6,10 @@ import { Screen } from '../components/layout/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { EmptyHome } from '../components/home/EmptyHome';
 import { HomeHeader } from '../components/home/HomeHeader';
-import { ParkButton, ParkButtonClearance } from '../components/home/ParkButton';
+import { ParkButton } from '../components/home/ParkButton';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
-import { UndoBar } from '../components/urge/UndoBar';
+import { UndoBar } from '../components/undoBar/UndoBar';
 import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
 import { useWaitingUrges } from '../hooks/data/useWaitingUrges';
 import { t } from '../i18n';
@@ -46,16 +46,20 @@ function WaitingList(): ReactElement {
       renderItem={renderRow}
       ListHeaderComponent={HomeHeader}
       ListEmptyComponent={EmptyHome}
-      ListFooterComponent={ParkButtonClearance}
     />
   );
 }
 
 export function HomeScreen(): ReactElement {
   return (
-    <Screen footer={<UndoBar />}>
+    <Screen
+      footer={
+        <>
+          <UndoBar />
+          <ParkButton />
+        </>
+      }>
       <WaitingList />
-      <ParkButton />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ParkScreen({ route }: ScreenProps<'Park'>): ReactElement {
-  const { urges, reminders, decisions } = useApp();
+  const { urges, reminders } = useApp();
   // Held, so that a sync cannot change the currency under a price being typed.
   const [currency] = useState(useSetting('currency'));
   const defaultCoolHours = useSetting('defaultCoolHours');
@@ -25,7 +25,7 @@ export function ParkScreen({ route }: ScreenProps<'Park'>): ReactElement {
       }}
       hasLength
       save={async (details) => {
-        decisions.announceParked(await urges.park({ ...details, currency }));
+        await urges.park({ ...details, currency });
         void reminders.askPermission();
       }}
     />

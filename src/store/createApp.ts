@@ -19,7 +19,7 @@ import type { ActionContext } from './actions/actionContext';
 import { createBackup } from './backup/createBackup';
 import type { Backup } from './backup/types';
 import { createCategoryActions, type CategoryActions } from './actions/categoryActions';
-import { createDecisions, type Decisions } from './feedback/decisions';
+import { createLastAction, type LastAction } from './feedback/lastAction';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
@@ -51,7 +51,7 @@ export interface App {
   recordsStore: RecordsStore;
   pro: Pro;
   urges: UrgeActions;
-  decisions: Decisions;
+  lastAction: LastAction;
   categories: CategoryActions;
   changeSettings: ChangeSettings;
   reminders: Reminders;
@@ -88,8 +88,8 @@ export function createApp(parts: AppParts): App {
 
   const oneAtATime = new Mutex();
   const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
-  const context: ActionContext = { records, recordsStore, pro, newId, act };
-  const urges = createUrgeActions(context);
+  const lastAction = createLastAction(recordsStore, haptics, clock);
+  const context: ActionContext = { records, recordsStore, pro, lastAction, newId, act };
 
   let running: (() => void)[] = [];
 
@@ -127,8 +127,8 @@ export function createApp(parts: AppParts): App {
     records,
     recordsStore,
     pro,
-    urges,
-    decisions: createDecisions({ urges, recordsStore, haptics, clock }),
+    urges: createUrgeActions(context),
+    lastAction,
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),
     reminders,
@@ -145,6 +145,7 @@ export function createApp(parts: AppParts): App {
     },
     deleteAllData: () =>
       act(async () => {
+        lastAction.dismiss();
         // Copies go first, so that stopping midway never leaves them behind an empty app.
         await Promise.all([files.discard(), notifier.dismissShown()]);
         await backup.deleteAllData();

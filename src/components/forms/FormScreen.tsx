@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useApp } from '../../hooks/data/useApp';
 import { useClose } from '../../hooks/platform/useClose';
 import { useLeavePageWarning } from '../../hooks/platform/useLeavePageWarning';
 import { t } from '../../i18n';
@@ -31,14 +30,11 @@ export const FormScreen = memo(function FormScreen({
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { decisions } = useApp();
   const close = useClose();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   const hasUnsavedText = isDirty && !isFinished;
 
   usePreventRemove(hasUnsavedText, ({ data }) => setHeldBack(data.action));
-  // The user has moved on, so the last decision's bar should not be waiting afterwards.
-  useEffect(() => decisions.dismiss(), [decisions]);
   useLeavePageWarning(hasUnsavedText);
   useEffect(() => {
     if (isFinished) close();

@@ -16,7 +16,7 @@ import { PurchaseItemFields } from './PurchaseItemFields';
 const REFUSAL_FIELDS = { boughtBeforeParked: 'daysAgo' } as const;
 
 export function PurchaseForm({ category }: { category: CategoryGroup }): ReactElement {
-  const { urges, decisions, clock } = useApp();
+  const { urges, clock } = useApp();
   const { decimalMark } = useFormats();
   const { waiting } = useCategoryUrges(category);
   const [currency] = useState(useSetting('currency'));
@@ -51,7 +51,7 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
         daysAgo: '0',
       }}
       refusalFields={REFUSAL_FIELDS}
-      save={(values) => record(values).then(decisions.announce)}>
+      save={record}>
       <PurchaseItemFields waiting={waiting} currency={currency} />
       <PurchaseDayField category={category} waiting={waiting} />
     </Form>

@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 import { OpenUrge } from './OpenUrge';
 
 function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
-  const { decisions } = useApp();
+  const { urges } = useApp();
   const runAction = useRunAction();
   return (
     <Button
@@ -25,7 +25,7 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
       className="w-full border-t border-raised"
       label={t('decide.undo')}
       about={urge.name}
-      onPress={() => void runAction(decisions.undo(urge))}
+      onPress={() => void runAction(urges.undo(urge))}
     />
   );
 }

@@ -35,7 +35,7 @@ function FadesOnceDecided({
 }
 
 export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): ReactElement {
-  const { decisions } = useApp();
+  const { urges } = useApp();
   const formats = useFormats();
   const runAction = useRunAction();
   return (
@@ -50,7 +50,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           label={t('decide.letGo')}
           about={urge.name}
           effect={t('decide.keeps', { amount: formats.money(priceOf(urge)) })}
-          onPress={() => void runAction(decisions.decide(urge, 'kept'))}
+          onPress={() => void runAction(urges.decide(urge, 'kept'))}
         />
         <Choice
           className="shrink grow basis-[7rem]"
@@ -58,7 +58,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           label={t('decide.buy')}
           about={urge.name}
           effect={useBuyingEffect(urge)}
-          onPress={() => void runAction(decisions.decide(urge, 'bought'))}
+          onPress={() => void runAction(urges.decide(urge, 'bought'))}
         />
       </View>
     </FadesOnceDecided>

@@ -16,7 +16,7 @@ import { t } from '../../i18n';
 import { Choice } from './Choice';
 
 function WaitAgainChoice({ urge }: { urge: Urge }): ReactElement {
-  const { decisions } = useApp();
+  const { urges } = useApp();
   const formats = useFormats();
   const runAction = useRunAction();
   const defaultCoolHours = useSetting('defaultCoolHours');
@@ -27,13 +27,13 @@ function WaitAgainChoice({ urge }: { urge: Urge }): ReactElement {
       kind="secondary"
       label={t('decide.waitAgain')}
       effect={t('decide.waitsUntil', { time })}
-      onPress={() => void runAction(decisions.waitAgain(urge))}
+      onPress={() => void runAction(urges.waitAgain(urge))}
     />
   );
 }
 
 function UndoChoice({ urge }: { urge: Urge }): ReactElement | null {
-  const { decisions } = useApp();
+  const { urges } = useApp();
   const runAction = useRunAction();
   const close = useClose();
   const isRemoved = wasNeverParked(urge);
@@ -43,19 +43,19 @@ function UndoChoice({ urge }: { urge: Urge }): ReactElement | null {
       kind="secondary"
       label={t('decide.undo')}
       effect={t(isRemoved ? 'decide.undoRemoves' : 'decide.undoReopens')}
-      onPress={() => void runAction(decisions.undo(urge).then(() => isRemoved && close()))}
+      onPress={() => void runAction(urges.undo(urge).then(() => isRemoved && close()))}
     />
   );
 }
 
 export function UrgeChoices({ urge, status }: { urge: Urge; status: UrgeStatus }): ReactElement {
-  const { decisions } = useApp();
+  const { urges } = useApp();
   const formats = useFormats();
   const runAction = useRunAction();
   const close = useClose();
   const buyingEffect = useBuyingEffect(urge);
   const decide = (decision: Decision): void =>
-    void runAction(decisions.decide(urge, decision, { offersNext: true }).then(close));
+    void runAction(urges.decide(urge, decision).then(close));
 
   if (status === 'kept' || status === 'bought') return <UndoChoice urge={urge} />;
   return (

@@ -27,3 +27,9 @@ export function levelProgress(xp: number): LevelProgress {
   const end = xpRequiredFor(level + 1);
   return { level, xpToNext: end - xp, fraction: (xp - start) / (end - start) };
 }
+
+/** The level that keeping this urge has just reached, if any. `xp` already counts it. */
+export function levelReachedBy(kept: Urge, xp: number): number | null {
+  const { level } = levelProgress(xp);
+  return level > levelProgress(xp - xpForKeeping(kept)).level ? level : null;
+}

@@ -1,6 +1,7 @@
 import { MAX_RECORDS } from '../../../shared/limits';
 import { ensure } from '../../domain/refusal';
 import type { Records } from '../../services/storage/records';
+import type { LastAction } from '../feedback/lastAction';
 import type { RecordsStore } from '../records/recordsStore';
 import type { Pro } from '../pro';
 
@@ -8,6 +9,7 @@ export interface ActionContext {
   records: Records;
   recordsStore: RecordsStore;
   pro: Pro;
+  lastAction: LastAction;
   newId(): string;
   /**
    * Runs one action at a time, so each sees the result of the one before. An action that a rule

@@ -10,8 +10,9 @@ import {
 import { urgesInCategories } from '../../domain/history/urgeIndex';
 import { ensure } from '../../domain/refusal';
 import { tombstoneOf } from '../../domain/revisions';
-import { liveCategory, type Entry } from '../../services/storage/entries';
+import { liveCategory } from '../../services/storage/entries';
 import { ensureRoom, type ActionContext } from './actionContext';
+import { announceUndoable, entryOf, type Change } from './undoable';
 
 export interface CategoryActions {
   canAdd(): boolean;
@@ -20,12 +21,6 @@ export interface CategoryActions {
   /** Its urges are left as they are, and show as uncategorised. */
   remove(id: string): Promise<void>;
 }
-
-const entryOf = (record: Category | Tombstone): Entry => ({
-  kind: 'category',
-  record,
-  queued: true,
-});
 
 export function createCategoryActions(context: ActionContext): CategoryActions {
   const { records, recordsStore, pro, newId, act } = context;
@@ -40,20 +35,31 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
 
   async function changeMembers(
     id: string,
-    rule: (members: Category[], group: CategoryGroup, now: number) => (Category | Tombstone)[]
+    kind: 'edited' | 'deleted',
+    ruleFor: (group: CategoryGroup, now: number) => (member: Category) => Category | Tombstone
   ): Promise<void> {
     // Correcting a start depends on every purchase, however old.
     await records.whenLoaded();
-    await act((now) =>
-      records.apply(() => {
-        const group = recordsStore.getState().categoryByMember.get(id);
-        ensure(group !== undefined, 'changed');
-        const members = group.memberIds.flatMap(
-          (member) => liveCategory(records.get(member)) ?? []
-        );
-        return rule(members, group, now).map(entryOf);
-      })
-    );
+    const groupOf = (): CategoryGroup | undefined =>
+      recordsStore.getState().categoryByMember.get(id);
+    await act(async (now) => {
+      const group = groupOf();
+      ensure(group !== undefined, 'changed');
+      let changes: Change<Category>[] = [];
+      await records.apply(() => {
+        const rule = ruleFor(group, now);
+        changes = group.memberIds
+          .flatMap((member) => liveCategory(records.get(member)) ?? [])
+          .map((before) => ({ kind: 'category', before, after: rule(before) }));
+        return changes.map(entryOf);
+      });
+      const { name } = group;
+      announceUndoable(context, { kind, name: groupOf()?.name ?? name }, changes, {
+        kind: 'putBack',
+        id,
+        name,
+      });
+    });
   }
 
   return {
@@ -64,21 +70,28 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
         ensure(canAdd(), 'needsPro');
         ensureRoom(context);
         const category = createCategory(newId(), { cleanSince: now, ...details }, now);
-        await records.apply(() => [entryOf(category)]);
+        const change: Change = { kind: 'category', before: undefined, after: category };
+        await records.apply(() => [entryOf(change)]);
+        const { id, name, cleanSince, createdAt } = category;
+        const startsNow = cleanSince === createdAt;
+        announceUndoable(context, { kind: 'categoryAdded', id, name, startsNow }, [change], {
+          kind: 'removed',
+          id,
+          name,
+        });
         return category;
       }),
     edit: (id, changes) =>
-      changeMembers(id, (members, group, now) => {
+      changeMembers(id, 'edited', (group, now) => {
         if (changes.name !== undefined) ensureNameIsFree(changes.name, group);
         const { purchaseTimes } = urgesInCategories(
           recordsStore.getState().urgeIndex,
           group.memberIds
         );
-        return editCategory(members, changes, firstPurchaseOf(group, purchaseTimes), now);
+        return (member) =>
+          editCategory([member], changes, firstPurchaseOf(group, purchaseTimes), now)[0] ?? member;
       }),
     remove: (id) =>
-      changeMembers(id, (members, _group, now) =>
-        members.map((member) => tombstoneOf(member, now))
-      ),
+      changeMembers(id, 'deleted', (_group, now) => (member) => tombstoneOf(member, now)),
   };
 }

@@ -5,6 +5,7 @@ import {
   undo,
   type OutsidePurchase,
 } from '../../domain/urges/purchases';
+import { levelReachedBy } from '../../domain/progress/levels';
 import { ensure } from '../../domain/refusal';
 import { tombstoneOf } from '../../domain/revisions';
 import { settingsInEffect } from '../../domain/tiers';
@@ -18,7 +19,9 @@ import {
   type UrgeDetails,
 } from '../../domain/urges/urges';
 import { liveUrge } from '../../services/storage/entries';
+import type { Outcome } from '../feedback/outcome';
 import { ensureRoom, type ActionContext } from './actionContext';
+import { announceUndoable, entryOf, stillHold, type Change } from './undoable';
 
 /** Each takes the urge as the screen showed it, and is refused if it has moved on since. */
 export interface UrgeActions {
@@ -32,67 +35,120 @@ export interface UrgeActions {
   markBought(shown: Urge, boughtAt: number): Promise<Urge>;
 }
 
+type Saved<After> = Change<Urge> & { after: After };
+/** Tells the user what was saved. */
+type Announce<After> = (saved: Saved<After>) => void;
+
 export function createUrgeActions(context: ActionContext): UrgeActions {
-  const { records, recordsStore, pro, newId, act } = context;
+  const { records, recordsStore, pro, lastAction, newId, act } = context;
 
-  function save<Saved extends Urge | Tombstone>(rule: (now: number) => Saved): Promise<Saved> {
+  function save<After extends Urge | Tombstone>(
+    rule: (now: number) => Saved<After>,
+    announce: Announce<After>
+  ): Promise<After> {
     return act(async (now) => {
-      const [{ record }] = await records.apply(
-        () => [{ kind: 'urge', record: rule(now), queued: true }] as const
-      );
-      return record;
+      let saved!: Saved<After>;
+      await records.apply(() => [entryOf((saved = rule(now)))]);
+      announce(saved);
+      return saved.after;
     });
   }
 
-  function change<Saved extends Urge | Tombstone>(
+  function change<After extends Urge | Tombstone>(
     shown: Urge,
-    rule: (current: Urge, now: number) => Saved
-  ): Promise<Saved> {
+    rule: (current: Urge, now: number) => After,
+    announce: Announce<After>
+  ): Promise<After> {
     return save((now) => {
-      const current = liveUrge(records.get(shown.id));
-      ensure(current !== undefined && current.decidedAt === shown.decidedAt, 'changed');
-      return rule(current, now);
-    });
+      const before = liveUrge(records.get(shown.id));
+      ensure(before !== undefined && before.decidedAt === shown.decidedAt, 'changed');
+      return { kind: 'urge', before, after: rule(before, now) };
+    }, announce);
   }
 
-  function create(rule: (id: string, now: number) => Urge): Promise<Urge> {
+  function create(
+    rule: (id: string, now: number) => Urge,
+    announce: Announce<Urge>
+  ): Promise<Urge> {
     return save((now) => {
       ensureRoom(context);
-      return rule(newId(), now);
-    });
+      return { kind: 'urge', before: undefined, after: rule(newId(), now) };
+    }, announce);
   }
+
+  const tell = (outcome: Outcome, saved: Change, undoIt?: () => Promise<unknown>): void =>
+    lastAction.announce({ outcome, stillHolds: () => stillHold(context, [saved]), undo: undoIt });
+
+  const tellUndoable = (outcome: Outcome, saved: Change, { id, name }: Urge): void =>
+    announceUndoable(context, outcome, [saved], { kind: 'putBack', id, name });
+
+  const undoDecision: UrgeActions['undo'] = (shown) =>
+    change(shown, undo, (saved) => {
+      const kind = saved.after.deleted ? 'removed' : 'reopened';
+      tell({ kind, id: shown.id, name: shown.name }, saved);
+    });
+
+  const tellDecided: Announce<Urge> = (saved) => {
+    const urge = saved.after;
+    const { xp } = recordsStore.getState().totals;
+    const outcome: Outcome =
+      urge.status === 'kept'
+        ? { kind: 'kept', urge, levelReached: levelReachedBy(urge, xp) }
+        : { kind: 'bought', urge };
+    tell(outcome, saved, () => undoDecision(urge));
+  };
+
+  const tellEdited: Announce<Urge> = (saved) =>
+    tellUndoable({ kind: 'edited', name: saved.after.name }, saved, saved.before ?? saved.after);
 
   const ensureLength = (hours: number): void =>
     ensure(pro.allows({ to: 'coolFor', hours }), 'needsPro');
 
+  const defaultCoolHours = (): number =>
+    settingsInEffect(recordsStore.getState().settings, pro.store.getState().isPro).defaultCoolHours;
+
   return {
     park: (urge) =>
-      create((id, now) => {
-        const parked = park({ ...urge, id }, now);
-        ensureLength(parked.coolHours);
-        return parked;
-      }),
+      create(
+        (id, now) => {
+          const parked = park({ ...urge, id }, now);
+          ensureLength(parked.coolHours);
+          return parked;
+        },
+        (saved) => tell({ kind: 'parked', urge: saved.after }, saved)
+      ),
     edit: (shown, changes) =>
-      change(shown, (current, now) => {
-        const edited = edit(current, changes, now);
-        // A running urge keeps its length after a refund.
-        if (edited.coolHours !== current.coolHours) ensureLength(edited.coolHours);
-        return edited;
-      }),
-    decide: (shown, decision) => change(shown, (current, now) => decide(current, decision, now)),
+      change(
+        shown,
+        (current, now) => {
+          const edited = edit(current, changes, now);
+          // A running urge keeps its length after a refund.
+          if (edited.coolHours !== current.coolHours) ensureLength(edited.coolHours);
+          return edited;
+        },
+        tellEdited
+      ),
+    decide: (shown, decision) =>
+      change(shown, (current, now) => decide(current, decision, now), tellDecided),
     waitAgain: (shown) =>
-      change(shown, (current, now) => {
-        const settings = settingsInEffect(
-          recordsStore.getState().settings,
-          pro.store.getState().isPro
-        );
-        return waitAgain(current, settings.defaultCoolHours, now);
-      }),
-    undo: (shown) => change(shown, undo),
-    remove: (shown) => change(shown, tombstoneOf),
+      change(
+        shown,
+        (current, now) => waitAgain(current, defaultCoolHours(), now),
+        (saved) =>
+          announceUndoable(context, { kind: 'waitsAgain', urge: saved.after }, [saved], {
+            kind: 'reopened',
+            id: shown.id,
+            name: shown.name,
+          })
+      ),
+    undo: undoDecision,
+    remove: (shown) =>
+      change(shown, tombstoneOf, (saved) =>
+        tellUndoable({ kind: 'deleted', name: shown.name }, saved, shown)
+      ),
     recordPurchase: (purchase, boughtAt) =>
-      create((id, now) => recordPurchase({ ...purchase, id }, boughtAt, now)),
+      create((id, now) => recordPurchase({ ...purchase, id }, boughtAt, now), tellDecided),
     markBought: (shown, boughtAt) =>
-      change(shown, (current, now) => markBought(current, boughtAt, now)),
+      change(shown, (current, now) => markBought(current, boughtAt, now), tellDecided),
   };
 }

@@ -27,15 +27,14 @@ test('a stale screen cannot decide, edit, undo or delete what has moved on', asy
 test('letting go celebrates with its XP and a level-up, and undo takes all of it back', async () => {
   const urge = ready();
   const device = await launchWith({ urges: [aDecidedUrge('kept', START - DAY), urge] });
-  const { decisions } = device.app;
+  const last = () => device.app.lastAction.store.getState().last;
   const before = device.state.totals;
-  await decisions.decide(urge, 'kept');
-  const { recent } = decisions.store.getState();
-  expect(recent).toMatchObject({ xpGained: 60, levelReached: 2 });
+  await device.app.urges.decide(urge, 'kept');
+  expect(last().outcome).toMatchObject({ kind: 'kept', levelReached: 2 });
   expect(device.haptics).toEqual(['celebrate']);
-  await decisions.undo(recent.urge);
+  await last().undo();
   expect(device.state.totals).toEqual(before);
-  expect(decisions.store.getState().recent).toBeNull();
+  expect(last()).toMatchObject({ outcome: { kind: 'reopened' }, undo: undefined });
 });
 
 test.each(['undo', 'remove'])(

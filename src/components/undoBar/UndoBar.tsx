@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useApp } from '../../hooks/data/useApp';
+import { useLastAction } from '../../hooks/data/useLastAction';
+import { useRunAction } from '../../hooks/data/useRunAction';
+import { t } from '../../i18n';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { CloseIcon } from '../ui/icons';
+import { FollowUp } from './FollowUp';
+import { OutcomeMessage } from './OutcomeMessage';
+
+/** What the user last did, with the way back. It takes its own room, so it covers nothing. */
+export function UndoBar(): ReactElement | null {
+  const { lastAction } = useApp();
+  const runAction = useRunAction();
+  const last = useLastAction();
+  if (!last) return null;
+  const { outcome, undo } = last;
+  return (
+    <ScrollView
+      key={last.doneAt}
+      testID={undo ? 'undo-bar' : 'done-bar'}
+      className="mx-lg my-xs max-h-[40%] shrink-0 grow-0 rounded-card border border-outline bg-card">
+      <View className="flex-row flex-wrap items-center justify-end">
+        <View className="shrink grow basis-[9rem]">
+          <OutcomeMessage outcome={outcome} />
+        </View>
+        {undo && (
+          <View className="flex-row items-center">
+            <Button kind="link" label={t('decide.undo')} onPress={() => void runAction(undo())} />
+            <IconButton
+              glyph={CloseIcon}
+              label={t('common.dismiss')}
+              onPress={lastAction.dismiss}
+            />
+          </View>
+        )}
+      </View>
+      <FollowUp outcome={outcome} />
+    </ScrollView>
+  );
+}
