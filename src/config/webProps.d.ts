@@ -8,4 +8,7 @@ declare module 'react-native' {
     'aria-level'?: number;
     dataSet?: Record<string, string | number | boolean>;
   }
+  interface ViewProps {
+    onMouseDown?(event: MouseEvent): void;
+  }
 }

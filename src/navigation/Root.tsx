@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { StorageGate } from '../components/layout/StorageGate';
 import { TroubleScreen } from '../components/layout/TroubleScreen';
+import { GuardedTaps } from '../components/ui/taps/GuardedTaps';
 import { AppContext, type AppHandle } from '../hooks/data/useApp';
 import { useSetting } from '../hooks/data/useAppState';
 import { t } from '../i18n';
@@ -33,13 +34,15 @@ export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ChosenTheme>
           <StatusBar style="auto" />
-          <ErrorBoundary FallbackComponent={AppCrash}>
-            <StorageGate>
-              <LazyScreensProvider load={loadScreens}>
-                <Navigation />
-              </LazyScreensProvider>
-            </StorageGate>
-          </ErrorBoundary>
+          <GuardedTaps>
+            <ErrorBoundary FallbackComponent={AppCrash}>
+              <StorageGate>
+                <LazyScreensProvider load={loadScreens}>
+                  <Navigation />
+                </LazyScreensProvider>
+              </StorageGate>
+            </ErrorBoundary>
+          </GuardedTaps>
         </ChosenTheme>
       </SafeAreaProvider>
     </AppContext>

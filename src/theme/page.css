@@ -34,19 +34,3 @@ select:focus-visible,
 [tabindex='-1']:focus-visible {
   outline: none;
 }
-
-/* Screens change at once here, so the second half of a double tap would land on the new one. */
-[data-arriving='true']::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-  z-index: 1;
-  visibility: hidden;
-  animation: absorb-taps 300ms;
-}
-
-@keyframes absorb-taps {
-  from {
-    visibility: visible;
-  }
-}

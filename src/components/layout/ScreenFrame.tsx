@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ function ScreenCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
 }
 
 interface Props {
-  /** False for a tab, which leaves focus and the finger on the tab bar. */
+  /** False for a tab, which leaves focus on the tab bar. */
   isStacked: boolean;
   children: ReactNode;
 }
@@ -35,8 +35,6 @@ export function ScreenFrame({ isStacked, children }: Props): ReactElement {
   const [text, show] = useState<string | null>(null);
   const problem = useMemo(() => ({ text, show }), [text]);
   useKeyboardFocus(frame, isStacked && isInFront);
-  const [isAtLaunch, setIsAtLaunch] = useState(useRoute().name === 'Tabs');
-  if (isAtLaunch && !isInFront) setIsAtLaunch(false);
   if (!isInFront && text !== null) show(null);
 
   // The browser skips a covered screen but keeps its layout, so that its list holds its place.
@@ -44,7 +42,6 @@ export function ScreenFrame({ isStacked, children }: Props): ReactElement {
     <View
       ref={frame}
       tabIndex={-1}
-      dataSet={{ arriving: isStacked && isInFront && !isAtLaunch }}
       className={`flex-1 bg-page ${isInFront ? '' : 'web:[content-visibility:hidden]'}`}>
       <ScreenProblemContext value={problem}>
         <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>

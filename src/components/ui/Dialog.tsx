@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { ThemeScope } from '../../theme/ThemeScope';
+import { Overlay } from './Overlay';
+import { TapShield } from './taps/TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -14,12 +16,7 @@ interface Props {
 /** Shown for as long as it is mounted. `Alert` would do nothing on the web. */
 export function Dialog({ title, body, onClose, children }: Props): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <ThemeScope>
         <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
           <View className="flex-1 items-center justify-center px-md py-touch">
@@ -35,7 +32,8 @@ export function Dialog({ title, body, onClose, children }: Props): ReactElement 
             </ScrollView>
           </View>
         </KeyboardAvoidingView>
+        <TapShield />
       </ThemeScope>
-    </Modal>
+    </Overlay>
   );
 }

@@ -2,24 +2,21 @@ import type { ReactElement } from 'react';
 
 import { Icon, type Glyph } from './Icon';
 import type { Tone } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props {
+interface Props extends Pick<TouchableProps, 'disabled' | 'repeats' | 'onPress'> {
   glyph: Glyph;
   label: string;
   tone?: Tone;
   size?: number;
-  disabled?: boolean;
-  onPress(): void;
 }
 
-export function IconButton({ glyph, label, tone, size, disabled, onPress }: Props): ReactElement {
+export function IconButton({ glyph, label, tone, size, ...props }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
-      className={`items-center justify-center rounded-button ${disabled ? 'opacity-30' : ''}`}
-      onPress={onPress}>
+      className={`items-center justify-center rounded-button ${props.disabled ? 'opacity-30' : ''}`}
+      {...props}>
       <Icon glyph={glyph} tone={tone} size={size} />
     </Touchable>
   );

@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeScope';
+import { useTapGuard } from './taps/tapGuard';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -16,6 +17,8 @@ export function Input({
   ...props
 }: InputProps): ReactElement {
   const palette = usePalette();
+  const guard = useTapGuard();
+  const id = useId();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? 'border-accent' : 'border-outline';
   return (
@@ -27,6 +30,8 @@ export function Input({
         placeholderTextColor={palette.outline}
         selectionColor={palette.accent}
         autoComplete="off"
+        // The keyboard rises after a tap, and may bring Save under the finger.
+        onPressIn={(event) => guard.admits(event, id)}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,0 +1,3 @@
+export function afterDelay(milliseconds: number, callback: () => void): void {
+  setTimeout(callback, milliseconds);
+}
