@@ -9,7 +9,7 @@ const DOCUMENT = 'backup';
 
 type Revision = (saved: SavedBackupState) => Partial<SavedBackupState>;
 
-/** Backup's notes and tokens, shared by every tab. */
+/** Backup's saved state and tokens, shared by every tab. */
 export interface BackupStorage {
   tokens: TokenVault;
   /** As last heard. Inside `hold`, as stored. */
@@ -18,9 +18,9 @@ export interface BackupStorage {
   isBlank(): boolean;
   /** Rejects if the change is not saved. */
   revise(revision: Revision): Promise<void>;
-  /** Erases records and replaces the notes, as one step. Blank notes stay blank. */
+  /** Erases records and replaces the state, as one step. A blank state stays blank. */
   erase(terms: Pick<EraseRequest, 'at' | 'leaves'>, saved: SavedBackupState): Promise<void>;
-  /** Runs `work` while no tab can change era. It must never wait for the network. */
+  /** Runs `work` while no tab can change generation. It must never wait for the network. */
   hold<Result>(work: (saved: SavedBackupState) => Promise<Result> | Result): Promise<Result>;
   /** Runs `work` while no other tab syncs. */
   syncAlone(work: () => Promise<void>): Promise<void>;

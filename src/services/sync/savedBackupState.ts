@@ -29,8 +29,8 @@ export type StoredNotice = { id: string } & (
 
 /** All that backup stores on the device, apart from tokens and the queue marks on records. */
 export interface SavedBackupState {
-  /** Rises at each sign-in, sign-out and wipe. An answer from an earlier era is dropped. */
-  era: number;
+  /** Rises at each sign-in, sign-out and wipe. An answer from an earlier generation is dropped. */
+  generation: number;
   account: Account | null;
   purpose: SignInPurpose;
   /** The account that the device's records belong to. Signing out leaves it. */
@@ -54,7 +54,7 @@ export interface SavedBackupState {
 }
 
 export const BLANK_STATE: SavedBackupState = {
-  era: 0,
+  generation: 0,
   account: null,
   purpose: 'backUp',
   owner: null,

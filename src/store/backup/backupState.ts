@@ -10,7 +10,7 @@ import { urgeToRestore } from '../../services/sync/notices';
 import { countWaiting } from '../../services/sync/engine/queue';
 import type { BackupNotice, BackupState } from './types';
 
-export const AT_REST: Activity = {
+export const NO_ACTIVITY: Activity = {
   phase: 'idle',
   needsSignIn: false,
   progress: null,

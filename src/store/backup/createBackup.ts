@@ -7,7 +7,7 @@ import { isBackingUp } from '../../services/sync/savedBackupState';
 import { eraseDevice } from '../../services/sync/wipe/eraseDevice';
 import { createBackupStorage } from '../../services/sync/backupStorage';
 import { urgeToRestore, withoutNotice } from '../../services/sync/notices';
-import { AT_REST, backupStateOf } from './backupState';
+import { NO_ACTIVITY, backupStateOf } from './backupState';
 import { createLazyEngine } from './lazyEngine';
 import type { Backup, BackupNeeds, BackupState } from './types';
 
@@ -20,7 +20,7 @@ export function createBackup(needs: BackupNeeds): Backup {
   const backupStorage = createBackupStorage(needs);
   const mayBackUp = (): boolean => pro.allows({ to: 'backUp' });
 
-  let activity = AT_REST;
+  let activity = NO_ACTIVITY;
   const stateNow = (): BackupState =>
     backupStateOf(backupStorage.read(), activity, records, mayBackUp());
   const store = createStore<BackupState>(stateNow);
@@ -37,17 +37,17 @@ export function createBackup(needs: BackupNeeds): Backup {
   const sync = (): void => void lazy.ifNeeded((engine) => engine.sync());
 
   function restart(): void {
-    report(AT_REST);
+    report(NO_ACTIVITY);
     void lazy.ifNeeded((engine) => engine.restart());
   }
 
-  /** Following the stored notes is what makes a sign-out or wipe in another tab hold here. */
+  /** Following the saved state is what makes a sign-out or wipe in another tab hold here. */
   function followRecords(): () => void {
-    let { era } = backupStorage.read();
+    let { generation } = backupStorage.read();
     return records.subscribe((changedIds) => {
       const saved = backupStorage.read();
-      if (saved.era !== era) {
-        era = saved.era;
+      if (saved.generation !== generation) {
+        generation = saved.generation;
         return restart();
       }
       report();
@@ -73,7 +73,7 @@ export function createBackup(needs: BackupNeeds): Backup {
     dismissNotice,
     start() {
       const stops = [followRecords(), pro.store.subscribe(restart), onResume(sync), lazy.stop];
-      report(AT_REST);
+      report(NO_ACTIVITY);
       // Nothing can use such a token, so one that cannot be dropped now waits for the next launch.
       dropOrphanedTokens().catch(() => undefined);
       sync();
@@ -90,8 +90,9 @@ export function createBackup(needs: BackupNeeds): Backup {
     },
     answerAccountQuestion: async (answer) => (await lazy.load()).answer(answer),
     signOut: () =>
-      backupStorage.hold(async ({ account, era }) => {
-        if (account) await backupStorage.revise(() => ({ account: null, era: era + 1 }));
+      backupStorage.hold(async ({ account, generation }) => {
+        if (account)
+          await backupStorage.revise(() => ({ account: null, generation: generation + 1 }));
       }),
     syncNow: () =>
       lazy.ifNeeded(async (engine) => {

@@ -16,7 +16,7 @@ export type Authorize = () => Promise<AuthCode | null>;
 
 export type Accounts = Pick<Engine, 'signIn' | 'beginBackingUp' | 'answer' | 'deleteAccount'>;
 
-interface Arrival {
+interface SignIn {
   account: Account;
   /** Absent when the device has this account's token already. */
   token?: string;
@@ -30,19 +30,26 @@ function belongsElsewhere(
 }
 
 function backingUpTo(account: Account, saved: SavedBackupState): SavedBackupState {
-  const { era, wipes, notices } = saved;
+  const { generation, wipes, notices } = saved;
   const kept = isOwner(saved, account.userId)
     ? saved
     : { ...BLANK_STATE, wipes, notices, joining: true };
-  return { ...kept, era: era + 1, account, owner: account, purpose: 'backUp', repair: 'queue' };
+  return {
+    ...kept,
+    generation: generation + 1,
+    account,
+    owner: account,
+    purpose: 'backUp',
+    repair: 'queue',
+  };
 }
 
-/** Each change here starts a new era, and the first sync follows from that. */
+/** Each change here starts a new generation, and the first sync follows from that. */
 export function createAccounts(api: SyncApi, authorize: Authorize, needs: EngineNeeds): Accounts {
   const { records, backupStorage, clock, mayBackUp, report } = needs;
-  let asking: Arrival | undefined;
+  let asking: SignIn | undefined;
 
-  async function keepToken({ account: { userId }, token }: Arrival): Promise<void> {
+  async function keepToken({ account: { userId }, token }: SignIn): Promise<void> {
     if (token) await backupStorage.tokens.add({ userId, token });
   }
 
@@ -66,33 +73,38 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     return backupStorage.hold((saved) => records.catchUp().then(() => work(saved)));
   }
 
-  function enter(arrival: Arrival, purpose: SignInPurpose): Promise<SignInOutcome> {
-    const { account } = arrival;
+  function enter(signIn: SignIn, purpose: SignInPurpose): Promise<SignInOutcome> {
+    const { account } = signIn;
     return holdCaughtUp(async (saved) => {
       const isRenewal = isBackingUp(saved) && saved.account?.userId === account.userId;
       const backsUp = purpose === 'backUp' || isRenewal;
       if (backsUp && belongsElsewhere(saved, account) && records.all().some(isContent)) {
-        asking = arrival;
+        asking = signIn;
         report({ accountQuestion: { email: account.email, previousEmail: saved.owner.email } });
         return 'asking';
       }
-      await keepToken(arrival);
+      await keepToken(signIn);
       if (backsUp) await addDataTo(account);
-      else await backupStorage.revise(({ era }) => ({ era: era + 1, account, purpose }));
+      else
+        await backupStorage.revise(({ generation }) => ({
+          generation: generation + 1,
+          account,
+          purpose,
+        }));
       return 'signedIn';
     });
   }
 
   async function answer(choice: AccountAnswer): Promise<void> {
-    const arrival = asking;
-    if (!arrival) return;
+    const signIn = asking;
+    if (!signIn) return;
     asking = undefined;
     report({ accountQuestion: null });
     await holdCaughtUp(async () => {
       // Kept after a cancel too, so that it is revoked like any other spent token.
-      await keepToken(arrival);
-      if (choice === 'add') await addDataTo(arrival.account);
-      if (choice === 'replace') await replaceDataFrom(arrival.account);
+      await keepToken(signIn);
+      if (choice === 'add') await addDataTo(signIn.account);
+      if (choice === 'replace') await replaceDataFrom(signIn.account);
     });
   }
 
@@ -103,7 +115,7 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     await api.deleteAccount({ token });
     await backupStorage.hold(() =>
       backupStorage.revise((saved) => ({
-        era: saved.era + 1,
+        generation: saved.generation + 1,
         account: saved.account?.userId === userId ? null : saved.account,
         wipes: wipesApartFrom(saved, userId),
       }))

@@ -7,7 +7,7 @@ import { MemorySyncApi } from '../__fixtures__/memorySyncApi';
 import { createSyncRunner } from './syncRun';
 import { createBackupStorage } from '../backupStorage';
 
-test('an attempt takes no step in a later era, even if nothing has aborted it', async () => {
+test('an attempt takes no step in a later generation, even if nothing has aborted it', async () => {
   const storage = new MemoryDisk().connect();
   const records = new StoredRecords(storage);
   await records.open();
@@ -19,7 +19,7 @@ test('an attempt takes no step in a later era, even if nothing has aborted it', 
 
   const run = runSync(new AbortController().signal, async ({ step }) => {
     await step(work);
-    await backupStorage.revise(({ era }) => ({ era: era + 1 }));
+    await backupStorage.revise(({ generation }) => ({ generation: generation + 1 }));
     await step(work);
   });
 

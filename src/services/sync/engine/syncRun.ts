@@ -4,7 +4,7 @@ import type { EngineNeeds } from '../backupLink';
 import type { SavedBackupState } from '../savedBackupState';
 import type { SyncApi } from '../transport/syncApi';
 
-/** One go at syncing, tied to the era in which it began. */
+/** One go at syncing, tied to the generation in which it began. */
 export interface SyncRun extends EngineNeeds {
   api: SyncApi;
   signal: AbortSignal;
@@ -19,18 +19,19 @@ export type RunSync = (signal: AbortSignal, work: (run: SyncRun) => Promise<void
 
 export function createSyncRunner(api: SyncApi, needs: EngineNeeds): RunSync {
   const { records, backupStorage } = needs;
-  // Rereading every bucket is slow, so it waits until the notes have moved since this tab's turn.
-  let left: Pick<SavedBackupState, 'era' | 'cursor'> = backupStorage.read();
+  // Rereading every bucket is slow, so it waits until the saved state has moved since this tab's turn.
+  let left: Pick<SavedBackupState, 'generation' | 'cursor'> = backupStorage.read();
 
   async function begin(saved: SavedBackupState): Promise<number> {
-    if (saved.era !== left.era || saved.cursor !== left.cursor) await records.catchUp();
-    return saved.era;
+    if (saved.generation !== left.generation || saved.cursor !== left.cursor)
+      await records.catchUp();
+    return saved.generation;
   }
 
   return async (signal, work) => {
     await records.whenLoaded();
     await backupStorage.syncAlone(async () => {
-      const era = await backupStorage.hold(begin);
+      const generation = await backupStorage.hold(begin);
       try {
         await work({
           ...needs,
@@ -38,12 +39,13 @@ export function createSyncRunner(api: SyncApi, needs: EngineNeeds): RunSync {
           signal,
           step: (stepWork) =>
             backupStorage.hold((saved) => {
-              if (signal.aborted || saved.era !== era) throw new Error('This sync was overtaken');
+              if (signal.aborted || saved.generation !== generation)
+                throw new Error('This sync was overtaken');
               return stepWork(saved);
             }),
         });
       } finally {
-        left = { era, cursor: backupStorage.read().cursor };
+        left = { generation, cursor: backupStorage.read().cursor };
       }
     });
   };

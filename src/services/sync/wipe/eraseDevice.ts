@@ -38,9 +38,15 @@ export async function eraseDevice(
 ): Promise<void> {
   await records.whenLoaded();
   await backupStorage.hold((saved) => {
-    const { era, account, purpose, owner, knownWipe, wipes } = saved;
+    const { generation, account, purpose, owner, knownWipe, wipes } = saved;
     const wipesOwner = account !== null && isOwner(saved, account.userId);
-    const kept = { era: era + 1, account, purpose, wipes, ...(wipesOwner && { owner, knownWipe }) };
+    const kept = {
+      generation: generation + 1,
+      account,
+      purpose,
+      wipes,
+      ...(wipesOwner && { owner, knownWipe }),
+    };
     return backupStorage.erase(
       { at, leaves: wipesOwner ? 'tombstones' : 'nothing' },
       withWipeQueued({ ...BLANK_STATE, ...kept }, at, wipesOwner ? idsAtRisk(records) : [])

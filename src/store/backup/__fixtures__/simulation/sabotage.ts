@@ -112,7 +112,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   [
     'an answer from before a wipe or account change is dropped',
     'something is in the wrong account',
-    rewriteSavedState(() => ({ era: 0 })),
+    rewriteSavedState(() => ({ generation: 0 })),
   ],
   [
     'a wipe removes nothing newer than the tap',
