@@ -3,25 +3,52 @@ import * as z from 'zod';
 import { MAX_RECORDS_PER_PUSH } from '../limits';
 import type { Category, IsoTime, Settings, Tombstone, Urge } from '../records';
 import { categorySchema, timeSchema, tombstoneSchema, urgeSchema } from '../records/schemas';
+import { type Deletion, type Edits, type WithEdits } from './edits';
 
 /** The body of `POST /sync`. */
 export interface Changes {
-  urges: (Urge | Tombstone)[];
-  categories: (Category | Tombstone)[];
-  settings: Settings | null;
+  urges: (WithEdits<Urge> | (Tombstone & Deletion))[];
+  categories: (WithEdits<Category> | (Tombstone & Deletion))[];
+  settings: WithEdits<Settings> | null;
+  /** The cursor that the changes are based on. If the backup has moved on, they are turned back. */
+  since?: IsoTime;
+  checkpoint?: string;
 }
 
 /** The answer to `GET /sync`. */
 export interface Page {
-  urges: Urge[];
-  categories: Category[];
-  settings: Settings | null;
+  urges: WithEdits<Urge>[];
+  categories: WithEdits<Category>[];
+  settings: WithEdits<Settings> | null;
   removed: string[];
+  /** By id, for those in `removed` of which anything is known. */
+  deletions?: Record<string, Deletion>;
+  /** Sent back with the next call, so that the server can tell if it is an old copy of itself. */
+  checkpoint?: string;
   wipedAt: IsoTime | null;
   cursor: IsoTime;
   more: boolean;
   serverNow: IsoTime;
 }
+
+const MAX_EDITS_LENGTH = 8_192;
+const authorSchema = z.string().min(1).max(24);
+
+export const editsSchema: z.ZodType<Edits> = z
+  .record(
+    z.string(),
+    z.object({
+      by: authorSchema,
+      at: z.int(),
+      seen: z.record(authorSchema, z.int()).optional(),
+    })
+  )
+  .refine((edits) => JSON.stringify(edits).length <= MAX_EDITS_LENGTH, 'too many edits');
+
+export const deletionSchema: z.ZodType<Deletion> = z.object({
+  seen: editsSchema.optional(),
+  wipedAt: timeSchema.optional(),
+});
 
 // The envelopes leave records unread, so that one bad record cannot block the others.
 const unreadRecords = z.array(z.unknown());
@@ -31,6 +58,8 @@ export const changesEnvelopeSchema = z
     urges: unreadRecords.default([]),
     categories: unreadRecords.default([]),
     settings: z.unknown().default(null),
+    since: timeSchema.optional(),
+    checkpoint: z.string().optional(),
   })
   .refine(({ urges, categories }) => urges.length + categories.length <= MAX_RECORDS_PER_PUSH, {
     error: `at most ${MAX_RECORDS_PER_PUSH} records can be sent at once`,
@@ -41,6 +70,8 @@ export const pageEnvelopeSchema = z.object({
   categories: unreadRecords,
   settings: z.unknown(),
   removed: z.array(z.string()),
+  deletions: z.record(z.string(), deletionSchema).optional(),
+  checkpoint: z.string().optional(),
   wipedAt: timeSchema.nullable(),
   cursor: timeSchema,
   more: z.boolean(),
@@ -50,6 +81,10 @@ export type PageEnvelope = z.infer<typeof pageEnvelopeSchema>;
 
 export const pushResultSchema = z.object({
   rejected: z.array(z.object({ id: z.string().nullable(), reason: z.string() })),
+  /** With `serverNow`, only for a push that gave `since`. */
+  cursor: timeSchema.optional(),
+  serverNow: timeSchema.optional(),
+  checkpoint: z.string().optional(),
 });
 export type PushResult = z.infer<typeof pushResultSchema>;
 
@@ -60,6 +95,14 @@ export const tokenAnswerSchema = z.object({
   email: z.string(),
 });
 export type TokenAnswer = z.infer<typeof tokenAnswerSchema>;
+
+/** The answer to `GET /account`. */
+export const accountSchema = z.object({ records: z.int() });
+
+/** What a 401 adds for a token whose account has been deleted. */
+export const accountDeletedSchema = z.object({
+  accountDeleted: z.object({ wipedAt: timeSchema.nullable() }),
+});
 
 export const healthSchema = z.object({ ok: z.boolean(), serverNow: timeSchema });
 export type Health = z.infer<typeof healthSchema>;

@@ -8,6 +8,8 @@ export const emojiSchema = textSchema(EMOJI_LIMIT).min(1, 'required');
 
 export const categorySchema = recordSchema({
   id: idSchema,
+  /** The id that it had first, if it was deleted and brought back. */
+  originalId: idSchema.nullish(),
   updatedAt: timeSchema,
   name: categoryNameSchema,
   emoji: emojiSchema,

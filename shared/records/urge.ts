@@ -10,8 +10,11 @@ import { coolHoursSchema, idSchema, recordSchema, textSchema, timeSchema } from 
 export const urgeNameSchema = textSchema(URGE_NAME_LIMIT).min(1, 'required');
 export const noteSchema = textSchema(NOTE_LIMIT);
 
+/** A field that belongs with others also goes in `fieldGroups.ts`. */
 export const urgeSchema = recordSchema({
   id: idSchema,
+  /** The id that it had first, if it was deleted and brought back. */
+  originalId: idSchema.nullish(),
   updatedAt: timeSchema,
   name: urgeNameSchema,
   priceMinor: z.int().positive(),

@@ -5,17 +5,14 @@ import {
   type Tombstone,
   type Urge,
 } from '../../../shared/records';
+import type { SyncMarks } from './syncMarks';
 
 interface Row<Kind, Fields> {
   kind: Kind;
   record: Fields;
   /** Not yet delivered to the backup. */
   queued: boolean;
-  /**
-   * The synced copy that a queued change started from. A deletion keeps none of its content: its
-   * base is a tombstone with that copy's `updatedAt`. Absent if there was no synced copy.
-   */
-  base?: Fields;
+  sync?: SyncMarks;
 }
 
 /** A record with its marks for the backup. They are always saved in one write. */
@@ -56,13 +53,8 @@ export function liveUrges(entries: readonly StoredEntry[]): Urge[] {
   return entries.map(liveUrge).filter((urge) => urge !== undefined);
 }
 
-/** What is stored when an action turns `held` into `next`. Marks stay while a record is queued. */
-export function withBase(next: Entry, held: Entry | undefined): Entry {
-  if (!held) return next;
-  const entry = { ...(held.queued ? held : { base: held.record }), ...next } as Entry;
-  if (entry.kind === 'settings' || !entry.record.deleted || !entry.base) return entry;
-  return { ...entry, base: { ...entry.record, updatedAt: entry.base.updatedAt } };
-}
+/** What is stored when an action turns `held` into `next`. */
+export type TrackChange = (next: Entry, held: Entry | undefined) => Entry;
 
 function isSameValue(left: unknown, right: unknown): boolean {
   if (left === right) return true;

@@ -59,7 +59,7 @@ const TOMBSTONE_COLUMNS = Object.entries(TOMBSTONE);
 const LEADING_CELLS = 2;
 
 export function toRow(entry: StoredEntry): unknown {
-  return entry.queued || !('base' in entry) ? entry : { ...entry, base: undefined };
+  return entry;
 }
 
 const isKind = oneOf(Object.keys(COLUMNS));

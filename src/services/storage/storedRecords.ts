@@ -3,7 +3,7 @@ import {
   documentEntry,
   idOf,
   isSameEntry,
-  withBase,
+  type TrackChange,
   type Entry,
   type Removal,
   type StoredEntry,
@@ -24,7 +24,10 @@ export class StoredRecords extends RecordsInMemory implements Records {
   private reading: Promise<void> = Promise.resolve();
   private stopWatching: (() => void) | undefined;
 
-  constructor(private readonly storage: KeyValueStore) {
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly track: TrackChange = (next) => next
+  ) {
     super(storage);
     this.reader = new RecordsReader(storage, this);
   }
@@ -57,7 +60,7 @@ export class StoredRecords extends RecordsInMemory implements Records {
     const changes = made.map((item): [string, Entry | null] =>
       'removedId' in item
         ? [item.removedId, null]
-        : [idOf(item), withBase(item, this.get(idOf(item)))]
+        : [idOf(item), this.track(item, this.get(idOf(item)))]
     );
     for (const [id, next] of changes)
       this.pending.hold(id, { next, linked: made.length > 1, yields: true });

@@ -33,6 +33,11 @@ interface BackupStorageParts {
   firstSettings: Settings;
 }
 
+/** False until the first sign-in on this install. */
+export function hasUsedBackup(records: Pick<Records, 'readDocument'>): boolean {
+  return records.readDocument(DOCUMENT) !== undefined;
+}
+
 function stateIn(stored: unknown): SavedBackupState {
   return { ...BLANK_STATE, ...(stored as Partial<SavedBackupState> | undefined) };
 }
@@ -45,7 +50,7 @@ function revised(stored: unknown, revision: Revision): SavedBackupState {
 export function createBackupStorage(parts: BackupStorageParts): BackupStorage {
   const { records, exclusive, secrets, firstSettings } = parts;
   const read = (): SavedBackupState => stateIn(records.readDocument(DOCUMENT));
-  const isBlank = (): boolean => records.readDocument(DOCUMENT) === undefined;
+  const isBlank = (): boolean => !hasUsedBackup(records);
 
   return {
     read,

@@ -1,0 +1,75 @@
+import type { Category, Urge } from '../../../shared/records';
+import { revise } from '../../domain/revisions';
+import { liveCategory, liveUrges, type Entry } from '../storage/entries';
+import type { Records } from '../storage/records';
+import { hasUsedBackup } from './backupStorage';
+
+export type Content = { kind: 'urge'; record: Urge } | { kind: 'category'; record: Category };
+
+type Lookup = Pick<Records, 'get'>;
+
+const TAIL_DIGITS = 12;
+/** Odd, so that a chain of ids never comes round to its start. */
+const TAIL_STEP = 0x9e3779b97f4b;
+
+/** Every device derives the same id, so a record that two bring back is still one record. */
+export function idAfter(id: string): string {
+  const tail = (parseInt(id.slice(-TAIL_DIGITS), 16) + TAIL_STEP) % 16 ** TAIL_DIGITS;
+  return id.slice(0, -TAIL_DIGITS) + tail.toString(16).padStart(TAIL_DIGITS, '0');
+}
+
+export function isTombstone(entry: Entry | undefined): boolean {
+  return entry !== undefined && entry.kind !== 'settings' && entry.record.deleted;
+}
+
+/** The first of `id` and the ids derived from it that is not known to be removed. */
+export function usableId(records: Lookup, id: string): string {
+  let usable = id;
+  while (isTombstone(records.get(usable))) usable = idAfter(usable);
+  return usable;
+}
+
+export function underId<Moved extends Urge | Category>(record: Moved, id: string): Moved {
+  return id === record.id ? record : { ...record, id, originalId: record.originalId ?? record.id };
+}
+
+/**
+ * What to write, inside `records.apply`, so that deleted or imported records stay. A backup never
+ * takes a removed id again, so a record may return under a new one, and a category's urges follow.
+ * The result starts with one entry for each of `items`. A record that is here already is unchanged.
+ */
+export function bringBack(records: Records, items: readonly Content[], now: number): Entry[] {
+  const idFor = (id: string): string => (hasUsedBackup(records) ? usableId(records, id) : id);
+  const categoryIds = new Set(
+    items.flatMap(({ kind, record }) => (kind === 'category' ? idFor(record.id) : []))
+  );
+
+  function inCategory(urge: Urge): Urge {
+    const id = urge.categoryId && idFor(urge.categoryId);
+    if (!id || id === urge.categoryId) return urge;
+    const isBack = categoryIds.has(id) || liveCategory(records.get(id));
+    return isBack ? revise(urge, { categoryId: id }, now) : urge;
+  }
+
+  const returned = items.map(({ kind, record }): Entry => {
+    const id = idFor(record.id);
+    const held = records.get(id);
+    if (held && !isTombstone(held)) return held;
+    const former = records.get(record.id);
+    const { edits, own } = former?.sync ?? {};
+    return {
+      kind,
+      record: underId(kind === 'urge' ? inCategory(record) : record, id),
+      queued: true,
+      sync: { broughtBack: true, ...(former ? { edits, own } : { untracked: 'copied' }) },
+    } as Entry;
+  });
+  if (categoryIds.size === 0) return returned;
+
+  const followers = liveUrges(records.all()).flatMap((urge): Entry[] => {
+    const record = inCategory(urge);
+    const follows = record !== urge && categoryIds.has(record.categoryId ?? '');
+    return follows ? [{ kind: 'urge', record, queued: true }] : [];
+  });
+  return [...returned, ...followers];
+}
