@@ -1,0 +1,53 @@
+import type { Phone } from '../phone';
+import { controlsInFront, isText, roleOf, textOf, viewsInFront } from '../views/accessibility';
+import {
+  centreOf,
+  isEmpty,
+  overhangOf,
+  overlapOf,
+  rectInWindow,
+  safeAreaOf,
+} from '../views/geometry';
+import { scrollersAround } from '../views/scrolling';
+import { contentBoxOf, paragraphOf } from '../views/text';
+import type { View } from '../views/view';
+import { TOLERANCE } from './controls';
+
+/** Anything longer is an address or the like, which has to break somewhere. */
+const LONGEST_WORD = 20;
+
+/** How far a centred heading is from the middle, unless a button leaves it no room there. */
+function distanceOffCentre(heading: View, phone: Phone): number {
+  const rect = rectInWindow(heading);
+  const distance = centreOf(safeAreaOf(phone.screen)).x - centreOf(rect).x;
+  const centred = { ...rect, x: rect.x + distance };
+  const isBlocked = controlsInFront(phone.app.views.root).some(
+    (control) =>
+      scrollersAround(control)[0] === scrollersAround(heading)[0] &&
+      !isEmpty(overlapOf(centred, rectInWindow(control)))
+  );
+  return isBlocked ? 0 : Math.round(Math.abs(distance));
+}
+
+export function* checkText(phone: Phone): Generator<string> {
+  for (const view of viewsInFront(phone.app.views.root).filter(isText)) {
+    const text = textOf(view);
+    const paragraph = paragraphOf(view, phone);
+    for (const word of paragraph.splitWords) {
+      if (word.length <= LONGEST_WORD) yield `"${word}" is split across lines.`;
+    }
+    if (paragraph.height > contentBoxOf(view).height + 1) yield `"${text}" is cut off.`;
+
+    const scrollers = scrollersAround(view);
+    const { top, right, bottom, left } = overhangOf(rectInWindow(view), safeAreaOf(phone.screen));
+    const across = scrollers.some(({ props }) => props.horizontal) ? 0 : left + right;
+    if (across + (scrollers.length > 0 ? 0 : top + bottom) > TOLERANCE) {
+      yield `"${text}" is under a system bar or off the screen.`;
+    }
+
+    if (roleOf(view) === 'heading' && view.props.textAlign === 'center') {
+      const distance = distanceOffCentre(view, phone);
+      if (distance > 1) yield `The title "${text}" is ${distance} off centre.`;
+    }
+  }
+}

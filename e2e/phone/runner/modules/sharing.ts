@@ -1,0 +1,32 @@
+import type { StandIn } from '../engine/nativeModules';
+import type { Phone } from '../phone';
+import { stateOf } from '../stateOf';
+import { filesOf } from './fileSystem';
+
+interface Sharing {
+  /** The files that the app has offered to the share sheet. */
+  sent: { uri: string; mimeType?: string; text: string }[];
+  /** What another app has shared to this one. It stays until the app clears it. */
+  received: { value: string; shareType: 'text' | 'url'; mimeType: string }[];
+}
+
+export const sharingOf = stateOf<Phone, Sharing>(() => ({ sent: [], received: [] }));
+
+export const standIn: StandIn = (app) => {
+  const sharing = sharingOf(app.phone);
+  return {
+    expo: {
+      ExpoSharing: {
+        isAvailableAsync: undefined,
+        shareAsync: (uri: string, { mimeType }: { mimeType?: string }) =>
+          app.later(() => {
+            const file = filesOf(app.phone).get(uri);
+            if (!file) throw new Error(`${uri} does not exist`);
+            sharing.sent.push({ uri, mimeType, text: file.toString() });
+          }),
+        getSharedPayloads: () => sharing.received,
+        clearSharedPayloads: () => void (sharing.received = []),
+      },
+    },
+  };
+};

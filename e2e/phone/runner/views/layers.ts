@@ -1,0 +1,79 @@
+import type { Insets } from '../devices';
+import { clipsChildren, contains, rectInWindow, shrink, type Point, type Rect } from './geometry';
+import type { Presentation, View } from './view';
+
+/** The children that are on screen, from back to front. */
+export function shownChildren(view: View): View[] {
+  if (view.kind.isLeaf) return [];
+  return (view.kind.shownChildren?.(view) ?? view.children)
+    .filter((child) => child.props.display !== 'none')
+    .sort((a, b) => (a.props.zIndex ?? 0) - (b.props.zIndex ?? 0));
+}
+
+export const presentationOf = (view: View): Presentation | null =>
+  view.kind.presentation?.(view) ?? null;
+
+/** The children that are drawn inside the view, and not presented apart from it. */
+export const innerChildren = (view: View): View[] =>
+  shownChildren(view).filter((child) => !presentationOf(child));
+
+export function shownViews(view: View): View[] {
+  return [view, ...shownChildren(view).flatMap(shownViews)];
+}
+
+/** The root, then each sheet, dialog and overlay, from back to front. */
+export function layersOf(root: View): View[] {
+  const levelOf = (view: View): number => presentationOf(view)!.level;
+  const presented = shownViews(root).filter(presentationOf);
+  return [
+    root,
+    ...presented.sort((a, b) => levelOf(a) - levelOf(b) || a.mountOrder - b.mountOrder),
+  ];
+}
+
+/** Its frame and its `hitSlop`. */
+export function touchArea(view: View): Rect {
+  const slop = view.props.hitSlop ?? 0;
+  const outward = (side: keyof Insets): number =>
+    -(typeof slop === 'number' ? slop : (slop[side] ?? 0));
+  return shrink(rectInWindow(view), {
+    top: outward('top'),
+    right: outward('right'),
+    bottom: outward('bottom'),
+    left: outward('left'),
+  });
+}
+
+const NEEDS_A_NATIVE_VIEW =
+  /^(backgroundColor|border\w*Width|accessible|testID|nativeID|opacity|transform|on(?!Layout)[A-Z]\w+)$/;
+
+/** React Native makes no native view for one that only arranges others, so it stops no touch. */
+function isFlattened({ name, props }: View): boolean {
+  const isPlain = name === 'RCTView' && props.collapsable !== false;
+  return isPlain && !Object.keys(props).some((prop) => NEEDS_A_NATIVE_VIEW.test(prop));
+}
+
+function hitChildren(view: View, point: Point): View | null {
+  for (const child of innerChildren(view).reverse()) {
+    const found = hit(child, point);
+    if (found) return found;
+  }
+  return null;
+}
+
+function hit(view: View, point: Point): View | null {
+  const { pointerEvents } = view.props;
+  const isInside = contains(touchArea(view), point);
+  if (pointerEvents === 'none' || (!isInside && clipsChildren(view))) return null;
+  const child = pointerEvents === 'box-only' ? null : hitChildren(view, point);
+  return child ?? (isInside && pointerEvents !== 'box-none' && !isFlattened(view) ? view : null);
+}
+
+/** The view that a finger at this point of the window would touch. */
+export function viewAt(root: View, point: Point): View | null {
+  for (const layer of layersOf(root).reverse()) {
+    const found = hitChildren(layer, point);
+    if (found || !presentationOf(layer)?.passesTouches) return found;
+  }
+  return null;
+}
