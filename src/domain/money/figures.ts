@@ -129,5 +129,6 @@ export function precedesWord({ signAfter, after }: Figure): boolean {
 export function isUnfinished(figure: Figure): boolean {
   if (figure.signAfter || figure.number.hasWholeMark) return false;
   if (MULTIPLIER.test(figure.after)) return true;
+  if (figure.signBefore && /^(?![ol]+\b)[a-z]{2,}(?!\d)\b/.test(figure.after)) return false;
   return !hasCents(figure) && /^(?:\p{L}|\s?\p{No})/u.test(figure.after);
 }

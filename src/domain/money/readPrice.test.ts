@@ -116,6 +116,10 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (mark) => {
     ['USD', '$5 per sq. ft.', 500],
     ['USD', '19.99 each', 1999],
     ['GBP', 'Price - £14·99', 1499],
+    ['EUR', "PVP 19'95 €", 1995],
+    ['USD', '$15ea.', 1500],
+    ['USD', '$75 for 2 people', 7500],
+    ['BGN', 'Цена 129 00 лв', 12900],
     ['RON', '49 99 Lei', 4999],
     ['CZK', 'Cena za 1 ks: 499 Kč s DPH', 49900],
     ['SEK', 'fr. 499 kr', 49900],
@@ -187,6 +191,7 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (mark) => {
     ['USD', '12 34', 'whichAmount', '12.00 USD, 34.00 USD'],
     ['EUR', '$5', 'whichCurrency', '5.00 USD, 5.00 CAD'],
     ['EUR', '49,90 kr', 'whichCurrency', '49.90 SEK, 49.90 NOK, 49.90 DKK'],
+    ['PLN', '99 zł 99 gr', 'notANumber', '99.00 PLN'],
     ['SEK', '50 öre', 'notANumber', '50.00 SEK'],
   ])('for someone who uses %s, %j is a question', (own, typed, problem, choices) => {
     const reading = readPrice(typed, own, mark);

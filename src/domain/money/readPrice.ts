@@ -35,6 +35,13 @@ function isBesideTheAmount(figure: Figure, amount: Figure): boolean {
   if (isAfter && /\/\s?$/.test(figure.before) && precedesWord(figure)) return true;
   if (!/^\d+$/.test(figure.number.digits) || hasCents(figure)) return false;
   if (figure.number.digits === '1' || /\p{L}$/u.test(figure.before)) return true;
+  if (
+    isAfter &&
+    figure.number.digits.length === 1 &&
+    precedesWord(figure) &&
+    amount.number.digits.length > 1
+  )
+    return true;
   // Two prices are written alike, so a whole number is no rival to one with cents.
   if (!hasCents(amount)) return false;
   if (!isAfter) return precedesWord(figure) && !ONE_WORD.test(figure.after);
@@ -45,7 +52,7 @@ function isBesideTheAmount(figure: Figure, amount: Figure): boolean {
 function partsOf(figure: Figure): WrittenNumber[] {
   const startsWithSymbol = /[$£€]/.test(figure.signBefore?.written ?? '');
   return figure.number.gaps.flatMap(({ kind, head, tail }) => [
-    ...(kind === 'bareCents' && followsWord(figure) ? [tail] : []),
+    ...(kind === 'bareCents' && followsWord(figure) && tail.digits[0] !== '0' ? [tail] : []),
     ...(precedesWord(figure) && (kind !== 'thousands' || (startsWithSymbol && !hasCents(figure)))
       ? [head]
       : []),
@@ -100,8 +107,10 @@ export function readPrice(typed: string, currency: Currency, decimalMark: string
   if (!first) return reading;
   if (!second && (first.isNegative || /^-\s?$/.test(first.before))) return { problem: 'negative' };
   // The word may be a unit or a currency that we do not know: `5 kg`, `50 öre`, `A4`.
-  const isDoubtful = !amount && (precedesWord(first) || /\p{L}$/u.test(first.before));
-  return isDoubtful && 'minor' in reading
+  const mayBeOtherThing = !amount && (precedesWord(first) || /\p{L}$/u.test(first.before));
+  // `99 zł 99` is not one amount said twice.
+  const mayBeCents = second && !hasCents(second) && (!isMarked(second) || second.start < first.end);
+  return (mayBeOtherThing || mayBeCents) && 'minor' in reading
     ? { problem: 'notANumber', choices: choicesOf(reading) }
     : reading;
 }

@@ -15,7 +15,7 @@ export interface WrittenNumber {
 export const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
 
 function splitAtDecimalMark(digits: string, decimalMark: string | null): [string, string] {
-  const [, whole = digits, mark, fraction = ''] = /^(.*)([.,])(\d+)$/.exec(digits) ?? [];
+  const [, whole = digits, mark, fraction = ''] = /^(.*)([.,]|'(?=\d\d$))(\d+)$/.exec(digits) ?? [];
   if (mark === undefined || whole.includes(mark)) return [digits, ''];
   // Three digits after the device's own mark may be a slip, so they are never a thousand.
   if (GROUPED.test(digits)) return mark === decimalMark ? [whole, fraction] : [digits, ''];
