@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNo
 import {
   FormProvider,
   useForm,
+  useWatch,
   type DefaultValues,
   type FieldValues,
   type Path,
@@ -12,10 +13,9 @@ import type * as z from 'zod';
 import { useRunAction, type WordedRefusal } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { FormActionsContext, REFUSED, type FormActions } from './formActions';
-import { FormScreen } from './FormScreen';
+import { FormScreen, type FormScreenOptions } from './FormScreen';
 
-interface Props<Fields extends FieldValues, Values> {
-  title: string;
+interface Props<Fields extends FieldValues, Values> extends FormScreenOptions {
   schema: z.ZodType<Values, Fields>;
   initial: DefaultValues<Fields>;
   save(values: Values): Promise<unknown>;
@@ -23,24 +23,28 @@ interface Props<Fields extends FieldValues, Values> {
   refusalFields?: Partial<Record<WordedRefusal, Path<Fields>>>;
   /** Closes the form without asking, because its record is gone. */
   isAbandoned?: boolean;
+  /** For a form that can open with unsaved text. Otherwise, any change counts. */
+  hasUnsavedText?(fields: Fields): boolean;
   children: ReactNode;
 }
 
 /** A screen of fields that are checked, saved once however often Save is tapped, and closed. */
 export function Form<Fields extends FieldValues, Values>({
-  title,
   schema,
   initial,
   save,
   refusalFields,
   isAbandoned = false,
+  hasUnsavedText,
   children,
+  ...screen
 }: Props<Fields, Values>): ReactElement {
   const runAction = useRunAction();
   const isTaken = useRef(false);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
-  const { handleSubmit, setError, setFocus } = form;
+  const { control, handleSubmit, setError, setFocus } = form;
+  const hasText = useWatch({ control, compute: (fields) => hasUnsavedText?.(fields) });
 
   const submit = useCallback(() => {
     function showBesideField(reason: WordedRefusal): boolean {
@@ -65,8 +69,8 @@ export function Form<Fields extends FieldValues, Values>({
     <FormProvider {...form}>
       <FormActionsContext value={actions}>
         <FormScreen
-          title={title}
-          isDirty={form.formState.isDirty}
+          {...screen}
+          isDirty={hasText ?? form.formState.isDirty}
           isFinished={isSaved || isAbandoned}
           onSave={submit}>
           {children}

@@ -12,8 +12,14 @@ import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { AboveKeyboard } from './AboveKeyboard';
 
-interface Props {
+export interface FormScreenOptions {
   title: string;
+  /** What saving will do, shown beside Save. */
+  summary?: ReactNode;
+  onDiscard?(): void;
+}
+
+interface Props extends FormScreenOptions {
   isDirty: boolean;
   /** Closes the form without asking. */
   isFinished: boolean;
@@ -24,6 +30,8 @@ interface Props {
 /** Memoised, as react-hook-form redraws a form's owner once more on opening. */
 export const FormScreen = memo(function FormScreen({
   title,
+  summary,
+  onDiscard,
   isDirty,
   isFinished,
   onSave,
@@ -45,8 +53,9 @@ export const FormScreen = memo(function FormScreen({
       <Screen
         header={<HeaderBar title={title} closeLabel={t('common.cancel')} />}
         footer={
-          <View className="border-t border-raised px-lg py-md">
-            <Button label={t('common.save')} onPress={onSave} />
+          <View className="flex-row flex-wrap items-center gap-x-md gap-y-xs border-t border-raised px-lg py-sm">
+            {summary}
+            <Button className="min-w-[7rem] flex-1" label={t('common.save')} onPress={onSave} />
           </View>
         }>
         <ScrollBody>
@@ -59,7 +68,10 @@ export const FormScreen = memo(function FormScreen({
           body={t('unsaved.body')}
           cancelLabel={t('unsaved.keep')}
           confirmLabel={t('unsaved.discard')}
-          onConfirm={() => navigation.dispatch(heldBack)}
+          onConfirm={() => {
+            onDiscard?.();
+            navigation.dispatch(heldBack);
+          }}
           onClose={() => setHeldBack(null)}
         />
       )}

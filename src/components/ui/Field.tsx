@@ -7,6 +7,8 @@ import { Text } from './Text';
 export interface FieldProps {
   label: string;
   optional?: boolean;
+  /** Stands opposite the label, where it takes no room of its own. */
+  aside?: ReactNode;
   hint?: string;
   error?: string;
   errorTestID?: string;
@@ -22,6 +24,7 @@ interface Props extends FieldProps {
 export function Field({
   label,
   optional,
+  aside,
   hint,
   error,
   errorTestID,
@@ -35,6 +38,7 @@ export function Field({
     <View className="gap-sm">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-sm">
         <Text variant="label">{label}</Text>
+        {aside}
         {optional && (
           <Text variant="small" tone="muted">
             {t('common.optional')}

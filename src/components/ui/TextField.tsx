@@ -8,6 +8,7 @@ export type TextFieldProps = FieldProps & InputProps;
 export function TextField({
   label,
   optional,
+  aside,
   hint,
   error,
   errorTestID,
@@ -15,7 +16,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const messageId = useId();
   return (
-    <Field {...{ label, optional, hint, error, errorTestID, messageId }}>
+    <Field {...{ label, optional, aside, hint, error, errorTestID, messageId }}>
       <Input
         aria-label={label}
         aria-invalid={error !== undefined}

@@ -4,6 +4,8 @@ export { default as BackIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChartIcon } from 'lucide-react-native/icons/chart-column';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as CloseIcon } from 'lucide-react-native/icons/x';
+export { default as DownIcon } from 'lucide-react-native/icons/chevron-down';
+export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-link';
 export { default as ForwardIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as HomeIcon } from 'lucide-react-native/icons/house';
