@@ -10,6 +10,20 @@ export type ProFeature =
   | { to: 'coolFor'; hours: number }
   | { to: 'chooseLength' | 'export' | 'backUp' };
 
+const UNLOCKS = {
+  addCategory: 'categories',
+  useTheme: 'themes',
+  backUp: 'backup',
+  coolFor: 'lengths',
+  chooseLength: 'lengths',
+  export: 'export',
+} as const satisfies Record<ProFeature['to'], string>;
+
+/** One of the things that the Pro screen lists. */
+export type ProUnlock = (typeof UNLOCKS)[ProFeature['to']];
+
+export const unlockFor = (feature: ProFeature): ProUnlock => UNLOCKS[feature.to];
+
 /** Every Pro gate in the app is decided here. */
 export function isAllowed(feature: ProFeature, isPro: boolean): boolean {
   if (isPro) return true;

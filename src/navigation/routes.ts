@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ProUnlock } from '../domain/tiers';
+
 export type TabRoutes = {
   Home: undefined;
   Categories: undefined;
@@ -18,7 +20,7 @@ export type StackRoutes = {
   AddCategory: undefined;
   EditCategory: { id: string };
   Purchase: { id: string };
-  Pro: { for: 'category' } | undefined;
+  Pro: { for: ProUnlock } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

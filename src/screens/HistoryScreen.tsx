@@ -10,9 +10,8 @@ import { Screen } from '../components/layout/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { HistoryFilters } from '../components/history/HistoryFilters';
 import { DecidedCard } from '../components/urge/DecidedCard';
-import { DeleteUrgeDialog } from '../components/urge/DeleteUrgeDialog';
 import { UndoBar } from '../components/undoBar/UndoBar';
-import type { DecidedUrge, Decision } from '../domain/urges/urges';
+import type { Decision } from '../domain/urges/urges';
 import { useFormats } from '../hooks/data/useApp';
 import { useRecords } from '../hooks/data/useAppState';
 import { useHistoryRows, type HistoryRow } from '../components/history/useHistoryRows';
@@ -38,7 +37,6 @@ export function HistoryScreen(): ReactElement {
   const formats = useFormats();
   const [search, setSearch] = useState('');
   const [only, setOnly] = useState<Decision | null>(null);
-  const [toDelete, setToDelete] = useState<DecidedUrge | null>(null);
   const { rows, showMore } = useHistoryRows(useOneStepBehind(search), only);
 
   const renderRow = useCallback(
@@ -46,7 +44,7 @@ export function HistoryScreen(): ReactElement {
       item.type === 'month' ? (
         <SectionTitle title={formats.time(item.month, 'month')} />
       ) : (
-        <DecidedCard urge={item.urge} onDelete={setToDelete} />
+        <DecidedCard urge={item.urge} dateStyle="day" />
       ),
     [formats]
   );
@@ -64,7 +62,6 @@ export function HistoryScreen(): ReactElement {
         }
         ListEmptyComponent={NoRows}
       />
-      {toDelete && <DeleteUrgeDialog urge={toDelete} onClose={() => setToDelete(null)} />}
     </Screen>
   );
 }

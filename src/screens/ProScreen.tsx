@@ -32,7 +32,7 @@ export function ProScreen({ route }: ScreenProps<'Pro'>): ReactElement {
       <ScrollBody>
         <EmptyState
           glyph={SparklesIcon}
-          title={t(route.params?.for === 'category' ? 'pro.atCategoryLimit' : 'pro.headline')}
+          title={t(route.params?.for === 'categories' ? 'pro.atCategoryLimit' : 'pro.headline')}
           help={t('pro.terms')}
         />
         <Card className="gap-md">

@@ -168,7 +168,8 @@ describe('deciding', () => {
     expect(screen.getByText('Nothing matches')).toBeOnTheScreen();
     await tap('All', 'radio');
     await type('Search', 'COAT');
-    await tap('Delete, Old coat');
+    await tap(/^Old coat/);
+    await tap('Delete');
     expect(
       screen.getByText('$89.99 comes off your kept total, and 60 XP with it.')
     ).toBeOnTheScreen();

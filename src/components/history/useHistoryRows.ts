@@ -38,7 +38,7 @@ export function useHistoryRows(
   useReadyToSearch(decided);
   return useMemo(() => {
     const categoryName = (id: string | null): string =>
-      categories.get(id ?? '')?.name ?? t('common.uncategorised');
+      id === null ? '' : (categories.get(id)?.name ?? t('common.uncategorised'));
     const found = findDecided(decided, { only, search, categoryName }, limit);
     return {
       rows: withMonthHeadings(found),

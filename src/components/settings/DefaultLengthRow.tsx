@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 
@@ -6,6 +5,7 @@ import { isCoolHours } from '../../../shared/limits';
 import { useApp } from '../../hooks/data/useApp';
 import { useAllows, useSetting } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
+import { useWithPro } from '../../hooks/data/useWithPro';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ import { Row } from './Row';
 
 export function DefaultLengthRow(): ReactElement {
   const { changeSettings } = useApp();
-  const navigation = useNavigation();
+  const withPro = useWithPro();
   const runAction = useRunAction();
   const canChoose = useAllows({ to: 'chooseLength' });
   const defaultCoolHours = useSetting('defaultCoolHours');
@@ -27,7 +27,7 @@ export function DefaultLengthRow(): ReactElement {
         label={t('settings.defaultLength')}
         value={durationText(defaultCoolHours * millisecondsInHour)}
         locked={!canChoose}
-        onPress={() => (canChoose ? setDraft(defaultCoolHours) : navigation.navigate('Pro'))}
+        onPress={() => withPro({ to: 'chooseLength' }, () => setDraft(defaultCoolHours))}
       />
       {draft !== null && (
         <Dialog

@@ -6,6 +6,7 @@ import { THEME_IDS, type ThemeId } from '../../../shared/records';
 import { useApp } from '../../hooks/data/useApp';
 import { useAllows, useSetting } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
+import { useWithPro } from '../../hooks/data/useWithPro';
 import { t } from '../../i18n';
 import { useColorMode } from '../../theme/ThemeScope';
 import { Icon } from '../ui/Icon';
@@ -21,7 +22,9 @@ interface SwatchProps {
 const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactElement {
   const { changeSettings } = useApp();
   const runAction = useRunAction();
-  const isLocked = !useAllows({ to: 'useTheme', themeId });
+  const withPro = useWithPro();
+  const feature = { to: 'useTheme', themeId } as const;
+  const isLocked = !useAllows(feature);
   const { accent } = paletteFor(themeId, useColorMode());
   const name = t(`themes.${themeId}`);
   return (
@@ -30,7 +33,7 @@ const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactEl
       aria-checked={selected}
       aria-label={isLocked ? `${name}, ${t('settings.locked')}` : name}
       className="w-1/5 items-center justify-center rounded-button"
-      onPress={() => void runAction(changeSettings({ themeId }))}>
+      onPress={() => withPro(feature, () => void runAction(changeSettings({ themeId })))}>
       <View
         className="h-[40px] w-[40px] items-center justify-center rounded-pill"
         style={{ backgroundColor: accent }}>

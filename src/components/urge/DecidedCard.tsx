@@ -11,8 +11,6 @@ import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmojiTile } from '../ui/EmojiTile';
-import { IconButton } from '../ui/IconButton';
-import { TrashIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 import { OpenUrge } from './OpenUrge';
 
@@ -22,7 +20,7 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
   return (
     <Button
       kind="link"
-      className="w-full border-t border-raised"
+      className="border-t border-raised"
       label={t('decide.undo')}
       about={urge.name}
       onPress={() => void runAction(urges.undo(urge))}
@@ -32,41 +30,42 @@ function UndoButton({ urge }: { urge: DecidedUrge }): ReactElement {
 
 interface Props {
   urge: DecidedUrge;
-  onDelete?(urge: DecidedUrge): void;
+  /** `day` leaves out the year, for a list that has it in its headings. */
+  dateStyle?: 'day' | 'date';
 }
 
-export const DecidedCard = memo(function DecidedCard({ urge, onDelete }: Props): ReactElement {
+export const DecidedCard = memo(function DecidedCard({
+  urge,
+  dateStyle = 'date',
+}: Props): ReactElement {
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
   const isUndoable = useNow((now) => canUndo(urge, now));
-  const state = `${t(`urge.status.${urge.status}`)} · ${formats.time(urge.decidedAt, onDelete ? 'day' : 'date')}`;
+  const state = t(`urge.decidedOn.${urge.status}`, {
+    date: formats.time(urge.decidedAt, dateStyle),
+  });
   return (
-    <Card flush testID="history-row" className="mb-sm flex-row flex-wrap items-center">
-      <OpenUrge
-        urge={urge}
-        state={state}
-        className={`flex-1 flex-row items-center ${onDelete ? '-mr-[12px]' : ''}`}>
-        <EmojiTile emoji={category?.emoji} />
-        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-sm">
-          <Text variant="strong" numberOfLines={2} className="w-full">
-            {urge.name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {state}
-          </Text>
-          <Text variant="strong" tone={urge.status === 'kept' ? 'accent' : 'muted'} tabular>
+    <Card flush testID="history-row" className="mb-sm">
+      <OpenUrge urge={urge} state={state}>
+        <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs">
+          <EmojiTile emoji={category?.emoji} />
+          <View className="shrink grow basis-[5rem]">
+            <Text variant="strong" numberOfLines={2}>
+              {urge.name}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {state}
+            </Text>
+          </View>
+          <Text
+            variant="strong"
+            tone={urge.status === 'kept' ? 'accent' : 'muted'}
+            tabular
+            className="ml-auto">
             {formats.money(priceOf(urge))}
           </Text>
         </View>
       </OpenUrge>
-      {onDelete && (
-        <IconButton
-          glyph={TrashIcon}
-          size={18}
-          label={t('common.actionOn', { action: t('common.delete'), name: urge.name })}
-          onPress={() => onDelete(urge)}
-        />
-      )}
       {isUndoable && <UndoButton key={urge.id} urge={urge} />}
     </Card>
   );

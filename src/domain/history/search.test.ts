@@ -31,3 +31,35 @@ test('the filter and the limit keep the newest', () => {
   expect(find('desk', 'bought')).toEqual(['Lamp (brass)']);
   expect(find('', 'kept', 1)).toEqual(['Desk mat']);
 });
+
+describe('in other alphabets and by price', () => {
+  const urges = [
+    aDecidedUrge('kept', START, { name: 'Islak mendil', priceMinor: 450, currency: 'EUR' }),
+    aDecidedUrge('kept', START, { name: 'ΦΩΣΦΟΡΟΣ', priceMinor: 123_456, currency: 'PLN' }),
+    aDecidedUrge('kept', START, { name: 'İpek şal', priceMinor: 8999 }),
+    aDecidedUrge('kept', START, { name: 'Sál', priceMinor: 8999, currency: 'HUF' }),
+  ];
+  test.each([
+    ['ıslak', ['Islak mendil']],
+    ['ISLAK', ['Islak mendil']],
+    ['ipek', ['İpek şal']],
+    ['ΦΩΣ', ['ΦΩΣΦΟΡΟΣ']],
+    ['φώσφορος', ['ΦΩΣΦΟΡΟΣ']],
+    ['89.99', ['İpek şal']],
+    ['89,99', ['İpek şal']],
+    ['$89.99', ['İpek şal']],
+    ['89', ['Sál', 'İpek şal']],
+    ['8 999 Ft', ['Sál']],
+    ['4,5', ['Islak mendil']],
+    ['4,50 €', ['Islak mendil']],
+    ['1,234.56', ['ΦΩΣΦΟΡΟΣ']],
+    ['1.234', ['ΦΩΣΦΟΡΟΣ']],
+    ['1 234,56 zł', ['ΦΩΣΦΟΡΟΣ']],
+    ['mendil 4.50', ['Islak mendil']],
+    ['€89.99', []],
+    ['99', []],
+  ])('%j finds %j', (search, names) => {
+    const found = findDecided(urges, { search, only: null, categoryName: () => '' }, 10);
+    expect(found.map(({ name }) => name)).toEqual(names);
+  });
+});

@@ -1,4 +1,5 @@
 import type { DecidedUrge, Decision } from '../urges/urges';
+import { priceMatcher } from './priceSearch';
 
 export interface HistoryQuery {
   only: Decision | null;
@@ -15,6 +16,10 @@ const UNACCENTED: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
+  // Capitals do not tell these from i and σ.
+  ı: 'i',
+  ς: 'σ',
+  þ: 'th',
   '’': "'",
 };
 
@@ -28,7 +33,7 @@ function fold(text: string): string {
   return lower
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[łøđðßæœ’]/g, (letter) => UNACCENTED[letter] ?? letter);
+    .replace(/[łøđðßæœıςþ’]/g, (letter) => UNACCENTED[letter] ?? letter);
 }
 
 const searchTexts = new WeakMap<DecidedUrge, string>();
@@ -44,19 +49,27 @@ export function searchTextOf(urge: DecidedUrge): string {
 }
 
 function matcherFor({ only, search, categoryName }: HistoryQuery): (urge: DecidedUrge) => boolean {
-  const words = fold(search.slice(0, MAX_SEARCH_LENGTH)).split(/\s+/).filter(Boolean);
+  const folded = fold(search.slice(0, MAX_SEARCH_LENGTH));
+  const words = folded
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((text) => ({ text, isPrice: priceMatcher(text) }));
+  // Spaces can be part of one amount, as in "1 234,56 €".
+  const isWholePrice = priceMatcher(folded);
   // For each category, the words that its name does not supply.
-  const missing = new Map<string | null, string[]>();
+  const missing = new Map<string | null, typeof words>();
   return (urge) => {
     if (only !== null && urge.status !== only) return false;
     let wanted = missing.get(urge.categoryId);
     if (!wanted) {
       const name = fold(categoryName(urge.categoryId));
-      wanted = words.filter((word) => !name.includes(word));
+      wanted = words.filter(({ text }) => !name.includes(text));
       missing.set(urge.categoryId, wanted);
     }
-    for (const word of wanted) if (!searchTextOf(urge).includes(word)) return false;
-    return true;
+    return (
+      wanted.every(({ text, isPrice }) => searchTextOf(urge).includes(text) || isPrice?.(urge)) ||
+      isWholePrice?.(urge) === true
+    );
   };
 }
 

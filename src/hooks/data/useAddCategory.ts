@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useApp } from './useApp';
+import type { ProFeature } from '../../domain/tiers';
+import { useRecords } from './useAppState';
+import { useWithPro } from './useWithPro';
 
-/** Opens the form for a new category, or the Pro screen when the free places are taken. */
+export function useOneMoreCategory(): ProFeature {
+  return { to: 'addCategory', categoryCount: useRecords((state) => state.categories.length) };
+}
+
+/** Opens the form for a new category, by way of the Pro screen when the free places are taken. */
 export function useAddCategory(): () => void {
-  const { categories } = useApp();
   const navigation = useNavigation();
-  return () =>
-    categories.canAdd()
-      ? navigation.navigate('AddCategory')
-      : navigation.navigate('Pro', { for: 'category' });
+  const withPro = useWithPro();
+  const feature = useOneMoreCategory();
+  return () => withPro(feature, () => navigation.navigate('AddCategory'));
 }

@@ -12,6 +12,7 @@ export const deciding = {
   urge: {
     title: 'Urge',
     status: { cooling: 'Cooling off', ready: 'Ready to decide', kept: 'Kept', bought: 'Bought' },
+    decidedOn: { kept: 'Kept · {{date}}', bought: 'Bought · {{date}}' },
     yourNote: 'Your note',
     waited: 'You waited {{time}}',
     neverParked: 'Bought without parking',

@@ -6,7 +6,7 @@ export const progress = {
   history: {
     title: 'History',
     search: 'Search',
-    searchPlaceholder: 'Search names, notes and categories',
+    searchPlaceholder: 'Search names, notes or prices',
     filter: 'Show',
     all: 'All',
     kept: 'Kept',
