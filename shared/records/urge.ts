@@ -27,6 +27,8 @@ export const urgeSchema = recordSchema({
     .refine(isLink, `must be an http or https address of at most ${MAX_LINK_LENGTH} characters`)
     .nullish(),
   parkedAt: timeSchema,
+  /** Set by "Wait again", which moves `parkedAt`. */
+  firstParkedAt: timeSchema.nullish(),
   coolHours: coolHoursSchema,
   endsAt: timeSchema,
   /** Stays `cooling` past `endsAt`: the clock never writes. Only an undo stores `ready`. */

@@ -8,9 +8,12 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const KINDS = {
   primary: { box: 'bg-accent px-md', tone: 'onAccent' },
+  /** The main choice on a card that may be one of many. */
+  tinted: { box: 'bg-wash px-md', tone: 'accent' },
   secondary: { box: 'bg-raised px-md', tone: 'ink' },
   danger: { box: 'border border-danger px-md', tone: 'danger' },
   link: { box: 'px-sm', tone: 'accent' },
+  quietLink: { box: 'px-sm', tone: 'muted' },
   dangerLink: { box: 'px-sm', tone: 'danger' },
 } satisfies Record<string, { box: string; tone: Tone }>;
 

@@ -17,5 +17,4 @@ export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
 export { default as SnowflakeIcon } from 'lucide-react-native/icons/snowflake';
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as TagsIcon } from 'lucide-react-native/icons/tags';
-export { default as TrashIcon } from 'lucide-react-native/icons/trash-2';
 export { default as WarningIcon } from 'lucide-react-native/icons/triangle-alert';

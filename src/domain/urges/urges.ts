@@ -70,10 +70,17 @@ export function endOfNextWait(urge: Urge, defaultCoolHours: number, now: number)
   return hasTimeLeft(urge, now) ? toMillis(urge.endsAt) : endOfWait(now, defaultCoolHours);
 }
 
+/** When the whole wait began, however often the urge has waited again. */
+export function firstParkedAt(urge: Urge): IsoTime {
+  return urge.firstParkedAt ?? urge.parkedAt;
+}
+
 /** Resumes a timer that has time left, and otherwise parks the urge anew. */
 export function waitAgain(urge: Urge, defaultCoolHours: number, now: number): Urge {
   ensure(statusAt(urge, now) === 'ready', 'changed');
-  const restart = hasTimeLeft(urge, now) ? {} : timer(now, defaultCoolHours);
+  const restart = hasTimeLeft(urge, now)
+    ? {}
+    : { ...timer(now, defaultCoolHours), firstParkedAt: firstParkedAt(urge) };
   return revise(urge, { ...restart, status: 'cooling' }, now);
 }
 
