@@ -20,7 +20,7 @@ const loadLazyModules = (): Promise<typeof import('./lazyModules')> => import('.
 /** The app, built from the parts of the phone or browser that it is running on. */
 export function assembleForDevice(): RootProps {
   const storage = createDeviceStorage();
-  const { region, ...locale } = readDeviceLocale();
+  const locale = readDeviceLocale();
   return {
     formats: createFormats(locale),
     loadScreens: async () => (await loadLazyModules()).screens,
@@ -37,7 +37,7 @@ export function assembleForDevice(): RootProps {
       haptics: deviceHaptics,
       clock: systemClock,
       onResume: onAppResume,
-      regionCurrency: currencyOfRegion(region),
+      regionCurrency: currencyOfRegion(locale.region),
       newId,
       openAccountPage,
       loadBackupLink: async () => (await loadLazyModules()).createDeviceBackupLink(),

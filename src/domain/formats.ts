@@ -8,7 +8,13 @@ export interface DeviceLocale {
   decimalMark: string;
   /** 0 is Sunday. */
   weekStartsOn: Weekday;
+  /** A phone's own setting. Left out, the language tag decides. */
+  hourCycle?: 'h12' | 'h23';
 }
+
+/** For a device that does not say. */
+export const usualWeekStart = (region: string | null): Weekday =>
+  region === 'US' || region === 'CA' ? 0 : 1;
 
 const DATE_STYLES = {
   moment: { weekday: 'short', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
@@ -53,8 +59,16 @@ function currencyOptions(currency: Currency): Intl.NumberFormatOptions {
   };
 }
 
+/**
+ * Months and days are counted in that calendar, so they must be named in it. Hermes on iOS
+ * misreads the `calendar` option.
+ */
+const inGregorianCalendar = (languageTag: string): string =>
+  languageTag.replace(/-u(?=-)(-ca(-\w{3,})+)?|$/, '-u-ca-gregory');
+
 export function createFormats(locale: DeviceLocale): Formats {
-  const { languageTag, decimalMark } = locale;
+  const { languageTag, decimalMark, hourCycle } = locale;
+  const dateTag = inGregorianCalendar(languageTag);
   const numbers = cached<Intl.NumberFormat>();
   const dates = cached<Intl.DateTimeFormat>();
   return {
@@ -71,7 +85,7 @@ export function createFormats(locale: DeviceLocale): Formats {
     time: (at, style) =>
       dates(
         `${style} ${new Date().getTimezoneOffset()}`,
-        () => new Intl.DateTimeFormat(languageTag, DATE_STYLES[style])
+        () => new Intl.DateTimeFormat(dateTag, { ...DATE_STYLES[style], hourCycle })
       ).format(new Date(at)),
   };
 }

@@ -1,18 +1,22 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { DeviceLocale, Weekday } from '../../domain/formats';
+import { usualWeekStart, type DeviceLocale, type Weekday } from '../../domain/formats';
 
-const SUNDAY_FIRST_REGIONS = ['US', 'CA'];
+export interface LocaleSettings extends DeviceLocale {
+  region: string | null;
+  timeZone: string | null;
+}
 
-export function readDeviceLocale(): DeviceLocale & { region: string | null } {
+export function readDeviceLocale(): LocaleSettings {
   const [{ languageTag, decimalSeparator, regionCode }] = getLocales();
-  // Phones count from 1 for Sunday. Browsers give none.
-  const [{ firstWeekday }] = getCalendars();
-  const usualStart = SUNDAY_FIRST_REGIONS.includes(regionCode ?? '') ? 0 : 1;
+  const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
   return {
     languageTag,
     decimalMark: decimalSeparator ?? '.',
-    weekStartsOn: firstWeekday ? ((firstWeekday - 1) as Weekday) : usualStart,
+    // Phones count from 1 for Sunday.
+    weekStartsOn: firstWeekday ? ((firstWeekday - 1) as Weekday) : usualWeekStart(regionCode),
+    hourCycle: uses24hourClock ? 'h23' : 'h12',
     region: regionCode,
+    timeZone,
   };
 }
