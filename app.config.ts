@@ -6,13 +6,14 @@ import type { ExpoConfig } from 'expo/config';
 import { description, name as slug, version } from './package.json';
 import { LINK_SCHEME } from './shared/api/oauth';
 import { paletteFor } from './shared/palette';
+import { general } from './src/i18n/locales/en/general';
 
 const APP_ID = 'app.impulsespendingpause';
 const light = paletteFor('lime', 'light');
 const dark = paletteFor('lime', 'dark');
 
 const config: ExpoConfig = {
-  name: 'Impulse Spending Pause',
+  name: general.appName,
   slug,
   description,
   version,
@@ -40,6 +41,12 @@ const config: ExpoConfig = {
   plugins: [
     './scripts/configPlugins/withFewestPermissions.ts',
     './scripts/configPlugins/withRecordStorage.ts',
+    // An app built with the iOS 27 SDK stops at launch without it.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The dev client's own link scheme would stay in release builds. It answers to the app's too.
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    // No language of the app is written right to left, so a phone in Arabic must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.accent }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [

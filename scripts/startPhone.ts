@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
 import { serve } from '../backend/serve';
+import { LINK_SCHEME } from '../shared/api/oauth';
 import { runExpo } from './expo';
 import { DATA_DIR } from './paths';
 import { phoneNetwork } from './phone/network';
@@ -13,7 +14,7 @@ runCommand(async () => {
     'That is the backup server. A phone on the same network can sign in to it.\n' +
       'So can anyone else there, and nothing is encrypted: use a password made up for testing.'
   );
-  await runExpo(['start', '--port', metroPort, ...process.argv.slice(2)], {
+  await runExpo(['start', '--port', metroPort, '--scheme', LINK_SCHEME, ...process.argv.slice(2)], {
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL || url,

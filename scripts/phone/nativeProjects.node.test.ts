@@ -58,8 +58,8 @@ const project = tempFolder();
 const read = (...parts: string[]) => readFileSync(path.resolve(project, ...parts), 'utf8');
 const matches = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map(([, it]) => it!);
 const manifest = () => read('android/app/src/main/AndroidManifest.xml');
-const iosFile = (name: string) =>
-  plist.parse(read(globSync(`ios/*/${name}`, { cwd: project })[0]!));
+const iosText = (name: string) => read(globSync(`ios/*/${name}`, { cwd: project })[0]!);
+const iosFile = (name: string) => plist.parse(iosText(name));
 
 /** The native libraries that a build links, by name, with their folders. */
 function autolinked(platform: 'android' | 'ios'): Map<string, string> {
@@ -76,7 +76,7 @@ function autolinked(platform: 'android' | 'ios'): Map<string, string> {
 }
 
 beforeAll(async () => {
-  for (const part of ['package.json', 'app.config.ts', 'assets', 'shared', 'scripts']) {
+  for (const part of ['package.json', 'app.config.ts', 'assets', 'shared', 'scripts', 'src/i18n']) {
     cpSync(path.join(ROOT, part), path.join(project, part), { recursive: true });
   }
   symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
@@ -147,6 +147,12 @@ describe('Android', () => {
     );
   });
 
+  it('keeps a left-to-right layout on a phone in Arabic', () => {
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+      /name="ExpoLocalization_supportsRTL"[^>]*>false</
+    );
+  });
+
   it('has room for 200 MB of records', () => {
     expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
   });
@@ -168,9 +174,47 @@ describe('iOS', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(LINK_SCHEME);
   });
 
-  it('has no entitlement, background mode or permission text', () => {
+  it('starts in a scene, as the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = iosFile('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    const appDelegate = iosText('AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  it('turns to landscape, and keeps a left-to-right layout', () => {
+    const info = iosFile('Info.plist');
+    expect(info.UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeLeft');
+    expect(info.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
+  it('has no entitlement, background mode or permission text, bar the dev client’s', () => {
     const keys = Object.keys(iosFile('Info.plist'));
-    expect(keys.filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([]);
+    expect(keys.filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
+      'NSLocalNetworkUsageDescription',
+    ]);
     expect(Object.keys(iosFile('*.entitlements'))).toEqual([]);
+  });
+});
+
+describe('a release build', () => {
+  it('loses the dev client’s local network keys on iOS', () => {
+    // The build step takes the text out only while it is the dev client's own.
+    expect(iosFile('Info.plist').NSLocalNetworkUsageDescription).toContain('Expo Dev Launcher');
+    expect(iosText('project.pbxproj')).toMatch(
+      /!= \\"Debug.*Delete :NSBonjourServices.*Expo Dev Launcher.*Delete :NSLocalNetworkUsageDescription/s
+    );
+  });
+
+  it('leaves the dev client’s libraries out on Android', () => {
+    const gradle = read('node_modules/expo-dev-launcher/android/build.gradle');
+    expect(gradle).toContain('debugOnly "com.google.mlkit:barcode-scanning');
+    expect(read('android/gradle.properties')).not.toContain('configureInRelease');
+  });
+
+  it('opens no link scheme of the dev client’s', () => {
+    expect(manifest() + iosText('Info.plist')).not.toContain('exp+');
   });
 });
