@@ -1,3 +1,5 @@
+const plugin = require('tailwindcss/plugin');
+
 const COLORS = [
   'page',
   'card',
@@ -28,11 +30,28 @@ const COSTLY_UTILITIES = [
 // Type is in rem, so it follows the browser's text size. Spacing is in px, so that it does not.
 const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
 
+// On phones a rem is fixed, and only type is scaled. These sizes are made to grow with it there too.
+const isForPhones = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+const SIZES = isForPhones
+  ? { flexBasis: 'basis', width: 'w', minWidth: 'min-w', minHeight: 'min-h' }
+  : {};
+const withTextSize = (size) =>
+  size.endsWith('rem') ? `fontScale(${parseFloat(size) * 16})` : size;
+const sizesThatFollowText = plugin(({ matchUtilities, theme }) => {
+  for (const [property, prefix] of Object.entries(SIZES)) {
+    const utility = (size) => ({ [property]: withTextSize(size) });
+    matchUtilities({ [prefix]: utility }, { values: theme(property) });
+  }
+});
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./src/{components,screens,navigation}/**/*.tsx'],
   presets: [require('nativewind/preset')],
-  corePlugins: Object.fromEntries(COSTLY_UTILITIES.map((name) => [name, false])),
+  corePlugins: Object.fromEntries(
+    [...COSTLY_UTILITIES, ...Object.keys(SIZES)].map((name) => [name, false])
+  ),
+  plugins: [sizesThatFollowText],
   theme: {
     // ThemeScope sets these variables from shared/palette.ts.
     colors: {
