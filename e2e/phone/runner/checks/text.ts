@@ -13,8 +13,8 @@ import { contentBoxOf, paragraphOf } from '../views/text';
 import type { View } from '../views/view';
 import { TOLERANCE } from './controls';
 
-/** Anything longer is an address or the like, which has to break somewhere. */
-const LONGEST_WORD = 20;
+/** An email, a web address or a run of over 20 characters has to break somewhere. */
+const MAY_SPLIT = /@|\w\.[a-z]{2}|.{21}/u;
 
 /** How far a centred heading is from the middle, unless a button leaves it no room there. */
 function distanceOffCentre(heading: View, phone: Phone): number {
@@ -34,7 +34,7 @@ export function* checkText(phone: Phone): Generator<string> {
     const text = textOf(view);
     const paragraph = paragraphOf(view, phone);
     for (const word of paragraph.splitWords) {
-      if (word.length <= LONGEST_WORD) yield `"${word}" is split across lines.`;
+      if (!MAY_SPLIT.test(word)) yield `"${word}" is split across lines.`;
     }
     if (paragraph.height > contentBoxOf(view).height + 1) yield `"${text}" is cut off.`;
 
