@@ -10,6 +10,7 @@ import {
 
 import { Loading } from '../components/ui/Loading';
 import { TroubleScreen } from '../components/layout/TroubleScreen';
+import { useRecords } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 import type * as lazyScreens from './lazyScreens';
 
@@ -37,10 +38,14 @@ export function LazyScreensProvider({ load, children }: ProviderProps): ReactEle
   return <LoadedContext value={loaded}>{children}</LoadedContext>;
 }
 
-/** Draws the screen that is named after its route. */
+/**
+ * Draws the screen that is named after its route, once its code and the whole history are there.
+ * Park alone does not wait for the history, so that parking is as quick after years of use.
+ */
 export function LazyScreen(props: { route: { name: keyof LazyScreens } }): ReactElement {
   const loaded = useContext(LoadedContext);
-  if (loaded === null) return <Loading />;
+  const hasRecords = useRecords((state) => state.isLoaded || props.route.name === 'Park');
+  if (loaded === null || !hasRecords) return <Loading />;
   if ('retry' in loaded)
     return (
       <TroubleScreen

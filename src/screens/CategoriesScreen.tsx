@@ -7,7 +7,6 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { PlusIcon, TagsIcon } from '../components/ui/icons';
 import { List } from '../components/list/List';
-import { Loading } from '../components/ui/Loading';
 import { Screen } from '../components/layout/Screen';
 import { TabTitle } from '../components/layout/TabTitle';
 import { Text } from '../components/ui/Text';
@@ -62,23 +61,18 @@ function Footer(): ReactElement {
 
 export function CategoriesScreen(): ReactElement {
   const categories = useRecords((state) => state.categories);
-  const isLoaded = useRecords((state) => state.isLoaded);
   const rows = useMemo(
     () => categories.map((category): Row => ({ type: 'category', id: category.id, category })),
     [categories]
   );
   return (
     <Screen footer={<UndoBar />}>
-      {isLoaded ? (
-        <List
-          data={rows}
-          renderItem={renderRow}
-          ListHeaderComponent={Header}
-          ListFooterComponent={Footer}
-        />
-      ) : (
-        <Loading />
-      )}
+      <List
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={Header}
+        ListFooterComponent={Footer}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { DecidedCard } from '../components/urge/DecidedCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/undoBar/UndoBar';
 import type { DecidedUrge } from '../domain/urges/urges';
-import { useCategory, useRecords } from '../hooks/data/useAppState';
+import { useCategory } from '../hooks/data/useAppState';
 import { useCategoryUrges } from '../hooks/data/useCategoryUrges';
 import { useClose } from '../hooks/platform/useClose';
 import { useIsPastFirstFrame } from '../hooks/time/useOneStepBehind';
@@ -34,7 +34,6 @@ function renderRow({ item }: { item: Row }): ReactElement {
 
 export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): ReactElement {
   const category = useCategory(route.params.id);
-  const isLoaded = useRecords((state) => state.isLoaded);
   const { waiting, decided } = useCategoryUrges(category);
   const { ready, cooling } = useReadyAndCooling(waiting);
   const isPastFirstFrame = useIsPastFirstFrame();
@@ -59,7 +58,7 @@ export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>): 
     if (isDeleted) close();
   }, [isDeleted, close]);
 
-  if (!category || !isLoaded) return <GoneScreen subject="category" />;
+  if (!category) return <GoneScreen subject="category" />;
 
   return (
     <Screen
