@@ -28,6 +28,8 @@ const DATE_STYLES = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   day: { month: 'short', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
+  monthName: { month: 'long' },
+  monthInitial: { month: 'narrow' },
   weekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -36,6 +38,8 @@ export interface Formats extends DeviceLocale {
   /** The amount as the price field would have it typed. */
   priceText(amount: Money): string;
   number(value: number): string;
+  /** A share from 0 to 1. Only none is 0%, and only all is 100%. */
+  percent(share: number): string;
   time(at: number | string, style: keyof typeof DATE_STYLES): string;
 }
 
@@ -81,6 +85,10 @@ export function createFormats(locale: DeviceLocale): Formats {
       ).format(Number(toMajorText(amount))),
     priceText: (amount) => toMajorText(amount).replace('.', decimalMark === ',' ? ',' : '.'),
     number: (value) => numbers('plain', () => new Intl.NumberFormat(languageTag)).format(value),
+    percent: (share) =>
+      numbers('percent', () => new Intl.NumberFormat(languageTag, { style: 'percent' })).format(
+        Number.isInteger(share) ? share : Math.min(0.99, Math.max(0.01, share))
+      ),
     // A formatter keeps the zone it was made in, so travel needs a new one.
     time: (at, style) =>
       dates(

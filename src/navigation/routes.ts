@@ -15,7 +15,8 @@ export type StackRoutes = {
   Park: { categoryId?: string } | undefined;
   Urge: { id: string };
   EditUrge: { id: string };
-  History: undefined;
+  /** `month` is like `2027-03`, and `category` is an id or `none`. */
+  History: { month?: string; category?: string } | undefined;
   Category: { id: string };
   AddCategory: undefined;
   EditCategory: { id: string };

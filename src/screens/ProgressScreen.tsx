@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Loading } from '../components/ui/Loading';
 import { Screen } from '../components/layout/Screen';
-import { SectionTitle } from '../components/ui/SectionTitle';
 import { TabTitle } from '../components/layout/TabTitle';
-import { KeptByMonth } from '../components/progress/KeptByMonth';
-import { ProgressStats } from '../components/progress/ProgressStats';
+import { LevelCard } from '../components/progress/LevelCard';
+import { ProgressDetails } from '../components/progress/ProgressDetails';
+import { ProgressTotal } from '../components/progress/ProgressTotal';
 import { useRecords } from '../hooks/data/useAppState';
 import { t } from '../i18n';
 
@@ -18,11 +18,11 @@ export function ProgressScreen(): ReactElement {
       <ScrollView tabIndex={0} contentContainerClassName="px-lg pb-lg">
         <TabTitle title={t('tabs.Progress')} />
         {isLoaded ? (
-          <>
-            <ProgressStats />
-            <SectionTitle title={t('progress.byMonth')} />
-            <KeptByMonth />
-          </>
+          <View className="gap-sm">
+            <ProgressTotal />
+            <ProgressDetails />
+            <LevelCard />
+          </View>
         ) : (
           <Loading />
         )}

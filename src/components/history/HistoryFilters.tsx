@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Decision } from '../../domain/urges/urges';
@@ -16,6 +16,8 @@ interface Props {
   only: Decision | null;
   onSearch(text: string): void;
   onFilter(only: Decision | null): void;
+  /** Whatever else narrows the list. */
+  children: ReactNode;
 }
 
 const DecisionFilter = memo(function DecisionFilter({
@@ -36,7 +38,13 @@ const DecisionFilter = memo(function DecisionFilter({
   );
 });
 
-export function HistoryFilters({ search, only, onSearch, onFilter }: Props): ReactElement {
+export function HistoryFilters({
+  search,
+  only,
+  onSearch,
+  onFilter,
+  children,
+}: Props): ReactElement {
   return (
     <View className="gap-sm pt-sm">
       <Input
@@ -49,6 +57,7 @@ export function HistoryFilters({ search, only, onSearch, onFilter }: Props): Rea
         onChangeText={onSearch}
       />
       <DecisionFilter only={only} onFilter={onFilter} />
+      {children}
     </View>
   );
 }

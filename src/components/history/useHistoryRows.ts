@@ -1,48 +1,55 @@
 import { useMemo } from 'react';
 
-import { monthOf } from '../../domain/history/months';
+import { endOf, firstDecidedFrom, type Month } from '../../domain/history/months';
+import { withMonthHeadings, type HistoryRow } from '../../domain/history/rows';
 import { findDecided } from '../../domain/history/search';
 import type { DecidedUrge, Decision } from '../../domain/urges/urges';
-import { t } from '../../i18n';
 import { useRecords } from '../../hooks/data/useAppState';
 import { usePages } from '../../hooks/data/usePages';
+import { useZoneOffset } from '../../hooks/time/useZoneOffset';
+import { t } from '../../i18n';
 import { useReadyToSearch } from './useReadyToSearch';
 
 const URGES_PER_PAGE = 40;
-const NONE: readonly DecidedUrge[] = [];
 
-export type HistoryRow = { id: string } & (
-  { type: 'month'; month: number } | { type: 'urge'; urge: DecidedUrge }
-);
-
-function withMonthHeadings(urges: readonly DecidedUrge[]): HistoryRow[] {
-  const rows: HistoryRow[] = [];
-  let heading: number | undefined;
-  for (const urge of urges) {
-    const month = monthOf(urge);
-    if (month !== heading) rows.push({ type: 'month', id: String(month), month });
-    heading = month;
-    rows.push({ type: 'urge', id: urge.id, urge });
-  }
-  return rows;
+interface Choices {
+  search: string;
+  only: Decision | null;
+  /** Where the list starts. A search looks through every month. */
+  month: Month | undefined;
 }
 
-/** Newest first, a page at a time. `showMore` is undefined once the last match is in. */
+interface HistoryRows {
+  rows: HistoryRow[];
+  /** Whether later decisions are left out. */
+  hasLater: boolean;
+  /** Undefined once the last match is in. */
+  showMore?: () => void;
+}
+
+/** Newest first, a page at a time. */
 export function useHistoryRows(
-  search: string,
-  only: Decision | null
-): { rows: HistoryRow[]; showMore?: () => void } {
-  const decided = useRecords((state) => (state.isLoaded ? state.urgeIndex.decided : NONE));
+  decided: readonly DecidedUrge[],
+  { search, only, month }: Choices
+): HistoryRows {
   const categories = useRecords((state) => state.categoryByMember);
-  const [limit, showMore] = usePages(URGES_PER_PAGE, `${only} ${search}`);
+  const [limit, showMore] = usePages(URGES_PER_PAGE, `${month} ${only} ${search}`);
+  const zoneOffset = useZoneOffset();
   useReadyToSearch(decided);
   return useMemo(() => {
     const categoryName = (id: string | null): string =>
       id === null ? '' : (categories.get(id)?.name ?? t('common.uncategorised'));
-    const found = findDecided(decided, { only, search, categoryName }, limit);
+    const isSearching = search.trim() !== '';
+    const listed =
+      month && !isSearching ? decided.slice(0, firstDecidedFrom(decided, endOf(month))) : decided;
+    const found = findDecided(listed, { only, search, categoryName }, limit);
+    // A total is shown only above all the urges that make it up.
+    const hasTotals = !isSearching && only !== 'bought';
     return {
-      rows: withMonthHeadings(found),
+      rows: withMonthHeadings(found, hasTotals ? decided : []),
+      hasLater: listed.length < decided.length,
       showMore: found.length < limit ? undefined : showMore,
     };
-  }, [decided, only, search, categories, limit, showMore]);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- months begin at other times in another zone
+  }, [decided, only, search, month, categories, limit, showMore, zoneOffset]);
 }

@@ -1,22 +1,15 @@
 import { useMemo } from 'react';
 
-import { urgesInCategories } from '../../domain/history/urgeIndex';
-import { standingOf, streakAt } from '../../domain/categories/streaks';
-import { useRecords } from '../../hooks/data/useAppState';
+import { bestStreakAt, standingsOf, type BestStreak } from '../../domain/progress/bestStreak';
+import { useCategory, useRecords } from '../../hooks/data/useAppState';
 import { useNow } from '../../hooks/time/useNow';
 
-/** The longest run in any category, the running ones included. */
-export function useBestStreak(): number {
+/** Undefined until some category has had a whole day clean. */
+export function useBestStreak(): BestStreak | undefined {
   const categories = useRecords((state) => state.categories);
   const urgeIndex = useRecords((state) => state.urgeIndex);
-  const standings = useMemo(
-    () =>
-      categories.map((category) =>
-        standingOf(category, urgesInCategories(urgeIndex, category.memberIds).purchaseTimes)
-      ),
-    [categories, urgeIndex]
-  );
-  return useNow((now) =>
-    standings.reduce((best, standing) => Math.max(best, streakAt(standing, now).bestDays), 0)
-  );
+  const standings = useMemo(() => standingsOf(urgeIndex, categories), [categories, urgeIndex]);
+  const days = useNow((now) => bestStreakAt(standings, now)?.days ?? 0);
+  const category = useCategory(useNow((now) => bestStreakAt(standings, now)?.category.id));
+  return category && { category, days };
 }

@@ -1,6 +1,7 @@
 // One import each, because the package's index would put every icon in the bundle.
 export { default as BagIcon } from 'lucide-react-native/icons/shopping-bag';
 export { default as BackIcon } from 'lucide-react-native/icons/chevron-left';
+export { default as CalendarIcon } from 'lucide-react-native/icons/calendar-days';
 export { default as ChartIcon } from 'lucide-react-native/icons/chart-column';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as CloseIcon } from 'lucide-react-native/icons/x';

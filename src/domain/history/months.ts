@@ -1,14 +1,24 @@
-import { startOfMonth } from 'date-fns/startOfMonth';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 import { toIso } from '../../../shared/time';
-import type { Amounts } from '../money/amounts';
-import { partitionPoint } from './sortedList';
-import { tallyOf } from '../progress/tally';
 import type { DecidedUrge } from '../urges/urges';
+import { partitionPoint } from './sortedList';
 
-/** The start of the local calendar month in which the urge was decided. */
-export function monthOf(urge: DecidedUrge): number {
-  return startOfMonth(urge.decidedAt).getTime();
+/** A local calendar month, such as `2027-03`. Unlike a time, it stays the same month after travel. */
+export type Month = string;
+
+export const monthOf = (time: number | string): Month => lightFormat(time, 'yyyy-MM');
+export const yearOf = (month: Month): number => Number(month.slice(0, 4));
+export const startOf = (month: Month): number => parseISO(month).getTime();
+/** The first moment after it. */
+export const endOf = (month: Month): number => endOfMonth(startOf(month)).getTime() + 1;
+export const isMonth = (text: unknown): text is Month =>
+  typeof text === 'string' && /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text);
+
+export function monthsOfYear(year: number): Month[] {
+  return Array.from({ length: 12 }, (_, index) => monthOf(new Date(year, index).getTime()));
 }
 
 /** In a list that is oldest first, the index of the first decision made at or after `time`. */
@@ -17,21 +27,25 @@ export function firstDecidedFrom(decided: readonly DecidedUrge[], time: number |
   return partitionPoint(decided, (urge) => urge.decidedAt < from);
 }
 
-export interface MonthKept {
-  month: number;
-  kept: Amounts;
+export function decidedIn(decided: readonly DecidedUrge[], month: Month): DecidedUrge[] {
+  return decided.slice(
+    firstDecidedFrom(decided, startOf(month)),
+    firstDecidedFrom(decided, endOf(month))
+  );
 }
 
-/** The latest months in which something was kept, newest first. */
-export function keptByMonth(decided: readonly DecidedUrge[], limit: number): MonthKept[] {
-  const months: MonthKept[] = [];
-  let end = decided.length;
-  for (let last = decided[end - 1]; last && months.length < limit; last = decided[end - 1]) {
-    const month = monthOf(last);
-    const start = firstDecidedFrom(decided, month);
-    const { kept, beaten } = tallyOf(decided.slice(start, end));
-    if (beaten > 0) months.push({ month, kept });
-    end = start;
+export function spansMonths(decided: readonly DecidedUrge[]): boolean {
+  const [first, last] = [decided[0], decided.at(-1)];
+  return !!first && !!last && monthOf(first.decidedAt) !== monthOf(last.decidedAt);
+}
+
+/** The years in which anything was decided, oldest first. */
+export function yearsWithDecisions(decided: readonly DecidedUrge[]): number[] {
+  const years: number[] = [];
+  for (let first = decided[0]; first;) {
+    const year = yearOf(monthOf(first.decidedAt));
+    years.push(year);
+    first = decided[firstDecidedFrom(decided, new Date(year + 1, 0))];
   }
-  return months;
+  return years;
 }

@@ -1,6 +1,7 @@
 import type { Urge } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
 import { compareText, updateSorted, type Order } from './sortedList';
+import { updateBiggestKept, type BiggestKept } from '../progress/biggestKept';
 import { addTally, EMPTY_TALLY, subtractTally, tallyOf, type Tally } from '../progress/tally';
 import { isDecided, type DecidedUrge } from '../urges/urges';
 
@@ -20,11 +21,12 @@ export interface CategoryUrges extends SortedUrges {
 
 export interface UrgeIndex extends SortedUrges {
   byCategory: ReadonlyMap<string, CategoryUrges>;
+  biggestKept: BiggestKept;
 }
 
 const NO_URGES: SortedUrges = { waiting: [], decided: [], tally: EMPTY_TALLY };
 const NO_CATEGORY_URGES: CategoryUrges = { ...NO_URGES, purchaseTimes: [] };
-export const EMPTY_URGE_INDEX: UrgeIndex = { ...NO_URGES, byCategory: new Map() };
+export const EMPTY_URGE_INDEX: UrgeIndex = { ...NO_URGES, byCategory: new Map(), biggestKept: {} };
 
 /** An edit removes the old version of an urge and adds the new one. */
 export interface UrgeChanges {
@@ -92,7 +94,9 @@ export function updateUrgeIndex(urgeIndex: UrgeIndex, changes: UrgeChanges): Urg
   for (const [id, share] of splitByCategory(changes)) {
     byCategory.set(id, updateCategoryUrges(byCategory.get(id) ?? NO_CATEGORY_URGES, share));
   }
-  return { ...updateSortedUrges(urgeIndex, changes), byCategory };
+  const sorted = updateSortedUrges(urgeIndex, changes);
+  const biggestKept = updateBiggestKept(urgeIndex.biggestKept, changes, sorted.decided);
+  return { ...sorted, byCategory, biggestKept };
 }
 
 export function urgesOfEachCategory(

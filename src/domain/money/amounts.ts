@@ -31,3 +31,9 @@ export function toMajorText({ minor, currency }: Money): string {
   const places = decimalPlaces(currency);
   return new BigNumber(minor).shiftedBy(-places).toFixed(places);
 }
+
+/** Each currency that has an amount. */
+export function ownCurrencyFirst(amounts: Amounts, own: Currency): Money[] {
+  const others = inOtherCurrencies(amounts, own);
+  return amounts[own] === undefined ? others : [amountIn(amounts, own), ...others];
+}

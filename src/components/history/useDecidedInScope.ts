@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { NO_CATEGORY } from '../../domain/history/categoryScope';
+import type { DecidedUrge } from '../../domain/urges/urges';
+import { useCategory, useRecords } from '../../hooks/data/useAppState';
+import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
+import { t } from '../../i18n';
+
+const NONE: readonly DecidedUrge[] = [];
+
+export interface DecidedInScope {
+  /** Oldest first. */
+  decided: readonly DecidedUrge[];
+  /** Undefined when every category is shown. */
+  scopeName: string | undefined;
+}
+
+/** The decisions of one category, or all of them if `categoryId` names none that exists. */
+export function useDecidedInScope(categoryId: string | undefined): DecidedInScope {
+  const isLoaded = useRecords((state) => state.isLoaded);
+  const all = useRecords((state) => (state.isLoaded ? state.urgeIndex.decided : NONE));
+  const categories = useRecords((state) => state.categoryByMember);
+  const category = useCategory(isLoaded ? categoryId : undefined);
+  const { decided: inCategory } = useCategoryUrges(category);
+  return useMemo(() => {
+    if (category) return { decided: inCategory, scopeName: category.name };
+    if (categoryId !== NO_CATEGORY) return { decided: all, scopeName: undefined };
+    return {
+      decided: all.filter((urge) => !categories.has(urge.categoryId ?? '')),
+      scopeName: t('progress.noCategory'),
+    };
+  }, [all, categories, category, categoryId, inCategory]);
+}
