@@ -4,8 +4,8 @@ import type { Urge } from '../../shared/records';
 import { toMillis } from '../../shared/time';
 import { GoneScreen } from '../components/layout/GoneScreen';
 import { UrgeForm } from '../components/park/UrgeForm';
-import { priceOf } from '../domain/money/amounts';
 import { changedFields } from '../domain/revisions';
+import { itemOfUrge } from '../domain/urges/urgeForm';
 import { isDecided, statusAt } from '../domain/urges/urges';
 import { useApp, useFormats } from '../hooks/data/useApp';
 import { useUrge } from '../hooks/data/useAppState';
@@ -17,21 +17,20 @@ function EditForm({ opened }: { opened: Urge }): ReactElement {
   const formats = useFormats();
   // A timer that ends mid-edit must not take a field away.
   const [wasCooling] = useState(() => statusAt(opened, clock.now()) === 'cooling');
-  const { name, categoryId, note, coolHours } = opened;
+  const { categoryId, coolHours, link = null } = opened;
   return (
     <UrgeForm
       title={t('park.editTitle')}
-      currency={opened.currency}
-      initial={{
-        name,
-        categoryId,
-        coolHours,
-        note: note ?? '',
-        priceMinor: formats.priceText(priceOf(opened)),
-      }}
+      initial={{ ...itemOfUrge(opened, formats), categoryId, starter: null, coolHours }}
       parkedAt={toMillis(opened.parkedAt)}
       hasLength={wasCooling}
-      save={(details) => urges.edit(opened, changedFields(details, opened))}
+      save={(details) => {
+        const changes = changedFields(details, { ...opened, link });
+        const { priceMinor, currency } = details;
+        // An amount means nothing without its currency, so the two are saved together.
+        const isRepriced = 'priceMinor' in changes || 'currency' in changes;
+        return urges.edit(opened, { ...changes, ...(isRepriced && { priceMinor, currency }) });
+      }}
     />
   );
 }

@@ -31,10 +31,10 @@ describe('parking', () => {
   test('a price that cannot be read says so on leaving the field', async () => {
     await openAppWith();
     await tap('Park an urge');
-    await type('Price', '€5');
+    await type('Price', '¥5');
     fireEvent(field('Price'), 'blur');
     await pause();
-    expect(byId('price-error')).toHaveTextContent(/another currency/);
+    expect(byId('price-error')).toHaveTextContent(/does not have that currency/);
     await type('Price', '5');
     expect(screen.getByText('Read as $5.00')).toBeOnTheScreen();
   });

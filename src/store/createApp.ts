@@ -21,6 +21,7 @@ import type { Backup } from './backup/types';
 import { createCategoryActions, type CategoryActions } from './actions/categoryActions';
 import { createLastAction, type LastAction } from './feedback/lastAction';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
+import { createParkDraft, type ParkDraft } from './parkDraft';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
 import { retryUnsaved } from './records/retryUnsaved';
@@ -51,6 +52,7 @@ export interface App {
   recordsStore: RecordsStore;
   pro: Pro;
   urges: UrgeActions;
+  parkDraft: ParkDraft;
   lastAction: LastAction;
   categories: CategoryActions;
   changeSettings: ChangeSettings;
@@ -128,6 +130,7 @@ export function createApp(parts: AppParts): App {
     recordsStore,
     pro,
     urges: createUrgeActions(context),
+    parkDraft: createParkDraft(records),
     lastAction,
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),

@@ -8,24 +8,13 @@ import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-
-const SUGGESTED = [
-  ['coffee', '☕'],
-  ['clothes', '👕'],
-  ['takeaway', '🥡'],
-  ['gadgets', '🎧'],
-  ['beauty', '💄'],
-  ['books', '📚'],
-] as const;
+import { starterCategories } from './starterCategories';
 
 export function Suggestions(): ReactElement | null {
   const { categories } = useApp();
   const runAction = useRunAction();
   const existing = useRecords((state) => state.categories);
-  const offered = SUGGESTED.map(([key, emoji]) => ({
-    name: t(`categories.suggested.${key}`),
-    emoji,
-  })).filter(({ name }) => !findByName(existing, name));
+  const offered = starterCategories().filter(({ name }) => !findByName(existing, name));
   if (offered.length === 0) return null;
   return (
     <View className="items-center gap-sm">

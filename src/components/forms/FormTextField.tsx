@@ -12,6 +12,8 @@ export interface FormTextFieldProps extends TextFieldProps {
   earlyProblem?: string;
   /** The field that Enter moves on to. Without one, Enter saves. */
   next?: string;
+  /** Gives the text to keep, in place of what was typed or pasted. */
+  rewrite?(text: string): string;
 }
 
 // The keyboard stays up on the way to the next field. Phones read one of these and the web the other.
@@ -22,6 +24,7 @@ export function FormTextField({
   explain,
   earlyProblem,
   next,
+  rewrite,
   ...props
 }: FormTextFieldProps): ReactElement {
   const form = useContext(FormActionsContext);
@@ -35,7 +38,7 @@ export function FormTextField({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(rewrite ? rewrite(text) : text)}
       onBlur={onBlur}
       onSubmitEditing={props.multiline ? undefined : onEnter}
       error={message === undefined || error?.type === REFUSED ? message : explain(message, value)}

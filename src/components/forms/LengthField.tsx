@@ -1,65 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isCoolHours } from '../../../shared/limits';
-import { endOfWait } from '../../domain/urges/urges';
-import { useFormats } from '../../hooks/data/useApp';
+import { HOURS_IN_DAY } from '../../../shared/time';
+import { unlockFor } from '../../domain/tiers';
 import { useAllows } from '../../hooks/data/useAppState';
-import { useNowInSteps } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/durations';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { LockIcon } from '../ui/icons';
+import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { LengthPicker } from './LengthPicker';
 
+const USUAL_DAYS = [1, 3, 7, 14];
+
 interface Props {
   value: number;
-  /** Left out, the wait starts now. */
-  parkedAt?: number;
   onChange(hours: number): void;
 }
 
-export const LengthField = memo(function LengthField({
-  value,
-  parkedAt,
-  onChange,
-}: Props): ReactElement {
+function LockedLength({ hours }: { hours: number }): ReactElement {
   const navigation = useNavigation();
-  const formats = useFormats();
-  const canChoose = useAllows({ to: 'chooseLength' });
-  const now = useNowInSteps(millisecondsInMinute);
-  const endsAt = endOfWait(parkedAt ?? now, value);
-  const time = formats.time(endsAt, 'moment');
+  const length = durationText(hours * millisecondsInHour);
+  return (
+    <Touchable
+      aria-label={t('length.locked', { length })}
+      className="flex-row flex-wrap items-center justify-between gap-x-sm"
+      onPress={() => navigation.navigate('Pro', { for: unlockFor({ to: 'chooseLength' }) })}>
+      <Text variant="label">{t('length.label')}</Text>
+      <View className="flex-row items-center gap-sm">
+        <Text tone="muted">{length}</Text>
+        <Icon glyph={LockIcon} size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+export const LengthField = memo(function LengthField({ value, onChange }: Props): ReactElement {
+  if (!useAllows({ to: 'chooseLength' })) return <LockedLength hours={value} />;
   return (
     <Field
       label={t('length.label')}
-      hint={t(endsAt > now ? 'length.readyAt' : 'length.alreadyOver', { time })}
       error={isCoolHours(value) ? undefined : t('refusal.coolHoursRange')}>
-      {canChoose ? (
-        <LengthPicker value={value} onChange={onChange} />
-      ) : (
-        <Touchable
-          className="flex-row items-center gap-md rounded-button border border-raised bg-card px-md py-sm"
-          onPress={() => navigation.navigate('Pro')}>
-          <View className="flex-1">
-            <Text variant="strong">
-              {t('length.inDaysAndHours', {
-                length: durationText(value * millisecondsInHour),
-                hours: value,
-              })}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {t('length.locked')}
-            </Text>
-          </View>
-          <Icon glyph={LockIcon} />
-        </Touchable>
-      )}
+      <ChoiceGroup label={t('length.label')}>
+        {USUAL_DAYS.map((count) => (
+          <Pill
+            key={count}
+            compact
+            label={t('time.days', { count })}
+            selected={value === count * HOURS_IN_DAY}
+            onPress={() => onChange(count * HOURS_IN_DAY)}
+          />
+        ))}
+      </ChoiceGroup>
+      <LengthPicker value={value} onChange={onChange} />
     </Field>
   );
 });

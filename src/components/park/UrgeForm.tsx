@@ -1,65 +1,97 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { View } from 'react-native';
 
-import type { Currency } from '../../../shared/currencies';
-import { NOTE_LIMIT, URGE_NAME_LIMIT } from '../../../shared/limits';
-import { urgeFormSchema, type UrgeFields } from '../../domain/urges/urgeForm';
+import { NOTE_LIMIT } from '../../../shared/limits';
+import { MAX_LINK_LENGTH } from '../../../shared/links';
+import { findByName } from '../../domain/categories/categories';
+import { urgeFormSchema, type UrgeFields, type UrgeValues } from '../../domain/urges/urgeForm';
 import type { UrgeDetails } from '../../domain/urges/urges';
-import { useFormats } from '../../hooks/data/useApp';
+import { useApp, useFormats } from '../../hooks/data/useApp';
+import { usePriceFormat } from '../../hooks/data/usePriceFormat';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { LengthField } from '../forms/LengthField';
-import { NameField } from '../forms/NameField';
 import { PriceField } from '../forms/PriceField';
 import { tooLongText } from '../forms/tooLongText';
 import { CategoryChoice } from './CategoryChoice';
+import { ReadyTime } from './ReadyTime';
+import { UrgeNameField } from './UrgeNameField';
 
-interface Props {
-  title: string;
-  currency: Currency;
+type FormProps = ComponentProps<typeof Form<UrgeFields, UrgeValues>>;
+
+interface Props extends Pick<FormProps, 'title' | 'hasUnsavedText' | 'onDiscard'> {
   initial: UrgeFields;
   /** When the wait began, for an urge that is already parked. */
   parkedAt?: number;
-  /** False for a ready urge, whose wait is over. */
+  /** False once the wait is over. */
   hasLength: boolean;
   save(details: UrgeDetails): Promise<unknown>;
+  /** Drawn above the fields, inside the form. */
+  children?: ReactNode;
 }
 
-export function UrgeForm({ currency, parkedAt, hasLength, ...form }: Props): ReactElement {
-  const { decimalMark } = useFormats();
-  const schema = useMemo(() => urgeFormSchema({ currency, decimalMark }), [currency, decimalMark]);
+export function UrgeForm({ parkedAt, hasLength, save, children, ...form }: Props): ReactElement {
+  const { categories, recordsStore } = useApp();
+  const formats = useFormats();
+  const format = usePriceFormat();
+  const schema = useMemo(() => urgeFormSchema(format), [format]);
+  const isNew = parkedAt === undefined;
+  // A form that arrives filled needs no keyboard.
+  const { name, price } = form.initial;
+  const needsPrice = name !== '' && price.text === '' && price.offered.length === 0;
+
+  async function saveWithCategory({ starter, ...details }: UrgeValues): Promise<unknown> {
+    const category =
+      starter &&
+      (findByName(recordsStore.getState().categories, starter.name) ??
+        (await categories.add(starter)));
+    return save({ ...details, categoryId: category?.id ?? details.categoryId });
+  }
+
   return (
-    <Form schema={schema} {...form}>
-      <NameField
-        limit={URGE_NAME_LIMIT}
-        autoFocus
-        placeholder={t('park.namePlaceholder')}
-        next="priceMinor"
-      />
-      <PriceField currency={currency} />
-      <Controller<UrgeFields, 'categoryId'>
-        name="categoryId"
-        render={({ field }) => <CategoryChoice value={field.value} onChange={field.onChange} />}
-      />
-      <FormTextField
-        name="note"
-        label={t('park.note')}
-        optional
-        multiline
-        textAlignVertical="top"
-        className="min-h-[5rem] text-body"
-        placeholder={t('park.notePlaceholder')}
-        explain={(_problem, typed) => tooLongText(typed, NOTE_LIMIT)}
-      />
-      {hasLength && (
-        <Controller<UrgeFields, 'coolHours'>
-          name="coolHours"
-          render={({ field }) => (
-            <LengthField value={field.value} parkedAt={parkedAt} onChange={field.onChange} />
-          )}
+    <Form
+      {...form}
+      schema={schema}
+      save={saveWithCategory}
+      summary={hasLength && <ReadyTime parkedAt={parkedAt} />}>
+      <View className="gap-[12px]">
+        {children}
+        <UrgeNameField autoFocus={!isNew || name === ''} offersEarlier={isNew} />
+        <PriceField autoFocus={needsPrice} />
+        <CategoryChoice />
+        {hasLength && (
+          <Controller<UrgeFields, 'coolHours'>
+            name="coolHours"
+            render={({ field }) => <LengthField value={field.value} onChange={field.onChange} />}
+          />
+        )}
+        <FormTextField
+          name="link"
+          label={t('park.link')}
+          optional
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          placeholder={t('park.linkPlaceholder')}
+          explain={(problem) =>
+            problem === 'tooLong'
+              ? t('fieldProblem.tooLong', { limit: formats.number(MAX_LINK_LENGTH) })
+              : t('fieldProblem.notALink')
+          }
         />
-      )}
+        <FormTextField
+          name="note"
+          label={t('park.note')}
+          optional
+          multiline
+          textAlignVertical="top"
+          className="min-h-[5rem] text-body"
+          placeholder={t('park.notePlaceholder')}
+          explain={(_problem, typed) => tooLongText(typed, NOTE_LIMIT)}
+        />
+      </View>
     </Form>
   );
 }

@@ -1,13 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import type { Urge } from '../../../shared/records';
 import type { CategoryGroup } from '../../domain/categories/categories';
+import { emptyPrice } from '../../domain/money/priceSchema';
 import { purchaseFormSchema, type PurchaseValues } from '../../domain/urges/purchaseForm';
 import { ensure } from '../../domain/refusal';
 import { daysBefore } from '../../domain/categories/streaks';
-import { useApp, useFormats } from '../../hooks/data/useApp';
-import { useSetting } from '../../hooks/data/useAppState';
+import { useApp } from '../../hooks/data/useApp';
 import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
+import { usePriceFormat } from '../../hooks/data/usePriceFormat';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { PurchaseDayField } from './PurchaseDayField';
@@ -17,20 +18,16 @@ const REFUSAL_FIELDS = { boughtBeforeParked: 'daysAgo' } as const;
 
 export function PurchaseForm({ category }: { category: CategoryGroup }): ReactElement {
   const { urges, clock } = useApp();
-  const { decimalMark } = useFormats();
+  const format = usePriceFormat();
   const { waiting } = useCategoryUrges(category);
-  const [currency] = useState(useSetting('currency'));
-  const schema = useMemo(
-    () => purchaseFormSchema({ currency, decimalMark }),
-    [currency, decimalMark]
-  );
+  const schema = useMemo(() => purchaseFormSchema(format), [format]);
 
   async function record(values: PurchaseValues): Promise<Urge> {
     const boughtAt = daysBefore(clock.now(), values.daysAgo);
     if (!values.wasParked) {
-      const { name, priceMinor } = values;
+      const { name, price } = values;
       return urges.recordPurchase(
-        { name, priceMinor, currency, categoryId: category.id },
+        { name, priceMinor: price.minor, currency: price.currency, categoryId: category.id },
         boughtAt
       );
     }
@@ -47,12 +44,12 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
         wasParked: false,
         urgeId: '',
         name: t('purchase.defaultName', { category: category.name }),
-        priceMinor: '',
+        price: emptyPrice(format.currency),
         daysAgo: '0',
       }}
       refusalFields={REFUSAL_FIELDS}
       save={record}>
-      <PurchaseItemFields waiting={waiting} currency={currency} />
+      <PurchaseItemFields waiting={waiting} />
       <PurchaseDayField category={category} waiting={waiting} />
     </Form>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import type { Currency } from '../../../shared/currencies';
 import { URGE_NAME_LIMIT } from '../../../shared/limits';
 import type { Urge } from '../../../shared/records';
 import type { PurchaseFields } from '../../domain/urges/purchaseForm';
@@ -16,11 +15,10 @@ import { PriceField } from '../forms/PriceField';
 
 interface Props {
   waiting: readonly Urge[];
-  currency: Currency;
 }
 
 /** One of the category's waiting urges, or a name and a price. */
-export function PurchaseItemFields({ waiting, currency }: Props): ReactElement {
+export function PurchaseItemFields({ waiting }: Props): ReactElement {
   const formats = useFormats();
   const { setValue, trigger } = useFormContext<PurchaseFields>();
   const urgeId = useWatch<PurchaseFields, 'urgeId'>({ name: 'urgeId' });
@@ -54,8 +52,8 @@ export function PurchaseItemFields({ waiting, currency }: Props): ReactElement {
       )}
       {urgeId === '' && (
         <>
-          <NameField limit={URGE_NAME_LIMIT} selectTextOnFocus next="priceMinor" />
-          <PriceField currency={currency} autoFocus={waiting.length === 0} />
+          <NameField limit={URGE_NAME_LIMIT} selectTextOnFocus next="price.text" />
+          <PriceField autoFocus={waiting.length === 0} />
         </>
       )}
     </>

@@ -12,6 +12,8 @@ interface Props {
   glyph?: Glyph;
   /** Makes the pill a radio. Left out, it is a button. */
   selected?: boolean;
+  /** Narrower, for a row that must fit above the keyboard. */
+  compact?: boolean;
   onPress(): void;
 }
 
@@ -21,6 +23,7 @@ export function Pill({
   emoji,
   glyph,
   selected,
+  compact,
   onPress,
 }: Props): ReactElement {
   const tone = selected ? 'onAccent' : 'ink';
@@ -30,7 +33,7 @@ export function Pill({
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       aria-label={spokenLabel}
-      className={`max-w-full flex-row items-center justify-center gap-sm rounded-[24px] border px-md py-xs ${selected ? 'border-accent bg-accent' : 'border-outline bg-card'}`}
+      className={`max-w-full flex-row items-center justify-center rounded-[24px] border py-xs ${compact ? 'gap-xs px-[12px]' : 'gap-sm px-md'} ${selected ? 'border-accent bg-accent' : 'border-outline bg-card'}`}
       onPress={onPress}>
       {mark ? <Icon glyph={mark} tone={tone} /> : emoji && <Text>{emoji}</Text>}
       <Text variant="label" tone={tone} className="shrink">

@@ -1,3 +1,5 @@
+import { shopOf } from '../../../shared/links';
+import type { Urge } from '../../../shared/records';
 import type { DecidedUrge, Decision } from '../urges/urges';
 import { priceMatcher } from './priceSearch';
 
@@ -36,26 +38,31 @@ function fold(text: string): string {
     .replace(/[łøđðßæœıςþ’]/g, (letter) => UNACCENTED[letter] ?? letter);
 }
 
-const searchTexts = new WeakMap<DecidedUrge, string>();
+const searchTexts = new WeakMap<Urge, string>();
 
-/** Worked out once for each urge. Calling it early makes the first search as quick as the rest. */
-export function searchTextOf(urge: DecidedUrge): string {
+export function searchWords(search: string): string[] {
+  return fold(search.slice(0, MAX_SEARCH_LENGTH)).split(/\s+/).filter(Boolean);
+}
+
+/**
+ * The name on the first line, then the note and the shop. Worked out once for each urge, so calling
+ * it early makes the first search as quick as the rest.
+ */
+export function searchTextOf(urge: Urge): string {
   let text = searchTexts.get(urge);
   if (text === undefined) {
-    text = fold(urge.note === null ? urge.name : `${urge.name}\n${urge.note}`);
+    const { name, note, link } = urge;
+    text = fold(note || link ? `${name}\n${note ?? ''}\n${link ? shopOf(link) : ''}` : name);
     searchTexts.set(urge, text);
   }
   return text;
 }
 
 function matcherFor({ only, search, categoryName }: HistoryQuery): (urge: DecidedUrge) => boolean {
-  const folded = fold(search.slice(0, MAX_SEARCH_LENGTH));
-  const words = folded
-    .split(/\s+/)
-    .filter(Boolean)
-    .map((text) => ({ text, isPrice: priceMatcher(text) }));
+  const typed = searchWords(search);
+  const words = typed.map((text) => ({ text, isPrice: priceMatcher(text) }));
   // Spaces can be part of one amount, as in "1 234,56 €".
-  const isWholePrice = priceMatcher(folded);
+  const isWholePrice = priceMatcher(typed.join(' '));
   // For each category, the words that its name does not supply.
   const missing = new Map<string | null, typeof words>();
   return (urge) => {

@@ -32,8 +32,15 @@ const CENT_SIGNS: Record<string, readonly Currency[]> = {
   cents: ['USD', 'CAD', 'EUR'],
 };
 
-export function signOf(currency: Currency): string {
+function signOf(currency: Currency): string {
   return SIGNS[currency][0];
+}
+
+/** The code, where the sign could be taken for another currency's: `$` for someone in Sweden. */
+export function distinctSignOf(currency: Currency, own: Currency): string {
+  const sign = signOf(currency);
+  const isShared = CURRENCIES.some((other) => other !== currency && signOf(other) === sign);
+  return isShared && currency !== own ? currency : sign;
 }
 
 const keyOf = (sign: string): string => sign.replace(/[\s.]/g, '').toLowerCase();

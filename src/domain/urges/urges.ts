@@ -10,8 +10,11 @@ const UNDO_HOURS = 24;
 
 export type Decision = 'kept' | 'bought';
 export type DecidedUrge = Urge & { status: Decision; decidedAt: IsoTime };
-export type UrgeDetails = Pick<Urge, 'name' | 'priceMinor' | 'categoryId' | 'note' | 'coolHours'>;
-export type NewUrge = UrgeDetails & Pick<Urge, 'id' | 'currency'>;
+export type UrgeDetails = Pick<
+  Urge,
+  'name' | 'priceMinor' | 'currency' | 'categoryId' | 'note' | 'link' | 'coolHours'
+>;
+export type NewUrge = UrgeDetails & Pick<Urge, 'id'>;
 
 export function isDecided(urge: Urge): urge is DecidedUrge {
   return urge.decidedAt !== null;
