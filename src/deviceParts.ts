@@ -13,6 +13,7 @@ import { newId } from './services/device/newId';
 import { createDeviceNotifier } from './services/reminders/deviceNotifier';
 import { createDeviceStorage } from './services/storage/deviceStorage';
 import { openAccountPage } from './services/sync/account/openAccountPage';
+import { openSignInPopup } from './services/sync/account/openSignInPopup';
 import { createApp } from './store/createApp';
 
 const loadLazyModules = (): Promise<typeof import('./lazyModules')> => import('./lazyModules');
@@ -39,6 +40,7 @@ export function assembleForDevice(): RootProps {
       onResume: onAppResume,
       regionCurrency: currencyOfRegion(locale.region),
       newId,
+      openSignInPopup,
       openAccountPage,
       loadBackupLink: async () => (await loadLazyModules()).createDeviceBackupLink(),
     }),

@@ -45,6 +45,7 @@ export class TestDevice {
       },
       regionCurrency: 'USD',
       newId: randomUUID,
+      openSignInPopup: () => null,
       loadBackupLink: () => Promise.reject(new Error('This device has no network')),
       ...this.overrides,
     });

@@ -14,7 +14,10 @@ import type { Secrets } from '../services/device/secrets';
 import type { KeyValueStore } from '../services/storage/keyValueStore';
 import type { Records } from '../services/storage/records';
 import { StoredRecords } from '../services/storage/storedRecords';
+import type { OpenSignInPopup } from '../services/sync/account/signInPopup';
 import type { BackupLink } from '../services/sync/backupLink';
+import { readSavedState } from '../services/sync/backupStorage';
+import { trackChange } from '../services/sync/trackChange';
 import type { ActionContext } from './actions/actionContext';
 import { createBackup } from './backup/createBackup';
 import type { Backup } from './backup/types';
@@ -42,6 +45,7 @@ export interface AppParts {
   regionCurrency: Currency;
   newId(): string;
   loadBackupLink(): Promise<BackupLink>;
+  openSignInPopup: OpenSignInPopup;
   openAccountPage(): Promise<void>;
 }
 
@@ -70,13 +74,17 @@ export interface App {
 export function createApp(parts: AppParts): App {
   const { storage, secrets, notifier, files, haptics, clock, onResume, newId } = parts;
   const firstSettings = untouchedSettings(parts.regionCurrency);
-  const records = new StoredRecords(storage);
+  const records: Records = new StoredRecords(storage, (next, held) =>
+    trackChange(next, held, { deviceId: readSavedState(records).deviceId, now: clock.now() })
+  );
   const ticker = createTicker(clock);
   // Ahead of the records store's listener, so that a new record is never drawn against an older time.
   records.subscribe((changedIds) => changedIds.length > 0 && ticker.tick());
   const recordsStore = createRecordsStore(records, firstSettings);
   const pro = createPro(parts.billing);
   const reminders = createReminders(notifier, recordsStore, ticker, clock);
+  const oneAtATime = new Mutex();
+  const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
   const backup = createBackup({
     records,
     exclusive: storage.exclusive,
@@ -85,11 +93,12 @@ export function createApp(parts: AppParts): App {
     clock,
     onResume,
     firstSettings,
+    newId,
+    act,
+    openSignInPopup: parts.openSignInPopup,
     loadLink: parts.loadBackupLink,
   });
 
-  const oneAtATime = new Mutex();
-  const act: ActionContext['act'] = (action) => oneAtATime.runExclusive(() => action(clock.now()));
   const lastAction = createLastAction(recordsStore, haptics, clock);
   const context: ActionContext = { records, recordsStore, pro, lastAction, newId, act };
 

@@ -1,5 +1,14 @@
 import type { Deletion, Edits } from '../../../shared/api/edits';
+import type { IsoTime } from '../../../shared/records';
 import type { Fields } from '../../../shared/records/fieldGroups';
+
+export interface LostChange {
+  groups: string[];
+  /** The values of those groups or, if the record was deleted, all of it. */
+  values: Fields;
+  /** When the last of them was set, by this device's clock. */
+  at: number;
+}
 
 /** What backup keeps beside a record. Storage saves it with the record and never reads it. */
 export interface SyncMarks {
@@ -10,7 +19,7 @@ export interface SyncMarks {
   /** The groups whose values were set on this device, and when, by its clock. */
   own?: Record<string, number>;
   /** This device's values that lost, until the user puts them back or dismisses the notice. */
-  lost?: { groups: string[]; record: Fields };
+  lost?: LostChange;
 
   // The rest hold only while the record is queued.
 
@@ -18,10 +27,10 @@ export interface SyncMarks {
   waitingSince?: number;
   /** It has no unsent change, and is queued in case the backup lacks it. */
   rechecks?: true;
-  /** If its id proves removed, it takes a new one. */
+  /** If its id proves removed, it takes a new one. Settings give way to the backup's. */
   broughtBack?: true;
-  /** Why `edits` may be incomplete: it came from a file, or was changed by version 1.0. */
-  untracked?: 'copied' | 'changed';
+  /** `edits` lacks the changes up to this `updatedAt`: a file's, or those made here by version 1.0. */
+  untracked?: { upTo: IsoTime; isOwn?: true };
   /** It is older than a wipe, so the user is asked whether to erase it too. */
   awaitsAnswer?: true;
 }

@@ -38,6 +38,10 @@ export function hasUsedBackup(records: Pick<Records, 'readDocument'>): boolean {
   return records.readDocument(DOCUMENT) !== undefined;
 }
 
+export function readSavedState(records: Pick<Records, 'readDocument'>): SavedBackupState {
+  return stateIn(records.readDocument(DOCUMENT));
+}
+
 function stateIn(stored: unknown): SavedBackupState {
   return { ...BLANK_STATE, ...(stored as Partial<SavedBackupState> | undefined) };
 }
@@ -49,7 +53,7 @@ function revised(stored: unknown, revision: Revision): SavedBackupState {
 
 export function createBackupStorage(parts: BackupStorageParts): BackupStorage {
   const { records, exclusive, secrets, firstSettings } = parts;
-  const read = (): SavedBackupState => stateIn(records.readDocument(DOCUMENT));
+  const read = (): SavedBackupState => readSavedState(records);
   const isBlank = (): boolean => !hasUsedBackup(records);
 
   return {

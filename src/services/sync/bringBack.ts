@@ -3,6 +3,7 @@ import { revise } from '../../domain/revisions';
 import { liveCategory, liveUrges, type Entry } from '../storage/entries';
 import type { Records } from '../storage/records';
 import { hasUsedBackup } from './backupStorage';
+import { isTombstone } from './marks';
 
 export type Content = { kind: 'urge'; record: Urge } | { kind: 'category'; record: Category };
 
@@ -13,13 +14,9 @@ const TAIL_DIGITS = 12;
 const TAIL_STEP = 0x9e3779b97f4b;
 
 /** Every device derives the same id, so a record that two bring back is still one record. */
-export function idAfter(id: string): string {
+function idAfter(id: string): string {
   const tail = (parseInt(id.slice(-TAIL_DIGITS), 16) + TAIL_STEP) % 16 ** TAIL_DIGITS;
   return id.slice(0, -TAIL_DIGITS) + tail.toString(16).padStart(TAIL_DIGITS, '0');
-}
-
-export function isTombstone(entry: Entry | undefined): boolean {
-  return entry !== undefined && entry.kind !== 'settings' && entry.record.deleted;
 }
 
 /** The first of `id` and the ids derived from it that is not known to be removed. */
@@ -61,7 +58,10 @@ export function bringBack(records: Records, items: readonly Content[], now: numb
       kind,
       record: underId(kind === 'urge' ? inCategory(record) : record, id),
       queued: true,
-      sync: { broughtBack: true, ...(former ? { edits, own } : { untracked: 'copied' }) },
+      sync: {
+        broughtBack: true,
+        ...(former ? { edits, own } : { untracked: { upTo: record.updatedAt } }),
+      },
     } as Entry;
   });
   if (categoryIds.size === 0) return returned;

@@ -31,6 +31,8 @@ export type StoredNotice = { id: string } & (
 export interface SavedBackupState {
   /** Rises at each sign-in, sign-out and wipe. An answer from an earlier generation is dropped. */
   generation: number;
+  /** The author's name on this device's edits. Null in a state that version 1.0 stored. */
+  deviceId: string | null;
   account: Account | null;
   purpose: SignInPurpose;
   /** The account that the device's records belong to. Signing out leaves it. */
@@ -55,6 +57,7 @@ export interface SavedBackupState {
 
 export const BLANK_STATE: SavedBackupState = {
   generation: 0,
+  deviceId: null,
   account: null,
   purpose: 'backUp',
   owner: null,

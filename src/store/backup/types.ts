@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { IsoTime, Settings } from '../../../shared/records';
+import type { OpenSignInPopup } from '../../services/sync/account/signInPopup';
 import type { OnResume } from '../../services/device/appResume';
 import type { Clock } from '../../services/device/clock';
 import type { Secrets } from '../../services/device/secrets';
@@ -61,6 +62,9 @@ export interface BackupNeeds {
   onResume: OnResume;
   /** The settings of a fresh install on this device. */
   firstSettings: Settings;
+  newId(): string;
+  act<Result>(action: (now: number) => Promise<Result>): Promise<Result>;
+  openSignInPopup: OpenSignInPopup;
   /** Loads the network code, which a signed-out user never needs. */
   loadLink(): Promise<BackupLink>;
 }

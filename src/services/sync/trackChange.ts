@@ -1,0 +1,48 @@
+import { editOnTopOf, unnamedAuthor } from '../../../shared/api/edits';
+import { groupsThatDiffer, withGroupsFrom } from '../../../shared/records/fieldGroups';
+import { toMillis } from '../../../shared/time';
+import type { Entry } from '../storage/entries';
+import type { LostChange } from '../storage/syncMarks';
+import { isTombstone, isUnsent, withMarks } from './marks';
+
+export interface Author {
+  /** Null until the first sign-in. */
+  deviceId: string | null;
+  now: number;
+}
+
+/** Marks `groups` as changed here, on top of what the entry had. */
+export function withOwnEdits(entry: Entry, groups: string[], { deviceId, now }: Author): Entry {
+  if (groups.length === 0) return entry;
+  const at = toMillis(entry.record.updatedAt);
+  const [edits, own] = [{ ...entry.sync?.edits }, { ...entry.sync?.own }];
+  for (const group of groups) {
+    edits[group] = editOnTopOf(edits[group], deviceId ?? unnamedAuthor(at), at);
+    own[group] = now;
+  }
+  return withMarks(entry, { edits, own });
+}
+
+export function lostApartFrom(entry: Entry, settled: readonly string[]): LostChange | undefined {
+  const lost = entry.sync?.lost;
+  const groups = lost?.groups.filter((group) => !settled.includes(group)) ?? [];
+  if (!lost || groups.length === 0) return undefined;
+  return { ...lost, groups, values: withGroupsFrom(entry.kind, {}, lost.values, groups) };
+}
+
+/** Notes beside a record what a user's action changed, so that a merge can tell. */
+export function trackChange(next: Entry, held: Entry | undefined, author: Author): Entry {
+  // Before the first sign-in no other copy exists, unless the record came from a file.
+  if (next.record === held?.record || (!author.deviceId && !held?.sync)) return next;
+  if (!held || isTombstone(held)) return withMarks(next, { waitingSince: author.now });
+
+  const waitingSince = isUnsent(held) ? held.sync?.waitingSince : author.now;
+  if (isTombstone(next)) {
+    const { edits, own } = held.sync ?? {};
+    const deletion = { seen: edits ?? {} };
+    return withMarks({ ...next, sync: undefined }, { edits, own, deletion, waitingSince });
+  }
+  const groups = groupsThatDiffer(next.kind, held.record, next.record);
+  const marks = { waitingSince, rechecks: undefined, lost: lostApartFrom(held, groups) };
+  return withOwnEdits(withMarks({ ...next, sync: held.sync }, marks), groups, author);
+}
