@@ -8,6 +8,7 @@ import { TroubleScreen } from '../components/layout/TroubleScreen';
 import { GuardedTaps } from '../components/ui/taps/GuardedTaps';
 import { AppContext, type AppHandle } from '../hooks/data/useApp';
 import { useSetting } from '../hooks/data/useAppState';
+import { KeyboardProvider } from '../hooks/platform/keyboard';
 import { t } from '../i18n';
 import { ThemeScope } from '../theme/ThemeScope';
 import { LazyScreensProvider, type LazyScreens } from './LazyScreen';
@@ -38,7 +39,9 @@ export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
             <ErrorBoundary FallbackComponent={AppCrash}>
               <StorageGate>
                 <LazyScreensProvider load={loadScreens}>
-                  <Navigation />
+                  <KeyboardProvider>
+                    <Navigation />
+                  </KeyboardProvider>
                 </LazyScreensProvider>
               </StorageGate>
             </ErrorBoundary>

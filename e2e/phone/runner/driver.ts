@@ -27,6 +27,10 @@ const SCROLL_MS = 100;
 const MOST_PAGES_LOOKED_AT = 5;
 const MOST_PAGES_SEARCHED = 30;
 
+const isDialog = ({ name, props }: View): boolean =>
+  name === 'RCTModalHostView' ||
+  (name === 'RNSFullWindowOverlay' && props.accessibilityContainerViewIsModal !== false);
+
 /** A phone in a user's hands. Everything here acts on the screen or dialog in front. */
 export class PhoneDriver extends Phone {
   readonly pictures: Picture[] = [];
@@ -155,7 +159,7 @@ export class PhoneDriver extends Phone {
 
   /** Android's Back, which first closes the keyboard, or iOS's swipe. */
   async goBack(): Promise<void> {
-    const dialog = layersOf(this.root).findLast(({ name }) => name === 'RCTModalHostView');
+    const dialog = layersOf(this.root).findLast(isDialog);
     if (this.os === 'ios') {
       if (!dialog) swipeBack(this.app);
     } else if (this.focusedField !== null) keyboardOf(this.app).focus(null);

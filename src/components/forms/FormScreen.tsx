@@ -10,7 +10,6 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { HeaderBar } from '../layout/HeaderBar';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
-import { AboveKeyboard } from './AboveKeyboard';
 
 export interface FormScreenOptions {
   title: string;
@@ -49,7 +48,7 @@ export const FormScreen = memo(function FormScreen({
   }, [isFinished, close]);
 
   return (
-    <AboveKeyboard>
+    <>
       <Screen
         header={<HeaderBar title={title} closeLabel={t('common.cancel')} />}
         footer={
@@ -75,6 +74,6 @@ export const FormScreen = memo(function FormScreen({
           onClose={() => setHeldBack(null)}
         />
       )}
-    </AboveKeyboard>
+    </>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useClose } from '../../hooks/platform/useClose';
@@ -8,6 +8,17 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { BackIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
+
+/** As in the system's own bars, text grows only so far, or the title would have no room. */
+const TEXT_LIMIT = { maxFontSizeMultiplier: 1.5 };
+
+/** Close enough that the title does not jump when the buttons have been measured. */
+const USUAL_WIDTH = { word: 68, arrow: 48 };
+
+/** Makes up for the narrower button, so that the title is centred, as far as there is room. */
+function Balance({ width }: { width: number }): ReactElement {
+  return <View style={{ flexGrow: 1000, maxWidth: Math.max(0, width) }} />;
+}
 
 interface Props {
   title: string;
@@ -19,11 +30,14 @@ interface Props {
 export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
   const close = useClose();
   useEscapeKey(close);
+  const [closeWidth, setCloseWidth] = useState(USUAL_WIDTH[closeLabel ? 'word' : 'arrow']);
+  const [editWidth, setEditWidth] = useState(USUAL_WIDTH.arrow);
+  const difference = closeWidth - (onEdit ? editWidth : 0);
   return (
-    <View className="flex-row items-center gap-xs px-md py-sm">
-      <View className={`grow basis-0 items-start ${closeLabel ? 'min-w-[4.5rem]' : 'min-w-touch'}`}>
+    <View className="flex-row items-center px-md py-sm">
+      <View onLayout={({ nativeEvent }) => setCloseWidth(nativeEvent.layout.width)}>
         {closeLabel ? (
-          <Button kind="link" label={closeLabel} onPress={close} />
+          <Button kind="link" {...TEXT_LIMIT} label={closeLabel} onPress={close} />
         ) : (
           <IconButton
             glyph={BackIcon}
@@ -34,12 +48,25 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
           />
         )}
       </View>
-      <Text variant="heading" level={1} numberOfLines={2} className="min-w-0 shrink text-center">
+      <Balance width={-difference} />
+      <Text
+        variant="heading"
+        level={1}
+        {...TEXT_LIMIT}
+        numberOfLines={2}
+        className="mx-xs min-w-0 shrink grow text-center">
         {title}
       </Text>
-      <View className={`grow basis-0 items-end ${onEdit ? 'min-w-[3.5rem]' : ''}`}>
-        {onEdit && <Button kind="link" label={t('common.edit')} onPress={onEdit} />}
-      </View>
+      <Balance width={difference} />
+      {onEdit && (
+        <Button
+          kind="link"
+          {...TEXT_LIMIT}
+          label={t('common.edit')}
+          onLayout={({ nativeEvent }) => setEditWidth(nativeEvent.layout.width)}
+          onPress={onEdit}
+        />
+      )}
     </View>
   );
 }

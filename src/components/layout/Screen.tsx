@@ -1,15 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useRecords } from '../../hooks/data/useAppState';
 import { useScreenProblem } from '../../hooks/data/useScreenProblem';
+import { useKeyboardHeight } from '../../hooks/platform/keyboard';
 import { t } from '../../i18n';
 import { Banner } from '../ui/Banner';
+import { SafeArea } from '../ui/SafeArea';
 
-const ALL_EDGES: Edge[] = ['top', 'right', 'bottom', 'left'];
-const ABOVE_TAB_BAR: Edge[] = ['top', 'right', 'left'];
-const FILL = { flex: 1 };
+/** A header, one field and a footer. */
+const ROOM_FOR_A_FORM = 240;
+
+/** On a phone held sideways, the keyboard would leave no room for the field being typed in. */
+function HiddenWhenCramped({ children }: { children: ReactNode }): ReactElement {
+  const keyboardHeight = useKeyboardHeight();
+  const room = useWindowDimensions().height - keyboardHeight;
+  const isCramped = keyboardHeight > 0 && room < ROOM_FOR_A_FORM;
+  return <View style={{ display: isCramped ? 'none' : 'flex' }}>{children}</View>;
+}
 
 interface Props {
   /** A pinned bar. Tab screens have none: their title scrolls. */
@@ -23,9 +31,9 @@ export function Screen({ header, footer, children }: Props): ReactElement {
   const problem = useScreenProblem();
   const isUnsaved = useRecords((state) => state.status.unsaved);
   return (
-    <SafeAreaView edges={header ? ALL_EDGES : ABOVE_TAB_BAR} style={FILL}>
+    <SafeArea isAboveTabBar={!header}>
       <View role="main" className="w-full max-w-column flex-1 self-center">
-        {header}
+        {header && <HiddenWhenCramped>{header}</HiddenWhenCramped>}
         <View className="flex-1">{children}</View>
         {(problem.text !== null || isUnsaved) && (
           <ScrollView
@@ -40,6 +48,6 @@ export function Screen({ header, footer, children }: Props): ReactElement {
         )}
         {footer}
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 }

@@ -7,6 +7,7 @@ import { useKeyboardFocus } from '../../hooks/platform/useKeyboardFocus';
 import { ScreenProblemContext } from '../../hooks/data/useScreenProblem';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
+import { OwnInsets } from '../ui/SafeArea';
 import { TroubleScreen } from './TroubleScreen';
 
 function ScreenCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -44,7 +45,9 @@ export function ScreenFrame({ isStacked, children }: Props): ReactElement {
       tabIndex={-1}
       className={`flex-1 bg-page ${isInFront ? '' : 'web:[content-visibility:hidden]'}`}>
       <ScreenProblemContext value={problem}>
-        <ErrorBoundary FallbackComponent={ScreenCrash}>{children}</ErrorBoundary>
+        <ErrorBoundary FallbackComponent={ScreenCrash}>
+          {isStacked ? <OwnInsets>{children}</OwnInsets> : children}
+        </ErrorBoundary>
       </ScreenProblemContext>
     </View>
   );

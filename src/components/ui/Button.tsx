@@ -24,6 +24,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   kind?: keyof typeof KINDS;
   glyph?: Glyph;
   busy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -32,6 +33,7 @@ export function Button({
   kind = 'primary',
   glyph,
   busy,
+  maxFontSizeMultiplier,
   className = '',
   onPress,
   ...props
@@ -48,7 +50,11 @@ export function Button({
       {...props}>
       {busy && <Spinner tone={tone} aria-hidden />}
       {glyph && !busy && <Icon glyph={glyph} tone={tone} />}
-      <Text variant="strong" tone={tone} className="shrink text-center">
+      <Text
+        variant="strong"
+        tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center">
         {label}
       </Text>
     </Touchable>

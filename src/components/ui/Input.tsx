@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeScope';
 import { useTapGuard } from './taps/tapGuard';
@@ -8,6 +8,9 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   prefix?: ReactNode;
 }
+
+/** iOS puts all of a field's extra line height above the text, which then sits low. */
+const ONE_LINE = Platform.select({ ios: { lineHeight: undefined } });
 
 export function Input({
   prefix,
@@ -27,6 +30,7 @@ export function Input({
       {prefix}
       <TextInput
         className={`min-h-touch min-w-0 flex-1 py-[12px] text-ink web:outline-none ${className}`}
+        style={props.multiline ? undefined : ONE_LINE}
         placeholderTextColor={palette.outline}
         selectionColor={palette.accent}
         autoComplete="off"
