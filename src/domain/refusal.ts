@@ -6,9 +6,8 @@ export type RefusalReason =
   | 'needsPro'
   | 'recordLimit'
   | 'duplicateName'
-  | 'startAfterPurchase'
   | 'boughtBeforeParked'
-  | 'boughtInFuture';
+  | 'inFuture';
 
 /** Thrown by a rule that will not make a change. */
 export class Refusal extends Error {

@@ -29,6 +29,7 @@ const PAGE_TITLES = {
 const SHEET_TITLES = {
   Park: t('park.title'),
   EditUrge: t('park.editTitle'),
+  BoughtUrge: t('decide.alreadyBought'),
   AddCategory: t('categoryForm.addTitle'),
   EditCategory: t('categoryForm.editTitle'),
   Purchase: t('purchase.title'),

@@ -5,6 +5,7 @@ import 'react-hook-form';
 
 /** Every screen but Home. The web build fetches these after Home has been drawn. */
 export { AddCategoryScreen as AddCategory } from '../screens/AddCategoryScreen';
+export { BoughtUrgeScreen as BoughtUrge } from '../screens/BoughtUrgeScreen';
 export { CategoriesScreen as Categories } from '../screens/CategoriesScreen';
 export { CategoryScreen as Category } from '../screens/CategoryScreen';
 export { EditCategoryScreen as EditCategory } from '../screens/EditCategoryScreen';

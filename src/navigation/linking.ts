@@ -17,6 +17,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Park: 'park',
       Urge: 'urge/:id',
       EditUrge: 'urge/:id/edit',
+      BoughtUrge: 'urge/:id/bought',
       History: 'history',
       AddCategory: 'categories/new',
       Category: 'category/:id',

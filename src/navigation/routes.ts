@@ -15,12 +15,14 @@ export type StackRoutes = {
   Park: { categoryId?: string } | undefined;
   Urge: { id: string };
   EditUrge: { id: string };
+  BoughtUrge: { id: string };
   /** `month` is like `2027-03`, and `category` is an id or `none`. */
   History: { month?: string; category?: string } | undefined;
   Category: { id: string };
   AddCategory: undefined;
   EditCategory: { id: string };
-  Purchase: { id: string };
+  /** `day` is like `2027-03-14`. */
+  Purchase: { id: string; day?: string };
   Pro: { for: ProUnlock } | undefined;
 };
 

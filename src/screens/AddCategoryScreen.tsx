@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { CategoryForm } from '../components/categories/CategoryForm';
-import { DEFAULT_EMOJI } from '../components/categories/EmojiField';
-import { daysBefore } from '../domain/categories/streaks';
+import { detailsIn } from '../domain/categories/categoryForm';
 import { useApp, useFormats } from '../hooks/data/useApp';
 import { useOneMoreCategory } from '../hooks/data/useAddCategory';
 import { useWithPro } from '../hooks/data/useWithPro';
 import { useClose } from '../hooks/platform/useClose';
 import { t } from '../i18n';
+import { GENERAL_EMOJI } from '../i18n/categoryEmoji';
 
 export function AddCategoryScreen(): ReactElement {
   const { categories, clock } = useApp();
@@ -20,17 +20,13 @@ export function AddCategoryScreen(): ReactElement {
   return (
     <CategoryForm
       title={t('categoryForm.addTitle')}
-      initial={{ name: '', emoji: DEFAULT_EMOJI, daysClean: '' }}
-      describeStart={(days) =>
-        days === 0
+      initial={{ name: '', emoji: GENERAL_EMOJI, daysClean: '', bestStreakDays: '' }}
+      describeStart={(start, now) =>
+        start === now
           ? t('categoryForm.startsNow')
-          : t('categoryForm.startsOn', {
-              date: formats.time(daysBefore(clock.now(), days), 'date'),
-            })
+          : t('categoryForm.startsOn', { date: formats.time(start, 'date') })
       }
-      save={({ name, emoji, daysClean }) =>
-        categories.add({ name, emoji, cleanSince: daysBefore(clock.now(), daysClean) })
-      }
+      save={(values) => categories.add(detailsIn(values, clock.now()))}
     />
   );
 }

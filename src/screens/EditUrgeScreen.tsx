@@ -4,7 +4,9 @@ import type { Urge } from '../../shared/records';
 import { toMillis } from '../../shared/time';
 import { GoneScreen } from '../components/layout/GoneScreen';
 import { UrgeForm } from '../components/park/UrgeForm';
+import { dayFieldsAt } from '../domain/days/dayFields';
 import { changedFields } from '../domain/revisions';
+import { decidedAtFor } from '../domain/urges/purchases';
 import { itemOfUrge } from '../domain/urges/urgeForm';
 import { isDecided, statusAt } from '../domain/urges/urges';
 import { useApp, useFormats } from '../hooks/data/useApp';
@@ -18,18 +20,32 @@ function EditForm({ opened }: { opened: Urge }): ReactElement {
   // A timer that ends mid-edit must not take a field away.
   const [wasCooling] = useState(() => statusAt(opened, clock.now()) === 'cooling');
   const { categoryId, coolHours, link = null } = opened;
+  const decided = isDecided(opened) ? opened : undefined;
   return (
     <UrgeForm
       title={t('park.editTitle')}
-      initial={{ ...itemOfUrge(opened, formats), categoryId, starter: null, coolHours }}
+      initial={{
+        ...itemOfUrge(opened, formats),
+        categoryId,
+        starter: null,
+        coolHours,
+        ...(decided && dayFieldsAt(decided.decidedAt)),
+      }}
       parkedAt={toMillis(opened.parkedAt)}
       hasLength={wasCooling}
-      save={(details) => {
+      decided={decided}
+      save={(details, picked) => {
         const changes = changedFields(details, { ...opened, link });
         const { priceMinor, currency } = details;
         // An amount means nothing without its currency, so the two are saved together.
         const isRepriced = 'priceMinor' in changes || 'currency' in changes;
-        return urges.edit(opened, { ...changes, ...(isRepriced && { priceMinor, currency }) });
+        const day = decided &&
+          picked && { decidedAt: decidedAtFor(decided, decided.status, picked, clock.now()) };
+        return urges.edit(opened, {
+          ...changes,
+          ...(isRepriced && { priceMinor, currency }),
+          ...day,
+        });
       }}
     />
   );
@@ -38,9 +54,5 @@ function EditForm({ opened }: { opened: Urge }): ReactElement {
 export function EditUrgeScreen({ route }: ScreenProps<'EditUrge'>): ReactElement {
   // The form keeps the urge as it was opened, and its typing, whatever happens to it elsewhere.
   const [opened] = useState(useUrge(route.params.id));
-  return opened && !isDecided(opened) ? (
-    <EditForm opened={opened} />
-  ) : (
-    <GoneScreen subject="urge" />
-  );
+  return opened ? <EditForm opened={opened} /> : <GoneScreen subject="urge" />;
 }

@@ -7,16 +7,24 @@ import { SectionTitle } from '../components/ui/SectionTitle';
 import { EmptyHome } from '../components/home/EmptyHome';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { ParkButton } from '../components/home/ParkButton';
+import { StreakLine } from '../components/home/StreakLine';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/undoBar/UndoBar';
 import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
+import { useRecords } from '../hooks/data/useAppState';
 import { useWaitingUrges } from '../hooks/data/useWaitingUrges';
 import { t } from '../i18n';
 
 type Section = 'ready' | 'cooling';
 type Row =
-  { type: 'title'; id: Section; count: number } | { type: Section; id: string; urge: Urge };
+  | { type: 'title'; id: Section; count: number }
+  | { type: Section; id: string; urge: Urge }
+  | { type: 'streaks'; id: 'streaks' }
+  | { type: 'empty'; id: 'empty' };
+
+const STREAKS: Row = { type: 'streaks', id: 'streaks' };
+const EMPTY: Row = { type: 'empty', id: 'empty' };
 
 function section(type: Section, urges: readonly Urge[]): Row[] {
   if (urges.length === 0) return [];
@@ -27,6 +35,8 @@ function section(type: Section, urges: readonly Urge[]): Row[] {
 }
 
 function renderRow({ item }: { item: Row }): ReactElement {
+  if (item.type === 'streaks') return <StreakLine />;
+  if (item.type === 'empty') return <EmptyHome />;
   if (item.type === 'title')
     return <SectionTitle title={t(`urge.status.${item.id}`)} count={item.count} />;
   return item.type === 'ready' ? <ReadyCard urge={item.urge} /> : <CoolingCard urge={item.urge} />;
@@ -34,20 +44,19 @@ function renderRow({ item }: { item: Row }): ReactElement {
 
 function WaitingList(): ReactElement {
   const { ready, cooling } = useWaitingUrges();
+  const hasStreaks = useRecords((state) => state.categories.length > 0);
   const latestRows = useMemo(
-    () => [...section('ready', ready), ...section('cooling', cooling)],
-    [ready, cooling]
+    () => [
+      ...section('ready', ready),
+      ...(hasStreaks ? [STREAKS] : []),
+      ...section('cooling', cooling),
+      ...(ready.length + cooling.length === 0 ? [EMPTY] : []),
+    ],
+    [ready, cooling, hasStreaks]
   );
   // A tap is answered first, by its card and the total. Moving the other cards takes longer.
   const rows = useOneStepBehind(latestRows);
-  return (
-    <List
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={HomeHeader}
-      ListEmptyComponent={EmptyHome}
-    />
-  );
+  return <List data={rows} renderItem={renderRow} ListHeaderComponent={HomeHeader} />;
 }
 
 export function HomeScreen(): ReactElement {

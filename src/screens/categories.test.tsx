@@ -54,9 +54,12 @@ test('a purchase three days back leaves 3 days and a best of 10, and Undo remove
   await tap('I bought something');
   await type('Price', '20');
   await tap('Earlier', 'radio');
-  await type('Days ago', '30');
-  expect(screen.getByText(/before this category started, so no streak changes/)).toBeOnTheScreen();
-  await type('Days ago', '3');
+  await tap('Dec 2, 2026', 'radio');
+  expect(screen.getByText(/before Clothes started, so its streak carries on/)).toBeOnTheScreen();
+  await tap('Dec 29, 2026', 'radio');
+  await tap('Add a time');
+  await type('Time', '12:00');
+  expect(screen.getByText(/at 3 days clean. Your best goes from 13 to 10 days./)).toBeOnTheScreen();
   await tap('Save');
   expect([byId('running-days'), byId('best-run')].map(({ props }) => props.children)).toEqual([
     '3',
@@ -98,7 +101,7 @@ test('a day refused for one urge is no longer an error once something else is ch
   await tap(/^Clothes/);
   await tap('I bought something');
   await tap('Sneakers · $89.99', 'radio');
-  await tap('Earlier', 'radio');
+  await tap('Yesterday', 'radio');
   await tap('Save');
   expect(screen.getByText(/you parked it/i)).toBeOnTheScreen();
   await tap('Something else', 'radio');
@@ -111,9 +114,8 @@ test('the category screen gives milestones and each day’s facts in words', asy
     aDecidedUrge(status, START - daysAgo * DAY - 5 * HOUR, { categoryId: coffee.id });
   await openCategories({ categories: [coffee], urges: [on('bought', 8), on('kept', 2)] });
   await tap(/^Coffee/);
-  expect(screen.getByText('days and 5 hours clean')).toBeOnTheScreen();
+  expect(screen.getByText('days clean')).toBeOnTheScreen();
   expect(screen.getByText('Next milestone: 14 days')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Reached: 1 day, 3 days, 7 days')).toBeOnTheScreen();
   await tap('Previous month');
   expect(screen.getByLabelText('Dec 24, 1 purchase')).toBeOnTheScreen();
   expect(screen.getByLabelText('Dec 30, clean, 1 urge let go')).toBeOnTheScreen();

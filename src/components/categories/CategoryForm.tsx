@@ -1,57 +1,59 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { CATEGORY_NAME_LIMIT } from '../../../shared/limits';
 import {
-  categoryFormSchema,
+  editedCategorySchema,
+  newCategorySchema,
   type CategoryFields,
   type CategoryValues,
 } from '../../domain/categories/categoryForm';
-import { readDays } from '../../domain/categories/readDays';
 import { t } from '../../i18n';
 import { DaysField } from '../forms/DaysField';
 import { Form } from '../forms/Form';
 import { NameField } from '../forms/NameField';
 import { EmojiField } from './EmojiField';
+import { StartField, type StartFieldProps } from './StartField';
 
-const REFUSAL_FIELDS = { duplicateName: 'name', startAfterPurchase: 'daysClean' } as const;
+const REFUSAL_FIELDS = { duplicateName: 'name', inFuture: 'day' } as const;
 
-interface StartProps {
-  isNew: boolean;
-  /** Says which date a number of days means. */
-  describeStart(days: number): string;
-}
-
-function StartField({ isNew, describeStart }: StartProps): ReactElement {
-  const days = readDays(useWatch<CategoryFields, 'daysClean'>({ name: 'daysClean' }));
-  return (
-    <DaysField
-      name="daysClean"
-      label={t(isNew ? 'categoryForm.daysClean' : 'categoryForm.startedDaysAgo')}
-      optional={isNew}
-      hint={days === null ? undefined : describeStart(days)}
-    />
-  );
-}
-
-interface Props extends Pick<StartProps, 'describeStart'> {
+interface Props extends StartFieldProps {
   title: string;
-  initial: CategoryFields;
+  initial: Omit<CategoryFields, 'day' | 'timeOfDay'>;
   save(values: CategoryValues): Promise<unknown>;
   isAbandoned?: boolean;
   children?: ReactNode;
 }
 
-export function CategoryForm({ describeStart, children, ...form }: Props): ReactElement {
+export function CategoryForm({
+  opened,
+  describeStart,
+  initial,
+  children,
+  ...form
+}: Props): ReactElement {
   return (
-    <Form schema={categoryFormSchema} refusalFields={REFUSAL_FIELDS} {...form}>
+    <Form
+      schema={opened ? editedCategorySchema : newCategorySchema}
+      initial={{ ...initial, day: '', timeOfDay: '' }}
+      refusalFields={REFUSAL_FIELDS}
+      {...form}>
       <NameField
         limit={CATEGORY_NAME_LIMIT}
-        autoFocus
+        // An edit is as often for the start, which the keyboard would cover.
+        autoFocus={!opened}
         placeholder={t('categoryForm.namePlaceholder')}
       />
-      <StartField isNew={form.initial.name === ''} describeStart={describeStart} />
-      <EmojiField />
+      <View className="gap-sm">
+        <StartField opened={opened} describeStart={describeStart} />
+        <DaysField
+          name="bestStreakDays"
+          label={t('categoryForm.best')}
+          optional
+          hint={t('categoryForm.bestHelp')}
+        />
+      </View>
+      <EmojiField followsName={!opened} />
       {children}
     </Form>
   );

@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { levelProgress } from '../../domain/progress/levels';
-import { useRecords } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
-import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { HistoryIcon } from '../ui/icons';
 import { TabTitle } from '../layout/TabTitle';
@@ -14,12 +11,10 @@ import { KeptTotal } from './KeptTotal';
 
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
-  const level = useRecords((state) => levelProgress(state.totals.xp).level);
   return (
-    <View className="pb-sm">
+    <View>
       <TabTitle
         title={t('home.title')}
-        badge={<Badge label={t('level.name', { level })} />}
         action={
           <Button
             kind="link"

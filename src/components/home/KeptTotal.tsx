@@ -8,9 +8,10 @@ import { useCountUp } from './useCountUp';
 import { t } from '../../i18n';
 import { BigFigure } from '../ui/BigFigure';
 import { Card } from '../ui/Card';
-import { LevelMeter } from '../progress/LevelMeter';
 import { OtherCurrencies } from '../progress/OtherCurrencies';
 import { Text } from '../ui/Text';
+import { LevelLine } from './LevelLine';
+import { OnIce } from './OnIce';
 
 /** The true amount is always there for screen readers; the rising one is drawn over it. */
 function RisingAmount({ minor, currency }: Money): ReactElement {
@@ -32,18 +33,21 @@ function RisingAmount({ minor, currency }: Money): ReactElement {
 }
 
 export function KeptTotal(): ReactElement {
-  const { kept, xp } = useRecords((state) => state.totals);
+  const kept = useRecords((state) => state.totals.kept);
   const currency = useSetting('currency');
   return (
-    <Card className="gap-md">
-      <View accessible className="gap-xs">
+    <Card flush>
+      <View accessible className="px-md pb-[12px] pt-md">
         <Text variant="label" tone="muted">
           {t('home.kept')}
         </Text>
         <RisingAmount key={currency} {...amountIn(kept, currency)} />
-        <OtherCurrencies amounts={kept} />
+        <View className="gap-sm">
+          <OtherCurrencies amounts={kept} />
+          <OnIce />
+        </View>
       </View>
-      <LevelMeter xp={xp} />
+      <LevelLine />
     </Card>
   );
 }

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { NOTE_LIMIT } from '../../../shared/limits';
 import { MAX_LINK_LENGTH } from '../../../shared/links';
 import { findByName } from '../../domain/categories/categories';
+import type { PickedDay } from '../../domain/days/days';
 import { urgeFormSchema, type UrgeFields, type UrgeValues } from '../../domain/urges/urgeForm';
-import type { UrgeDetails } from '../../domain/urges/urges';
+import type { DecidedUrge, UrgeDetails } from '../../domain/urges/urges';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
 import { t } from '../../i18n';
@@ -15,6 +16,7 @@ import { FormTextField } from '../forms/FormTextField';
 import { LengthField } from '../forms/LengthField';
 import { PriceField } from '../forms/PriceField';
 import { tooLongText } from '../forms/tooLongText';
+import { DAY_REFUSALS, DecisionDayField } from '../purchase/DecisionDayField';
 import { CategoryChoice } from './CategoryChoice';
 import { ReadyTime } from './ReadyTime';
 import { UrgeNameField } from './UrgeNameField';
@@ -27,12 +29,21 @@ interface Props extends Pick<FormProps, 'title' | 'hasUnsavedText' | 'onDiscard'
   parkedAt?: number;
   /** False once the wait is over. */
   hasLength: boolean;
-  save(details: UrgeDetails): Promise<unknown>;
+  /** Its day can be corrected. */
+  decided?: DecidedUrge;
+  save(details: UrgeDetails, picked?: PickedDay): Promise<unknown>;
   /** Drawn above the fields, inside the form. */
   children?: ReactNode;
 }
 
-export function UrgeForm({ parkedAt, hasLength, save, children, ...form }: Props): ReactElement {
+export function UrgeForm({
+  parkedAt,
+  hasLength,
+  decided,
+  save,
+  children,
+  ...form
+}: Props): ReactElement {
   const { categories, recordsStore } = useApp();
   const formats = useFormats();
   const format = usePriceFormat();
@@ -42,12 +53,20 @@ export function UrgeForm({ parkedAt, hasLength, save, children, ...form }: Props
   const { name, price } = form.initial;
   const needsPrice = name !== '' && price.text === '' && price.offered.length === 0;
 
-  async function saveWithCategory({ starter, ...details }: UrgeValues): Promise<unknown> {
+  async function saveWithCategory({
+    starter,
+    day,
+    timeOfDay = null,
+    ...details
+  }: UrgeValues): Promise<unknown> {
     const category =
       starter &&
       (findByName(recordsStore.getState().categories, starter.name) ??
         (await categories.add(starter)));
-    return save({ ...details, categoryId: category?.id ?? details.categoryId });
+    return save(
+      { ...details, categoryId: category?.id ?? details.categoryId },
+      day === undefined ? undefined : { day, timeOfDay }
+    );
   }
 
   return (
@@ -55,12 +74,21 @@ export function UrgeForm({ parkedAt, hasLength, save, children, ...form }: Props
       {...form}
       schema={schema}
       save={saveWithCategory}
+      refusalFields={DAY_REFUSALS}
       summary={hasLength && <ReadyTime parkedAt={parkedAt} />}>
       <View className="gap-[12px]">
         {children}
-        <UrgeNameField autoFocus={!isNew || name === ''} offersEarlier={isNew} />
+        <UrgeNameField autoFocus={isNew ? name === '' : !decided} offersEarlier={isNew} />
         <PriceField autoFocus={needsPrice} />
         <CategoryChoice />
+        {decided && (
+          <Controller<UrgeFields, 'categoryId'>
+            name="categoryId"
+            render={({ field }) => (
+              <DecisionDayField urge={decided} decision={decided.status} categoryId={field.value} />
+            )}
+          />
+        )}
         {hasLength && (
           <Controller<UrgeFields, 'coolHours'>
             name="coolHours"

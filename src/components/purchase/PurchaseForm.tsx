@@ -1,39 +1,55 @@
 import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import type { Urge } from '../../../shared/records';
 import type { CategoryGroup } from '../../domain/categories/categories';
+import { dayOf, type Day } from '../../domain/days/days';
 import { emptyPrice } from '../../domain/money/priceSchema';
-import { purchaseFormSchema, type PurchaseValues } from '../../domain/urges/purchaseForm';
+import {
+  purchaseFormSchema,
+  type PurchaseFields,
+  type PurchaseValues,
+} from '../../domain/urges/purchaseForm';
 import { ensure } from '../../domain/refusal';
-import { daysBefore } from '../../domain/categories/streaks';
+import { decidedAtFor } from '../../domain/urges/purchases';
 import { useApp } from '../../hooks/data/useApp';
 import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
-import { PurchaseDayField } from './PurchaseDayField';
+import { DAY_REFUSALS, DecisionDayField } from './DecisionDayField';
 import { PurchaseItemFields } from './PurchaseItemFields';
 
-const REFUSAL_FIELDS = { boughtBeforeParked: 'daysAgo' } as const;
+interface Props {
+  category: CategoryGroup;
+  /** Today, unless the user came from a day on the calendar. */
+  day?: Day;
+}
 
-export function PurchaseForm({ category }: { category: CategoryGroup }): ReactElement {
+function PurchaseDay({ category, waiting }: Props & { waiting: readonly Urge[] }): ReactElement {
+  const urgeId = useWatch<PurchaseFields, 'urgeId'>({ name: 'urgeId' });
+  const urge = waiting.find(({ id }) => id === urgeId);
+  return <DecisionDayField urge={urge} decision="bought" categoryId={category.id} />;
+}
+
+export function PurchaseForm({ category, day }: Props): ReactElement {
   const { urges, clock } = useApp();
   const format = usePriceFormat();
   const { waiting } = useCategoryUrges(category);
   const schema = useMemo(() => purchaseFormSchema(format), [format]);
 
   async function record(values: PurchaseValues): Promise<Urge> {
-    const boughtAt = daysBefore(clock.now(), values.daysAgo);
+    const boughtAt = (urge?: Urge): number => decidedAtFor(urge, 'bought', values, clock.now());
     if (!values.wasParked) {
       const { name, price } = values;
       return urges.recordPurchase(
         { name, priceMinor: price.minor, currency: price.currency, categoryId: category.id },
-        boughtAt
+        boughtAt()
       );
     }
     const chosen = waiting.find(({ id }) => id === values.urgeId);
     ensure(chosen !== undefined, 'changed');
-    return urges.markBought(chosen, boughtAt);
+    return urges.markBought(chosen, boughtAt(chosen));
   }
 
   return (
@@ -45,12 +61,13 @@ export function PurchaseForm({ category }: { category: CategoryGroup }): ReactEl
         urgeId: '',
         name: t('purchase.defaultName', { category: category.name }),
         price: emptyPrice(format.currency),
-        daysAgo: '0',
+        day: day ?? dayOf(clock.now()),
+        timeOfDay: '',
       }}
-      refusalFields={REFUSAL_FIELDS}
+      refusalFields={DAY_REFUSALS}
       save={record}>
       <PurchaseItemFields waiting={waiting} />
-      <PurchaseDayField category={category} waiting={waiting} />
+      <PurchaseDay category={category} waiting={waiting} />
     </Form>
   );
 }

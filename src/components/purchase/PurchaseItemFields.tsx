@@ -20,13 +20,11 @@ interface Props {
 /** One of the category's waiting urges, or a name and a price. */
 export function PurchaseItemFields({ waiting }: Props): ReactElement {
   const formats = useFormats();
-  const { setValue, trigger } = useFormContext<PurchaseFields>();
+  const { setValue } = useFormContext<PurchaseFields>();
   const urgeId = useWatch<PurchaseFields, 'urgeId'>({ name: 'urgeId' });
   const choose = (id: string): void => {
     setValue('urgeId', id);
     setValue('wasParked', id !== '');
-    // A day that was too early for one urge may suit this one.
-    void trigger('daysAgo');
   };
 
   return (

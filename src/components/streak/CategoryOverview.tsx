@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { toMillis } from '../../../shared/time';
 import type { CategoryGroup } from '../../domain/categories/categories';
 import { amountIn } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
@@ -60,7 +59,7 @@ export function CategoryOverview({ category, hasPast }: Props): ReactElement | n
       </View>
       {hasPast && (
         <>
-          <Calendar cleanSince={toMillis(category.cleanSince)} decided={decided} />
+          <Calendar category={category} decided={decided} />
           <EarlierRuns start={category} purchaseTimes={purchaseTimes} />
           {tally.urges > 0 && <SectionTitle title={t('category.urges')} count={tally.urges} />}
         </>

@@ -7,6 +7,7 @@ import { Icon, type Glyph } from '../ui/Icon';
 import { BagIcon, CheckIcon, SnowflakeIcon, SparklesIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 import { Burst } from './Burst';
+import { cardOf } from './cardOf';
 import { useOutcomeWords } from './useOutcomeWords';
 
 const GLYPHS: Partial<Record<Outcome['kind'], Glyph>> = {
@@ -22,10 +23,13 @@ export function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactElement 
   const spoken = [headline, detail, reward].filter(Boolean).join('. ');
   // "Park an urge" is still there afterwards, so it keeps the keyboard's place.
   const takesFocus = outcome.kind !== 'parked';
+  // After Undo, whose button has gone, the keyboard goes to the urge that came back.
+  const backId = outcome.kind === 'reopened' || outcome.kind === 'putBack' ? outcome.id : null;
   useEffect(() => {
-    if (takesFocus) drawAttention(message.current, spoken);
+    const card = backId === null ? null : cardOf(backId, message.current);
+    if (takesFocus) drawAttention(card ?? message.current, spoken);
     else AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken, takesFocus]);
+  }, [spoken, takesFocus, backId]);
   return (
     <View
       ref={message}

@@ -4,18 +4,20 @@ import { View } from 'react-native';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-interface Props extends ComponentProps<typeof Button> {
+export interface ChoiceProps extends ComponentProps<typeof Button> {
   /** What the choice does, said before it is made. */
-  effect: string;
+  effect: string | undefined;
 }
 
-export function Choice({ effect, className = '', ...button }: Props): ReactElement {
+export function Choice({ effect, className = '', ...button }: ChoiceProps): ReactElement {
   return (
     <View className={`gap-xs ${className}`}>
       <Button accessibilityHint={effect} {...button} />
-      <Text variant="small" tone="muted" className="text-center">
-        {effect}
-      </Text>
+      {effect && (
+        <Text variant="small" tone="muted" className="text-center">
+          {effect}
+        </Text>
+      )}
     </View>
   );
 }

@@ -15,7 +15,10 @@ function useDeletingEffect(urge: Urge): string {
   const category = useCategory(urge.categoryId);
   if (!isDecided(urge)) return t('deleteUrge.waiting');
   if (urge.status === 'kept') {
-    return t('deleteUrge.kept', { amount: formats.money(priceOf(urge)), xp: xpForKeeping(urge) });
+    return t('urge.comesOffTotal', {
+      amount: formats.money(priceOf(urge)),
+      xp: xpForKeeping(urge),
+    });
   }
   return category && urge.decidedAt >= category.cleanSince
     ? t('deleteUrge.boughtInStreak', { category: category.name })
@@ -25,17 +28,16 @@ function useDeletingEffect(urge: Urge): string {
 interface Props {
   urge: Urge;
   onClose(): void;
-  onDeleted?(): void;
 }
 
-export function DeleteUrgeDialog({ urge, onClose, onDeleted }: Props): ReactElement {
+export function DeleteUrgeDialog({ urge, onClose }: Props): ReactElement {
   const { urges } = useApp();
   const runAction = useRunAction();
   return (
     <ConfirmDialog
       title={t('deleteUrge.title', { name: urge.name })}
       body={useDeletingEffect(urge)}
-      onConfirm={() => void runAction(urges.remove(urge).then(onDeleted))}
+      onConfirm={() => void runAction(urges.remove(urge))}
       onClose={onClose}
     />
   );

@@ -9,23 +9,18 @@ import { useRunAction } from '../../hooks/data/useRunAction';
 import { useBuyingEffect } from './useBuyingEffect';
 import { t } from '../../i18n';
 import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { Choice } from './Choice';
 import { OpenUrge } from './OpenUrge';
 import { UrgeSummary } from './UrgeSummary';
+import { WaitAgainButton } from './WaitAgainButton';
 
 /** Answers the tap in the moment before the list drops the card. */
-function FadesOnceDecided({
-  urgeId,
-  children,
-}: {
-  urgeId: string;
-  children: ReactNode;
-}): ReactElement {
-  const isLeaving = useRecords((state) => state.urges.get(urgeId)?.decidedAt !== null);
+function FadesOnceChanged({ urge, children }: { urge: Urge; children: ReactNode }): ReactElement {
+  const isLeaving = useRecords((state) => state.urges.get(urge.id) !== urge);
   return (
     <Card
       flush
-      accented
       testID="urge-row"
       aria-busy={isLeaving}
       className={isLeaving ? 'mb-sm opacity-40' : 'mb-sm'}>
@@ -39,14 +34,24 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
   const formats = useFormats();
   const runAction = useRunAction();
   return (
-    <FadesOnceDecided urgeId={urge.id}>
-      <OpenUrge urge={urge} state={t('urge.status.ready')}>
+    <FadesOnceChanged urge={urge}>
+      <OpenUrge urge={urge} state={[t('urge.status.ready'), urge.note].filter(Boolean).join(', ')}>
         <UrgeSummary urge={urge} />
+        {urge.note !== null && (
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={3}
+            className="border-l-2 border-raised pl-[12px]">
+            {urge.note}
+          </Text>
+        )}
       </OpenUrge>
       {/* The list reuses cards. The key stops a press begun on one urge from ending on another. */}
       <View key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
         <Choice
           className="shrink grow basis-[7rem]"
+          kind="tinted"
           label={t('decide.letGo')}
           about={urge.name}
           effect={t('decide.keeps', { amount: formats.money(priceOf(urge)) })}
@@ -61,6 +66,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           onPress={() => void runAction(urges.decide(urge, 'bought'))}
         />
       </View>
-    </FadesOnceDecided>
+      <WaitAgainButton key={`wait ${urge.id}`} urge={urge} />
+    </FadesOnceChanged>
   );
 });

@@ -1,11 +1,11 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
 import { wasNeverParked } from '../../domain/urges/purchases';
-import { hasTimeLeft } from '../../domain/urges/urges';
+import { firstParkedAt, hasTimeLeft, isDecided } from '../../domain/urges/urges';
 import { useFormats } from '../../hooks/data/useApp';
 import { useNowInSteps } from '../../hooks/time/useNow';
 import { useTimeLeft } from '../../hooks/time/useTimeLeft';
@@ -40,34 +40,39 @@ function TimeLeft({ urge }: { urge: Urge }): ReactElement {
   );
 }
 
-/** The countdown, or how long the user waited, over the urge's times. */
+/** The countdown, or how long the user waited in all, over the urge's times. */
 export function UrgeWait({ urge, status }: { urge: Urge; status: UrgeStatus }): ReactElement {
   const formats = useFormats();
-  const parkedAt = toMillis(urge.parkedAt);
-  const now = useNowInSteps(millisecondsInMinute, parkedAt);
-  const waited = (urge.decidedAt === null ? now : toMillis(urge.decidedAt)) - parkedAt;
+  const began = toMillis(firstParkedAt(urge));
+  const now = useNowInSteps(millisecondsInMinute, began);
+  const until = isDecided(urge) ? toMillis(urge.decidedAt) : now;
   const wasParked = !wasNeverParked(urge);
+  const isStillAhead = status === 'cooling' || hasTimeLeft(urge, until);
+  const moment = (time: number | string): string => formats.time(time, 'momentWithYear');
   return (
     <Card className="gap-sm">
       {status === 'cooling' ? (
         <TimeLeft urge={urge} />
       ) : (
-        <Text variant="heading">
-          {wasParked ? t('urge.waited', { time: durationText(waited) }) : t('urge.neverParked')}
+        <Text variant="strong">
+          {wasParked
+            ? t('urge.waited', { time: durationText(until - began) })
+            : t('urge.neverParked')}
         </Text>
       )}
-      {wasParked && (
-        <>
-          <Fact label={t('urge.parked')} value={formats.time(urge.parkedAt, 'momentWithYear')} />
-          <Fact label={t('length.label')} value={durationText(toMillis(urge.endsAt) - parkedAt)} />
-          <Fact
-            label={t(hasTimeLeft(urge, now) ? 'urge.ends' : 'urge.ended')}
-            value={formats.time(urge.endsAt, 'momentWithYear')}
-          />
-        </>
+      {wasParked && <Fact label={t('urge.parked')} value={moment(began)} />}
+      {!isDecided(urge) && began < toMillis(urge.parkedAt) && (
+        <Fact label={t('urge.waitedAgain')} value={moment(urge.parkedAt)} />
       )}
-      {urge.decidedAt !== null && (
-        <Fact label={t('urge.decided')} value={formats.time(urge.decidedAt, 'momentWithYear')} />
+      {!isDecided(urge) && (
+        <Fact label={t('length.label')} value={durationText(urge.coolHours * millisecondsInHour)} />
+      )}
+      {/* A wait that a decision cut short has no end of its own. */}
+      {wasParked && !(isDecided(urge) && isStillAhead) && (
+        <Fact label={t(isStillAhead ? 'urge.ends' : 'urge.ended')} value={moment(urge.endsAt)} />
+      )}
+      {isDecided(urge) && (
+        <Fact label={t(`urge.decided.${urge.status}`)} value={moment(urge.decidedAt)} />
       )}
     </Card>
   );

@@ -1,15 +1,16 @@
 import type { Category } from '../../../shared/records';
-import { toIso } from '../../../shared/time';
+import { toIso, toMillis } from '../../../shared/time';
 import { ensure } from '../refusal';
 import { revise } from '../revisions';
 import { compareText, type Order } from '../history/sortedList';
-import { earlierRuns, type StreakStart } from './streaks';
+import { standingOf, streakAt, type StreakHistory, type StreakStart } from './streaks';
 
 /**
  * A category as the user knows it. Two devices can each create "Coffee" before they sync, so it
  * may stand for several records.
  */
-export interface CategoryGroup extends StreakStart, Pick<Category, 'id' | 'name' | 'emoji'> {
+export interface CategoryGroup
+  extends StreakStart, Pick<Category, 'id' | 'name' | 'emoji' | 'createdAt'> {
   memberIds: string[];
 }
 
@@ -17,12 +18,20 @@ export interface CategoryDetails {
   name: string;
   emoji: string;
   cleanSince: number;
+  bestStreakDays?: number;
 }
 
-/** Equal for names that differ only in case, spacing or Unicode form. */
+/** Equal for names that differ only in case, spacing, invisible marks or Unicode form. */
 function nameKey(name: string): string {
   // Going through upper case also folds ß and the final sigma.
-  return name.normalize('NFKC').toLowerCase().toUpperCase().normalize().replace(/\s+/g, ' ').trim();
+  return name
+    .replace(/[\u00ad\u200b\u2060]/g, '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .toUpperCase()
+    .normalize()
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 const byCreation: Order<Category> = (left, right) =>
@@ -30,9 +39,19 @@ const byCreation: Order<Category> = (left, right) =>
 
 export function groupCategories(categories: Iterable<Category>): CategoryGroup[] {
   const groups = new Map<string, CategoryGroup>();
-  for (const { id, name, emoji, cleanSince, bestStreakDays } of [...categories].sort(byCreation)) {
+  for (const { id, name, emoji, createdAt, cleanSince, bestStreakDays } of [...categories].sort(
+    byCreation
+  )) {
     const key = nameKey(name);
-    const group = groups.get(key) ?? { id, name, emoji, cleanSince, bestStreakDays, memberIds: [] };
+    const group = groups.get(key) ?? {
+      id,
+      name,
+      emoji,
+      createdAt,
+      cleanSince,
+      bestStreakDays,
+      memberIds: [],
+    };
     group.memberIds.push(id);
     if (cleanSince < group.cleanSince) group.cleanSince = cleanSince;
     group.bestStreakDays = Math.max(group.bestStreakDays, bestStreakDays);
@@ -50,32 +69,50 @@ export function findByName(
 }
 
 export function createCategory(id: string, details: CategoryDetails, now: number): Category {
+  ensure(details.cleanSince <= now, 'inFuture');
   return {
     id,
     ...details,
     cleanSince: toIso(details.cleanSince),
-    bestStreakDays: 0,
+    bestStreakDays: details.bestStreakDays ?? 0,
     createdAt: toIso(now),
     updatedAt: toIso(now),
     deleted: false,
   };
 }
 
-/** A corrected start must come before this, so that it never erases a later run. */
-export function firstPurchaseOf(
-  group: StreakStart,
-  purchaseTimes: readonly number[]
-): number | undefined {
-  return earlierRuns(group, purchaseTimes)[0]?.to;
+export function movesPastPurchase(
+  { start, purchaseTimes }: StreakHistory,
+  cleanSince: number
+): boolean {
+  const from = toMillis(start.cleanSince);
+  return purchaseTimes.some((time) => from <= time && time < cleanSince);
 }
 
-export function editCategory(
-  members: readonly Category[],
-  { cleanSince, ...changes }: Partial<CategoryDetails>,
-  firstPurchase: number | undefined,
+/** The start and best after an edit. A move past a purchase would lose runs, so their best is stored. */
+export function editedStart(
+  history: StreakHistory,
+  { cleanSince, bestStreakDays }: Partial<CategoryDetails>,
   now: number
-): Category[] {
-  ensure((cleanSince ?? -Infinity) < (firstPurchase ?? Infinity), 'startAfterPurchase');
-  const start = cleanSince === undefined ? {} : { cleanSince: toIso(cleanSince) };
-  return members.map((member) => revise(member, { ...changes, ...start }, now));
+): StreakStart {
+  const { start, purchaseTimes } = history;
+  const bestToKeep =
+    cleanSince !== undefined && movesPastPurchase(history, cleanSince)
+      ? streakAt(standingOf(start, purchaseTimes), now).bestDays
+      : start.bestStreakDays;
+  return {
+    cleanSince: cleanSince === undefined ? start.cleanSince : toIso(cleanSince),
+    bestStreakDays: bestStreakDays ?? bestToKeep,
+  };
+}
+
+/** `member` is one of the records that make up the category whose `history` this is. */
+export function editCategory(
+  member: Category,
+  changes: Partial<CategoryDetails>,
+  history: StreakHistory,
+  now: number
+): Category {
+  ensure((changes.cleanSince ?? now) <= now, 'inFuture');
+  return revise(member, { ...changes, ...editedStart(history, changes, now) }, now);
 }

@@ -79,12 +79,13 @@ test.each([
 });
 
 test.each([
-  [0, [], 1],
-  [7, [1, 3, 7], 14],
-  [364, [1, 3, 7, 14, 30, 60, 100, 180], 365],
-  [800, [1, 3, 7, 14, 30, 60, 100, 180, 365, 730], 1095],
-])('at %i days the milestones reached are %j and the next is %i', (days, reached, next) => {
-  expect(milestonesAt(days)).toEqual({ reached, next });
+  [0, 0, 1],
+  [7, 7, 14],
+  [364, 180, 365],
+  [365, 365, 730],
+  [800, 730, 1095],
+])('at %i days the latest milestone is %i and the next is %i', (days, latest, next) => {
+  expect(milestonesAt(days)).toEqual({ latest, next });
 });
 
 test.each([

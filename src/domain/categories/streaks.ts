@@ -11,6 +11,13 @@ const DAYS_IN_YEAR = 365;
 
 export type StreakStart = Pick<Category, 'cleanSince' | 'bestStreakDays'>;
 
+/** Everything that a streak is worked out from. */
+export interface StreakHistory {
+  start: StreakStart;
+  /** Oldest first. */
+  purchaseTimes: readonly number[];
+}
+
 export interface Span {
   days: number;
   /** Hours on top of the whole days. */
@@ -66,15 +73,16 @@ export function streakAt({ since, bestDays }: Standing, now: number): Streak {
 }
 
 export interface Milestones {
-  reached: number[];
+  /** 0 before the first. */
+  latest: number;
   next: number;
 }
 
 export function milestonesAt(days: number): Milestones {
-  const reached: number[] = [];
-  for (let index = 0; ; index += 1) {
-    const next = EARLY_MILESTONES[index] ?? (index - EARLY_MILESTONES.length + 1) * DAYS_IN_YEAR;
-    if (next > days) return { reached, next };
-    reached.push(next);
-  }
+  const years = Math.floor(days / DAYS_IN_YEAR);
+  const reached = EARLY_MILESTONES.filter((milestone) => milestone <= days);
+  return {
+    latest: years * DAYS_IN_YEAR || (reached.at(-1) ?? 0),
+    next: EARLY_MILESTONES[reached.length] ?? (years + 1) * DAYS_IN_YEAR,
+  };
 }

@@ -1,32 +1,31 @@
 import * as z from 'zod';
 
-import { urgeNameSchema } from '../../../shared/records/schemas';
-import { daysSchema } from '../categories/categoryForm';
+import { dayFieldSchemas, type DayFields } from '../days/dayFields';
+import type { PickedDay } from '../days/days';
 import type { Money } from '../money/amounts';
 import { priceFieldsSchema, priceSchema, type PriceFields } from '../money/priceSchema';
 import type { PriceFormat } from '../money/readings';
+import { typedUrgeName } from '../typedNames';
 
-export interface PurchaseFields {
+export interface PurchaseFields extends DayFields {
   /** True for one of the waiting urges, which has its own name and price. */
   wasParked: boolean;
   urgeId: string;
   name: string;
   price: PriceFields;
-  daysAgo: string;
 }
 
-export type PurchaseValues = { daysAgo: number } & (
-  { wasParked: true; urgeId: string } | { wasParked: false; name: string; price: Money }
-);
+export type PurchaseValues = PickedDay &
+  ({ wasParked: true; urgeId: string } | { wasParked: false; name: string; price: Money });
 
 export function purchaseFormSchema(format: PriceFormat): z.ZodType<PurchaseValues, PurchaseFields> {
-  const common = { urgeId: z.string(), daysAgo: daysSchema };
+  const common = { urgeId: z.string(), ...dayFieldSchemas };
   return z.discriminatedUnion('wasParked', [
     z.object({ ...common, wasParked: z.literal(true), name: z.string(), price: priceFieldsSchema }),
     z.object({
       ...common,
       wasParked: z.literal(false),
-      name: urgeNameSchema,
+      name: typedUrgeName,
       price: priceSchema(format),
     }),
   ]);

@@ -4,6 +4,8 @@ import type { Currency } from '../../../shared/currencies';
 import { isLink } from '../../../shared/links';
 import type { Urge } from '../../../shared/records';
 import { coolHoursSchema, noteSchema } from '../../../shared/records/schemas';
+import { dayFieldSchemas } from '../days/dayFields';
+import type { PickedDay } from '../days/days';
 import type { Formats } from '../formats';
 import { priceOf } from '../money/amounts';
 import { emptyPrice, filledPrice, priceFieldsSchema, priceSchema } from '../money/priceSchema';
@@ -23,10 +25,13 @@ export const urgeFieldsSchema = z.object({
   /** A starter category, which is made only when the urge is saved. */
   starter: z.object({ name: z.string(), emoji: z.string() }).nullable(),
   coolHours: z.number(),
+  /** Only a decided urge has these. */
+  day: z.string().optional(),
+  timeOfDay: z.string().optional(),
 });
 
 export type UrgeFields = z.output<typeof urgeFieldsSchema>;
-export type UrgeValues = UrgeDetails & Pick<UrgeFields, 'starter'>;
+export type UrgeValues = UrgeDetails & Pick<UrgeFields, 'starter'> & Partial<PickedDay>;
 /** The fields that describe the thing itself. */
 export type ItemFields = Pick<UrgeFields, 'name' | 'price' | 'link' | 'note'>;
 
@@ -47,6 +52,7 @@ export function urgeFormSchema(format: PriceFormat): z.ZodType<UrgeValues, UrgeF
       link: linkSchema,
       note: noteSchema.transform((note) => note || null),
       coolHours: coolHoursSchema,
+      timeOfDay: dayFieldSchemas.timeOfDay.optional(),
     })
     .transform(({ price, ...rest }) => ({
       ...rest,

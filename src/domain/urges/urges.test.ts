@@ -78,7 +78,7 @@ describe('a purchase made outside the app', () => {
 
   test('cannot be before the urge was parked, or in the future', () => {
     expect(() => markBought(urge, START - 2 * DAY, START)).toThrow('boughtBeforeParked');
-    expect(() => recordPurchase(urge, START + 1, START)).toThrow('boughtInFuture');
+    expect(() => recordPurchase(urge, START + 1, START)).toThrow('inFuture');
   });
 });
 

@@ -3,7 +3,6 @@ import {
   createCategory,
   editCategory,
   findByName,
-  firstPurchaseOf,
   type CategoryDetails,
   type CategoryGroup,
 } from '../../domain/categories/categories';
@@ -15,7 +14,6 @@ import { ensureRoom, type ActionContext } from './actionContext';
 import { announceUndoable, entryOf, type Change } from './undoable';
 
 export interface CategoryActions {
-  canAdd(): boolean;
   add(details: Omit<CategoryDetails, 'cleanSince'> & Partial<CategoryDetails>): Promise<Category>;
   edit(id: string, changes: Partial<CategoryDetails>): Promise<void>;
   /** Its urges are left as they are, and show as uncategorised. */
@@ -54,7 +52,7 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
         return changes.map(entryOf);
       });
       const { name } = group;
-      announceUndoable(context, { kind, name: groupOf()?.name ?? name }, changes, {
+      announceUndoable(context, { kind, id, name: groupOf()?.name ?? name }, changes, {
         kind: 'putBack',
         id,
         name,
@@ -63,7 +61,6 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
   }
 
   return {
-    canAdd,
     add: (details) =>
       act(async (now) => {
         ensureNameIsFree(details.name);
@@ -72,8 +69,8 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
         const category = createCategory(newId(), { cleanSince: now, ...details }, now);
         const change: Change = { kind: 'category', before: undefined, after: category };
         await records.apply(() => [entryOf(change)]);
-        const { id, name, cleanSince, createdAt } = category;
-        const startsNow = cleanSince === createdAt;
+        const { id, name } = category;
+        const startsNow = details.cleanSince === undefined;
         announceUndoable(context, { kind: 'categoryAdded', id, name, startsNow }, [change], {
           kind: 'removed',
           id,
@@ -88,8 +85,7 @@ export function createCategoryActions(context: ActionContext): CategoryActions {
           recordsStore.getState().urgeIndex,
           group.memberIds
         );
-        return (member) =>
-          editCategory([member], changes, firstPurchaseOf(group, purchaseTimes), now)[0] ?? member;
+        return (member) => editCategory(member, changes, { start: group, purchaseTimes }, now);
       }),
     remove: (id) =>
       changeMembers(id, 'deleted', (_group, now) => (member) => tombstoneOf(member, now)),

@@ -1,7 +1,8 @@
 import type { Category, Tombstone, Urge } from '../../../shared/records';
 import { ensure } from '../../domain/refusal';
-import { isSameContent, revertTo, revise, tombstoneOf } from '../../domain/revisions';
-import { liveCategory, liveUrge, type Entry } from '../../services/storage/entries';
+import { isSameContent, revertTo, tombstoneOf } from '../../domain/revisions';
+import { idOf, liveCategory, liveUrge, type Entry } from '../../services/storage/entries';
+import { bringBack, type Content } from '../../services/sync/bringBack';
 import type { Outcome } from '../feedback/outcome';
 import type { ActionContext } from './actionContext';
 
@@ -29,11 +30,18 @@ export function stillHold(context: ActionContext, changes: readonly Change[]): b
   });
 }
 
-function reverse(context: ActionContext, { kind, before, after }: Change, now: number): Entry {
-  const current = liveRecord(context, after.id);
-  if (!before) return entryOf({ kind, after: tombstoneOf(current ?? after, now) });
-  if (current) return entryOf({ kind, after: revertTo(before, current, now) });
-  return entryOf({ kind, after: revise({ ...before, updatedAt: after.updatedAt }, {}, now) });
+/** What to write to take the changes back. Deleted records come first, perhaps under new ids. */
+function reverse(context: ActionContext, changes: readonly Change[], now: number): Entry[] {
+  const deleted: Content[] = [];
+  const entries: Entry[] = [];
+  for (const { kind, before, after } of changes) {
+    const current = liveRecord(context, after.id);
+    if (current) {
+      const reverted = before ? revertTo(before, current, now) : tombstoneOf(current, now);
+      entries.push(entryOf({ kind, after: reverted }));
+    } else if (before) deleted.push({ kind, record: before } as Content);
+  }
+  return [...bringBack(context.records, deleted, now), ...entries];
 }
 
 /** Tells the user of an action whose Undo puts its records back as they were. */
@@ -49,11 +57,12 @@ export function announceUndoable(
     stillHolds: () => stillHold(context, changes),
     undo: () =>
       act(async (now) => {
-        await records.apply(() => {
+        const [first] = await records.apply(() => {
           ensure(stillHold(context, changes), 'changed');
-          return changes.map((change) => reverse(context, change, now));
+          return reverse(context, changes, now);
         });
-        lastAction.announce({ outcome: undone, stillHolds: () => true });
+        const moved = first && 'id' in undone && { id: idOf(first) };
+        lastAction.announce({ outcome: { ...undone, ...moved }, stillHolds: () => true });
       }),
   });
 }

@@ -5,6 +5,7 @@ import {
   undo,
   type OutsidePurchase,
 } from '../../domain/urges/purchases';
+import { correct, type Correction } from '../../domain/urges/corrections';
 import { levelReachedBy } from '../../domain/progress/levels';
 import { ensure } from '../../domain/refusal';
 import { tombstoneOf } from '../../domain/revisions';
@@ -12,11 +13,11 @@ import { settingsInEffect } from '../../domain/tiers';
 import {
   decide,
   edit,
+  isDecided,
   park,
   waitAgain,
   type Decision,
   type NewUrge,
-  type UrgeDetails,
 } from '../../domain/urges/urges';
 import { liveUrge } from '../../services/storage/entries';
 import type { Outcome } from '../feedback/outcome';
@@ -26,14 +27,19 @@ import { announceUndoable, entryOf, stillHold, type Change } from './undoable';
 /** Each takes the urge as the screen showed it, and is refused if it has moved on since. */
 export interface UrgeActions {
   park(urge: Omit<NewUrge, 'id'>): Promise<Urge>;
-  edit(shown: Urge, changes: Partial<UrgeDetails>): Promise<Urge>;
+  /** Only a decided urge has a day or a decision to correct. */
+  edit(shown: Urge, changes: Correction): Promise<Urge>;
   decide(shown: Urge, decision: Decision): Promise<Urge>;
   waitAgain(shown: Urge): Promise<Urge>;
   undo(shown: Urge): Promise<Urge | Tombstone>;
   remove(shown: Urge): Promise<Tombstone>;
   recordPurchase(purchase: Omit<OutsidePurchase, 'id'>, boughtAt: number): Promise<Urge>;
+  /** For a waiting urge this is its decision, and for a kept one a correction. */
   markBought(shown: Urge, boughtAt: number): Promise<Urge>;
 }
+
+const isSameDecision = (left: Urge, right: Urge): boolean =>
+  left.decidedAt === right.decidedAt && (!isDecided(left) || left.status === right.status);
 
 type Saved<After> = Change<Urge> & { after: After };
 /** Tells the user what was saved. */
@@ -61,7 +67,7 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
   ): Promise<After> {
     return save((now) => {
       const before = liveUrge(records.get(shown.id));
-      ensure(before !== undefined && before.decidedAt === shown.decidedAt, 'changed');
+      ensure(before !== undefined && isSameDecision(before, shown), 'changed');
       return { kind: 'urge', before, after: rule(before, now) };
     }, announce);
   }
@@ -88,24 +94,46 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
       tell({ kind, id: shown.id, name: shown.name }, saved);
     });
 
-  const tellDecided: Announce<Urge> = (saved) => {
-    const urge = saved.after;
-    const { xp } = recordsStore.getState().totals;
-    const outcome: Outcome =
-      urge.status === 'kept'
-        ? { kind: 'kept', urge, levelReached: levelReachedBy(urge, xp) }
-        : { kind: 'bought', urge };
-    tell(outcome, saved, () => undoDecision(urge));
-  };
+  function decisionOutcome(urge: Urge): Outcome {
+    if (urge.status !== 'kept') return { kind: 'bought', urge };
+    return {
+      kind: 'kept',
+      urge,
+      levelReached: levelReachedBy(urge, recordsStore.getState().totals.xp),
+    };
+  }
 
-  const tellEdited: Announce<Urge> = (saved) =>
-    tellUndoable({ kind: 'edited', name: saved.after.name }, saved, saved.before ?? saved.after);
+  const tellDecided: Announce<Urge> = (saved) =>
+    tell(decisionOutcome(saved.after), saved, () => undoDecision(saved.after));
+
+  const tellEdited: Announce<Urge> = (saved) => {
+    const { before = saved.after, after } = saved;
+    const outcome: Outcome =
+      isDecided(after) && after.status !== before.status
+        ? decisionOutcome(after)
+        : { kind: 'edited', id: after.id, name: after.name };
+    tellUndoable(outcome, saved, before);
+  };
 
   const ensureLength = (hours: number): void =>
     ensure(pro.allows({ to: 'coolFor', hours }), 'needsPro');
 
   const defaultCoolHours = (): number =>
     settingsInEffect(recordsStore.getState().settings, pro.store.getState().isPro).defaultCoolHours;
+
+  const editUrge: UrgeActions['edit'] = (shown, changes) =>
+    change(
+      shown,
+      (current, now) => {
+        if (isDecided(current)) return correct(current, changes, now);
+        const { status: _status, decidedAt: _decidedAt, ...details } = changes;
+        const edited = edit(current, details, now);
+        // A running urge keeps its length after a refund.
+        if (edited.coolHours !== current.coolHours) ensureLength(edited.coolHours);
+        return edited;
+      },
+      tellEdited
+    );
 
   return {
     park: (urge) =>
@@ -117,17 +145,7 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
         },
         (saved) => tell({ kind: 'parked', urge: saved.after }, saved)
       ),
-    edit: (shown, changes) =>
-      change(
-        shown,
-        (current, now) => {
-          const edited = edit(current, changes, now);
-          // A running urge keeps its length after a refund.
-          if (edited.coolHours !== current.coolHours) ensureLength(edited.coolHours);
-          return edited;
-        },
-        tellEdited
-      ),
+    edit: editUrge,
     decide: (shown, decision) =>
       change(shown, (current, now) => decide(current, decision, now), tellDecided),
     waitAgain: (shown) =>
@@ -144,11 +162,13 @@ export function createUrgeActions(context: ActionContext): UrgeActions {
     undo: undoDecision,
     remove: (shown) =>
       change(shown, tombstoneOf, (saved) =>
-        tellUndoable({ kind: 'deleted', name: shown.name }, saved, shown)
+        tellUndoable({ kind: 'deleted', id: shown.id, name: shown.name }, saved, shown)
       ),
     recordPurchase: (purchase, boughtAt) =>
       create((id, now) => recordPurchase({ ...purchase, id }, boughtAt, now), tellDecided),
     markBought: (shown, boughtAt) =>
-      change(shown, (current, now) => markBought(current, boughtAt, now), tellDecided),
+      shown.status === 'kept'
+        ? editUrge(shown, { status: 'bought', decidedAt: boughtAt })
+        : change(shown, (current, now) => markBought(current, boughtAt, now), tellDecided),
   };
 }

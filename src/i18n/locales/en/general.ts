@@ -48,9 +48,8 @@ export const general = {
     recordLimit:
       'The app holds up to 50,000 urges and categories. Delete some old ones in History to add more.',
     duplicateName: 'You already have a category with this name.',
-    startAfterPurchase: 'The start must be before the first purchase in this category.',
     boughtBeforeParked: 'That is before you parked it. Choose the day you parked it, or later.',
-    boughtInFuture: 'Choose today or an earlier day.',
+    inFuture: 'That is still to come. Choose now or earlier.',
     unexpected: 'That did not go through. Please try again.',
   },
 } as const;

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { FormTextField } from '../forms/FormTextField';
+import { Button } from '../ui/Button';
+
+/** Out of the way until it is asked for, since a day is nearly always enough. */
+export function TimeOfDayField(): ReactElement {
+  const [isShown, setIsShown] = useState(false);
+  return isShown ? (
+    <FormTextField
+      name="timeOfDay"
+      label={t('day.time')}
+      optional
+      autoFocus
+      autoCorrect={false}
+      autoCapitalize="none"
+      keyboardType="numbers-and-punctuation"
+      placeholder={t('day.timePlaceholder')}
+      explain={() => t('day.notATime')}
+    />
+  ) : (
+    <Button
+      kind="link"
+      className="-ml-sm self-start"
+      label={t('day.addTime')}
+      onPress={() => setIsShown(true)}
+    />
+  );
+}
