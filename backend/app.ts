@@ -8,6 +8,7 @@ import { createGrants } from './auth/grants';
 import { createOAuth } from './auth/oauth';
 import type { Clock } from './clock';
 import type { Database } from './db/tables';
+import { createHealthCheck } from './health';
 import { apiRoutes } from './routes/api';
 import { sendFailure, sendNotFound } from './routes/failures';
 import { hostedRoutes } from './routes/hosted';
@@ -31,6 +32,10 @@ export interface AppParts {
   log?: { write(line: string): void };
 }
 
+export function servicesOf(app: FastifyInstance): Services {
+  return app.getDecorator('services');
+}
+
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const { db, settings, clock = Date.now, webDir, limits, log = process.stderr } = parts;
   const app = Fastify({
@@ -51,7 +56,10 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     attempts: createAttempts(db, clock),
     oauth: createOAuth(grants, () => redirectUris(app, settings)),
     backups: createBackups(db, clock, limits),
+    health: createHealthCheck(db, clock),
   };
+  app.decorate('services', services);
+  app.addHook('onError', async (_request, _reply, fault) => services.health.noteFault(fault));
 
   app.setErrorHandler(sendFailure);
   await app.register(apiRoutes, services);

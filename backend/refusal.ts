@@ -1,10 +1,14 @@
 import type * as z from 'zod';
 
+import type { IsoTime } from '../shared/records';
+
 /** A request that the server declines, with a message that is safe to send back. */
 export class Refusal extends Error {
   constructor(
     readonly statusCode: number,
-    message: string
+    message: string,
+    /** Further fields for the answer. */
+    readonly details: object = {}
   ) {
     super(message);
   }
@@ -12,6 +16,14 @@ export class Refusal extends Error {
 
 export function signInRequired(): Refusal {
   return new Refusal(401, 'Sign in again: the token is missing, expired or revoked.');
+}
+
+export function accountDeleted(wipedAt: IsoTime | null): Refusal {
+  return new Refusal(401, 'This account has been deleted.', { accountDeleted: { wipedAt } });
+}
+
+export function stalePush(): Refusal {
+  return new Refusal(409, 'The backup has changed after `since`. Pull, then push again.');
 }
 
 export function describeIssues(error: z.ZodError): string {

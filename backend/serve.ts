@@ -1,14 +1,13 @@
+import { Mutex } from 'async-mutex';
 import closeWithGrace from 'close-with-grace';
-import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
 
 import { ownOrigins } from './addresses';
-import { buildApp } from './app';
-import { createAttempts } from './auth/attempts';
-import { createGrants } from './auth/grants';
+import { buildApp, servicesOf } from './app';
+import { endSignInsOnce } from './auth/restores';
 import { openDatabase } from './db/open';
-import type { Database } from './db/tables';
 import { readSettings, type Environment, type ServerSettings } from './settings';
+import { checkForRestore, runUpkeep, UPKEEP_INTERVAL } from './upkeep';
 
 /** How long a shutdown waits for requests in progress. */
 const TIME_TO_FINISH_MS = 3_000;
@@ -21,9 +20,21 @@ export interface ServeOptions {
   defaultDataDir: string;
 }
 
-async function dropExpired(db: Database): Promise<void> {
-  await createGrants(db, Date.now).dropExpired();
-  await createAttempts(db, Date.now).dropExpired();
+/** Runs the upkeep now, at intervals, and once more before the database closes. */
+function keepUp(app: FastifyInstance): void {
+  const services = servicesOf(app);
+  const turns = new Mutex();
+  const run = (): Promise<void> =>
+    turns
+      .runExclusive(() => runUpkeep(services))
+      .catch(({ code, stack }: NodeJS.ErrnoException) => app.log.error({ code, stack }));
+  const timer = setInterval(() => turns.isLocked() || run(), UPKEEP_INTERVAL);
+  app.addHook('onListen', run);
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await run();
+    await services.db.destroy();
+  });
 }
 
 async function listen(app: FastifyInstance, { host, port }: ServerSettings): Promise<void> {
@@ -58,19 +69,13 @@ function closeOnSignals(app: FastifyInstance): void {
 export async function serve(options: ServeOptions): Promise<{ url: string }> {
   const settings = readSettings(options.env, options.defaultDataDir);
   const db = await openDatabase(settings);
-  if (settings.restoreId && (await createGrants(db, Date.now).revokeAllOnce(settings.restoreId))) {
+  if (settings.restoreId && (await endSignInsOnce(db, settings.restoreId))) {
     console.log('RESTORE_ID is new, so every sign-in has been ended.');
   }
-  await dropExpired(db);
+  await checkForRestore(db);
 
   const app = await buildApp({ db, settings, webDir: options.webDir });
-  const sweeper = setInterval(() => {
-    dropExpired(db).catch(({ stack }: Error) => app.log.error({ stack }));
-  }, millisecondsInHour);
-  app.addHook('onClose', async () => {
-    clearInterval(sweeper);
-    await db.destroy();
-  });
+  keepUp(app);
   await listen(app, settings);
   closeOnSignals(app);
 

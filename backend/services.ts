@@ -4,10 +4,11 @@ import type { Grants } from './auth/grants';
 import type { OAuth } from './auth/oauth';
 import type { Clock } from './clock';
 import type { Database } from './db/tables';
+import type { HealthCheck } from './health';
 import type { ServerSettings } from './settings';
 import type { Backups } from './sync/backups';
 
-/** What the routes are given. None of it holds state outside the database. */
+/** What the routes are given. Whatever other processes must know is in the database. */
 export interface Services {
   db: Database;
   settings: ServerSettings;
@@ -17,4 +18,5 @@ export interface Services {
   grants: Grants;
   oauth: OAuth;
   backups: Backups;
+  health: HealthCheck;
 }

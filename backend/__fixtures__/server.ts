@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
-import { buildApp, type AppParts } from '../app';
+import { buildApp, servicesOf, type AppParts } from '../app';
 import type { Account } from '../auth/accounts';
 import type { Database } from '../db/tables';
+import type { Services } from '../services';
 import { readSettings, type Environment } from '../settings';
-import { createBackups, type Backups } from '../sync/backups';
+import type { Backups } from '../sync/backups';
 import { addAccount, addDevice, type TestAccount } from './accounts';
 import { createTestDatabase } from './database';
 
@@ -18,6 +19,7 @@ export interface TestServer {
   db: Database;
   /** The same storage as behind `app`, without HTTP. */
   backups: Backups;
+  services: Services;
   logLines: string[];
   addAccount(): Promise<TestAccount>;
   addDevice(account: Account): Promise<TestAccount>;
@@ -34,7 +36,8 @@ export async function createTestServer(options: TestServerOptions = {}): Promise
   return {
     app,
     db,
-    backups: createBackups(db, clock, limits),
+    backups: servicesOf(app).backups,
+    services: servicesOf(app),
     logLines,
     addAccount: () => addAccount(db, clock),
     addDevice: (account) => addDevice(db, clock, account),

@@ -4,6 +4,9 @@ import { hash, verify } from '@node-rs/argon2';
 import type { UpdateObject } from 'kysely';
 
 import type { Database, Tables } from '../db/tables';
+import { finishDeletion, startDeletion } from './deletion';
+import { emailKey } from './fields';
+import { endSignInsIfRestored } from './restores';
 import { digestRecoveryCode, newRecoveryCode } from './secrets';
 
 /** An account as it was when its owner proved who they are. */
@@ -29,7 +32,7 @@ export interface Accounts {
   changePassword(account: Account, password: string): Promise<Account | null>;
   replaceRecoveryCode(account: Account): Promise<AccountWithCode | null>;
   endSignIns(account: Account): Promise<Account | null>;
-  /** Takes the account's records and grants with it. */
+  /** Leaves only what tells its devices so. */
   remove(accountId: string): Promise<void>;
 }
 
@@ -38,6 +41,7 @@ const ARGON2_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 const ACCOUNT_COLUMNS = ['id', 'email', 'generation'] as const;
 
+type AccountRow = Account & { password_hash: string };
 type Update = UpdateObject<Tables, 'accounts'>;
 
 export function createAccounts(db: Database): Accounts {
@@ -53,7 +57,17 @@ export function createAccounts(db: Database): Accounts {
       .where((eb) => eb.and(proof))
       .returning(ACCOUNT_COLUMNS)
       .executeTakeFirst();
+    if (account && 'generation' in values) await endSignInsIfRestored(db);
     return account ?? null;
+  }
+
+  function findByEmail(email: string): Promise<AccountRow | undefined> {
+    return db
+      .selectFrom('accounts')
+      .select([...ACCOUNT_COLUMNS, 'password_hash'])
+      .where((eb) => eb.or({ email, email_key: emailKey(email) }))
+      .orderBy((eb) => eb('email', '=', email), 'desc')
+      .executeTakeFirst();
   }
 
   async function withNewCode(
@@ -70,19 +84,21 @@ export function createAccounts(db: Database): Accounts {
       return withNewCode((recovery_hash) =>
         db
           .insertInto('accounts')
-          .values({ id: randomUUID(), email, password_hash, recovery_hash })
-          .onConflict((conflict) => conflict.column('email').doNothing())
+          .values({
+            id: randomUUID(),
+            email,
+            email_key: emailKey(email),
+            password_hash,
+            recovery_hash,
+          })
+          .onConflict((conflict) => conflict.doNothing())
           .returning(ACCOUNT_COLUMNS)
           .executeTakeFirst()
       );
     },
 
     async verify(email, password) {
-      const row = await db
-        .selectFrom('accounts')
-        .select([...ACCOUNT_COLUMNS, 'password_hash'])
-        .where('email', '=', email)
-        .executeTakeFirst();
+      const row = await findByEmail(email);
       if (!row) {
         // The same work as for a wrong password, so that the answer takes as long.
         await hash(password, ARGON2_COST);
@@ -93,7 +109,8 @@ export function createAccounts(db: Database): Accounts {
     },
 
     async recover(email, code, password) {
-      const proof = { email, recovery_hash: digestRecoveryCode(code) };
+      const id = (await findByEmail(email))?.id ?? '';
+      const proof = { id, recovery_hash: digestRecoveryCode(code) };
       const password_hash = await hash(password, ARGON2_COST);
       return withNewCode((recovery_hash) =>
         update(proof, { ...nextGeneration, password_hash, recovery_hash })
@@ -111,7 +128,9 @@ export function createAccounts(db: Database): Accounts {
     endSignIns: (account) => update(account, nextGeneration),
 
     async remove(accountId) {
-      await db.deleteFrom('accounts').where('id', '=', accountId).execute();
+      await startDeletion(db, accountId);
+      await endSignInsIfRestored(db);
+      await finishDeletion(db, accountId);
     },
   };
 }

@@ -3,6 +3,7 @@ import ipaddr from 'ipaddr.js';
 
 import type { Clock } from '../clock';
 import type { Database } from '../db/tables';
+import { emailKey } from './fields';
 import { digest } from './secrets';
 
 export const ATTEMPT_WINDOW = 15 * millisecondsInMinute;
@@ -50,11 +51,12 @@ interface Counter {
 
 function countersOf({ secret, email, ip }: Attempt): Record<keyof typeof ATTEMPT_LIMITS, Counter> {
   const network = networkOf(ip);
-  const email_hash = digest(email);
+  const key = emailKey(email);
+  const email_hash = digest(key);
   return {
     perNetwork: { hash: digest(`network ${network}`), email_hash: null },
-    perEmailAndNetwork: { hash: digest(`${secret} ${email} ${network}`), email_hash },
-    perEmail: { hash: digest(`${secret} ${email}`), email_hash },
+    perEmailAndNetwork: { hash: digest(`${secret} ${key} ${network}`), email_hash },
+    perEmail: { hash: digest(`${secret} ${key}`), email_hash },
   };
 }
 
@@ -106,7 +108,10 @@ export function createAttempts(db: Database, clock: Clock): Attempts {
     },
 
     async forget(email) {
-      await db.deleteFrom('attempts').where('email_hash', '=', digest(email)).execute();
+      await db
+        .deleteFrom('attempts')
+        .where('email_hash', '=', digest(emailKey(email)))
+        .execute();
     },
 
     async dropExpired() {

@@ -22,6 +22,14 @@ function normalizeEmail(typed: string): string {
   );
 }
 
+/**
+ * What makes two emails one account. Lower case is not enough: it leaves `İ` a dot of its own, and
+ * turns the capitals of `ı`, `ß` and `ς` into other letters.
+ */
+export function emailKey(email: string): string {
+  return email.toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
+}
+
 function requiredText(error: string, normalize: (typed: string) => string): z.ZodString {
   return z.string({ error }).overwrite(normalize).min(1, { error, abort: true });
 }

@@ -2,7 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { newCredentials, suiteServer, syncStatus } from '../__fixtures__/suite';
 import { Flow, PHONE_REDIRECT, send, signInThroughPage, Visitor } from '../__fixtures__/visitor';
-import { createGrants, LIFETIMES } from './grants';
+import { runUpkeep } from '../upkeep';
+import { LIFETIMES } from './grants';
 
 const EXPO_REDIRECT = 'exp://127.0.0.1:8081/--/auth/callback';
 
@@ -101,6 +102,15 @@ describe('a code', () => {
     ]);
   });
 
+  test('that comes again takes its token with it, and no other', async () => {
+    const [form, otherForm] = [await newTokenForm(), await newTokenForm()];
+    const [first, other] = [await exchange(form), await exchange(otherForm)];
+    expect(await syncStatus(server, first.access_token)).toBe(200);
+    expect(await exchange(form)).toMatchObject({ status: 400, error: 'invalid_grant' });
+    expect(await syncStatus(server, first.access_token)).toBe(401);
+    expect(await syncStatus(server, other.access_token)).toBe(200);
+  });
+
   test('expires', async () => {
     const form = await newTokenForm();
     server.time.now += LIFETIMES.code;
@@ -133,27 +143,23 @@ describe('a token', () => {
     const idle = await server.addDevice(used);
     server.time.now += 300 * millisecondsInDay;
     expect(await syncStatus(server, used.token)).toBe(200);
+    await runUpkeep(server.services);
     server.time.now += 300 * millisecondsInDay;
     expect(await syncStatus(server, idle.token)).toBe(401);
 
-    await createGrants(server.db, () => server.time.now).dropExpired();
+    await runUpkeep(server.services);
     expect(await syncStatus(server, used.token)).toBe(200);
     expect(await server.db.selectFrom('grants').select('hash').execute()).toHaveLength(1);
   });
 
-  test.each(['form', 'header'])('is revoked alone, named in the %s', async (place) => {
+  test.each(['form', 'Bearer', 'bearer'])('is revoked alone, named in: %s', async (place) => {
     const leaving = await server.addAccount();
     const staying = await server.addDevice(leaving);
+    const headers = { authorization: `${place} ${leaving.token}` };
     const revoke = async () =>
       place === 'form'
         ? (await send(server.app, '/auth/revoke', { token: leaving.token })).status
-        : (
-            await server.app.inject({
-              method: 'POST',
-              url: '/auth/revoke',
-              headers: leaving.headers,
-            })
-          ).statusCode;
+        : (await server.app.inject({ method: 'POST', url: '/auth/revoke', headers })).statusCode;
     expect([await revoke(), await revoke()]).toEqual([200, 200]);
     expect(await syncStatus(server, leaving.token)).toBe(401);
     expect(await syncStatus(server, staying.token)).toBe(200);

@@ -4,9 +4,8 @@ import * as z from 'zod';
 
 import { CLIENT_ID } from '../../shared/api/oauth';
 import type { TokenAnswer } from '../../shared/api/wire';
-import { signInRequired } from '../refusal';
 import type { Account } from './accounts';
-import type { Grant, Grants } from './grants';
+import type { Grants } from './grants';
 
 const authorizationSchema = z.object({
   client_id: z.literal(CLIENT_ID),
@@ -33,52 +32,60 @@ export interface OAuth {
   /** Checked before any form is shown; the library would check only after the password. */
   authorizationSchema: z.ZodType<Authorization>;
   /** Gives the address that takes a new code back to the app. */
-  authorize(authorization: Authorization, account: Account): Promise<string>;
+  authorize(authorization: Authorization, account: Account, device: string | null): Promise<string>;
   exchange(request: TokenRequest): Promise<TokenAnswer>;
-  authenticate(authorizationHeader: string | undefined): Promise<Grant>;
+}
+
+/** The library types a user as any object; it only hands back what is given to it here. */
+interface User {
+  account: Account;
+  device?: string | null;
 }
 
 // Grants expire by the server's clock, so the library's own check is given nothing to do.
 const NEVER = new Date(maxTime);
 
-function createModel(
-  grants: Grants,
-  redirectUris: () => string[]
-): OAuth2Server.AuthorizationCodeModel {
+/** Tokens are checked by `Grants`, which has more to say of them than yes or no. */
+type Model = Omit<OAuth2Server.AuthorizationCodeModel, 'getAccessToken'>;
+
+function createModel(grants: Grants, redirectUris: () => string[]): Model {
   const client = { id: CLIENT_ID, grants: ['authorization_code'] };
-  // The library types a user as any object; it only hands back what is given to it here.
   return {
     getClient: async (id) => id === CLIENT_ID && { ...client, redirectUris: redirectUris() },
 
     async saveAuthorizationCode(code, _client, user) {
-      const authorizationCode = await grants.issue('code', user as Account, code);
+      const { account, device } = user as User;
+      const authorizationCode = await grants.issue('code', account, { ...code, device });
       return { ...code, authorizationCode, client, user };
     },
 
     async getAuthorizationCode(authorizationCode) {
       const grant = await grants.find('code', authorizationCode);
-      if (!grant?.redirectUri) return null;
-      const { account: user, redirectUri, codeChallenge } = grant;
+      if (!grant?.redirectUri) {
+        await grants.revokeCode(authorizationCode);
+        return null;
+      }
+      const { account, redirectUri, codeChallenge } = grant;
+      const user: User = { account };
       return { authorizationCode, expiresAt: NEVER, redirectUri, codeChallenge, client, user };
     },
 
-    revokeAuthorizationCode: (code) => grants.revoke('code', code.authorizationCode),
-
-    async saveToken(_token, _client, user) {
-      return { accessToken: await grants.issue('token', user as Account), client, user };
+    async revokeAuthorizationCode({ authorizationCode }) {
+      const isFirstUse = await grants.useCode(authorizationCode);
+      if (!isFirstUse) await grants.revokeCode(authorizationCode);
+      return isFirstUse;
     },
 
-    async getAccessToken(accessToken) {
-      const grant = await grants.find('token', accessToken);
-      return grant && { accessToken, accessTokenExpiresAt: NEVER, client, user: grant };
+    async saveToken({ authorizationCode }, _client, user) {
+      return { accessToken: await grants.tokenForUsedCode(authorizationCode), client, user };
     },
   };
 }
 
 export function createOAuth(grants: Grants, redirectUris: () => string[]): OAuth {
-  const { Request, Response, OAuthError } = OAuth2Server;
+  const { Request, Response } = OAuth2Server;
   const server = new OAuth2Server({
-    model: createModel(grants, redirectUris),
+    model: createModel(grants, redirectUris) as OAuth2Server.AuthorizationCodeModel,
     requirePKCE: true,
     // PKCE already ties the answer to the request.
     allowEmptyState: true,
@@ -91,29 +98,19 @@ export function createOAuth(grants: Grants, redirectUris: () => string[]): OAuth
       { path: ['redirect_uri'], error: 'is not an address that this server returns to' }
     ),
 
-    async authorize(authorization, account) {
+    async authorize(authorization, account, device) {
       const request = new Request({ method: 'GET', headers: {}, query: authorization });
       const response = new Response();
-      await server.authorize(request, response, { authenticateHandler: { handle: () => account } });
+      const user: User = { account, device };
+      await server.authorize(request, response, { authenticateHandler: { handle: () => user } });
       return response.get('location');
     },
 
     async exchange({ headers, body }) {
       const request = new Request({ method: 'POST', headers, query: {}, body });
       const { accessToken, user } = await server.token(request, new Response());
-      const { id, email } = user as Account;
+      const { id, email } = (user as User).account;
       return { access_token: accessToken, token_type: 'Bearer', user_id: id, email };
-    },
-
-    async authenticate(authorization) {
-      const request = new Request({ method: 'GET', headers: { authorization }, query: {} });
-      try {
-        const { user } = await server.authenticate(request, new Response());
-        return user as Grant;
-      } catch (error) {
-        // A database failure must not look like a sign-out.
-        throw error instanceof OAuthError && error.code < 500 ? signInRequired() : error;
-      }
     },
   };
 }

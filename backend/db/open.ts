@@ -9,26 +9,29 @@ import type { Database } from './tables';
 
 export const SQLITE_FILE = 'server.sqlite';
 
-type Location = Pick<ServerSettings, 'databaseUrl' | 'dataDir'>;
+export type Location = Pick<ServerSettings, 'databaseUrl' | 'dataDir'>;
 
-function connect({ databaseUrl, dataDir }: Location): Database {
-  if (databaseUrl) return connectPostgres(databaseUrl);
+export function describeLocation({ databaseUrl, dataDir }: Location): string {
+  return databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
+}
+
+function connect({ databaseUrl, dataDir }: Location, options?: { forLongWork: boolean }): Database {
+  if (databaseUrl) return connectPostgres(databaseUrl, options);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return connectSqlite(path.join(dataDir, SQLITE_FILE));
 }
 
-/** Connects and migrates, or throws an error that says which setting to look at. */
+/** Migrates and connects, or throws an error that says which setting to look at. */
 export async function openDatabase(location: Location): Promise<Database> {
-  let db: Database | undefined;
   try {
-    db = connect(location);
-    await migrate(db);
-    return db;
+    const migrating = connect(location, { forLongWork: true });
+    await migrate(migrating).finally(() => migrating.destroy());
+    return connect(location);
   } catch (cause) {
-    await db?.destroy();
-    const place = location.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${location.dataDir})`;
     // A host with several addresses refuses with a code and no message.
     const { message, code } = cause as NodeJS.ErrnoException;
-    throw new Error(`Cannot open the database ${place}: ${message || code}`, { cause });
+    throw new Error(`Cannot open the database ${describeLocation(location)}: ${message || code}`, {
+      cause,
+    });
   }
 }

@@ -9,7 +9,7 @@ import { MAX_PUSH_BYTES } from '../../shared/limits';
 import { timeSchema } from '../../shared/records/schemas';
 import { toIso } from '../../shared/time';
 import { changesEnvelopeSchema, type Health } from '../../shared/api/wire';
-import type { Grant } from '../auth/grants';
+import type { Caller } from '../auth/grants';
 import { parseOrRefuse } from '../refusal';
 import type { Services } from '../services';
 import { logFault } from './failures';
@@ -17,49 +17,61 @@ import { logFault } from './failures';
 /** For each account, in each process. A full backup or restore takes about 50 calls. */
 export const CALLS_PER_MINUTE = 1_200;
 
-const pullQuerySchema = z.object({ since: timeSchema.optional() });
+const pullQuerySchema = z.object({
+  since: timeSchema.optional(),
+  checkpoint: z.string().optional(),
+});
 // Strict, because a misspelt `before` would wipe everything.
 const wipeQuerySchema = z.strictObject({ before: timeSchema.optional() });
 const tokenBodySchema = z.record(z.string(), z.string());
 const revokeBodySchema = z.object({ token: z.string() });
 
-function grantOf(request: FastifyRequest): Grant {
-  return request.getDecorator<Grant>('grant');
+function callerOf(request: FastifyRequest): Caller {
+  return request.getDecorator<Caller>('caller');
+}
+
+function bearerOf({ headers }: FastifyRequest): string | undefined {
+  return /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 }
 
 async function accountRoutes(app: FastifyInstance, services: Services): Promise<void> {
-  const { accounts, attempts, backups, oauth } = services;
+  const { accounts, attempts, backups, grants } = services;
 
-  app.decorateRequest('grant');
+  app.decorateRequest('caller');
   // Before the body is read, so that only an account can make the server hold a large one.
   app.addHook('onRequest', async (request) => {
-    request.setDecorator('grant', await oauth.authenticate(request.headers.authorization));
+    request.setDecorator('caller', await grants.authenticate(bearerOf(request) ?? ''));
   });
   await app.register(rateLimit, {
     max: CALLS_PER_MINUTE,
     timeWindow: millisecondsInMinute,
-    keyGenerator: (request) => grantOf(request).account.id,
+    keyGenerator: (request) => callerOf(request).account.id,
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   app.get('/sync', (request) => {
-    const { since } = parseOrRefuse(pullQuerySchema, request.query);
-    const { account, head } = grantOf(request);
-    return backups.pull(account.id, since, head);
+    const query = parseOrRefuse(pullQuerySchema, request.query);
+    const { account, head } = callerOf(request);
+    return backups.pull(account.id, query, head);
   });
 
-  app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) =>
-    backups.push(grantOf(request).account.id, parseOrRefuse(changesEnvelopeSchema, request.body))
-  );
+  app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) => {
+    const { account, head } = callerOf(request);
+    return backups.push(account.id, parseOrRefuse(changesEnvelopeSchema, request.body), head);
+  });
+
+  app.get('/account', async (request) => ({
+    records: await backups.count(callerOf(request).account.id),
+  }));
 
   app.delete('/account/data', async (request, reply) => {
     const { before } = parseOrRefuse(wipeQuerySchema, request.query);
-    await backups.wipe(grantOf(request).account.id, before);
+    await backups.wipe(callerOf(request).account.id, before);
     return reply.code(204).send();
   });
 
   app.delete('/account', async (request, reply) => {
-    const { id, email } = grantOf(request).account;
+    const { id, email } = callerOf(request).account;
     await attempts.forget(email);
     await accounts.remove(id);
     return reply.code(204).send();
@@ -74,9 +86,9 @@ async function tokenRoutes(app: FastifyInstance, { grants, oauth }: Services): P
   );
 
   // An unknown token is a success, as RFC 7009 asks: signing out twice is not an error.
-  app.post('/auth/revoke', async ({ headers, body }) => {
-    const bearer = headers.authorization?.replace(/^Bearer /, '');
-    const { token } = parseOrRefuse(revokeBodySchema, Object.assign({ token: bearer }, body));
+  app.post('/auth/revoke', async (request) => {
+    const named = Object.assign({ token: bearerOf(request) }, request.body);
+    const { token } = parseOrRefuse(revokeBodySchema, named);
     await grants.revoke('token', token);
     return {};
   });
@@ -91,7 +103,7 @@ export async function apiRoutes(app: FastifyInstance, services: Services): Promi
 
   app.get('/health', async (request, reply): Promise<Health> => {
     try {
-      await services.db.selectFrom('accounts').select('id').limit(1).execute();
+      await services.health.run();
     } catch (fault) {
       logFault(request, fault as Error);
       reply.code(503);

@@ -43,7 +43,8 @@ export function explain(thrown: Thrown, request: FastifyRequest): Failure {
 export function sendFailure(thrown: Thrown, request: FastifyRequest, reply: FastifyReply): void {
   const { status, error, description } = explain(thrown, request);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.code(status).send({ error, error_description: description });
+  const details = thrown instanceof Refusal ? thrown.details : {};
+  reply.code(status).send({ error, error_description: description, ...details });
 }
 
 export function sendNotFound(request: FastifyRequest, reply: FastifyReply): void {

@@ -108,7 +108,7 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
       return sendPage(reply, donePage({ ...view, recoveryCode, ticket }));
     }
     if (!authorization) throw new Error('A sign-in reached its end with no app to return to.');
-    return reply.redirect(await oauth.authorize(authorization, account), 303);
+    return reply.redirect(await oauth.authorize(authorization, account, null), 303);
   }
 
   const guarded = { preValidation: app.csrfProtection };

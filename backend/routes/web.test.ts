@@ -63,7 +63,7 @@ test.each([
   '/favicon.ico',
   '/sync/all',
   '/auth/unknown',
-  '/account',
+  '/account/none',
   '/.env',
 ])('%s is not found', async (url) => {
   const { statusCode, headers } = await get(url);

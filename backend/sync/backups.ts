@@ -1,16 +1,19 @@
 import { sql } from 'kysely';
 
-import { MAX_RECORDS, MAX_RECORDS_PER_PUSH } from '../../shared/limits';
-import { SETTINGS_ID, type IsoTime } from '../../shared/records';
-import { toIso, toMillis } from '../../shared/time';
 import type { Page, PushResult } from '../../shared/api/wire';
+import { MAX_RECORDS } from '../../shared/limits';
+import type { IsoTime } from '../../shared/records';
+import { toIso, toMillis } from '../../shared/time';
+import { endSignInsOf } from '../auth/restores';
 import type { Clock } from '../clock';
-import { precompile } from '../db/precompile';
-import type { BackupHead, Database } from '../db/tables';
-import { signInRequired } from '../refusal';
-import { readChanges, removalOf, type ChangesEnvelope } from './changes';
-import { createCounterRows } from './backupCounters';
-import { writeChanges, type Capacity } from './write';
+import type { Database } from '../db/tables';
+import { signInRequired, stalePush } from '../refusal';
+import { readChanges, type Change, type ChangesEnvelope } from './changes';
+import { checkpointOf, hasForgotten, pastStampsAfter } from './checkpoints';
+import { readHead, saveWrite, type BackupHead, type RecordRow } from './head';
+import { mergeChanges, type Capacity } from './merge';
+import { readPage } from './page';
+import { continueWipe, startWipe } from './wipe';
 
 export interface BackupLimits extends Capacity {
   pageSize: number;
@@ -20,14 +23,27 @@ const DEFAULT_LIMITS: BackupLimits = {
   pageSize: 1_000,
   maxRecords: MAX_RECORDS,
   maxRemoved: 10 * MAX_RECORDS,
+  // About three times what the most records take with notes of an ordinary length.
+  maxBytes: 64 * 1024 * 1024,
 };
 
-/** Every account's cloud copy. A write has been committed by the time its promise resolves. */
+export interface PullQuery {
+  since?: IsoTime;
+  checkpoint?: string;
+}
+
+/**
+ * Every account's cloud copy. A write has been committed by the time its promise resolves.
+ * A `head` that came with the caller's token saves a query.
+ */
 export interface Backups {
-  /** Given the backup's head, a pull with nothing new needs no query. */
-  pull(accountId: string, since?: IsoTime, head?: BackupHead): Promise<Page>;
-  push(accountId: string, envelope: ChangesEnvelope): Promise<PushResult>;
+  pull(accountId: string, query?: PullQuery, head?: BackupHead): Promise<Page>;
+  push(accountId: string, envelope: ChangesEnvelope, head?: BackupHead): Promise<PushResult>;
+  /** Of urges and categories. */
+  count(accountId: string): Promise<number>;
   wipe(accountId: string, before?: IsoTime): Promise<void>;
+  /** Finishes a wipe that a crash cut short. */
+  finishWipe(accountId: string): Promise<void>;
 }
 
 export function createBackups(
@@ -37,99 +53,77 @@ export function createBackups(
 ): Backups {
   const { pageSize, ...capacity } = { ...DEFAULT_LIMITS, ...limits };
 
-  const counterRows = createCounterRows(db);
-
-  // One statement, so that a wipe cannot fall between the records and `wiped_at`.
-  const selectChanged = precompile((accountId: string, stamp: number) => {
-    const changed = db
-      .selectFrom('records')
-      .select(['id', 'stamp', 'kind', 'body'])
-      .where('account_id', '=', accountId)
-      .where('stamp', '>', stamp)
-      .orderBy('stamp')
-      // SQLite plans a statement anew whenever a bound limit is set.
-      .limit(sql.lit(pageSize + 1));
-    return db
-      .selectFrom('accounts')
-      .leftJoin(changed.as('changed'), (join) => join.onTrue())
-      .select(['wiped_at', 'changed.id', 'changed.stamp', 'kind', 'body'])
-      .where('accounts.id', '=', accountId)
-      .orderBy('changed.stamp');
-  });
-
-  async function pull(
+  /** Runs `step` on the backup as it stands, and again each time that it gives null for "overtaken". */
+  async function onLatestHead<Result>(
     accountId: string,
-    since: IsoTime = toIso(0),
-    head?: BackupHead
-  ): Promise<Page> {
-    const isUpToDate = head !== undefined && head.stamp <= toMillis(since);
-    const rows = isUpToDate ? [] : await selectChanged(db, accountId, toMillis(since));
-    const account = isUpToDate ? head : rows[0];
-    if (!account) throw signInRequired();
-
-    const { wiped_at } = account;
-    const shown = rows.slice(0, pageSize);
-    const page: Page = {
-      urges: [],
-      categories: [],
-      settings: null,
-      removed: [],
-      wipedAt: wiped_at === null ? null : toIso(wiped_at),
-      cursor: toIso(shown.at(-1)?.stamp ?? toMillis(since)),
-      more: rows.length > pageSize,
-      serverNow: toIso(clock()),
-    };
-    for (const { id, kind, body } of shown) {
-      if (id === null) continue;
-      if (body === null) page.removed.push(id);
-      else if (kind === 'urge') page.urges.push(JSON.parse(body));
-      else if (kind === 'category') page.categories.push(JSON.parse(body));
-      else page.settings = JSON.parse(body);
+    known: { head?: BackupHead; checkpoint?: string },
+    step: (head: BackupHead) => Promise<Result | null>
+  ): Promise<Result> {
+    let head = known.head ?? (await readHead(db, accountId));
+    if (known.checkpoint && hasForgotten(head, known.checkpoint)) {
+      await endSignInsOf(db, accountId);
+      throw signInRequired();
     }
-    return page;
-  }
-
-  async function push(accountId: string, envelope: ChangesEnvelope): Promise<PushResult> {
-    const { changes, rejected } = readChanges(envelope);
-    if (changes.length === 0) return { rejected };
-    return db.transaction().execute(async (trx) => {
-      const counters = await counterRows.lock(trx, accountId);
-      const refused = await writeChanges(trx, counters, changes, { ...capacity, now: clock() });
-      await counterRows.save(trx, counters);
-      return { rejected: [...rejected, ...refused] };
-    });
-  }
-
-  async function wipe(accountId: string, before?: IsoTime): Promise<void> {
-    const cutoff = before === undefined ? Number.MAX_SAFE_INTEGER : toMillis(before);
-    await db.transaction().execute(async (trx) => {
-      const counters = await counterRows.lock(trx, accountId);
-      const isRepeat = counters.wiped_at !== null && cutoff <= counters.wiped_at;
-      if (isRepeat) return;
-
-      const now = clock();
-      await trx
-        .deleteFrom('records')
-        .where('account_id', '=', accountId)
-        .where('id', '=', SETTINGS_ID)
-        .where('received_at', '<=', cutoff)
-        .execute();
-      const doomed = await trx
-        .selectFrom('records')
-        .select('id')
-        .where('account_id', '=', accountId)
-        .where('received_at', '<=', cutoff)
-        .orderBy('stamp')
-        .execute();
-      const removals = doomed.map(({ id }) => removalOf(id));
-      while (removals.length > 0) {
-        const batch = removals.splice(0, MAX_RECORDS_PER_PUSH);
-        await writeChanges(trx, counters, batch, { ...capacity, now });
+    for (; ; head = await readHead(db, accountId)) {
+      if (head.wipe_cutoff !== null) {
+        await continueWipe(db, clock, head);
+        continue;
       }
-      const wiped_at = Math.max(counters.wiped_at ?? 0, Math.min(cutoff, now));
-      await counterRows.save(trx, { ...counters, wiped_at });
-    });
+      const result = await step(head);
+      if (result !== null) return result;
+    }
   }
 
-  return { pull, push, wipe };
+  async function selectHeld(accountId: string, changes: Change[]): Promise<RecordRow[]> {
+    if (changes.length === 0) return [];
+    const { rows } = await sql<RecordRow>`
+      select id, stamp, kind, body, updated_at, received_at from records
+      where account_id = ${accountId} and id in (${sql.join(changes.map(({ id }) => id))})
+    `.execute(db);
+    return rows;
+  }
+
+  async function finishWipe(accountId: string): Promise<void> {
+    await onLatestHead(accountId, {}, async () => true);
+  }
+
+  return {
+    pull: (accountId, { since, checkpoint } = {}, known) =>
+      onLatestHead(accountId, { head: known, checkpoint }, (head) =>
+        readPage(db, head, { since: since ? toMillis(since) : 0, pageSize, now: clock() })
+      ),
+
+    async push(accountId, envelope, known) {
+      const { changes, rejected } = readChanges(envelope);
+      const { checkpoint, since } = envelope;
+      return onLatestHead(accountId, { head: known, checkpoint }, async (head) => {
+        if (since && head.stamp > toMillis(since)) throw stalePush();
+        const rows = await selectHeld(accountId, changes);
+        // A row that is newer than the head would give a checkpoint from before it.
+        if (rows.some(({ stamp }) => stamp > head.stamp)) return null;
+        const now = clock();
+        const merged = mergeChanges({ head, rows }, changes, capacity, now);
+        const next = { ...merged.head, past_stamps: pastStampsAfter(head) };
+        if (merged.rows.length > 0 && !(await saveWrite(db, head, next, merged.rows))) return null;
+        return {
+          rejected: [...rejected, ...merged.rejected],
+          checkpoint: checkpointOf(next),
+          ...(since && { cursor: toIso(next.stamp), serverNow: toIso(now) }),
+        };
+      });
+    },
+
+    count: (accountId) => onLatestHead(accountId, {}, async (head) => head.live_count),
+
+    async wipe(accountId, before) {
+      const cutoff = before === undefined ? Number.MAX_SAFE_INTEGER : toMillis(before);
+      await onLatestHead(accountId, {}, async (head) => {
+        const isRepeat = head.wiped_at !== null && cutoff <= head.wiped_at;
+        return isRepeat || (await startWipe(db, head, cutoff, clock())) || null;
+      });
+      await finishWipe(accountId);
+    },
+
+    finishWipe,
+  };
 }

@@ -1,8 +1,9 @@
 import { addAccount } from '../../../../../backend/__fixtures__/accounts';
 import { createAccounts, type Account } from '../../../../../backend/auth/accounts';
 import { createGrants, type Grants } from '../../../../../backend/auth/grants';
-import type { BackupHead, Database } from '../../../../../backend/db/tables';
+import type { Database } from '../../../../../backend/db/tables';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
+import type { BackupHead } from '../../../../../backend/sync/head';
 import { SETTINGS_ID } from '../../../../../shared/records';
 import { toIso } from '../../../../../shared/time';
 import type { Page } from '../../../../../shared/api/wire';
@@ -12,7 +13,8 @@ import type { Referee, Version } from './referee';
 
 const PAGE_SIZE = 3;
 
-const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
+const overTheWire = <Value>(value: Value): Value =>
+  JSON.parse(JSON.stringify(value, (name, field) => (name === 'edits' ? undefined : field)));
 
 export function versionsIn(
   changes: Pick<Page, 'settings'> & { urges: Version[]; categories: Version[] }
@@ -55,7 +57,7 @@ export class Server {
 
   /** Every live record and the settings. */
   async contentOf(userId: string) {
-    const page = await createBackups(this.db, this.now).pull(userId);
+    const page = overTheWire(await createBackups(this.db, this.now).pull(userId));
     return new Map(versionsIn(page).map((version) => [version.id, version]));
   }
 
@@ -67,8 +69,8 @@ export class Server {
       serve: (userId: string, head: BackupHead) => Promise<Answer>
     ) =>
       network.send(device, signal, async () => {
-        const grant = await grants.find('token', token);
-        if (grant) return serve(grant.account.id, grant.head);
+        const caller = await grants.authenticate(token).catch(() => null);
+        if (caller) return serve(caller.account.id, caller.head);
         this.count('401s');
         throw new SignInRequired();
       });
@@ -82,9 +84,9 @@ export class Server {
         }),
       pull: (since, caller) =>
         signedIn(caller, async (userId, head) => {
-          const page = await backups.pull(userId, since ?? undefined, head);
+          const page = await backups.pull(userId, { since: since ?? undefined }, head);
           if (page.more) this.count('pages');
-          return page;
+          return overTheWire(page);
         }),
       push(changes, caller) {
         const body = overTheWire(changes);
