@@ -71,6 +71,10 @@ module.exports = {
       caption: type(14, 20),
       small: type(12, 16),
     },
-    extend: { maxWidth: { column: '640px', dialog: '420px' } },
+    extend: {
+      // As a ground, the accent is its bright shade.
+      backgroundColor: { accent: 'var(--accentFill)' },
+      maxWidth: { column: '640px', dialog: '420px' },
+    },
   },
 };

@@ -28,12 +28,14 @@ test('the measure agrees with the known extremes', () => {
   expect(contrast(channels('#777777'), channels('#ffffff'))).toBeCloseTo(4.48, 2);
 });
 
+test('lime buttons are bright lime in light mode too', () => {
+  expect(paletteFor('lime', 'light').accentFill).toBe('#a3e635');
+});
+
 describe.each(['light', 'dark'] as const)('in %s mode', (mode) => {
   test.each(THEME_IDS)('%s meets WCAG AA as text and as a button', (themeId) => {
-    const { page, card, raised, wash, ink, muted, accent, onAccent, danger, outline } = paletteFor(
-      themeId,
-      mode
-    );
+    const { page, card, raised, wash, ink, muted, accent, accentFill, onAccent, danger, outline } =
+      paletteFor(themeId, mode);
     const pairs = [
       ...[ink, muted, accent].flatMap((text) =>
         [channels(page), channels(card), channels(raised), over(wash, page), over(wash, card)].map(
@@ -43,7 +45,7 @@ describe.each(['light', 'dark'] as const)('in %s mode', (mode) => {
       ...[danger, outline].flatMap((text) =>
         [page, card].map((ground) => [text, channels(ground)])
       ),
-      [onAccent, channels(accent)],
+      [onAccent, channels(accentFill)],
     ] as [string, number[]][];
     expect(pairs.filter(([text, ground]) => contrast(channels(text), ground) < 4.5)).toEqual([]);
   });

@@ -12,7 +12,6 @@ const SURFACES = {
     ink: '#f8fafc',
     muted: '#cbd5e1',
     danger: '#fca5a5',
-    onAccent: '#0f172a',
   },
   light: {
     page: '#f8fafc',
@@ -22,12 +21,12 @@ const SURFACES = {
     ink: '#0f172a',
     muted: '#475569',
     danger: '#b91c1c',
-    onAccent: '#ffffff',
   },
 } as const;
 
+/** As text and lines. A light ground needs a deep shade for those. */
 const ACCENTS: Record<ThemeId, Record<ColorMode, string>> = {
-  lime: { dark: '#a3e635', light: '#426d0c' },
+  lime: { dark: '#a3e635', light: '#3b7300' },
   emerald: { dark: '#34d399', light: '#046c4e' },
   teal: { dark: '#2dd4bf', light: '#0e6b64' },
   sky: { dark: '#5cc8fa', light: '#03639a' },
@@ -39,10 +38,20 @@ const ACCENTS: Record<ThemeId, Record<ColorMode, string>> = {
   amber: { dark: '#fbbf24', light: '#8a5206' },
 };
 
-export type Palette = Record<keyof (typeof SURFACES)['dark'] | 'accent' | 'wash', string>;
+export type Palette = Record<
+  keyof (typeof SURFACES)['dark'] | 'accent' | 'accentFill' | 'onAccent' | 'wash',
+  string
+>;
 
 export function paletteFor(themeId: ThemeId, mode: ColorMode): Palette {
-  const accent = ACCENTS[themeId][mode];
-  // The wash is the accent at 12% opacity, for tinted grounds.
-  return { ...SURFACES[mode], accent, wash: `${accent}1f` };
+  // Buttons and bars keep the bright shade in both modes, so that lime looks like lime.
+  const accentFill = ACCENTS[themeId].dark;
+  return {
+    ...SURFACES[mode],
+    accent: ACCENTS[themeId][mode],
+    accentFill,
+    onAccent: SURFACES.dark.page,
+    // The fill at 12% or 25% opacity, for tinted grounds.
+    wash: accentFill + (mode === 'dark' ? '1f' : '40'),
+  };
 }

@@ -24,7 +24,7 @@ main { max-width: 28rem; margin: 0 auto; padding: 32px min(24px, 5vw) 48px; }
 
 .brand { display: flex; align-items: center; gap: 8px; color: var(--muted); font-weight: 600; }
 .brand svg { flex: none; }
-.brand rect { fill: var(--accent); }
+.brand rect { fill: var(--accentFill); }
 .brand path { stroke: var(--onAccent); stroke-width: 4; stroke-linecap: round; }
 h1 { margin-top: 8px; font-size: min(2rem, 13vw); line-height: 1.2; letter-spacing: -0.02em; }
 h2 { font-size: 1.25rem; line-height: 1.3; }
@@ -55,8 +55,8 @@ input[aria-invalid] { border-color: var(--danger); outline-color: var(--danger);
 button, .button {
   justify-content: center;
   padding: 8px 16px;
-  border: 1px solid var(--accent);
-  background: var(--accent);
+  border: 1px solid var(--accentFill);
+  background: var(--accentFill);
   color: var(--onAccent);
   font-weight: 600;
   text-decoration: none;

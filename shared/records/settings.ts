@@ -18,6 +18,9 @@ export const settingsSchema = z.preprocess(
     themeId: z.enum(THEME_IDS),
     defaultCoolHours: coolHoursSchema,
     notificationsOn: z.boolean(),
+    weeklyReminderOn: z.boolean().nullish(),
+    /** Without one, the app follows the system. */
+    colorMode: z.enum(['light', 'dark']).nullish(),
     updatedAt: timeSchema,
   })
 );

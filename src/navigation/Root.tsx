@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -10,12 +10,20 @@ import { AppContext, type AppHandle } from '../hooks/data/useApp';
 import { useSetting } from '../hooks/data/useAppState';
 import { KeyboardProvider } from '../hooks/platform/keyboard';
 import { t } from '../i18n';
-import { ThemeScope } from '../theme/ThemeScope';
+import { showMode } from '../theme/showMode';
+import { ChosenModeContext, ThemeScope } from '../theme/ThemeScope';
 import { LazyScreensProvider, type LazyScreens } from './LazyScreen';
 import { Navigation } from './Navigation';
 
 function ChosenTheme({ children }: { children: ReactNode }): ReactElement {
-  return <ThemeScope themeId={useSetting('themeId')}>{children}</ThemeScope>;
+  const themeId = useSetting('themeId');
+  const mode = useSetting('colorMode') ?? null;
+  useLayoutEffect(() => showMode(mode), [mode]);
+  return (
+    <ChosenModeContext value={mode}>
+      <ThemeScope themeId={themeId}>{children}</ThemeScope>
+    </ChosenModeContext>
+  );
 }
 
 function AppCrash({ resetErrorBoundary }: FallbackProps): ReactElement {

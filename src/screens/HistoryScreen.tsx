@@ -5,7 +5,6 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { HeaderBar } from '../components/layout/HeaderBar';
 import { HistoryIcon, SearchIcon } from '../components/ui/icons';
 import { List } from '../components/list/List';
-import { Loading } from '../components/ui/Loading';
 import { Screen } from '../components/layout/Screen';
 import { HistoryFilters } from '../components/history/HistoryFilters';
 import { HistoryPlace } from '../components/history/HistoryPlace';
@@ -24,9 +23,7 @@ import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 function NoRows(): ReactElement {
-  const isLoaded = useRecords((state) => state.isLoaded);
   const hasDecisions = useRecords((state) => state.urgeIndex.decided.length > 0);
-  if (!isLoaded) return <Loading />;
   return hasDecisions ? (
     <EmptyState
       glyph={SearchIcon}

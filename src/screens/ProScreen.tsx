@@ -21,6 +21,7 @@ const UNLOCKS = ['categories', 'themes', 'backup', 'lengths', 'export'] as const
 export function ProScreen({ route }: ScreenProps<'Pro'>): ReactElement {
   const isPro = useIsPro();
   const close = useClose();
+  const cameFor = UNLOCKS.find((name) => name === route.params?.for);
   const { underWay, unlock } = useUnlockPro();
 
   useEffect(() => {
@@ -32,11 +33,14 @@ export function ProScreen({ route }: ScreenProps<'Pro'>): ReactElement {
       <ScrollBody>
         <EmptyState
           glyph={SparklesIcon}
-          title={t(route.params?.for === 'categories' ? 'pro.atCategoryLimit' : 'pro.headline')}
-          help={t('pro.terms')}
+          title={t(cameFor ? `pro.unlocks.${cameFor}` : 'pro.headline')}
+          help={cameFor && t(`pro.cameFor.${cameFor}`)}
         />
         <Card className="gap-md">
-          {UNLOCKS.map((unlocked) => (
+          <Text variant="label" tone="muted">
+            {t(cameFor ? 'pro.alsoIncluded' : 'pro.included')}
+          </Text>
+          {UNLOCKS.filter((name) => name !== cameFor).map((unlocked) => (
             <View key={unlocked} className="flex-row items-center gap-[12px]">
               <Icon glyph={CheckIcon} tone="accent" />
               <Text className="flex-1">{t(`pro.unlocks.${unlocked}`)}</Text>
@@ -44,6 +48,9 @@ export function ProScreen({ route }: ScreenProps<'Pro'>): ReactElement {
           ))}
         </Card>
         <View className="mt-auto gap-sm">
+          <Text variant="strong" className="text-center">
+            {t('pro.terms')}
+          </Text>
           <Text variant="caption" tone="muted" className="pb-sm text-center">
             {t('pro.noPayment')}
           </Text>

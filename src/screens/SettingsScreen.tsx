@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Screen } from '../components/layout/Screen';
 import { TabTitle } from '../components/layout/TabTitle';
 import { BackupSection } from '../components/settings/BackupSection';
+import { ColorModeRow } from '../components/settings/ColorModeRow';
 import { CurrencyRow } from '../components/settings/CurrencyRow';
 import { DataSection } from '../components/settings/DataSection';
 import { DefaultLengthRow } from '../components/settings/DefaultLengthRow';
@@ -24,13 +25,20 @@ export function SettingsScreen(): ReactElement {
         <NotificationBanner />
         <Section title={t('settings.preferences')}>
           <CurrencyRow />
-          <ThemeRow />
           <DefaultLengthRow />
           <NotificationsRow />
         </Section>
-        <ProSection />
-        {isPastFirstFrame && <BackupSection />}
-        {isPastFirstFrame && <DataSection />}
+        {isPastFirstFrame && (
+          <>
+            <BackupSection />
+            <DataSection />
+            <Section title={t('settings.appearance')}>
+              <ColorModeRow />
+              <ThemeRow />
+            </Section>
+            <ProSection />
+          </>
+        )}
       </ScrollView>
     </Screen>
   );

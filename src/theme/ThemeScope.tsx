@@ -6,9 +6,12 @@ import { paletteFor, type ColorMode, type Palette } from '../../shared/palette';
 import type { ThemeId } from '../../shared/records';
 
 const ThemeIdContext = createContext<ThemeId>('lime');
+/** The user's choice. Null follows the system. */
+export const ChosenModeContext = createContext<ColorMode | null>(null);
 
 export function useColorMode(): ColorMode {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  const ofSystem = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(ChosenModeContext) ?? ofSystem;
 }
 
 /** For the few props that take a colour rather than a class. */

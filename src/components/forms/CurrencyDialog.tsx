@@ -19,7 +19,11 @@ interface Props {
 
 export function CurrencyDialog({ body, chosen, onChoose, onClose }: Props): ReactElement {
   return (
-    <Dialog title={t('settings.currency')} body={body} onClose={onClose}>
+    <Dialog
+      title={t('settings.currency')}
+      body={body}
+      onClose={onClose}
+      footer={<Button kind="secondary" label={t('common.cancel')} onPress={onClose} />}>
       <View role="radiogroup" aria-label={t('settings.currency')}>
         {CURRENCIES.map((currency) => (
           <Touchable
@@ -39,7 +43,6 @@ export function CurrencyDialog({ body, chosen, onChoose, onClose }: Props): Reac
           </Touchable>
         ))}
       </View>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

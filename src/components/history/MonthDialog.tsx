@@ -25,10 +25,12 @@ export function MonthDialog({ decided, current, onChoose, onClose }: Props): Rea
   );
   if (!shown) return null;
   return (
-    <Dialog title={t('history.jump')} onClose={onClose}>
+    <Dialog
+      title={t('history.jump')}
+      onClose={onClose}
+      footer={<Button kind="secondary" label={t('common.cancel')} onPress={onClose} />}>
       <YearStepper {...shown} />
       <MonthButtons months={shown.months} onOpen={onChoose} />
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

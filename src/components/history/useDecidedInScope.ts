@@ -6,8 +6,6 @@ import { useCategory, useRecords } from '../../hooks/data/useAppState';
 import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
 import { t } from '../../i18n';
 
-const NONE: readonly DecidedUrge[] = [];
-
 export interface DecidedInScope {
   /** Oldest first. */
   decided: readonly DecidedUrge[];
@@ -17,10 +15,9 @@ export interface DecidedInScope {
 
 /** The decisions of one category, or all of them if `categoryId` names none that exists. */
 export function useDecidedInScope(categoryId: string | undefined): DecidedInScope {
-  const isLoaded = useRecords((state) => state.isLoaded);
-  const all = useRecords((state) => (state.isLoaded ? state.urgeIndex.decided : NONE));
+  const all = useRecords((state) => state.urgeIndex.decided);
   const categories = useRecords((state) => state.categoryByMember);
-  const category = useCategory(isLoaded ? categoryId : undefined);
+  const category = useCategory(categoryId);
   const { decided: inCategory } = useCategoryUrges(category);
   return useMemo(() => {
     if (category) return { decided: inCategory, scopeName: category.name };

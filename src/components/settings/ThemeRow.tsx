@@ -25,7 +25,7 @@ const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactEl
   const withPro = useWithPro();
   const feature = { to: 'useTheme', themeId } as const;
   const isLocked = !useAllows(feature);
-  const { accent } = paletteFor(themeId, useColorMode());
+  const { accentFill } = paletteFor(themeId, useColorMode());
   const name = t(`themes.${themeId}`);
   return (
     <Touchable
@@ -36,7 +36,7 @@ const Swatch = memo(function Swatch({ themeId, selected }: SwatchProps): ReactEl
       onPress={() => withPro(feature, () => void runAction(changeSettings({ themeId })))}>
       <View
         className="h-[40px] w-[40px] items-center justify-center rounded-pill"
-        style={{ backgroundColor: accent }}>
+        style={{ backgroundColor: accentFill }}>
         {(selected || isLocked) && (
           <Icon glyph={selected ? CheckIcon : LockIcon} tone="onAccent" size={selected ? 24 : 16} />
         )}

@@ -13,7 +13,8 @@ type Mark = 'clean' | 'letGo' | 'bought';
 
 /** Each fact has its own shape, so none depends on colour. */
 export function DayMark({ mark }: { mark: Mark }): ReactElement {
-  if (mark === 'clean') return <View className="m-[4px] h-[4px] w-[4px] rounded-pill bg-accent" />;
+  if (mark === 'clean')
+    return <View className="m-[4px] h-[4px] w-[4px] rounded-pill border-2 border-accent" />;
   return (
     <Icon
       glyph={mark === 'letGo' ? SparklesIcon : BagIcon}

@@ -7,7 +7,13 @@ export function Meter({ percent, thin }: { percent: number; thin?: boolean }): R
     <View
       aria-hidden
       className={`overflow-hidden rounded-pill bg-raised ${thin ? 'h-xs' : 'h-sm'}`}>
-      <View className="h-full rounded-pill bg-accent" style={{ width: `${percent}%` }} />
+      {/* The edge shows the length without colour: a bright fill is as light as its track. */}
+      {percent > 0 && (
+        <View
+          className="h-full rounded-pill border border-accent bg-accent"
+          style={{ width: `${percent}%` }}
+        />
+      )}
     </View>
   );
 }

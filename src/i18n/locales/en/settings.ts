@@ -3,6 +3,9 @@ export const settings = {
     preferences: 'Preferences',
     currency: 'Currency',
     currencyHelp: 'Urges keep the currency they were parked in. Nothing is converted.',
+    appearance: 'Appearance',
+    colorMode: 'Light or dark',
+    colorModes: { system: 'System', light: 'Light', dark: 'Dark' },
     theme: 'Theme',
     locked: 'locked',
     defaultLength: 'Default cooling length',
@@ -32,7 +35,6 @@ export const settings = {
   pro: {
     title: 'Pro',
     headline: 'Make it yours',
-    atCategoryLimit: 'Your five free categories are in use',
     terms: 'One purchase, no subscription.',
     unlocks: {
       categories: 'Unlimited categories',
@@ -41,6 +43,15 @@ export const settings = {
       lengths: 'Waits from 24 hours to 14 days',
       export: 'CSV export',
     },
+    cameFor: {
+      categories: 'Your five free categories are in use. With Pro, add as many as you like.',
+      themes: 'Lime is free. Pro adds nine more colours.',
+      backup: 'Keep a copy in your own account, and the same urges and streaks on every device.',
+      lengths: 'The free wait is 72 hours. With Pro, choose one for each urge, and your default.',
+      export: 'Every urge in one file, ready for a spreadsheet.',
+    },
+    included: 'In Pro',
+    alsoIncluded: 'Also in Pro',
     noPayment: 'This version takes no payment: Buy unlocks Pro for nothing.',
     buy: 'Buy',
     restore: 'Restore',
