@@ -1,10 +1,6 @@
-// Hermes has none of these, so code that leans on one must fail here too.
-for (const method of ['toSorted', 'toSpliced']) Reflect.deleteProperty(Array.prototype, method);
-for (const name of ['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale']) {
-  Reflect.deleteProperty(Intl, name);
-}
-Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
-Reflect.deleteProperty(globalThis, 'crypto');
+import { removeWhatHermesLacks } from '../../e2e/phone/runner/engine/hermes';
+
+removeWhatHermesLacks(globalThis, process.env.EXPO_OS as 'ios' | 'android');
 
 jest.mock(
   'react-native-safe-area-context',
@@ -25,5 +21,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
   };
 });
-
-export {};

@@ -1,87 +1,30 @@
-import { inspect } from 'node:util';
-
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { checkControls, obstacleTo } from './checks/controls';
-import { checkKeyboard } from './checks/keyboard';
-import { checkText } from './checks/text';
-import { findAll, type Query } from './finding';
+import { obstacleTo } from './checks/controls';
+import type { Query } from './finding';
 import { choose } from './modules/picker';
 import { swipeBack } from './modules/screens';
 import { contentOf, edit } from './modules/textInput';
-import { Phone, SETTLE_MS } from './phone';
-import type { Picture } from './pictures/contactSheet';
-import { drawScreen } from './pictures/drawScreen';
+import { SETTLE_MS } from './phone';
 import { touch, touchedAt } from './touch';
-import { controlsInFront, isText, nameOf, textOf, viewsInFront } from './views/accessibility';
-import { centreOf, rectInWindow, unclippedRect, type Point } from './views/geometry';
+import { PhoneViewer } from './viewer';
+import { nameOf } from './views/accessibility';
+import { centreOf, unclippedRect, type Point } from './views/geometry';
 import { keyboardOf } from './views/keyboard';
 import { layersOf } from './views/layers';
-import { contentSizeOf, offsetShowing, scrollersAround, scrollTo } from './views/scrolling';
+import { offsetShowing, scrollersAround } from './views/scrolling';
 import { isWithin, type View } from './views/view';
 
 /** How long a finger stays down. */
 export const PRESS_MS = 40;
 const KEY_MS = 30;
-const SCROLL_MS = 100;
-const MOST_PAGES_LOOKED_AT = 5;
-const MOST_PAGES_SEARCHED = 30;
 
 const isDialog = ({ name, props }: View): boolean =>
   name === 'RCTModalHostView' ||
   (name === 'RNSFullWindowOverlay' && props.accessibilityContainerViewIsModal !== false);
 
-/** A phone in a user's hands. Everything here acts on the screen or dialog in front. */
-export class PhoneDriver extends Phone {
-  readonly pictures: Picture[] = [];
-
-  private get root(): View {
-    this.app.views.layOut();
-    return this.app.views.root;
-  }
-
-  /** Every mounted text, from the top down. A list mounts only the rows near the screen. */
-  texts(): string[] {
-    return viewsInFront(this.root)
-      .filter(isText)
-      .sort((a, b) => rectInWindow(a).y - rectInWindow(b).y)
-      .map(textOf);
-  }
-
-  /** The spoken name of every mounted control. */
-  controls(): string[] {
-    return controlsInFront(this.root).map(nameOf);
-  }
-
-  /** From the top down. */
-  findAll(query: Query): View[] {
-    return findAll(this.root, query).sort((a, b) => rectInWindow(a).y - rectInWindow(b).y);
-  }
-
-  has(query: Query): boolean {
-    return this.findAll(query).length > 0;
-  }
-
-  find(query: Query): View {
-    const [view] = this.findAll(query);
-    if (view) return view;
-    const shown = `Controls: ${this.controls().join(' | ')}\nText: ${this.texts().join(' | ')}`;
-    throw new Error(`Nothing on the screen matches ${inspect(query)}.\n${shown}`);
-  }
-
-  textOf(query: Query): string {
-    return textOf(this.find(query));
-  }
-
-  textInField(query: Query): string {
-    return contentOf(this.find(query)).text;
-  }
-
-  get focusedField(): string | null {
-    const { field } = keyboardOf(this.app);
-    return field && nameOf(field);
-  }
-
+/** A phone in a user's hands: taps, typing and going back. */
+export class PhoneDriver extends PhoneViewer {
   /** Scrolls until the control can be touched, and returns its middle. */
   async reach(query: Query): Promise<Point> {
     if (!this.has(query)) await this.searchList(query);
@@ -168,29 +111,6 @@ export class PhoneDriver extends Phone {
     await this.advance(SETTLE_MS);
   }
 
-  /** Scrolls the screen by this many points, and returns whether it moved. */
-  async scrollBy(distance: number): Promise<boolean> {
-    const scroller = this.mainScroller();
-    if (!scroller) return false;
-    return this.scroll(scroller, { x: scroller.scroll.x, y: scroller.scroll.y + distance });
-  }
-
-  /** Checks and draws the screen, a page at a time. What is wrong joins `faults`. */
-  async look(name: string): Promise<void> {
-    const scroller = this.mainScroller();
-    const start = scroller?.scroll;
-    const pages = this.focusedField === null ? MOST_PAGES_LOOKED_AT : 1;
-    for (let page = 1; page <= pages; page++) {
-      if (page > 1 && !(await this.scrollPage())) break;
-      this.app.views.layOut();
-      this.pictures.push({ name: page > 1 ? `${name} (${page})` : name, svg: drawScreen(this) });
-      for (const check of [checkText, checkControls, checkKeyboard]) {
-        for (const fault of check(this)) this.faults.add(`${name}: ${fault}`);
-      }
-    }
-    if (scroller && start) await this.scroll(scroller, start);
-  }
-
   private async enter(query: Query, pieces: string[]): Promise<void> {
     const field = this.find(query);
     if (keyboardOf(this.app).field !== field) await this.tap(query);
@@ -201,30 +121,5 @@ export class PhoneDriver extends Phone {
       edit(this.app, field, contentOf(field).text + piece);
     }
     await this.advance(SETTLE_MS);
-  }
-
-  /** The tallest of those that have more to show. */
-  private mainScroller(): View | undefined {
-    return viewsInFront(this.root)
-      .filter((view) => view.kind.scrolls && contentSizeOf(view).height > view.frame.height + 1)
-      .sort((a, b) => b.frame.height - a.frame.height)[0];
-  }
-
-  private async scroll(scroller: View, offset: Point): Promise<boolean> {
-    const hasMoved = scrollTo(this.app.views, scroller, offset);
-    if (hasMoved) await this.advance(SCROLL_MS);
-    return hasMoved;
-  }
-
-  private scrollPage(): Promise<boolean> {
-    return this.scrollBy((this.mainScroller()?.frame.height ?? 0) * 0.9);
-  }
-
-  /** A row that is far from the screen is not mounted. */
-  private async searchList(query: Query): Promise<void> {
-    await this.scrollBy(-Infinity);
-    for (let page = 0; page < MOST_PAGES_SEARCHED && !this.has(query); page++) {
-      if (!(await this.scrollPage())) return;
-    }
   }
 }

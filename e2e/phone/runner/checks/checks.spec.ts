@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { box, button, faultsIn, screen, scroller, text } from '../__fixtures__/tinyApp';
 
 const atFoot = { position: 'absolute', left: 0, right: 0, bottom: 34 };
+const card = { borderWidth: 1, flexDirection: 'row' };
 const title = (words = 'Pro') => text(words, { role: 'heading', textAlign: 'center' });
 const field = (props = {}) =>
   ['RCTSinglelineTextInputView', { accessibilityLabel: 'Name', height: 48, ...props }] as never;
@@ -27,6 +28,11 @@ const CASES = {
     screen(text('one two', { width: 40, height: 20 })),
     '"one two" is cut off.',
     screen(text('one two', { width: 40, height: 20, numberOfLines: 1 })),
+  ],
+  'text that sticks out of its card': [
+    screen(box({ ...card, width: 60 }, text('Best:'), text('40 days'))),
+    '"40 days" sticks out of its box.',
+    screen(box({ ...card, width: 60, flexWrap: 'wrap' }, text('Best:'), text('40 days'))),
   ],
   'text under the status bar': [
     box({}, text('Home')),

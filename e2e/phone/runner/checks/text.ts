@@ -10,7 +10,7 @@ import {
 } from '../views/geometry';
 import { scrollersAround } from '../views/scrolling';
 import { contentBoxOf, paragraphOf } from '../views/text';
-import type { View } from '../views/view';
+import { nativeLineage, type View } from '../views/view';
 import { TOLERANCE } from './controls';
 
 /** An email, a web address or a run of over 20 characters has to break somewhere. */
@@ -29,6 +29,15 @@ function distanceOffCentre(heading: View, phone: Phone): number {
   return isBlocked ? 0 : Math.round(Math.abs(distance));
 }
 
+/** Out of the nearest card, button or other box that is drawn around it. */
+function sticksOut(text: View): boolean {
+  const box = nativeLineage(text)
+    .slice(1)
+    .find(({ kind, props }) => kind.scrolls || props.backgroundColor || props.borderWidth);
+  if (!box || box.kind.scrolls) return false;
+  return Math.max(...Object.values(overhangOf(rectInWindow(text), rectInWindow(box)))) > 1;
+}
+
 export function* checkText(phone: Phone): Generator<string> {
   for (const view of viewsInFront(phone.app.views.root).filter(isText)) {
     const text = textOf(view);
@@ -44,6 +53,8 @@ export function* checkText(phone: Phone): Generator<string> {
     if (across + (scrollers.length > 0 ? 0 : top + bottom) > TOLERANCE) {
       yield `"${text}" is under a system bar or off the screen.`;
     }
+
+    if (sticksOut(view)) yield `"${text}" sticks out of its box.`;
 
     if (roleOf(view) === 'heading' && view.props.textAlign === 'center') {
       const distance = distanceOffCentre(view, phone);

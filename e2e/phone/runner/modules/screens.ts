@@ -15,9 +15,10 @@ const stackState = stateOf<View, { top?: View }>(() => ({}));
 
 /** iOS's swipe from the left edge, or down on a sheet. */
 export function swipeBack({ views }: AppProcess): void {
-  const stack = shownViews(views.root).findLast(
+  const stack = shownViews(
+    views.root,
     ({ name, children }) => name === 'RNSScreenStack' && children.length > 1
-  );
+  ).at(-1);
   const screen = stack?.children.at(-1);
   if (!screen || screen.props.gestureEnabled === false) return;
   const event = screen.props.preventNativeDismiss ? 'topNativeDismissCancelled' : 'topDismissed';

@@ -17,14 +17,23 @@ export const presentationOf = (view: View): Presentation | null =>
 export const innerChildren = (view: View): View[] =>
   shownChildren(view).filter((child) => !presentationOf(child));
 
-export function shownViews(view: View): View[] {
-  return [view, ...shownChildren(view).flatMap(shownViews)];
+const isShown = (view: View): boolean =>
+  !view.parent || (shownChildren(view.parent).includes(view) && isShown(view.parent));
+
+/** Those on screen that pass the test. Every hit test starts here, so it copies no lists. */
+export function shownViews(root: View, isWanted: (view: View) => unknown): View[] {
+  const found: View[] = [];
+  (function visit(view: View): void {
+    if (isWanted(view) && isShown(view)) found.push(view);
+    view.children.forEach(visit);
+  })(root);
+  return found;
 }
 
 /** The root, then each sheet, dialog and overlay, from back to front. */
 export function layersOf(root: View): View[] {
   const levelOf = (view: View): number => presentationOf(view)!.level;
-  const presented = shownViews(root).filter(presentationOf);
+  const presented = shownViews(root, presentationOf);
   return [
     root,
     ...presented.sort((a, b) => levelOf(a) - levelOf(b) || a.mountOrder - b.mountOrder),
