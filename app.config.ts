@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   plugins: [
     './scripts/configPlugins/withFewestPermissions.ts',
     './scripts/configPlugins/withRecordStorage.ts',
+    './scripts/configPlugins/withShortcutLinks.ts',
     // An app built with the iOS 27 SDK stops at launch without it.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The dev client's own link scheme would stay in release builds. It answers to the app's too.
@@ -49,6 +50,17 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.accent }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1 },
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       {

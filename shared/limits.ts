@@ -13,6 +13,9 @@ export const EMOJI_LIMIT: TextLimit = { characters: 1, bytes: 64 };
 /** The JSON of the fields in one record that this build does not know. */
 export const MAX_UNKNOWN_FIELD_BYTES = 4_096;
 
+/** Text that is shared or pasted to be split into a name, a price and a link. */
+export const MAX_SHARED_LENGTH = 10_000;
+
 export const MAX_PRICE_MAJOR = 10_000_000;
 
 export const MIN_COOL_HOURS = 24;

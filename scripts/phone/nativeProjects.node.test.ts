@@ -58,7 +58,7 @@ const project = tempFolder();
 const read = (...parts: string[]) => readFileSync(path.resolve(project, ...parts), 'utf8');
 const matches = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map(([, it]) => it!);
 const manifest = () => read('android/app/src/main/AndroidManifest.xml');
-const iosText = (name: string) => read(globSync(`ios/*/${name}`, { cwd: project })[0]!);
+const iosText = (name: string) => read(globSync(`ios/Impulse*/${name}`, { cwd: project })[0]!);
 const iosFile = (name: string) => plist.parse(iosText(name));
 
 /** The native libraries that a build links, by name, with their folders. */
@@ -190,12 +190,51 @@ describe('iOS', () => {
     expect(info.ExpoLocalization_supportsRTL).toBe(false);
   });
 
-  it('has no entitlement, background mode or permission text, bar the dev client’s', () => {
+  it('has only the share sheet’s entitlement, and no background mode or permission text, bar the dev client’s', () => {
     const keys = Object.keys(iosFile('Info.plist'));
     expect(keys.filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
       'NSLocalNetworkUsageDescription',
     ]);
-    expect(Object.keys(iosFile('*.entitlements'))).toEqual([]);
+    expect(Object.keys(iosFile('*.entitlements'))).toEqual([
+      'com.apple.security.application-groups',
+    ]);
+  });
+});
+
+describe('ways to park', () => {
+  const EXTENSION = 'ios/expo-sharing-extension';
+
+  it('Android offers the app for shared text, in the activity that is already running', () => {
+    const [activity] = matches(manifest(), /(<activity [^>]*"\.MainActivity".*?<\/activity>)/gs);
+    expect(activity).toContain('android:launchMode="singleTask"');
+    expect(activity).toMatch(
+      /action\.SEND"\/>\s*<data android:mimeType="text\/plain"\/>\s*<category [^>]*DEFAULT"/
+    );
+    expect(matches(manifest(), /mimeType="([^"]+)"/g)).toEqual(['text/plain']);
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+      new RegExp(`name="share_into_scheme"[^>]*>${LINK_SCHEME}<`)
+    );
+  });
+
+  it('iOS has a share extension for text and one address, in the app’s group', () => {
+    const info = plist.parse(read(EXTENSION, 'Info.plist'));
+    expect(info.MainTargetUrlScheme).toBe(LINK_SCHEME);
+    expect({ ...info.NSExtension.NSExtensionAttributes.NSExtensionActivationRule }).toEqual({
+      NSExtensionActivationSupportsText: true,
+      NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+    });
+    const [file] = globSync(`${EXTENSION}/*.entitlements`, { cwd: project });
+    for (const entitlements of [plist.parse(read(file!)), iosFile('*.entitlements')]) {
+      expect(entitlements['com.apple.security.application-groups']).toEqual([info.AppGroupId]);
+    }
+    expect(iosText('project.pbxproj')).toContain('com.apple.product-type.app-extension');
+  });
+
+  it('iOS opens a shortcut as a link, through methods that Expo lets an app override', () => {
+    expect(iosText('AppDelegate.swift')).toMatch(/performActionFor[^}]*open: url/);
+    expect(read('node_modules/expo/ios/AppDelegates/ExpoAppDelegate.swift')).toMatch(
+      /open func application\(\s*_ application: UIApplication,\s*performActionFor shortcutItem: UIApplicationShortcutItem,\s*completionHandler: @escaping \(Bool\) -> Void\s*\)/
+    );
   });
 });
 

@@ -1,12 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
 import { CALLBACK_PATH, LINK_SCHEME } from '../../shared/api/oauth';
+import { PARK_PATH } from '../../shared/parkLink';
+import { incomingLinks } from './incomingLinks';
 import type { StackRoutes } from './routes';
 
 export const linking: LinkingOptions<StackRoutes> = {
+  ...incomingLinks,
   prefixes: [`${LINK_SCHEME}://`],
   // The return from sign-in is for the sign-in code, not for a screen.
-  filter: (url) => !url.includes(CALLBACK_PATH),
+  filter: (url) => !url.replace(/\?.*/s, '').includes(CALLBACK_PATH),
   config: {
     // Puts the tabs under any linked screen, so that it has somewhere to go back to.
     initialRouteName: 'Tabs',
@@ -14,7 +17,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Tabs: {
         screens: { Home: '', Categories: 'categories', Progress: 'progress', Settings: 'settings' },
       },
-      Park: 'park',
+      Park: PARK_PATH,
       Urge: 'urge/:id',
       EditUrge: 'urge/:id/edit',
       BoughtUrge: 'urge/:id/bought',

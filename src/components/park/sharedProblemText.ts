@@ -1,6 +1,7 @@
+import { MAX_SHARED_LENGTH } from '../../../shared/limits';
 import { MAX_LINK_LENGTH } from '../../../shared/links';
 import type { Formats } from '../../domain/formats';
-import { MAX_SHARED_LENGTH, type SharedItem } from '../../domain/shops/splitShared';
+import type { SharedItem } from '../../domain/shops/splitShared';
 import { t } from '../../i18n';
 
 const LIMITS = { tooLong: MAX_SHARED_LENGTH, linkTooLong: MAX_LINK_LENGTH };

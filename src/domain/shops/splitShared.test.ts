@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
 import { CURRENCIES, minorPerMajor, type Currency } from '../../../shared/currencies';
-import { URGE_NAME_LIMIT } from '../../../shared/limits';
+import { MAX_SHARED_LENGTH, URGE_NAME_LIMIT } from '../../../shared/limits';
 import { isLink, shopOf } from '../../../shared/links';
 import { fitsLimit } from '../../../shared/text';
 import { toMajorText, type Money } from '../money/amounts';
 import { choicesOf } from '../money/readings';
 import { readPrice } from '../money/readPrice';
 import { cleanLink } from './cleanLink';
-import { MAX_SHARED_LENGTH, splitShared, type SharedText } from './splitShared';
+import { splitShared, type SharedText } from './splitShared';
 
 const written = (money: Money) => `${toMajorText(money)} ${money.currency}`;
 

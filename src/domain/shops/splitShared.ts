@@ -1,3 +1,4 @@
+import { MAX_SHARED_LENGTH } from '../../../shared/limits';
 import { isLink } from '../../../shared/links';
 import type { Money } from '../money/amounts';
 import { findPrices, type FoundPrices } from '../money/findPrices';
@@ -22,8 +23,6 @@ export interface SharedItem {
   /** `tooLong`: nothing was read. `linkTooLong`: all but the link was. */
   problem?: 'tooLong' | 'linkTooLong';
 }
-
-export const MAX_SHARED_LENGTH = 10_000;
 
 /** One word between a separator and the amount: "Lamp, price: 20 €", "Sofa, was 899 €". */
 const LABEL = /(?<=[,;|(.!]\s?|\s[-–—]\s)\p{L}+\.?(\s?:)?\s*$/u;

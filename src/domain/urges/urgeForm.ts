@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Currency } from '../../../shared/currencies';
+import { MAX_SHARED_LENGTH } from '../../../shared/limits';
 import { isLink } from '../../../shared/links';
 import type { Urge } from '../../../shared/records';
 import { coolHoursSchema, noteSchema } from '../../../shared/records/schemas';
@@ -11,7 +12,7 @@ import { priceOf } from '../money/amounts';
 import { emptyPrice, filledPrice, priceFieldsSchema, priceSchema } from '../money/priceSchema';
 import type { PriceFormat } from '../money/readings';
 import { cleanLink, extractLinks } from '../shops/cleanLink';
-import { MAX_SHARED_LENGTH, type SharedItem } from '../shops/splitShared';
+import type { SharedItem } from '../shops/splitShared';
 import { typedUrgeName } from '../typedNames';
 import type { UrgeDetails } from './urges';
 

@@ -5,8 +5,13 @@ import { stateOf } from '../stateOf';
 /** The addresses that the app has handed to the system. Its own settings are `app-settings:`. */
 export const openedLinks = stateOf<Phone, string[]>(() => []);
 
+/** A link that iOS opens during a launch is not in the launch options: only expo-linking keeps it. */
+export const launchLinksOf = stateOf<Phone, { openedEarly?: string }>(() => ({}));
+
 export const standIn: StandIn = (app) => {
-  let latest = app.launchLink;
+  const launch = launchLinksOf(app.phone);
+  let latest = launch.openedEarly ?? app.launchLink;
+  launch.openedEarly = undefined;
   app.events.on('link', (url) => {
     latest = url;
     app.emit('url', { url });

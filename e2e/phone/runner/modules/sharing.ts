@@ -1,3 +1,4 @@
+import { LINK_SCHEME } from '../../../../shared/api/oauth';
 import type { StandIn } from '../engine/nativeModules';
 import type { Phone } from '../phone';
 import { stateOf } from '../stateOf';
@@ -11,6 +12,16 @@ interface Sharing {
 }
 
 export const sharingOf = stateOf<Phone, Sharing>(() => ({ sent: [], received: [] }));
+
+/** Picks the app in another app's share sheet. Android joins the parts, and gives no page title. */
+export async function shareToApp(phone: Phone, ...parts: string[]): Promise<void> {
+  sharingOf(phone).received = (phone.os === 'ios' ? parts : [parts.join(' ')]).map((value) => {
+    const isUrl = /^https?:\S+$/.test(value);
+    const mimeType = isUrl && phone.os === 'ios' ? 'text/html' : 'text/plain';
+    return { value, shareType: isUrl ? 'url' : 'text', mimeType };
+  });
+  await phone.openLink(`${LINK_SCHEME}://expo-sharing`);
+}
 
 export const standIn: StandIn = (app) => {
   const sharing = sharingOf(app.phone);
