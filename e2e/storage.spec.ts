@@ -1,4 +1,6 @@
 import { aCategory, aHistory, diskWith } from '../src/__fixtures__/records';
+import { damage, keyOf } from '../src/services/storage/__fixtures__/disks';
+import { ROOT_KEY } from '../src/services/storage/layout';
 import { AppPage, expect, NOW, readyUrge, test } from './support/app';
 import { readValues, seed, storedUrges } from './support/storage';
 
@@ -28,15 +30,15 @@ test('a damaged record is set aside, the rest load, and the user is told until t
   page,
 }) => {
   const disk = await diskWith({ urges: [readyUrge(), readyUrge({ name: 'Lamp' })] });
-  const damaged = disk.values.get('records/urge/0').replace('"Lamp"', '"La');
-  disk.values.set('records/urge/0', damaged);
+  damage(disk, keyOf(disk, 'urge/0'), (text) => text.replace('"Lamp"', '"Lump'));
   await seed(page, disk);
   await app.open();
   await expect(app.id('urge-row')).toHaveCount(1);
   await expect(app.text(/Some stored data was damaged/)).toBeVisible();
-  expect([...(await readValues(page)).values()]).toContain(damaged);
+  await expect(app.text(/Urges may be missing/)).toBeVisible();
   await app.tap('Dismiss');
   await expect(app.text(/damaged/)).toBeHidden();
+  expect([...(await readValues(page)).values()].join()).toContain('Lump');
   await app.open();
   await expect(app.id('urge-row')).toHaveCount(1);
   await expect(app.text(/damaged/)).toBeHidden();
@@ -44,8 +46,7 @@ test('a damaged record is set aside, the rest load, and the user is told until t
 
 test('data from a newer version is left untouched, with a message', async ({ app, page }) => {
   const disk = await diskWith({ urges: [readyUrge()] });
-  for (const [key, text] of disk.values)
-    disk.values.set(key, text.replace('"version":1', '"version":99'));
+  damage(disk, ROOT_KEY, (text) => text.replaceAll('"version":2', '"version":99'));
   await seed(page, disk);
   await app.open();
   await expect(app.text('Your data is from a newer version')).toBeVisible();

@@ -48,7 +48,6 @@ test('built from a phone’s own parts, the app keeps an urge in AsyncStorage ac
   await tap(/^Żółta kurtka/);
   await tap('Let it go now');
   expect(byId('kept-total')).toHaveTextContent('249,99 zł');
-  expect(await AsyncStorage.getItem('records/urge/0')).toMatch(
-    /"[\da-f]{8}-[\da-f]{4}-4[\da-f-]{21}".*"kept"/
-  );
+  const key = (await AsyncStorage.getAllKeys()).find((stored) => stored.includes('/urge/'));
+  expect(await AsyncStorage.getItem(key)).toMatch(/"[\da-f]{8}-[\da-f]{4}-4[\da-f-]{21}".*"kept"/);
 });

@@ -21,7 +21,7 @@ export class MemoryDisk {
 
   get usedBytes() {
     let bytes = 0;
-    for (const key of this.values.keys()) bytes += this.sizes.get(key) ?? 0;
+    for (const [key, text] of this.values) bytes += this.sizes.get(key) ?? Buffer.byteLength(text);
     return bytes;
   }
 

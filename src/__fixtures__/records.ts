@@ -8,6 +8,7 @@ import { park } from '../domain/urges/urges';
 import { createLocalBilling } from '../services/billing/localBilling';
 import type { Entry } from '../services/storage/entries';
 import { StoredRecords } from '../services/storage/storedRecords';
+import { summarizeTotals } from '../store/records/totalsSummary';
 import { memorySecrets } from './fakeParts';
 import { MemoryDisk } from './memoryStorage';
 import { seededRandom } from './random';
@@ -132,15 +133,13 @@ export async function diskWith(
   disk = new MemoryDisk()
 ) {
   const storage = disk.connect();
-  const records = new StoredRecords(storage);
+  const records = new StoredRecords(storage, undefined, summarizeTotals);
   await records.open();
   await records.write([
     { kind: 'settings', record: { ...untouchedSettings('USD'), ...settings }, queued: true },
     ...categories.map((record): Entry => ({ kind: 'category', record, queued: true })),
     ...urges.map((record): Entry => ({ kind: 'urge', record, queued: true })),
   ]);
-  // Takes its turn after the summary has been written.
-  await records.catchUp();
   if (isPro) await createLocalBilling(storage, memorySecrets()).purchasePro();
   disk.cutPower();
   disk.log = [];

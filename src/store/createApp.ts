@@ -27,6 +27,7 @@ import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createParkDraft, type ParkDraft } from './parkDraft';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders';
+import { summarizeTotals } from './records/totalsSummary';
 import { retryUnsaved } from './records/retryUnsaved';
 import { createChangeSettings, type ChangeSettings } from './actions/settingsActions';
 import { createTicker, type Ticker } from './ticker';
@@ -74,8 +75,11 @@ export interface App {
 export function createApp(parts: AppParts): App {
   const { storage, secrets, notifier, files, haptics, clock, onResume, newId } = parts;
   const firstSettings = untouchedSettings(parts.regionCurrency);
-  const records: Records = new StoredRecords(storage, (next, held) =>
-    trackChange(next, held, { deviceId: readSavedState(records).deviceId, now: clock.now() })
+  const records: Records = new StoredRecords(
+    storage,
+    (next, held) =>
+      trackChange(next, held, { deviceId: readSavedState(records).deviceId, now: clock.now() }),
+    summarizeTotals
   );
   const ticker = createTicker(clock);
   // Ahead of the records store's listener, so that a new record is never drawn against an older time.

@@ -1,97 +1,68 @@
-import { idOf, type StoredEntry } from './entries';
-import { fromRows, isSameEntry, toRow } from './entryRows';
-import type { KeyValueStore } from './keyValueStore';
-import { setAside } from './setAside';
-import { pack, stampOf, unpack } from './valueFormat';
+import { idOf, isSameEntry, type SetAsideEntry, type StoredEntry } from './entries';
+import { sumOf, type Summary } from './summary';
 
-interface Bucket {
-  stamp: string | undefined;
+/** Stands for the key of entries that no bucket holds yet, such as those of format 1. */
+export const UNPLACED = '';
+
+export interface Bucket {
+  key: string;
   entries: readonly StoredEntry[];
+  stamp?: string;
+  /** Its share of the root's summary. */
+  summary?: Summary | null;
+  /** What is stored is damaged or older, so the next commit writes these entries anew. */
+  needsRewrite?: boolean;
 }
 
-/** The buckets read so far, exactly as they are stored. Callers hold the storage lock. */
+export const summariesOf = (buckets: readonly Bucket[]): Summary[] =>
+  buckets.map(({ summary }) => summary ?? {});
+
+/** The buckets that have been read, and the entries in them. */
 export class Buckets {
-  /** Ids whose stored entry changed. The owner empties it. */
+  readonly byKey = new Map<string, Bucket>();
+  readonly needingRewrite = new Set<Bucket>();
+  readonly entries = new Map<string, StoredEntry>();
+  readonly keyOf = new Map<string, string>();
+  readonly setAside = new Map<string, SetAsideEntry>();
+  /** Ids whose entry changed. The owner empties it. */
   readonly changedIds = new Set<string>();
-  /** The bytes of damaged buckets that have not been set aside yet, by key. */
-  readonly damaged = new Map<string, string>();
+  summary: Summary = {};
 
-  private readonly byKey = new Map<string, Bucket>();
-  private readonly byId = new Map<string, { key: string; entry: StoredEntry }>();
-
-  constructor(private readonly storage: KeyValueStore) {}
-
-  keys(): string[] {
-    return [...this.byKey.keys()];
+  at(keys: Iterable<string>): Bucket[] {
+    return [...new Set(keys)].flatMap((key) => this.byKey.get(key) ?? []);
   }
 
-  has(key: string): boolean {
-    return this.byKey.has(key);
-  }
-
-  ids(): string[] {
-    return [...this.byId.keys()];
-  }
-
-  entry(id: string): StoredEntry | undefined {
-    return this.byId.get(id)?.entry;
-  }
-
-  keyOf(id: string): string | undefined {
-    return this.byId.get(id)?.key;
-  }
-
-  entriesIn(key: string): readonly StoredEntry[] {
-    return this.byKey.get(key)?.entries ?? [];
-  }
-
-  async refresh(wanted: Iterable<string>): Promise<void> {
-    const keys = [...new Set(wanted)];
-    const texts = await this.storage.read(keys);
-    keys.forEach((key, index) => this.take(key, texts[index] ?? null));
-  }
-
-  async write(key: string, entries: readonly StoredEntry[]): Promise<void> {
-    const damagedText = this.damaged.get(key);
-    if (damagedText !== undefined) await setAside(this.storage, key, damagedText);
-    if (entries.length === 0) {
-      await this.storage.remove([key]);
-      this.adopt(key, undefined);
-    } else {
-      const text = pack(entries.map(toRow));
-      await this.storage.write(key, text);
-      this.adopt(key, { stamp: stampOf(text), entries });
+  /** An entry that is the same as before keeps its identity, wherever it has moved. */
+  replace(goneKeys: readonly string[], added: readonly Bucket[]): void {
+    const gone = this.at([...goneKeys, ...added.map(({ key }) => key)]);
+    this.summary = sumOf([this.summary, ...summariesOf(added)], summariesOf(gone));
+    const left = new Set<string>();
+    for (const bucket of gone) {
+      this.byKey.delete(bucket.key);
+      this.needingRewrite.delete(bucket);
+      for (const id of bucket.entries.map(idOf))
+        if (this.keyOf.get(id) === bucket.key) left.add(id);
     }
-  }
-
-  private take(key: string, text: string | null): void {
-    if (text === null) return this.adopt(key, undefined);
-    const stamp = stampOf(text);
-    if (stamp !== undefined && stamp === this.byKey.get(key)?.stamp) return;
-    const { rows, complete } = unpack(text);
-    const entries = fromRows(rows).map((entry) => {
-      const held = this.entry(idOf(entry));
-      return held && isSameEntry(held, entry) ? held : entry;
-    });
-    this.adopt(key, { stamp, entries });
-    if (!complete || entries.length < rows.length) this.damaged.set(key, text);
-  }
-
-  private adopt(key: string, bucket: Bucket | undefined): void {
-    const left = new Set(this.entriesIn(key).map(idOf));
-    for (const entry of bucket?.entries ?? []) {
-      const id = idOf(entry);
-      left.delete(id);
-      if (this.entry(id) !== entry) this.changedIds.add(id);
-      this.byId.set(id, { key, entry });
+    for (const bucket of added) {
+      bucket.entries = bucket.entries.map((entry) => this.index(entry, bucket.key));
+      for (const entry of bucket.entries) left.delete(idOf(entry));
+      this.byKey.set(bucket.key, bucket);
+      if (bucket.needsRewrite) this.needingRewrite.add(bucket);
     }
     for (const id of left) {
-      if (this.keyOf(id) !== key) continue;
-      this.byId.delete(id);
+      for (const byId of [this.entries, this.keyOf, this.setAside]) byId.delete(id);
       this.changedIds.add(id);
     }
-    this.damaged.delete(key);
-    if (bucket) this.byKey.set(key, bucket);
-    else this.byKey.delete(key);
+  }
+
+  private index(entry: StoredEntry, key: string): StoredEntry {
+    const id = idOf(entry);
+    const held = this.entries.get(id);
+    this.keyOf.set(id, key);
+    if (held && isSameEntry(held, entry)) return held;
+    this.entries.set(id, entry);
+    if (entry.kind === 'setAside') this.setAside.set(id, entry);
+    this.changedIds.add(id);
+    return entry;
   }
 }

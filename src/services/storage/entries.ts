@@ -31,10 +31,35 @@ export interface DocumentEntry {
   record: { id: string; value: unknown };
 }
 
-export type StoredEntry = Entry | DocumentEntry;
+/** Text that could not be read, from damaged storage or a download. */
+export interface SetAsideEntry {
+  kind: 'setAside';
+  queued: false;
+  record: { id: string; text: string };
+}
+
+export type StoredEntry = Entry | DocumentEntry | SetAsideEntry;
+
+export function isEntry(entry: StoredEntry | null | undefined): entry is Entry {
+  return Boolean(entry) && entry?.kind !== 'document' && entry?.kind !== 'setAside';
+}
+
+/** A tombstone, or no entry at all. */
+export function isDeletion(entry: StoredEntry | null | undefined): boolean {
+  return !entry || ('deleted' in entry.record && entry.record.deleted);
+}
 
 export function idOf(entry: StoredEntry): string {
   return entry.kind === 'settings' ? SETTINGS_ID : entry.record.id;
+}
+
+/** By id. Null takes the entry off the device. */
+export type Changes = ReadonlyMap<string, StoredEntry | null>;
+
+export function changesOf(items: readonly (StoredEntry | Removal)[]): Changes {
+  return new Map(
+    items.map((item) => ('removedId' in item ? [item.removedId, null] : [idOf(item), item]))
+  );
 }
 
 export function documentEntry(id: string, value: unknown): DocumentEntry {

@@ -1,35 +1,51 @@
+import { supersedes } from '../../../shared/records/merge';
 import type { Buckets } from './buckets';
-import type { Change } from './placement';
+import { isEntry, isSameEntry, type Changes, type StoredEntry } from './entries';
 
-/** Changes that are in memory and not in storage yet. */
+interface Pending {
+  next: StoredEntry | null;
+  /** The stored entry that it was made from. */
+  base: StoredEntry | undefined;
+}
+
+/** Changes that are in memory and not in storage yet, laid over the buckets. */
 export class PendingChanges {
-  readonly byId = new Map<string, Change>();
+  private readonly byId = new Map<string, Pending>();
 
   constructor(private readonly buckets: Buckets) {}
 
-  hold(id: string, change: Omit<Change, 'base'>): void {
-    const earlier = this.byId.get(id);
-    // One made on top of an unsaved change cannot be made again, so it does not yield.
-    const held: Change = earlier
-      ? { next: change.next, base: earlier.base, linked: change.linked || earlier.linked }
-      : { ...change, base: this.buckets.entry(id) };
-    this.byId.set(id, held);
+  entry(id: string): StoredEntry | undefined {
+    const change = this.byId.get(id);
+    return change ? (change.next ?? undefined) : this.buckets.entries.get(id);
   }
 
-  /** Forgets what was saved, keeping any change made to the same record meanwhile. */
-  settle(saved: ReadonlyMap<string, Change>): void {
-    for (const [id, change] of saved) {
-      const latest = this.byId.get(id);
-      if (latest === change) this.byId.delete(id);
-      else if (latest) latest.base = this.buckets.entry(id);
-      this.buckets.changedIds.add(id);
+  all(): Changes {
+    return new Map([...this.byId].map(([id, { next }]) => [id, next]));
+  }
+
+  hold(changes: Changes): void {
+    for (const [id, next] of changes) {
+      const { base } = this.byId.get(id) ?? { base: this.buckets.entries.get(id) };
+      this.byId.set(id, { next, base });
     }
   }
 
-  /** Storage refused them, so they are shown from memory and must be saved as they are. */
-  showUnsaved(): void {
-    for (const [id, change] of this.byId) {
-      change.yields = false;
+  /** Leaves out those that lose to what another tab has stored since they were made. */
+  stillApplying(changes: Changes): Changes {
+    const applies = ([id, next]: [string, StoredEntry | null]): boolean => {
+      const stored = this.buckets.entries.get(id);
+      if (!isEntry(next) || isSameEntry(stored, this.byId.get(id)?.base)) return true;
+      return isEntry(stored) && supersedes(next.record, stored.record);
+    };
+    return new Map([...changes].filter(applies));
+  }
+
+  /** Forgets what was saved, keeping any change made to the same record meanwhile. */
+  settle(saved: Changes): void {
+    for (const [id, next] of saved) {
+      const latest = this.byId.get(id);
+      if (latest?.next === next) this.byId.delete(id);
+      else if (latest) latest.base = this.buckets.entries.get(id);
       this.buckets.changedIds.add(id);
     }
   }

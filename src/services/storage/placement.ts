@@ -1,70 +1,76 @@
-import { supersedes } from '../../../shared/records/merge';
+import { utf8Length } from '../../../shared/text';
 import type { Buckets } from './buckets';
-import { idOf, type StoredEntry } from './entries';
-import { isSameEntry } from './entryRows';
-import { lastIndex, numberedKey, ownKey, type NumberedKind } from './keys';
+import { idOf, type Changes, type StoredEntry } from './entries';
+import { bucketName, copyAt, type Root } from './layout';
 
-// Small enough that a bucket stays under 32 kB after every note in it has grown to full length.
-const MAX_BUCKET_ENTRIES = 48;
-const MAX_BUCKET_TEXT = 4_000;
+// A record that outgrows its bucket moves to the last one. Both together stay under 32 kB.
+const FULL_BYTES = 11_000;
+const MAX_BYTES = 15_000;
 
-export interface Change {
-  /** Null takes the record off the device. */
-  next: StoredEntry | null;
-  /** The stored entry that this change was made from. */
-  base: StoredEntry | undefined;
-  /** Part of an action that changes several records. */
-  linked: boolean;
-  /** Dropped if another tab changed the record first, for the action to be made again. */
-  yields?: boolean;
+/** Each kind of record fills its own buckets, and each document has one to itself. */
+export function groupOf(entry: StoredEntry): string {
+  return entry.kind === 'document' ? `document/${entry.record.id}` : entry.kind;
 }
 
-/** False when another tab changed the record first, and that change stands. */
-function stillApplies({ next, base, yields }: Change, stored: StoredEntry | undefined): boolean {
-  if (next === null || isSameEntry(stored, base)) return true;
-  if (stored === undefined || yields) return false;
-  if (next.kind === 'document' || stored.kind === 'document') return true;
-  return supersedes(next.record, stored.record);
+/** The next content of one bucket. */
+export class Draft {
+  readonly rows = new Map<string, { entry: StoredEntry; json: string; bytes: number }>();
+  bytes = 0;
+
+  constructor(entries: readonly StoredEntry[] = []) {
+    for (const entry of entries) this.set(idOf(entry), entry);
+  }
+
+  get isFull(): boolean {
+    return this.bytes >= FULL_BYTES;
+  }
+
+  set(id: string, entry: StoredEntry | null): void {
+    const json = entry ? JSON.stringify(entry) : '';
+    const bytes = utf8Length(json);
+    this.bytes += bytes - (this.rows.get(id)?.bytes ?? 0);
+    if (entry) this.rows.set(id, { entry, json, bytes });
+    else this.rows.delete(id);
+  }
 }
 
-function textLength({ record }: StoredEntry): number {
-  if (!('name' in record)) return 0;
-  return record.name.length + ('note' in record ? (record.note?.length ?? 0) : 0);
-}
+export type Placement = { drafts: Map<string, Draft>; counts: Root['counts'] };
 
-function isFull(entries: readonly StoredEntry[]): boolean {
-  if (entries.length >= MAX_BUCKET_ENTRIES) return true;
-  return entries.reduce((length, entry) => length + textLength(entry), 0) >= MAX_BUCKET_TEXT;
-}
-
-/** The new content of each bucket that the changes touch. A record never leaves its bucket. */
+/** The buckets that the changes touch, by name, and how many each group then has. */
 export function placeChanges(
-  changes: ReadonlyMap<string, Change>,
-  buckets: Buckets,
-  storedKeys: readonly string[]
-): Map<string, StoredEntry[]> {
-  const writes = new Map<string, StoredEntry[]>();
-  const filling: Partial<Record<NumberedKind, number>> = {};
+  changes: Changes,
+  { buckets, live, root }: { buckets: Buckets; live: ReadonlyMap<string, string>; root: Root }
+): Placement {
+  const drafts = new Map<string, Draft>();
+  const counts = { ...root.counts };
 
-  const contentOf = (key: string): readonly StoredEntry[] =>
-    writes.get(key) ?? buckets.entriesIn(key);
-
-  function keyForNew(entry: StoredEntry): string {
-    if (entry.kind === 'settings' || entry.kind === 'document') return ownKey(entry);
-    let index = filling[entry.kind] ?? lastIndex(storedKeys, entry.kind);
-    if (isFull(contentOf(numberedKey(entry.kind, index)))) index += 1;
-    filling[entry.kind] = index;
-    return numberedKey(entry.kind, index);
+  function draftOf(name: string): Draft | undefined {
+    const key = live.get(name);
+    const stored = key === undefined ? undefined : buckets.byKey.get(key);
+    return drafts.get(name) ?? (stored && new Draft(stored.entries));
   }
 
-  for (const [id, change] of changes) {
-    const { next } = change;
-    const key = buckets.keyOf(id) ?? (next && keyForNew(next));
-    if (!key || !stillApplies(change, buckets.entry(id))) continue;
-    const entries = writes.get(key) ?? [...buckets.entriesIn(key)];
-    const found = buckets.entry(id) ? entries.findIndex((entry) => idOf(entry) === id) : -1;
-    entries.splice(found < 0 ? entries.length : found, 1, ...(next ? [next] : []));
-    writes.set(key, entries);
+  function append(id: string, entry: StoredEntry): void {
+    const group = groupOf(entry);
+    const count = counts[group] ?? 0;
+    const last = draftOf(bucketName(group, count - 1));
+    const draft = last && !last.isFull ? last : new Draft();
+    counts[group] = draft === last ? count : count + 1;
+    drafts.set(bucketName(group, counts[group] - 1), draft);
+    draft.set(id, entry);
   }
-  return writes;
+
+  for (const [id, entry] of changes) {
+    const { name, group } = copyAt(buckets.keyOf.get(id) ?? '');
+    const home = draftOf(name);
+    if (home) {
+      const room = home.rows.size > 1 ? Math.max(home.bytes, MAX_BYTES) : Infinity;
+      drafts.set(name, home);
+      home.set(id, entry);
+      if (!entry || (groupOf(entry) === group && home.bytes <= room)) continue;
+      home.set(id, null);
+    }
+    if (entry) append(id, entry);
+  }
+  return { drafts, counts };
 }

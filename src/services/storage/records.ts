@@ -1,20 +1,22 @@
 import type { Settings } from '../../../shared/records';
-import type { Tally } from '../../domain/progress/tally';
 import type { Entry, Removal } from './entries';
-import type { Erasure } from './erasure';
+import type { Summary } from './summary';
 
 export interface RecordsStatus {
   /** In `unreadable` and `newerFormat`, nothing is written until `open` succeeds. */
   phase: 'opening' | 'open' | 'unreadable' | 'newerFormat';
-  /** What the old urges that are still being read add up to. Null once all are in memory. */
-  unread: Tally | null;
+  /** What the old records that are still being read add up to. Null once all are in memory. */
+  unread: Summary | null;
   /** Some changes are only in memory, because storage refused them. */
   unsaved: boolean;
-  /** One name for each copy of a damaged bucket that has been set aside. */
+  /** A lasting name for each stored value that has been found damaged or missing. */
   damage: readonly string[];
 }
 
-export interface EraseRequest extends Omit<Erasure, 'survivors'> {
+export interface EraseRequest {
+  at: number;
+  /** What is left of the urges and categories. `content` is all but the deleted ones. */
+  leaves: 'nothing' | 'tombstones' | 'content';
   /** What the device starts again with, unless its content is left. */
   settings: Settings;
   /** Written in the same step, by name. Unless content is left, all other documents go. */
@@ -37,15 +39,14 @@ export interface Records {
   queuedIds(): ReadonlySet<string>;
 
   /**
-   * Stores entries as given, and takes `removedIds` off the device. Listeners hear of it once storage has
-   * answered. Resolves to false if it is not saved yet; it stays in memory and goes with the next
-   * `write` or `save`.
+   * Stores entries as given and takes `removedIds` off the device, wholly or not at all. Listeners
+   * hear of it once storage has answered. Resolves to false if it is not saved yet; it stays in
+   * memory and goes with the next `write` or `save`.
    */
   write(entries: readonly Entry[], removedIds?: readonly string[]): Promise<boolean>;
   /**
    * Writes what a user's action makes of the current records: all of it or, after a stop midway,
    * none. If another tab changed one of them first, `rule` runs again on that tab's result.
-   * Each entry gets its `base`, and keeps the marks of an earlier queued change.
    */
   apply<Made extends readonly (Entry | Removal)[]>(rule: () => Made): Promise<Made>;
   /** Tries again to save what is only in memory. */
@@ -58,7 +59,10 @@ export interface Records {
   updateDocument(name: string, update: (current: unknown) => unknown): Promise<void>;
   /** Keeps a download that could not be read. */
   keepUnreadable(name: string, text: string): Promise<void>;
-  /** Rejects if it could not begin. Once begun, a stop midway is finished at launch. */
+  /**
+   * One step. Leaving nothing works even on a full device: the settings and documents then live in
+   * memory, where they can be read and updated, until there is room.
+   */
   erase(request: EraseRequest): Promise<void>;
 
   /** Called after any change to records, documents or status, with the records' ids. */

@@ -2,15 +2,13 @@ import { trackDevices } from '../../__fixtures__/devices';
 import { aHistory, anUrge } from '../../__fixtures__/records';
 import { DAY, START } from '../../__fixtures__/testDevice';
 import { tallyOf } from '../../domain/progress/tally';
+import { damage, fill, keyOf, storedText } from './__fixtures__/disks';
+import { ROOT_KEY } from './layout';
 
 const launchWith = trackDevices();
 const history = (urges, more = {}) => aHistory({ urges, now: START, ...more });
 const written = ({ disk }) => disk.log.splice(0).reduce((sum, { bytes }) => sum + bytes, 0);
-const rewrite =
-  (key, change) =>
-  ({ disk }) =>
-    disk.values.set(key, change(disk.values.get(key)));
-const inVersion99 = (text) => text.replace('"version":1', '"version":99');
+const inVersion99 = (text) => text.replaceAll('"version":2', '"version":99');
 
 describe('cost', () => {
   test('at 10,000 urges a launch writes nothing, and a change at most 32 kB', async () => {
@@ -19,7 +17,7 @@ describe('cost', () => {
     const { urges, categories, records } = device.app;
     expect(device.disk.log).toEqual([]);
 
-    const kept = await urges.decide(device.state.urgeIndex.waiting[0], 'kept');
+    const kept = await urges.decide(device.state.urgeIndex.waiting.at(-1), 'kept');
     expect(device.disk.log).toHaveLength(1);
     const changes = [
       () => urges.undo(kept),
@@ -29,6 +27,14 @@ describe('cost', () => {
         .filter((_, index) => index % 50 === 0)
         .map((old) => () => urges.remove(old)),
       ...Array.from({ length: 120 }, () => () => device.park({ note: '語'.repeat(280) })),
+      ...contents.urges
+        .slice(600, 630)
+        .map(
+          (old) => () =>
+            records.apply(() => [
+              { kind: 'urge', record: { ...old, later: 'x'.repeat(4_000) }, queued: true },
+            ])
+        ),
     ];
     for (const change of changes) {
       written(device);
@@ -93,92 +99,53 @@ describe('limits', () => {
 
   test('a full device can still delete all data', async () => {
     const device = await launchWith(history(30));
-    device.disk.limits.totalBytes = device.disk.usedBytes;
+    fill(device.disk);
     await device.app.deleteAllData();
-    await device.launch();
-    expect(device.state.totals.urges).toBe(0);
-  });
-});
-
-describe('damage', () => {
-  const damages = {
-    'a garbled record': [(text) => text.replace('"urge"', '"ur\u0000'), 1],
-    'a record with a wrong value': [(text) => text.replace('"USD"', '"XXX"'), 1],
-    'a cut-off bucket': [(text) => text.split('\n').slice(0, -3).join('\n'), 3],
-    'a garbled header': [(text) => `#${text}`, 0],
-    'a bucket of noise': [() => '\u0001noise', 48],
-    'an empty bucket': [() => '', 48],
-  };
-
-  test.each(Object.keys(damages))(
-    '%s costs only itself, is kept, and is reported once',
-    async (kind) => {
-      const [damage, lost] = damages[kind];
-      let bytes;
-      const device = await launchWith(
-        history(500),
-        rewrite('records/urge/2', (text) => (bytes = damage(text)))
-      );
-      expect(device.state.totals.urges).toBe(500 - lost);
-      expect(device.state.status.damage.map((key) => device.disk.values.get(key))).toEqual([bytes]);
-
-      device.disk.log = [];
-      await device.launch();
-      expect(device.state.totals.urges).toBe(500 - lost);
-      expect(device.state.status.damage).toHaveLength(1);
-      expect(device.disk.log).toEqual([]);
-    }
-  );
-
-  test('damaged bytes are not overwritten while there is no room to set them aside', async () => {
-    const device = await launchWith(history(30), (unlaunched) => {
-      rewrite('records/urge/0', (text) => text.replace('"USD"', '"XXX"'))(unlaunched);
-      unlaunched.disk.limits.totalBytes = unlaunched.disk.usedBytes;
-    });
-    await device.app.urges.remove(device.state.urgeIndex.waiting[0]);
-    expect(device.disk.values.get('records/urge/0')).toContain('"XXX"');
-    expect(device.state.status.unsaved).toBe(true);
-  });
-
-  test.each([
-    'noise',
-    '{"version":1,"rows":1}\n{"below":9,"except":[],"tally":{"urges":1,"beaten":1,"xp":1,"kept":{}}}',
-  ])('a bad summary (%#) loses nothing and is not used again', async (text) => {
-    const contents = history(500);
-    const device = await launchWith(
-      contents,
-      rewrite('summary', () => text)
-    );
-    expect(device.state.totals).toEqual(tallyOf(contents.urges));
-    await device.park();
-    await device.app.records.catchUp();
-    expect(device.disk.values.get('summary')).toContain('"urges":480');
-  });
-
-  test('deleting all data removes the set-aside copies and every word, but not Pro', async () => {
-    const device = await launchWith(
-      { ...history(500), isPro: true },
-      rewrite('records/urge/2', (text) => `#${text}`)
-    );
-    await device.app.deleteAllData();
+    expect(device.state.status.unsaved).toBe(false);
     await device.launch();
     expect(device.state).toMatchObject({
       totals: { urges: 0 },
       categories: [],
       status: { damage: [] },
     });
-    expect([...device.disk.values.values()].join()).not.toMatch(/Sneakers|Coffee/);
+  });
+
+  test('one that stays full is emptied, and holds its documents in memory until there is room', async () => {
+    const device = await launchWith(history(300));
+    const { records } = device.app;
+    device.disk.limits.totalBytes = 0;
+    const { settings } = device.state;
+    await records.erase({ at: START, leaves: 'nothing', settings, documents: { wipe: 'queued' } });
+    expect(storedText(device.disk)).toBe('');
+    expect(device.state).toMatchObject({
+      totals: { urges: 0 },
+      categories: [],
+      status: { unsaved: true, damage: [] },
+    });
+
+    await records.updateDocument('wipe', (state) => `${state}, then sent`);
+    fill(device.disk, 10_000);
+    await records.save();
+    await device.launch();
+    expect(device.app.records.readDocument('wipe')).toBe('queued, then sent');
+  });
+
+  test('Pro that is bought on a full device is on, and stays on', async () => {
+    const device = await launchWith(history(30), ({ disk }) => fill(disk));
+    expect(await device.app.pro.buy()).toBe('purchased');
+    expect(device.app.pro.store.getState().isPro).toBe(true);
+    await device.launch();
     expect(device.app.pro.store.getState().isPro).toBe(true);
   });
 });
 
 describe('data that cannot be opened', () => {
-  test.each(['*', 'records/settings', 'records/urge/2'])(
+  test.each(['*', ROOT_KEY, 'buckets/settings/0/', 'buckets/urge/2/'])(
     'a failed read of %s writes nothing, and Retry opens it all',
     async (failing) => {
       const device = await launchWith(history(500), ({ disk }) => {
         disk.fault = (_operation, key) => {
-          if (key === failing) throw new Error('disk I/O error');
+          if (key.startsWith(failing)) throw new Error('disk I/O error');
         };
       });
       expect(device.state.status.phase).toBe('unreadable');
@@ -191,16 +158,49 @@ describe('data that cannot be opened', () => {
     }
   );
 
-  test.each(['records/settings', 'records/urge/2'])(
-    '%s from a newer version is left untouched',
-    async (key) => {
-      const device = await launchWith(history(500), rewrite(key, inVersion99));
-      expect(device.state.status.phase).toBe('newerFormat');
-      await device.park();
-      await expect(device.app.deleteAllData()).rejects.toThrow();
-      expect(device.disk.log).toEqual([]);
-    }
-  );
+  test('data from a newer version is left untouched', async () => {
+    const device = await launchWith(history(500), ({ disk }) =>
+      damage(disk, ROOT_KEY, inVersion99)
+    );
+    expect(device.state.status.phase).toBe('newerFormat');
+    await expect(device.park()).rejects.toThrow();
+    await expect(device.app.deleteAllData()).rejects.toThrow();
+    expect(device.disk.log).toEqual([]);
+  });
+
+  test('an open tab stops as soon as it meets a newer version', async () => {
+    const device = await launchWith(history(30));
+    damage(device.disk, ROOT_KEY, inVersion99);
+    await expect(device.park()).rejects.toThrow();
+    expect(device.state.status.phase).toBe('newerFormat');
+    expect(device.disk.log).toEqual([]);
+  });
+});
+
+test('fields that this build does not know survive its edits', async () => {
+  const urge = { ...anUrge(START), shelf: { row: 3 } };
+  const device = await launchWith({ urges: [urge] });
+  await device.app.urges.edit(urge, { name: 'Boots' });
+  await device.launch();
+  expect(device.state.urges.get(urge.id)).toMatchObject({ name: 'Boots', shelf: { row: 3 } });
+});
+
+test('a change made while the history is still being read keeps the totals right', async () => {
+  const contents = history(2_000);
+  const device = await launchWith(contents);
+  device.kill();
+  const app = (device.app = device.build());
+  await app.start();
+  const waiting = contents.urges.slice(-20);
+  await app.records.apply(() => waiting.map(({ id }) => ({ removedId: id })));
+  expect(device.state).toMatchObject({
+    isLoaded: false,
+    totals: tallyOf(contents.urges.slice(0, -20)),
+  });
+  device.disk.log = [];
+  await app.records.whenLoaded();
+  expect(device.state.totals).toEqual(tallyOf(contents.urges.slice(0, -20)));
+  expect(device.disk.log).toEqual([]);
 });
 
 test('the first launch stores the region’s currency, so moving hides nothing', async () => {
@@ -251,7 +251,7 @@ describe('two tabs', () => {
     expect(device.state.totals).toEqual(
       tallyOf(contents.urges.filter((urge) => !doomed.includes(urge)))
     );
-    expect(device.disk.values.has('summary')).toBe(true);
+    expect(keyOf(device.disk, 'urge/0')).toMatch(/s$/);
   });
 
   test('a later edit in one does not undo a decision that it has not heard of yet', async () => {
@@ -263,6 +263,23 @@ describe('two tabs', () => {
     await expect(other.urges.edit(urge, { note: 'Hmm' })).rejects.toThrow('changed');
     await inStep();
     expect(device.state.urges.get(urge.id).status).toBe('kept');
+  });
+
+  test('an action on several records is made again, whole, if the other tab changed one', async () => {
+    const contents = history(100);
+    const [first, last] = [contents.urges[0], contents.urges[99]];
+    const { device, other, inStep } = await twoTabs(contents);
+    other.records.close();
+    await device.app.urges.edit(last, { priceMinor: 500 });
+    await other.records.apply(() =>
+      [first, last].map(({ id }) => {
+        const entry = other.records.get(id);
+        return { ...entry, record: { ...entry.record, priceMinor: entry.record.priceMinor + 1 } };
+      })
+    );
+    await inStep();
+    const prices = [first, last].map(({ id }) => device.state.urges.get(id).priceMinor);
+    expect(prices).toEqual([first.priceMinor + 1, 501]);
   });
 
   test('edits to different fields in each both survive', async () => {

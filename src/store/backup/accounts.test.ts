@@ -207,11 +207,11 @@ describe('signing in to a different account', () => {
 });
 
 test.each([
-  ['before it has begun', 'erasure', ANNA, ['Anna’s']],
-  ['midway', 'records/urge/0', BEN, ['Anna’s', 'Deleted']],
+  ['before it counts', 'write', ANNA, ['Anna’s']],
+  ['before the old copies have gone', 'remove', BEN, ['Anna’s', 'Deleted']],
 ])(
   'an account change stopped %s happens wholly or not at all',
-  async (_when, failingKey, owner, inAnnas) => {
+  async (_when, failing, owner, inAnnas) => {
     const device = await annasPhone();
     const doomed = await device.park({ name: 'Deleted' });
     await home.sync(device);
@@ -219,7 +219,7 @@ test.each([
     device.person = BEN;
     await device.app.backup.signIn('backUp');
     device.disk.fault = (operation, key) => {
-      if (operation === 'write' && key === failingKey) throw new Error('Disk full');
+      if (operation === failing && key.includes('/urge/')) throw new Error('Disk full');
     };
     await device.app.backup.answerAccountQuestion('add').catch(() => undefined);
 

@@ -1,3 +1,4 @@
+import { damage, keyOf, storedText } from '../../services/storage/__fixtures__/disks';
 import { randomUUID } from 'node:crypto';
 
 import type { CloudDevice } from './__fixtures__/cloudDevice';
@@ -42,7 +43,7 @@ describe('a long history', () => {
     await device.park();
     const bucketsRead = new Set<string>();
     device.disk.fault = (operation, key) => {
-      if (operation === 'read' && key.startsWith('records/urge/')) bucketsRead.add(key);
+      if (operation === 'read' && key.includes('/urge/')) bucketsRead.add(key);
     };
     const all = jest.spyOn(device.app.records, 'all');
 
@@ -113,7 +114,7 @@ describe('bad records', () => {
     await home.sync(a, b, b);
 
     expect(b.urgeNames).toEqual(['Fine']);
-    expect([...b.disk.values.values()]).toContain(JSON.stringify(strange));
+    expect(storedText(b.disk)).toContain(JSON.stringify(JSON.stringify(strange)));
     expect(b.backup.notices).toMatchObject([{ kind: 'unreadable', count: 1 }]);
   });
 
@@ -135,7 +136,7 @@ describe('trouble on the device', () => {
     const [a, b] = [await home.signedInDevice(), await home.signedInDevice()];
     await a.park();
     b.disk.fault = (operation, key) => {
-      if (operation === 'write' && key.startsWith('records/urge/')) throw new Error('Disk full');
+      if (operation === 'write' && key.includes('/urge/')) throw new Error('Disk full');
     };
     await home.sync(a, b, b);
     expect(b.backup.syncState).toBe('error');
@@ -153,7 +154,7 @@ describe('trouble on the device', () => {
     await device.park();
     await device.sync();
     device.kill();
-    device.disk.values.set('records/urge/0', 'not what was written');
+    damage(device.disk, keyOf(device.disk, 'urge/0'), () => 'not what was written');
 
     await device.launch();
     await device.sync();

@@ -11,6 +11,7 @@ import {
 import { addTally, isSameTally, type Tally } from '../../domain/progress/tally';
 import { liveCategory, liveUrge } from '../../services/storage/entries';
 import type { Records, RecordsStatus } from '../../services/storage/records';
+import { totalsIn } from './totalsSummary';
 
 /** The records, arranged for the screens. */
 export interface RecordsState {
@@ -77,7 +78,9 @@ export function createRecordsStore(records: Records, firstSettings: Settings): R
     const previous = recordsStore.getState();
     const status = records.status();
     const urgeIndex = updateUrgeIndex(previous.urgeIndex, changes);
-    const totals = status.unread ? addTally(urgeIndex.tally, status.unread) : urgeIndex.tally;
+    const totals = status.unread
+      ? addTally(urgeIndex.tally, totalsIn(status.unread))
+      : urgeIndex.tally;
     const settings = records.get(SETTINGS_ID);
     recordsStore.setState({
       status,

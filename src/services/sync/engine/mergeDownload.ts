@@ -2,7 +2,7 @@ import { supersedes } from '../../../../shared/records/merge';
 import { SETTINGS_ID, type Settings, type Urge } from '../../../../shared/records';
 import { isDecided } from '../../../domain/urges/urges';
 import { idOf, liveUrge, type Entry } from '../../storage/entries';
-import { isSameEntry } from '../../storage/entryRows';
+import { isSameEntry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import type { Download } from './download';
 import type { DecisionNotice } from '../notices';

@@ -1,5 +1,5 @@
 import { idOf, type Entry } from '../../storage/entries';
-import { isSameEntry } from '../../storage/entryRows';
+import { isSameEntry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import { saveOrFail, type SyncRun } from './syncRun';
 import { changesIn, intoBatches } from '../transport/batches';

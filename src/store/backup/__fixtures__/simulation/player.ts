@@ -1,7 +1,6 @@
 import { SETTINGS_ID, type UrgeStatus } from '../../../../../shared/records';
 import { TestDevice } from '../../../../__fixtures__/testDevice';
 import { idOf, type Entry } from '../../../../services/storage/entries';
-import { ERASURE_KEY, isKeyOfKind } from '../../../../services/storage/keys';
 import type { Records } from '../../../../services/storage/records';
 import { BLANK_STATE, type SavedBackupState } from '../../../../services/sync/savedBackupState';
 import { startEngine } from '../../../../services/sync/engine/engine';
@@ -84,7 +83,7 @@ export class Player extends TestDevice implements Holder {
   /** Leaves room for small values only, until the next trap or restart. */
   fillDisk() {
     this.disk.fault = (operation, key) => {
-      if (operation === 'write' && isKeyOfKind(key, 'urge')) this.fail('refusal');
+      if (operation === 'write' && key.includes('/urge/')) this.fail('refusal');
     };
   }
 
@@ -106,7 +105,9 @@ export class Player extends TestDevice implements Holder {
     const userId = this.backup.account?.userId;
     const staysWithOwner = userId === this.owner;
     const ids = this.held.map(({ id }) => id).filter((id) => staysWithOwner && id !== SETTINGS_ID);
+    const { generation } = this.saved;
     this.reportWipe = () => {
+      if (this.saved.generation === generation) return;
       this.world.count('wipes');
       if (userId) this.world.referee.sawWipe(userId, ids);
       Object.assign(this, { owner: staysWithOwner ? userId : null, promised: [], wipedIds: ids });
@@ -121,9 +122,8 @@ export class Player extends TestDevice implements Holder {
       this.clearTrap();
       await this.launch();
     }
-    if (this.disk.log.splice(0).some(({ key, bytes }) => key === ERASURE_KEY && bytes > 0)) {
-      this.reportWipe?.();
-    }
+    this.disk.log = [];
+    this.reportWipe?.();
     this.heldSinceSaved = [...(this.state.status.unsaved ? this.heldSinceSaved : []), ...this.held];
     this.checkOwner();
     this.checkDeletions();

@@ -1,0 +1,46 @@
+import { str as crc32 } from 'crc-32';
+
+import type { StoredEntry } from './entries';
+
+const CHECKSUM_LENGTH = 8;
+
+const checksumOf = (json: string): string =>
+  (crc32(json) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+
+/** Each stored line has its own checksum, so damage is noticed in any field and costs one row. */
+export const toLine = (json: string): string => `${checksumOf(json)} ${json}`;
+
+/** Undefined for a damaged line. */
+export function fromLine(line: string): object | undefined {
+  const json = line.slice(CHECKSUM_LENGTH + 1);
+  return json && line.startsWith(checksumOf(json)) ? (JSON.parse(json) as object) : undefined;
+}
+
+/** A header, then one line for each entry's JSON. */
+export function packBucket(rows: readonly string[]): string {
+  const header = JSON.stringify({ rows: rows.length, nonce: Math.random().toString(36).slice(2) });
+  return [header, ...rows].map(toLine).join('\n');
+}
+
+/** Differs after every write, so an unchanged bucket need not be parsed again. */
+export const stampOf = (text: string): string => text.slice(0, CHECKSUM_LENGTH);
+
+export interface Unpacked {
+  entries: StoredEntry[];
+  /** Set if anything is wrong, to the lines that could not be read. Missing lines leave none. */
+  damagedLines?: string[];
+}
+
+export function unpackBucket(text: string): Unpacked {
+  const entries: StoredEntry[] = [];
+  const damagedLines: string[] = [];
+  let expected: unknown;
+  for (const line of text.split('\n')) {
+    const row = fromLine(line);
+    if (!row) damagedLines.push(line);
+    else if ('rows' in row) expected = row.rows;
+    else entries.push(row as StoredEntry);
+  }
+  const isWhole = damagedLines.length === 0 && entries.length === expected;
+  return isWhole ? { entries } : { entries, damagedLines };
+}
