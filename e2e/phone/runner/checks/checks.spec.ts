@@ -13,6 +13,8 @@ const form = (belowSave: number) =>
     scroller({}, field({ autoFocus: true })),
     button('Save')
   );
+const week = (width: number) =>
+  screen(box({ width, flexDirection: 'row' }, ...Array(7).fill(button('Day', { flex: 1 }))));
 const KEYBOARD = 346;
 const longList = (props = {}) =>
   scroller({}, box(props, box({ height: 2000 }), button('Last row')));
@@ -49,6 +51,7 @@ const CASES = {
     '"Bin" is too small: 40 by 48.',
     screen(button('Bin', { width: 40, hitSlop: 2 })),
   ],
+  'a calendar that is too narrow': [week(210), '"Day" is too small: 30 by 48.', week(273)],
   'a control with no name': [screen(button('')), 'A button has no name.', screen(button('Bin'))],
   'a control on the home bar': [
     screen(button('Save', { ...atFoot, bottom: 16 })),

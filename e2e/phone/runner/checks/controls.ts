@@ -17,6 +17,8 @@ import { offsetShowing, scrollersAround } from '../views/scrolling';
 import { ancestorsOf, isWithin, type View } from '../views/view';
 
 const SMALLEST_TARGET = 44;
+/** Seven days of 44 do not fit across a small phone. */
+const NARROWEST_DAY = 32;
 /** Frames are rounded to the pixel. */
 export const TOLERANCE = 0.5;
 
@@ -73,12 +75,21 @@ function lastingObstacleTo(control: View, phone: Phone): string | null {
   return obstacles.includes(null) ? null : obstacles[0]!;
 }
 
+function isBigEnough(control: View): boolean {
+  const { width, height } = touchArea(control);
+  const isDayOfWeek = ancestorsOf(control)
+    .slice(0, 2)
+    .some((row) => row.children.length === 7 && Math.abs(row.frame.width / 7 - width) < 1);
+  const leastWidth = isDayOfWeek ? NARROWEST_DAY : SMALLEST_TARGET;
+  return width >= leastWidth - TOLERANCE && height >= SMALLEST_TARGET - TOLERANCE;
+}
+
 export function* checkControls(phone: Phone): Generator<string> {
   for (const control of controlsInFront(phone.app.views.root)) {
     const name = nameOf(control);
     const { width, height } = touchArea(control);
     if (name.trim() === '') yield `A ${roleOf(control) ?? 'control'} has no name.`;
-    if (Math.min(width, height) < SMALLEST_TARGET - TOLERANCE) {
+    if (!isBigEnough(control)) {
       yield `"${name}" is too small: ${Math.round(width)} by ${Math.round(height)}.`;
     }
     const isOff = control.props.accessibilityState?.disabled === true;
