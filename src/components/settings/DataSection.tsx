@@ -7,6 +7,7 @@ import { Text } from '../ui/Text';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
+import { PlainHttpNote } from './PlainHttpNote';
 import { Section } from './Section';
 
 export function DataSection(): ReactElement {
@@ -17,6 +18,7 @@ export function DataSection(): ReactElement {
       <Text tone="muted" className="px-md py-[12px]">
         {t(isBackedUp ? 'settings.livesInCloud' : onDevice)}
       </Text>
+      <PlainHttpNote />
       <ExportRow />
       <DeleteAllRow />
       <DeleteAccountRow />

@@ -1,7 +1,9 @@
 import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
 
+import { withDatabaseLock } from '../device/databaseLock';
 import { withWebLock } from '../device/webLocks';
 import type { KeyValueStore } from './keyValueStore';
+import { createLocalLocks } from './localLocks';
 
 const NAME = 'impulse-spending-pause';
 
@@ -9,6 +11,7 @@ const NAME = 'impulse-spending-pause';
 export function createDeviceStorage(): KeyValueStore {
   const store = createStore(NAME, 'values');
   const tabs = new BroadcastChannel(NAME);
+  const inTurn = createLocalLocks();
   return {
     keys: () => allKeys<string>(store),
     async read(keys) {
@@ -23,7 +26,10 @@ export function createDeviceStorage(): KeyValueStore {
       await delMany([...keys], store);
       tabs.postMessage(keys);
     },
-    exclusive: (name, work) => withWebLock(`${NAME}/${name}`, work),
+    exclusive: (name, work) =>
+      isSecureContext
+        ? withWebLock(`${NAME}/${name}`, work)
+        : inTurn(name, () => withDatabaseLock(`${NAME}/lock/${name}`, work)),
     onOutsideChange(listener) {
       const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
       tabs.addEventListener('message', onMessage);

@@ -10,6 +10,8 @@ export const storage = {
       document: 'You may have been signed out of backup, or lost an unfinished form.',
       other: 'Nothing seems to be lost, but check your latest changes.',
     },
+    offlineNeedsHttps:
+      'Your data is kept in this browser, but the app cannot open offline at this address. That needs HTTPS.',
     unreadable: 'Your data could not be opened',
     unreadableHelp: 'Nothing has been changed. Try again, or restart the device.',
     newerFormat: 'Your data is from a newer version',

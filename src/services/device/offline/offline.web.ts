@@ -2,8 +2,8 @@ import { WORKER_FILE } from './workerFile';
 
 function prepare(): void {
   // Without it, a browser short of space may evict the only copy of the records.
-  void navigator.storage.persist();
-  // Some private windows have no service workers. The app then needs its server to open.
+  void navigator.storage?.persist();
+  // Plain HTTP and some private windows have no service workers. The app then needs its server.
   navigator.serviceWorker?.register(`/${WORKER_FILE}`).catch(console.warn);
 }
 
