@@ -1,6 +1,5 @@
 import { createFormats } from './domain/formats';
 import { currencyOfRegion } from './domain/money/regionCurrency';
-import { t } from './i18n';
 import type { RootProps } from './navigation/Root';
 import { onAppResume } from './services/device/appResume';
 import { createLocalBilling } from './services/billing/localBilling';
@@ -11,6 +10,7 @@ import { deviceSecrets } from './services/device/deviceSecrets';
 import { deviceFiles } from './services/files/deviceFiles';
 import { newId } from './services/device/newId';
 import { createDeviceNotifier } from './services/reminders/deviceNotifier';
+import { reminderWords } from './services/reminders/reminderWords';
 import { createDeviceStorage } from './services/storage/deviceStorage';
 import { openAccountPage } from './services/sync/account/openAccountPage';
 import { openSignInPopup } from './services/sync/account/openSignInPopup';
@@ -22,18 +22,15 @@ const loadLazyModules = (): Promise<typeof import('./lazyModules')> => import('.
 export function assembleForDevice(): RootProps {
   const storage = createDeviceStorage();
   const locale = readDeviceLocale();
+  const formats = createFormats(locale);
   return {
-    formats: createFormats(locale),
+    formats,
     loadScreens: async () => (await loadLazyModules()).screens,
     app: createApp({
       storage,
       secrets: deviceSecrets,
       billing: createLocalBilling(storage, deviceSecrets),
-      notifier: createDeviceNotifier({
-        channelName: t('reminder.channel'),
-        title: t('reminder.title'),
-        body: (name) => t('reminder.body', { name }),
-      }),
+      notifier: createDeviceNotifier(reminderWords(formats)),
       files: deviceFiles,
       haptics: deviceHaptics,
       clock: systemClock,

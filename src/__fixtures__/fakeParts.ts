@@ -1,6 +1,6 @@
 import type { Reminder } from '../domain/urges/reminders';
 import type { FileSharer } from '../services/files/fileSharer';
-import type { NotificationPermission, Notifier } from '../services/reminders/notifier';
+import type { NotificationPermission, Notifier, ReminderTap } from '../services/reminders/notifier';
 import type { Secrets } from '../services/device/secrets';
 
 const IOS_PENDING_LIMIT = 64;
@@ -26,11 +26,19 @@ export class FakeNotifier implements Notifier {
   prompts = 0;
   calls = 0;
   pending = new Map<string, Reminder>();
-  tapListeners = new Set<(urgeId: string) => void>();
+  showing = new Map<string, Reminder>();
+  permissionListeners = new Set<() => void>();
+  tapListeners = new Set<(tap: ReminderTap) => void>();
 
   permission = async () => this.current;
   scheduled = async () => [...this.pending.values()];
-  dismissShown = async () => undefined;
+  shown = async () => [...this.showing.values()];
+  dismiss = async (id: string) => void this.showing.delete(id);
+
+  onPermissionChange = (listener: () => void) => {
+    this.permissionListeners.add(listener);
+    return () => void this.permissionListeners.delete(listener);
+  };
 
   requestPermission = async () => {
     this.prompts += 1;
@@ -39,16 +47,16 @@ export class FakeNotifier implements Notifier {
 
   schedule = async (reminder: Reminder) => {
     this.calls += 1;
-    this.pending.set(reminder.urgeId, reminder);
+    this.pending.set(reminder.id, reminder);
     if (this.pending.size > IOS_PENDING_LIMIT) throw new Error('iOS keeps only 64 notifications');
   };
 
-  cancel = async (urgeId: string) => {
+  cancel = async (id: string) => {
     this.calls += 1;
-    this.pending.delete(urgeId);
+    this.pending.delete(id);
   };
 
-  onTap = (listener: (urgeId: string) => void) => {
+  onTap = (listener: (tap: ReminderTap) => void) => {
     this.tapListeners.add(listener);
     return () => void this.tapListeners.delete(listener);
   };

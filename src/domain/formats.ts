@@ -27,6 +27,7 @@ const DATE_STYLES = {
   },
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   day: { month: 'short', day: 'numeric' },
+  clock: { hour: 'numeric', minute: '2-digit' },
   month: { year: 'numeric', month: 'long' },
   monthName: { month: 'long' },
   monthInitial: { month: 'narrow' },

@@ -74,10 +74,14 @@ export function Navigation(): ReactElement {
     return { ...base, colors: { ...base.colors, background: paletteFor('lime', mode).page } };
   }, [mode]);
 
-  useEffect(
-    () => (isReady ? onReminderTap((id) => navigation.navigate('Urge', { id })) : undefined),
-    [isReady, navigation, onReminderTap]
-  );
+  useEffect(() => {
+    if (!isReady) return undefined;
+    return onReminderTap((id) =>
+      id === null
+        ? navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })
+        : navigation.navigate('Urge', { id })
+    );
+  }, [isReady, navigation, onReminderTap]);
 
   return (
     <NavigationContainer

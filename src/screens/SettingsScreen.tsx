@@ -9,8 +9,8 @@ import { CurrencyRow } from '../components/settings/CurrencyRow';
 import { DataSection } from '../components/settings/DataSection';
 import { DefaultLengthRow } from '../components/settings/DefaultLengthRow';
 import { NotificationBanner } from '../components/settings/NotificationBanner';
-import { NotificationsRow } from '../components/settings/NotificationsRow';
 import { ProSection } from '../components/settings/ProSection';
+import { RemindersSection } from '../components/settings/RemindersSection';
 import { Section } from '../components/settings/Section';
 import { ThemeRow } from '../components/settings/ThemeRow';
 import { useIsPastFirstFrame } from '../hooks/time/useOneStepBehind';
@@ -26,8 +26,8 @@ export function SettingsScreen(): ReactElement {
         <Section title={t('settings.preferences')}>
           <CurrencyRow />
           <DefaultLengthRow />
-          <NotificationsRow />
         </Section>
+        <RemindersSection />
         {isPastFirstFrame && (
           <>
             <BackupSection />

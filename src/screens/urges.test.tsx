@@ -126,7 +126,9 @@ describe('waiting', () => {
   test('a tapped reminder opens its urge', async () => {
     const urge = ready({ note: 'I have two already' });
     const device = await openAppWith({ urges: [urge] });
-    act(() => device.notifier.tapListeners.forEach((listener) => listener(urge.id)));
+    act(() =>
+      device.notifier.tapListeners.forEach((listener) => listener({ id: urge.id, action: '' }))
+    );
     await pause();
     expect(screen.getByText('I have two already')).toBeOnTheScreen();
   });

@@ -26,7 +26,8 @@ import { createLastAction, type LastAction } from './feedback/lastAction';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createParkDraft, type ParkDraft } from './parkDraft';
 import { createPro, type Pro } from './pro';
-import { createReminders, type Reminders } from './reminders';
+import { createReminders, type Reminders } from './reminders/reminders';
+import { followReminderTaps, type OnReminderTap } from './reminders/reminderTaps';
 import { summarizeTotals } from './records/totalsSummary';
 import { retryUnsaved } from './records/retryUnsaved';
 import { createChangeSettings, type ChangeSettings } from './actions/settingsActions';
@@ -62,7 +63,7 @@ export interface App {
   categories: CategoryActions;
   changeSettings: ChangeSettings;
   reminders: Reminders;
-  onReminderTap: Notifier['onTap'];
+  onReminderTap: OnReminderTap;
   backup: Backup;
   openAccountPage(): Promise<void>;
   exportCsv(): Promise<void>;
@@ -105,6 +106,7 @@ export function createApp(parts: AppParts): App {
 
   const lastAction = createLastAction(recordsStore, haptics, clock);
   const context: ActionContext = { records, recordsStore, pro, lastAction, newId, act };
+  const urges = createUrgeActions(context);
 
   let running: (() => void)[] = [];
 
@@ -142,13 +144,13 @@ export function createApp(parts: AppParts): App {
     records,
     recordsStore,
     pro,
-    urges: createUrgeActions(context),
+    urges,
     parkDraft: createParkDraft(records),
     lastAction,
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),
     reminders,
-    onReminderTap: notifier.onTap,
+    onReminderTap: followReminderTaps(notifier, recordsStore, urges),
     backup,
     openAccountPage: parts.openAccountPage,
     async exportCsv() {
@@ -163,7 +165,7 @@ export function createApp(parts: AppParts): App {
       act(async () => {
         lastAction.dismiss();
         // Copies go first, so that stopping midway never leaves them behind an empty app.
-        await Promise.all([files.discard(), notifier.dismissShown()]);
+        await files.discard();
         await backup.deleteAllData();
       }),
     start,

@@ -2,97 +2,147 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Reminder } from '../../domain/urges/reminders';
-import type { NotificationPermission, Notifier } from './notifier';
-import type { ReminderWords } from './reminderWords';
+import type { ReminderStamp } from '../../domain/urges/reminders';
+import { REMINDER_BUTTONS, type NotificationPermission, type Notifier } from './notifier';
+import type { ReminderChannel, ReminderWords } from './reminderWords';
 
-const CHANNEL_ID = 'reminders';
+const { AndroidImportance } = Notifications;
+
+/** Android fixes a channel's importance when it is made, so silence needs a channel of its own. */
+const CHANNELS = {
+  sounding: { id: 'reminders', importance: AndroidImportance.DEFAULT },
+  silent: { id: 'silent-reminders', importance: AndroidImportance.LOW },
+};
+const WITH_BUTTONS = 'urge';
+
+async function channelState(channel: ReminderChannel): Promise<'absent' | 'off' | 'on'> {
+  if (Platform.OS !== 'android') return 'absent';
+  const made = await Notifications.getNotificationChannelAsync(CHANNELS[channel].id);
+  if (!made) return 'absent';
+  return made.importance === AndroidImportance.NONE ? 'off' : 'on';
+}
 
 async function permission(): Promise<NotificationPermission> {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  const channel =
-    Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL_ID) : null;
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
-  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  const [{ status, canAskAgain }, sounding, silent] = await Promise.all([
+    Notifications.getPermissionsAsync(),
+    channelState('sounding'),
+    channelState('silent'),
+  ]);
+  if (sounding === 'off') return 'denied';
+  if (status === Notifications.PermissionStatus.GRANTED) {
+    return silent === 'off' ? 'silentDenied' : 'granted';
+  }
   // Android 13 answers "denied, can ask again" both before the first prompt and after one refusal.
   // The channel, made just before the prompt, tells the two apart.
-  return canAskAgain && !channel ? 'undecided' : 'denied';
+  return canAskAgain && sounding === 'absent' ? 'undecided' : 'denied';
 }
 
 // iOS gives a date trigger back as an interval, so the time travels in the content.
-function reminderIn({ identifier, content }: Notifications.NotificationRequest): Reminder {
-  return {
-    urgeId: identifier,
-    urgeName: String(content.data?.urgeName),
-    at: Number(content.data?.at),
-  };
+function stampOf({ identifier, content }: Notifications.NotificationRequest): ReminderStamp {
+  const { at, isSilent, basis } = content.data ?? {};
+  return { id: identifier, at: Number(at), isSilent: isSilent === true, basis: String(basis) };
 }
 
 // iOS drops the milliseconds, which would announce an urge before it is ready.
 const nextWholeSecond = (at: number): number =>
   Math.ceil(at / millisecondsInSecond) * millisecondsInSecond;
 
-function onTap(listener: (urgeId: string) => void): () => void {
+const onTap: Notifier['onTap'] = (listener) => {
   // A tap is both stored and announced. Reading only the stored one reports each tap once.
   function takeStoredTap(): void {
     const tap = Notifications.getLastNotificationResponse();
     if (!tap) return;
     Notifications.clearLastNotificationResponse();
-    listener(tap.notification.request.identifier);
+    const { id, basis } = stampOf(tap.notification.request);
+    listener({ id, basis, action: tap.actionIdentifier });
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(takeStoredTap);
   takeStoredTap();
   return () => subscription.remove();
+};
+
+async function makeChannels(words: ReminderWords): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const channel of ['sounding', 'silent'] as const) {
+    const { id, importance } = CHANNELS[channel];
+    await Notifications.setNotificationChannelAsync(id, {
+      name: words.channel(channel),
+      importance,
+    });
+  }
+}
+
+async function makeButtons(words: ReminderWords): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(
+    WITH_BUTTONS,
+    REMINDER_BUTTONS.map((button) => ({
+      identifier: button,
+      buttonTitle: words.button(button),
+      // The documented default, but iOS acts on it only when it is given.
+      options: { opensAppToForeground: true },
+    }))
+  );
 }
 
 export function createDeviceNotifier(words: ReminderWords): Notifier {
   // Without a handler, a reminder that falls due while the app is open is dropped.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const { isSilent } = stampOf(request);
+      return {
+        shouldShowBanner: !isSilent,
+        shouldShowList: true,
+        shouldPlaySound: !isSilent,
+        shouldSetBadge: false,
+      };
+    },
   });
 
-  async function ensureChannel(): Promise<void> {
-    if (Platform.OS !== 'android') return;
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: words.channelName,
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
+  let isPrepared = false;
+
+  async function prepare(): Promise<void> {
+    if (!isPrepared) await Promise.all([makeChannels(words), makeButtons(words)]);
+    isPrepared = true;
   }
 
   return {
     permission,
     async requestPermission() {
       // Android 13 shows no prompt until a channel exists.
-      await ensureChannel();
+      await prepare();
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       return permission();
     },
-    scheduled: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map(reminderIn),
-    async schedule({ urgeId, urgeName, at }) {
-      await ensureChannel();
+    // A phone's settings are another app, so a change there ends in a resume.
+    onPermissionChange: () => () => undefined,
+    scheduled: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(stampOf),
+    async schedule({ id, at, isSilent, basis, subject }) {
+      await prepare();
       await Notifications.scheduleNotificationAsync({
-        identifier: urgeId,
+        identifier: id,
         content: {
-          title: words.title,
-          body: words.body(urgeName),
-          sound: true,
-          data: { urgeName, at },
+          ...words.message(subject),
+          ...(subject.kind === 'urge' && { categoryIdentifier: WITH_BUTTONS }),
+          sound: !isSilent,
+          interruptionLevel: isSilent ? 'passive' : 'active',
+          // Android 7 has no channels, and goes by this.
+          priority: isSilent ? 'low' : 'default',
+          data: { at, isSilent, basis },
         },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: nextWholeSecond(at),
-          channelId: CHANNEL_ID,
+          channelId: CHANNELS[isSilent ? 'silent' : 'sounding'].id,
         },
       });
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
-    dismissShown: Notifications.dismissAllNotificationsAsync,
+    // Android also lists the summary that it makes for a group. Dismissing that would take them all.
+    shown: async () =>
+      (await Notifications.getPresentedNotificationsAsync())
+        .map(({ request }) => stampOf(request))
+        .filter(({ at }) => Number.isFinite(at)),
+    dismiss: Notifications.dismissNotificationAsync,
     onTap,
   };
 }

@@ -1,15 +1,22 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { Reminder } from '../../domain/urges/reminders';
+import { isNight, type Reminder } from '../../domain/urges/reminders';
 import { withWebLock } from '../device/webLocks';
-import type { NotificationPermission, Notifier } from './notifier';
+import {
+  REMINDER_BUTTONS,
+  type NotificationPermission,
+  type Notifier,
+  type ReminderTap,
+} from './notifier';
 import type { ReminderWords } from './reminderWords';
-import { TAP_PARAMETER, type TapMessage } from './webTap';
+import { takeTapFrom, type TapMessage } from './webTap';
 
 /** Timers stand still while a computer sleeps, so the clock is read again at least this often. */
 const LONGEST_WAIT_MS = millisecondsInMinute;
 /** Longer than a browser delays a background tab's timers. */
 const CLAIM_MS = 5 * millisecondsInMinute;
+/** Chromium can forget a notification if any tab lists them while it is on its way. */
+const LIST_LOCK = 'reminders/list';
 
 const PERMISSIONS: Record<typeof Notification.permission, NotificationPermission> = {
   default: 'undecided',
@@ -17,42 +24,60 @@ const PERMISSIONS: Record<typeof Notification.permission, NotificationPermission
   denied: 'denied',
 };
 
-/** For browsers without notifications, such as Safari on an iPhone outside the Home Screen. */
+const nothing = async (): Promise<void> => undefined;
+
+/** For a page on plain HTTP, and for Safari on an iPhone outside the Home Screen. */
 const cannotNotify: Notifier = {
-  permission: async () => 'denied',
-  requestPermission: async () => 'denied',
+  permission: async () => 'unavailable',
+  requestPermission: async () => 'unavailable',
+  onPermissionChange: () => nothing,
   scheduled: async () => [],
-  schedule: async () => undefined,
-  cancel: async () => undefined,
-  dismissShown: async () => undefined,
-  onTap: () => () => undefined,
+  schedule: nothing,
+  cancel: nothing,
+  shown: async () => [],
+  dismiss: nothing,
+  onTap: () => nothing,
 };
 
+async function listShown(tag?: string): Promise<Notification[]> {
+  const worker = await navigator.serviceWorker.getRegistration();
+  return worker?.active ? withWebLock(LIST_LOCK, () => worker.getNotifications({ tag })) : [];
+}
+
 /** Every open tab keeps the same timers. The first to claim a reminder shows it. */
-function showOnce({ urgeId, urgeName, at }: Reminder, words: ReminderWords): Promise<void> {
+function showOnce({ subject, ...stamp }: Reminder, words: ReminderWords): Promise<void> {
+  const { title, body } = words.message(subject);
+  const buttons = subject.kind === 'urge' ? REMINDER_BUTTONS : [];
+  const options = {
+    body,
+    tag: stamp.id,
+    data: stamp,
+    silent: stamp.isSilent,
+    actions: buttons.map((action) => ({ action, title: words.button(action) })),
+    icon: '/icons/icon-192.png',
+    badge: '/icons/badge-96.png',
+  };
   async function show(won: Lock | null): Promise<void> {
     if (!won) return;
     // On Android only a service worker may show a notification.
     const worker = await navigator.serviceWorker.ready;
-    await worker.showNotification(words.title, {
-      body: words.body(urgeName),
-      tag: urgeId,
-      icon: '/icons/icon-192.png',
-      badge: '/icons/badge-96.png',
-    });
+    await withWebLock(LIST_LOCK, () => worker.showNotification(title, options));
     await new Promise((resolve) => setTimeout(resolve, CLAIM_MS));
   }
-  return withWebLock(`reminder/${urgeId}/${at}`, show, { ifAvailable: true });
+  return withWebLock(`reminder/${stamp.id}/${stamp.at}`, show, { ifAvailable: true });
+}
+
+async function watchPermission(listener: () => void, signal: AbortSignal): Promise<void> {
+  const status = await navigator.permissions.query({ name: 'notifications' });
+  status.addEventListener('change', listener, { signal });
 }
 
 /** Takes it out of the address, so that a reload does not count as another tap. */
-function takeLaunchingTap(): string | null {
+function takeLaunchingTap(): ReminderTap | null {
   const address = new URL(location.href);
-  const urgeId = address.searchParams.get(TAP_PARAMETER);
-  if (urgeId === null) return null;
-  address.searchParams.delete(TAP_PARAMETER);
-  history.replaceState(history.state, '', address);
-  return urgeId;
+  const tap = takeTapFrom(address);
+  if (tap) history.replaceState(history.state, '', address);
+  return tap;
 }
 
 /** Reminds only while a page is open: a browser cannot wake a closed one without a push server. */
@@ -66,10 +91,13 @@ export function createDeviceNotifier(words: ReminderWords): Notifier {
   function showWhatIsDue(): void {
     clearTimeout(timer);
     const now = Date.now();
-    for (const reminder of pending.values()) {
-      if (reminder.at > now) continue;
-      pending.delete(reminder.urgeId);
-      if (Notification.permission === 'granted') void showOnce(reminder, words);
+    const due = [...pending.values()].filter(({ at }) => at <= now);
+    due.sort((left, right) => left.at - right.at);
+    for (const [index, reminder] of due.entries()) {
+      pending.delete(reminder.id);
+      // After a sleep they come late and together, perhaps at night.
+      const isSilent = reminder.isSilent || index > 0 || isNight(now);
+      if (Notification.permission === 'granted') void showOnce({ ...reminder, isSilent }, words);
     }
     if (pending.size === 0) return;
     const waits = [...pending.values()].map(({ at }) => at - now);
@@ -79,20 +107,26 @@ export function createDeviceNotifier(words: ReminderWords): Notifier {
   return {
     permission: async () => PERMISSIONS[Notification.permission],
     requestPermission: async () => PERMISSIONS[await Notification.requestPermission()],
+    onPermissionChange(listener) {
+      const stopping = new AbortController();
+      // Safari before 16 cannot say. There, the next resume finds the change.
+      watchPermission(listener, stopping.signal).catch(nothing);
+      return () => stopping.abort();
+    },
     scheduled: async () => [...pending.values()],
     async schedule(reminder) {
-      pending.set(reminder.urgeId, reminder);
+      pending.set(reminder.id, reminder);
       showWhatIsDue();
     },
-    async cancel(urgeId) {
-      pending.delete(urgeId);
+    async cancel(id) {
+      pending.delete(id);
     },
-    async dismissShown() {
-      const worker = await navigator.serviceWorker.getRegistration();
-      for (const shown of (await worker?.getNotifications()) ?? []) shown.close();
+    shown: async () => (await listShown()).map(({ tag, data }) => ({ ...data, id: tag })),
+    async dismiss(id) {
+      for (const shown of await listShown(id)) shown.close();
     },
     onTap(listener) {
-      const onMessage = ({ data }: MessageEvent<TapMessage>): void => listener(data.tappedUrgeId);
+      const onMessage = ({ data }: MessageEvent<TapMessage>): void => listener(data.tap);
       navigator.serviceWorker.addEventListener('message', onMessage);
       if (launchingTap !== null) listener(launchingTap);
       launchingTap = null;

@@ -10,12 +10,23 @@ export const settings = {
     locked: 'locked',
     defaultLength: 'Default cooling length',
     defaultLengthHelp: 'For urges you park from now on.',
+    reminders: 'Reminders',
     notifications: 'Notifications',
-    notificationsHelp: 'One reminder when an urge is ready.',
+    notificationsHelp: 'One reminder when an urge is ready, silent from {{from}} to {{until}}.',
     notificationsHelpWeb:
-      'One reminder when an urge is ready. In a browser, reminders come only while the app is open.',
-    notificationsDenied:
-      'Notifications are blocked, so there are no reminders. Your timers still run in the app.',
+      'One reminder when an urge is ready, silent from {{from}} to {{until}}. In a browser, reminders come only while the app is open.',
+    weekly: 'Weekly reminder',
+    weeklyHelp: 'On Sundays at {{time}}, if any urge is ready.',
+    allowNotifications: 'Allow notifications',
+    allowNotificationsHelp: 'No reminder can come until you do.',
+    permission: {
+      denied:
+        'Notifications are blocked, so there are no reminders. Your timers still run in the app.',
+      silentDenied:
+        'Silent reminders are blocked, so there are none for waits that end at night or together.',
+      unavailable:
+        'This browser cannot show reminders here. They need an https address and, on an iPhone, the app added to the Home Screen. Your timers still run in the app.',
+    },
     notificationsDeniedWeb:
       'To allow them, open this site’s settings from the icon beside the address.',
     openSystemSettings: 'Open system settings',
@@ -74,8 +85,12 @@ export const settings = {
     amber: 'Amber',
   },
   reminder: {
-    channel: 'Ready urges',
+    channels: { sounding: 'Ready urges', silent: 'Ready urges, silent' },
     title: 'Ready to decide',
-    body: 'The wait for {{name}} is over. Decide whenever you like.',
+    body: 'The wait for {{name}} ({{price}}) is over. Decide whenever you like.',
+    buttons: { letGo: 'Let it go', waitAgain: 'Wait again' },
+    weeklyTitle_one: '{{count}} urge is ready',
+    weeklyTitle_other: '{{count}} urges are ready',
+    weeklyBody: 'Decide whenever you like.',
   },
 } as const;

@@ -3,7 +3,8 @@ import { cacheNames, setCacheNameDetails } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
-import { TAP_PARAMETER, type TapMessage } from '../../reminders/webTap';
+import type { ReminderTap } from '../../reminders/notifier';
+import { addressOfTap, type TapMessage } from '../../reminders/webTap';
 
 declare const self: ServiceWorkerGlobalScope;
 // The web build fills in these two.
@@ -27,13 +28,13 @@ async function dropOtherBuilds({ resultingClientId }: FetchEvent): Promise<void>
   await Promise.all(others.map((name) => caches.delete(name)));
 }
 
-async function openUrge(urgeId: string): Promise<void> {
+async function passToApp(tap: ReminderTap): Promise<void> {
   const app = (await openWindows()).find(({ url }) => !SERVER_PATHS.test(new URL(url).pathname));
   if (app) {
-    app.postMessage({ tappedUrgeId: urgeId } satisfies TapMessage);
+    app.postMessage({ tap } satisfies TapMessage);
     await app.focus();
   } else {
-    await self.clients.openWindow(`/?${new URLSearchParams({ [TAP_PARAMETER]: urgeId })}`);
+    await self.clients.openWindow(addressOfTap(tap));
   }
 }
 
@@ -57,6 +58,7 @@ registerRoute(
 );
 
 self.addEventListener('notificationclick', (event) => {
-  event.notification.close();
-  event.waitUntil(openUrge(event.notification.tag));
+  const { notification, action } = event;
+  notification.close();
+  event.waitUntil(passToApp({ id: notification.tag, basis: notification.data?.basis, action }));
 });

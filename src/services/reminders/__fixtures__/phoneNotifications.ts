@@ -1,94 +1,50 @@
-import type {
-  NotificationChannelInput,
-  NotificationHandler,
-  NotificationRequestInput,
-} from 'expo-notifications';
 import { Platform } from 'react-native';
 
-const isAndroid = Platform.OS === 'android';
+import { NotificationSystem } from './notificationSystem';
 
-type Tap = { notification: { request: { identifier: string } } };
-
-const newPhone = () => ({
-  /** What the user does with the prompt. */
-  allows: true,
-  granted: false,
-  prompts: 0,
-  channels: new Map<string, NotificationChannelInput>(),
-  pending: new Map<string, { content: object; firesAt: number }>(),
-  shown: [] as string[],
-  handler: null as NotificationHandler | null,
-  lastTap: null as Tap | null,
-  tapListeners: new Set<(tap: Tap) => void>(),
-});
+function newPhone() {
+  const system = new NotificationSystem({
+    os: Platform.OS,
+    now: () => Date.now(),
+    setAlarm(wait, ring) {
+      const timer = setTimeout(ring, wait);
+      return () => clearTimeout(timer);
+    },
+    askApp(notification, id) {
+      if (!phone.isInFront) return false;
+      void phone.handler?.handleNotification(notification).then((how) => system.handle(id, how));
+      return true;
+    },
+  });
+  return { system, isInFront: false, handler: null, tapListeners: new Set<() => void>() };
+}
 
 export const phone = newPhone();
 export const resetPhone = () => void Object.assign(phone, newPhone());
 
 /** The phone stores a tap at once. The returned function is the event, which comes later. */
-export function tapReminder(identifier: string) {
-  const tap = { notification: { request: { identifier } } };
-  phone.lastTap = tap;
-  return () => phone.tapListeners.forEach((listener) => listener(tap));
+export function tapReminder(id: string, button?: string) {
+  expect(phone.system.press(id, button)).toBe(true);
+  return () => phone.tapListeners.forEach((listener) => listener());
 }
 
-function permissions() {
-  if (phone.granted) return { status: 'granted', canAskAgain: true };
-  if (isAndroid) return { status: 'denied', canAskAgain: phone.prompts < 2 };
-  return phone.prompts === 0
-    ? { status: 'undetermined', canAskAgain: true }
-    : { status: 'denied', canAskAgain: false };
-}
-
-function onlyOnAndroid() {
-  if (!isAndroid) throw new Error('Channels exist only on Android.');
-}
-
-/**
- * expo-notifications on iOS or Android 13, as its native source behaves. It has no push functions,
- * so calling one fails.
- */
+/** expo-notifications, for `jest.mock`. It has no push functions, so calling one fails. */
 export const notificationFunctions = {
-  getPermissionsAsync: async () => permissions(),
-  async requestPermissionsAsync() {
-    const canPrompt = permissions().canAskAgain && (!isAndroid || phone.channels.size > 0);
-    if (canPrompt && !phone.granted) {
-      phone.prompts += 1;
-      phone.granted = phone.allows;
-    }
-    return permissions();
-  },
-  async getNotificationChannelAsync(id: string) {
-    onlyOnAndroid();
-    return phone.channels.get(id) ?? null;
-  },
-  async setNotificationChannelAsync(id: string, channel: NotificationChannelInput) {
-    onlyOnAndroid();
-    // Once a channel exists, its importance belongs to the user.
-    phone.channels.set(id, { ...channel, ...phone.channels.get(id), name: channel.name });
-  },
-  async scheduleNotificationAsync({ identifier, content, trigger }: NotificationRequestInput) {
-    if (!identifier || !trigger || !('date' in trigger)) throw new Error('Not a dated reminder.');
-    const { date, channelId } = trigger;
-    const firesAt = isAndroid ? Number(date) : Math.floor(Number(date) / 1000) * 1000;
-    if (!isAndroid && firesAt <= Date.now()) throw new Error('The interval must be above 0.');
-    if (isAndroid && !phone.channels.has(String(channelId))) throw new Error('No such channel.');
-    phone.pending.set(identifier, { content: JSON.parse(JSON.stringify(content)), firesAt });
-  },
-  getAllScheduledNotificationsAsync: async () =>
-    [...phone.pending].map(([identifier, { content, firesAt }]) => ({
-      identifier,
-      content,
-      trigger: isAndroid
-        ? { type: 'date', value: firesAt }
-        : { type: 'timeInterval', seconds: (firesAt - Date.now()) / 1000 },
-    })),
-  cancelScheduledNotificationAsync: async (id: string) => void phone.pending.delete(id),
-  dismissAllNotificationsAsync: async () => void (phone.shown = []),
-  setNotificationHandler: (handler: NotificationHandler) => void (phone.handler = handler),
-  getLastNotificationResponse: () => phone.lastTap,
-  clearLastNotificationResponse: () => void (phone.lastTap = null),
-  addNotificationResponseReceivedListener(listener: (tap: Tap) => void) {
+  getPermissionsAsync: async () => phone.system.permissions(),
+  requestPermissionsAsync: async () => phone.system.ask(),
+  getNotificationChannelAsync: async (id) => phone.system.channel(id),
+  setNotificationChannelAsync: async (id, channel) => phone.system.setChannel(id, channel),
+  setNotificationCategoryAsync: async (id, buttons) => phone.system.categories.set(id, buttons),
+  scheduleNotificationAsync: async ({ trigger: { date, ...trigger }, ...request }) =>
+    phone.system.schedule({ ...request, trigger: { ...trigger, timestamp: date } }),
+  getAllScheduledNotificationsAsync: async () => phone.system.listPending(),
+  cancelScheduledNotificationAsync: async (id) => phone.system.cancel(id),
+  getPresentedNotificationsAsync: async () => phone.system.listShown(),
+  dismissNotificationAsync: async (id) => phone.system.dismiss(id),
+  setNotificationHandler: (handler) => void (phone.handler = handler),
+  getLastNotificationResponse: () => phone.system.lastResponse,
+  clearLastNotificationResponse: () => void (phone.system.lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
     phone.tapListeners.add(listener);
     return { remove: () => phone.tapListeners.delete(listener) };
   },
