@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SharedText } from '../domain/shops/splitShared';
 import type { ProUnlock } from '../domain/tiers';
 
 export type TabRoutes = {
@@ -12,7 +13,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Park: { categoryId?: string } | undefined;
+  /** `again` is the id of an urge to park again. */
+  Park: ({ categoryId?: string; again?: string } & SharedText) | undefined;
   Urge: { id: string };
   EditUrge: { id: string };
   BoughtUrge: { id: string };

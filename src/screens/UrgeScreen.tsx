@@ -5,6 +5,7 @@ import { GoneScreen } from '../components/layout/GoneScreen';
 import { HeaderBar } from '../components/layout/HeaderBar';
 import { Screen } from '../components/layout/Screen';
 import { ScrollBody } from '../components/layout/ScrollBody';
+import { Button } from '../components/ui/Button';
 import { UndoBar } from '../components/undoBar/UndoBar';
 import { UndoChoice } from '../components/urge/UndoChoice';
 import { UrgeChoices } from '../components/urge/UrgeChoices';
@@ -49,7 +50,7 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
       footer={isAboutThis && <UndoBar />}>
       <ScrollBody>
         <View className="gap-sm">
-          <UrgeHeadline urge={urge} />
+          <UrgeHeadline urge={urge} status={status} />
           <UrgeWait urge={urge} status={status} />
         </View>
         <View className="mt-auto gap-sm">
@@ -58,6 +59,13 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
             !(isAboutThis && last.undo) && <UndoChoice urge={urge} />
           ) : (
             <UrgeChoices urge={urge} isReady={status === 'ready'} />
+          )}
+          {isDecided(urge) && (
+            <Button
+              kind="secondary"
+              label={t('park.again')}
+              onPress={() => navigation.navigate('Park', { again: id })}
+            />
           )}
           <UrgeCorrections urge={urge} />
         </View>

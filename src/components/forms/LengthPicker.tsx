@@ -33,7 +33,7 @@ function Wheel({ unit, highest, value, onChange }: WheelProps): ReactElement {
     },
   });
   return (
-    <View className="min-w-[7rem] flex-1 rounded-button border border-outline bg-card web:pr-sm web:focus-within:border-accent web:focus-within:outline web:focus-within:outline-1 web:focus-within:outline-accent">
+    <View className="min-w-[7rem] flex-1 overflow-hidden rounded-button border border-outline bg-card web:pr-sm web:focus-within:border-accent web:focus-within:outline web:focus-within:outline-1 web:focus-within:outline-accent">
       <Picker
         aria-label={label}
         accessibilityLabel={label}

@@ -6,7 +6,7 @@ import { Banner } from '../ui/Banner';
 import type { Arrival } from './useArrival';
 import { useFill } from './useFill';
 
-const TAKEN: object = { title: undefined, text: undefined, url: undefined, again: undefined };
+const TAKEN = { title: undefined, text: undefined, url: undefined, again: undefined };
 
 /** Brings what arrives into the form, and says what could not be read. */
 export function ArrivalNotice({ arrival }: { arrival: Arrival | null }): ReactElement {

@@ -7,18 +7,19 @@ import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { ExternalLinkIcon } from '../ui/icons';
 
-/** Hands the link to the browser or the shop's app. This app never loads it. */
-export function ShopButton({
-  link,
-  className,
-}: {
+interface Props {
   link: string;
+  /** For a card, where it must not outshine the choices. */
+  isQuiet?: boolean;
   className?: string;
-}): ReactElement {
+}
+
+/** Hands the link to the browser or the shop's app. This app never loads it. */
+export function ShopButton({ link, isQuiet, className }: Props): ReactElement {
   const runAction = useRunAction();
   return (
     <Button
-      kind="link"
+      kind={isQuiet ? 'quietLink' : 'link'}
       glyph={ExternalLinkIcon}
       label={t('park.openAt', { shop: shopOf(link) })}
       className={className}

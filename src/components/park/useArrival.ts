@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
-import { splitShared, type SharedText } from '../../domain/shops/splitShared';
+import { splitShared } from '../../domain/shops/splitShared';
 import { itemOfShared, itemOfUrge, type UrgeFields } from '../../domain/urges/urgeForm';
 import { useFormats } from '../../hooks/data/useApp';
 import { useCategory, useUrge } from '../../hooks/data/useAppState';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
+import type { StackRoutes } from '../../navigation/routes';
 import { sharedProblemText } from './sharedProblemText';
 
 /** What Park was opened with. */
@@ -20,9 +21,7 @@ const textOf = (parameter: unknown): string =>
     .filter((part) => typeof part === 'string')
     .join('\n');
 
-export function useArrival(
-  params: SharedText & { again?: string; categoryId?: string } = {}
-): Arrival | null {
+export function useArrival(params: StackRoutes['Park'] = {}): Arrival | null {
   const formats = useFormats();
   const format = usePriceFormat();
   const earlier = useUrge(textOf(params.again));

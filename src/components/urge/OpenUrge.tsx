@@ -5,7 +5,7 @@ import type { Urge } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { Touchable } from '../ui/Touchable';
-import { useCategoryLabel } from './useCategoryLabel';
+import { useUrgeOrigin } from './useUrgeOrigin';
 
 interface Props {
   urge: Urge;
@@ -18,7 +18,7 @@ interface Props {
 export function OpenUrge({ urge, state, children }: Props): ReactElement {
   const navigation = useNavigation();
   const formats = useFormats();
-  const spoken = [urge.name, formats.money(priceOf(urge)), useCategoryLabel(urge), state];
+  const spoken = [urge.name, formats.money(priceOf(urge)), useUrgeOrigin(urge), state];
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}

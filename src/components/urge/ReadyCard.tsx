@@ -8,6 +8,7 @@ import { useRecords } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { useBuyingEffect } from './useBuyingEffect';
 import { t } from '../../i18n';
+import { ShopButton } from '../park/ShopButton';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Choice } from './Choice';
@@ -66,6 +67,14 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           onPress={() => void runAction(urges.decide(urge, 'bought'))}
         />
       </View>
+      {urge.link && (
+        <ShopButton
+          key={`shop ${urge.id}`}
+          link={urge.link}
+          isQuiet
+          className="border-t border-raised"
+        />
+      )}
       <WaitAgainButton key={`wait ${urge.id}`} urge={urge} />
     </FadesOnceChanged>
   );

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Urge } from '../../../shared/records';
+import type { Urge, UrgeStatus } from '../../../shared/records';
 import { priceOf } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { useCategory } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
+import { ShopButton } from '../park/ShopButton';
 import { BigFigure } from '../ui/BigFigure';
 import { Card } from '../ui/Card';
 import { EmojiTile } from '../ui/EmojiTile';
 import { Text } from '../ui/Text';
-import { useCategoryLabel } from './useCategoryLabel';
+import { useUrgeOrigin } from './useUrgeOrigin';
 
-export function UrgeHeadline({ urge }: { urge: Urge }): ReactElement {
+export function UrgeHeadline({ urge, status }: { urge: Urge; status: UrgeStatus }): ReactElement {
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
-  const label = useCategoryLabel(urge);
+  const label = useUrgeOrigin(urge);
   return (
     <Card className="gap-[12px]">
       <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-sm">
@@ -32,6 +33,10 @@ export function UrgeHeadline({ urge }: { urge: Urge }): ReactElement {
         </View>
       </View>
       <BigFigure>{formats.money(priceOf(urge))}</BigFigure>
+      {/* While it cools, the point is to stay away from the shop. */}
+      {urge.link && (status === 'ready' || status === 'bought') && (
+        <ShopButton link={urge.link} className="-mx-sm self-start" />
+      )}
       {urge.note !== null && (
         <View className="gap-xs border-t border-raised pt-[12px]">
           <Text variant="label" tone="muted">

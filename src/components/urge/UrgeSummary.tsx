@@ -7,13 +7,13 @@ import { useFormats } from '../../hooks/data/useApp';
 import { useCategory } from '../../hooks/data/useAppState';
 import { EmojiTile } from '../ui/EmojiTile';
 import { Text } from '../ui/Text';
-import { useCategoryLabel } from './useCategoryLabel';
+import { useUrgeOrigin } from './useUrgeOrigin';
 
 /** The top line of a waiting urge's card. With large text the price drops below the name. */
 export function UrgeSummary({ urge }: { urge: Urge }): ReactElement {
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
-  const label = useCategoryLabel(urge);
+  const label = useUrgeOrigin(urge);
   return (
     <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs">
       <EmojiTile emoji={category?.emoji} />
