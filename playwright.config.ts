@@ -41,6 +41,8 @@ export default defineConfig({
       // Blank, so that settings meant for a real server never reach a test run.
       DATABASE_URL: '',
       PUBLIC_URL: '',
+      // Every test makes its account from this one machine.
+      SIGN_UPS_PER_HOUR: '1000',
     },
   },
 });

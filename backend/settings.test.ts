@@ -9,6 +9,7 @@ test('the defaults keep the server on this machine and trust no proxy', () => {
     publicUrl: null,
     trustedProxies: [],
     extraRedirectUris: [],
+    signUpsPerHour: 50,
     restoreId: null,
   });
 });
@@ -22,6 +23,7 @@ test('reads every setting', () => {
     PUBLIC_URL: 'https://Pause.Example.com:443/',
     TRUST_PROXY: 'loopback, 10.0.0.0/8,fd00::1',
     EXTRA_REDIRECT_URIS: 'exp://192.168.1.5:8081/--/auth/callback',
+    SIGN_UPS_PER_HOUR: '0',
     RESTORE_ID: 'march',
   };
   expect(readSettings(env, '/data')).toEqual({
@@ -32,6 +34,7 @@ test('reads every setting', () => {
     publicUrl: 'https://pause.example.com',
     trustedProxies: ['loopback', '10.0.0.0/8', 'fd00::1'],
     extraRedirectUris: ['exp://192.168.1.5:8081/--/auth/callback'],
+    signUpsPerHour: 0,
     restoreId: 'march',
   });
 });
@@ -45,6 +48,7 @@ test.each([
   ['PUBLIC_URL', 'pause.example.com'],
   ['PUBLIC_URL', 'https://example.com/pause'],
   ['PUBLIC_URL', 'https://user:secret@example.com'],
+  ['SIGN_UPS_PER_HOUR', 'none'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '1'],
   ['TRUST_PROXY', '0.0.0.0/0'],

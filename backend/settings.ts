@@ -13,6 +13,8 @@ export interface ServerSettings {
   publicUrl: string | null;
   trustedProxies: string[];
   extraRedirectUris: string[];
+  /** From one network. 0 closes sign-up. */
+  signUpsPerHour: number;
   restoreId: string | null;
 }
 
@@ -74,6 +76,11 @@ const environmentSchema = z.object({
     isRedirectUri,
     'whole addresses, separated by commas, such as exp://192.168.1.5:8081/--/auth/callback'
   ).default([]),
+  SIGN_UPS_PER_HOUR: z
+    .string()
+    .regex(/^\d{1,9}$/, 'a whole number, or 0 to close sign-up')
+    .transform(Number)
+    .default(50),
   RESTORE_ID: z.string().optional(),
 });
 
@@ -95,6 +102,7 @@ export function readSettings(env: Environment, defaultDataDir: string): ServerSe
     publicUrl: data.PUBLIC_URL ?? null,
     trustedProxies: data.TRUST_PROXY,
     extraRedirectUris: data.EXTRA_REDIRECT_URIS,
+    signUpsPerHour: data.SIGN_UPS_PER_HOUR,
     restoreId: data.RESTORE_ID ?? null,
   };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { Flow } from '../backend/__fixtures__/visitor';
+import { Flow, signInThroughPage } from '../backend/__fixtures__/visitor';
 
 const PASSWORD = 'a quiet long password';
 
@@ -18,12 +18,18 @@ async function fillNewAccount(page: Page): Promise<string> {
   return email;
 }
 
+async function openAccount(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await page.getByLabel('Current password').press('Enter');
+}
+
 async function expectUsable(page: Page, heading: string): Promise<void> {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(heading);
   await expect(page.locator('main')).toHaveCSS('display', 'grid');
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   const measured = await page.evaluate(() => {
-    const targets = [...document.querySelectorAll('a, button, input:not([type=hidden])')];
+    const targets = [...document.querySelectorAll('a, button, input:not([type=hidden], [hidden])')];
     const tooSmall = targets.filter((target) => target.getBoundingClientRect().height < 48);
     document.documentElement.style.fontSize = '200%';
     return { tooSmall: tooSmall.length, widthWithLargeText: document.documentElement.scrollWidth };
@@ -32,7 +38,11 @@ async function expectUsable(page: Page, heading: string): Promise<void> {
 }
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`every hosted page is accessible in ${colorScheme} mode`, async ({ page, context }) => {
+  test(`every hosted page is accessible in ${colorScheme} mode`, async ({
+    page,
+    context,
+    baseURL,
+  }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await page.emulateMedia({ colorScheme });
     const flow = new Flow();
@@ -51,10 +61,20 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.getByRole('link', { name: 'Forgot your password?' }).click();
     await expectUsable(page, 'Reset your password');
 
+    for (let devices = 0; devices < 2; devices += 1) {
+      await signInThroughPage(String(baseURL), { email, password: PASSWORD });
+    }
     await page.goto(flow.url('/auth/account'));
     await expectUsable(page, 'Manage your account');
-    await page.getByLabel('Email').fill(email);
-    await page.getByLabel('Current password').fill(PASSWORD);
+    await openAccount(page, email);
+    await expectUsable(page, 'Your account');
+    await page
+      .getByRole('button', { name: /^Sign out Unnamed device Last seen/ })
+      .first()
+      .click();
+    await expect(page.getByRole('status')).toHaveText('That device is signed out.');
+    await expect(page.getByRole('listitem')).toHaveCount(1);
+    await expectUsable(page, 'Your account');
     await press(page, 'Sign out other devices');
     await expectUsable(page, 'Devices signed out');
 
@@ -86,4 +106,40 @@ test('a double tap makes one account, and Continue may leave the origin', async 
   const returned = page.waitForRequest((request) => request.url().startsWith(redirect_uri));
   await press(page, 'Continue');
   expect(new URL((await returned).url()).searchParams.has('code')).toBe(true);
+});
+
+test('a reload keeps the recovery code, which a signed-in user can reach and use', async ({
+  page,
+}) => {
+  const code = page.locator('#recovery-code');
+  await page.goto(new Flow().url());
+  const email = await fillNewAccount(page);
+  await press(page, 'Create account');
+  const shown = await code.innerText();
+  await page.reload();
+  await expect(code).toHaveText(shown);
+
+  await page.goto('/auth/account');
+  await page.getByRole('link', { name: 'Forgot your password?' }).click();
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Recovery code').fill(shown);
+  await page.getByLabel('New password').fill('remembered this time');
+  await press(page, 'Reset password');
+  const next = await code.innerText();
+  expect(next).not.toBe(shown);
+  await page.reload();
+  await expect(code).toHaveText(next);
+});
+
+test('Enter in a password field sends the form that it belongs to', async ({ page, baseURL }) => {
+  const email = `${randomUUID()}@example.com`;
+  await signInThroughPage(String(baseURL), { email, password: PASSWORD }, 'create');
+  await page.goto('/auth/account');
+  await openAccount(page, email);
+  await expect(page.getByRole('listitem')).toContainText('Last seen within the last hour');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await page.getByLabel('New password').fill('another long password');
+  await page.getByLabel('New password').press('Enter');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Password changed');
 });

@@ -7,7 +7,7 @@ import type { Database, Tables } from '../db/tables';
 import { finishDeletion, startDeletion } from './deletion';
 import { emailKey } from './fields';
 import { endSignInsIfRestored } from './restores';
-import { digestRecoveryCode, newRecoveryCode } from './secrets';
+import { digestRecoveryCode } from './secrets';
 
 /** An account as it was when its owner proved who they are. */
 export interface Account {
@@ -16,21 +16,18 @@ export interface Account {
   generation: number;
 }
 
-export interface AccountWithCode {
-  account: Account;
-  recoveryCode: string;
-}
-
 /** Each call gives null when its proof is wrong, or has been overtaken by another change. */
 export interface Accounts {
+  exists(email: string): Promise<boolean>;
   /** Null when the email is taken. */
-  create(email: string, password: string): Promise<AccountWithCode | null>;
-  verify(email: string, password: string): Promise<Account | null>;
-  /** Uses up the code, and ends every sign-in. */
-  recover(email: string, code: string, password: string): Promise<AccountWithCode | null>;
+  create(email: string, password: string, recoveryCode: string): Promise<Account | null>;
+  /** With a `recoveryCode`, that must be the account's too. */
+  verify(email: string, password: string, recoveryCode?: string): Promise<Account | null>;
+  /** Ends every sign-in. */
+  recover(email: string, code: string, password: string, nextCode: string): Promise<Account | null>;
   /** Ends every sign-in. */
   changePassword(account: Account, password: string): Promise<Account | null>;
-  replaceRecoveryCode(account: Account): Promise<AccountWithCode | null>;
+  replaceRecoveryCode(account: Account, code: string): Promise<Account | null>;
   endSignIns(account: Account): Promise<Account | null>;
   /** Leaves only what tells its devices so. */
   remove(accountId: string): Promise<void>;
@@ -41,7 +38,7 @@ const ARGON2_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 const ACCOUNT_COLUMNS = ['id', 'email', 'generation'] as const;
 
-type AccountRow = Account & { password_hash: string };
+type AccountRow = Account & { password_hash: string; recovery_hash: string };
 type Update = UpdateObject<Tables, 'accounts'>;
 
 export function createAccounts(db: Database): Accounts {
@@ -64,56 +61,49 @@ export function createAccounts(db: Database): Accounts {
   function findByEmail(email: string): Promise<AccountRow | undefined> {
     return db
       .selectFrom('accounts')
-      .select([...ACCOUNT_COLUMNS, 'password_hash'])
+      .select([...ACCOUNT_COLUMNS, 'password_hash', 'recovery_hash'])
       .where((eb) => eb.or({ email, email_key: emailKey(email) }))
       .orderBy((eb) => eb('email', '=', email), 'desc')
       .executeTakeFirst();
   }
 
-  async function withNewCode(
-    save: (recoveryHash: string) => Promise<Account | null | undefined>
-  ): Promise<AccountWithCode | null> {
-    const recoveryCode = newRecoveryCode();
-    const account = await save(digestRecoveryCode(recoveryCode));
-    return account ? { account, recoveryCode } : null;
-  }
-
   return {
-    async create(email, password) {
-      const password_hash = await hash(password, ARGON2_COST);
-      return withNewCode((recovery_hash) =>
-        db
-          .insertInto('accounts')
-          .values({
-            id: randomUUID(),
-            email,
-            email_key: emailKey(email),
-            password_hash,
-            recovery_hash,
-          })
-          .onConflict((conflict) => conflict.doNothing())
-          .returning(ACCOUNT_COLUMNS)
-          .executeTakeFirst()
-      );
+    exists: async (email) => (await findByEmail(email)) !== undefined,
+
+    async create(email, password, recoveryCode) {
+      const account = await db
+        .insertInto('accounts')
+        .values({
+          id: randomUUID(),
+          email,
+          email_key: emailKey(email),
+          password_hash: await hash(password, ARGON2_COST),
+          recovery_hash: digestRecoveryCode(recoveryCode),
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning(ACCOUNT_COLUMNS)
+        .executeTakeFirst();
+      return account ?? null;
     },
 
-    async verify(email, password) {
+    async verify(email, password, recoveryCode) {
       const row = await findByEmail(email);
       if (!row) {
         // The same work as for a wrong password, so that the answer takes as long.
         await hash(password, ARGON2_COST);
         return null;
       }
-      const { password_hash, ...account } = row;
-      return (await verify(password_hash, password)) ? account : null;
+      const { password_hash, recovery_hash, ...account } = row;
+      const hasCode = !recoveryCode || digestRecoveryCode(recoveryCode) === recovery_hash;
+      return (await verify(password_hash, password)) && hasCode ? account : null;
     },
 
-    async recover(email, code, password) {
+    async recover(email, code, password, nextCode) {
       const id = (await findByEmail(email))?.id ?? '';
-      const proof = { id, recovery_hash: digestRecoveryCode(code) };
       const password_hash = await hash(password, ARGON2_COST);
-      return withNewCode((recovery_hash) =>
-        update(proof, { ...nextGeneration, password_hash, recovery_hash })
+      return update(
+        { id, recovery_hash: digestRecoveryCode(code) },
+        { ...nextGeneration, password_hash, recovery_hash: digestRecoveryCode(nextCode) }
       );
     },
 
@@ -122,8 +112,8 @@ export function createAccounts(db: Database): Accounts {
       return update(account, { ...nextGeneration, password_hash });
     },
 
-    replaceRecoveryCode: (account) =>
-      withNewCode((recovery_hash) => update(account, { recovery_hash })),
+    replaceRecoveryCode: (account, code) =>
+      update(account, { recovery_hash: digestRecoveryCode(code) }),
 
     endSignIns: (account) => update(account, nextGeneration),
 

@@ -69,6 +69,16 @@ describe('behind a trusted proxy', () => {
     expect((await signIn(server, owner, '203.0.113.9')).status).toBe(303);
   });
 
+  test.each([
+    (port: number) => `198.51.100.8:${port}`,
+    (port: number) => `[2001:db8:5::1]:${port}`,
+    (port: number) => `198.51.100.9:${port}, 127.0.0.1:${port}`,
+  ])('an address is one network whatever port the proxy adds (%#)', async (from) => {
+    const owner = await newOwner(server);
+    expect(await guess(server, owner, 12, (index) => from(5000 + index))).toBe(perEmailAndNetwork);
+    expect((await signIn(server, owner, '203.0.113.9:1, 127.0.0.1:2')).status).toBe(303);
+  });
+
   test('guesses from many networks stop too', async () => {
     const owner = await newOwner(server);
     expect(await guess(server, owner, perEmail + 5, (index) => `192.0.2.${index}`)).toBe(perEmail);
@@ -82,9 +92,43 @@ describe('behind a trusted proxy', () => {
       waits.push(await attempts.admit({ secret: 'password', email, ip: '2001:db8::1' }));
     }
     expect(waits).toEqual([...Array(perNetwork).fill(0), ATTEMPT_WINDOW]);
-    server.time.now += ATTEMPT_WINDOW;
+    server.time.now += 4 * ATTEMPT_WINDOW;
     await attempts.dropExpired();
     expect(await server.db.selectFrom('attempts').selectAll().execute()).toEqual([]);
+  });
+});
+
+async function signUp({ app }: Suite, forwardedFor = '192.0.2.1') {
+  const visitor = new Visitor(app, { 'x-forwarded-for': forwardedFor });
+  await visitor.open(new Flow().url());
+  return visitor.submit({ ...newCredentials(), intent: 'create' });
+}
+
+describe('sign-ups', () => {
+  const server = suiteServer({ env: { TRUST_PROXY: 'loopback', SIGN_UPS_PER_HOUR: '3' } });
+
+  test('from one network stop at the limit, for an hour', async () => {
+    const answers = await Promise.all([1, 2, 3, 4, 5].map(() => signUp(server)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429, 429]);
+    expect((await signUp(server)).text).toContain('from this network. Try again in 60 minutes');
+    expect((await signUp(server, '192.0.2.2')).status).toBe(200);
+    server.time.now += 4 * ATTEMPT_WINDOW;
+    expect((await signUp(server)).status).toBe(200);
+  });
+});
+
+describe('with sign-up closed', () => {
+  const server = suiteServer({ env: { SIGN_UPS_PER_HOUR: '0' } });
+
+  test('no account is made or offered, and those that exist sign in', async () => {
+    const { status, text } = await signUp(server);
+    expect([status, text.includes('Create account')]).toEqual([403, false]);
+    expect(text).toContain('takes no new accounts');
+    expect(await server.db.selectFrom('accounts').select('id').execute()).toEqual([]);
+
+    const owner = newCredentials();
+    await server.services.accounts.create(owner.email, owner.password, 'CODE');
+    expect((await signIn(server, owner)).status).toBe(303);
   });
 });
 

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import ipaddr from 'ipaddr.js';
 
 import type { Clock } from '../clock';
@@ -30,6 +30,8 @@ export interface Attempts {
    * Gives the milliseconds to wait, or 0 if the attempt may go ahead.
    */
   admit(attempt: Attempt): Promise<number>;
+  /** The same for a new account, of which a network may make `perHour`. */
+  admitSignUp(ip: string, perHour: number): Promise<number>;
   /** Takes back an attempt that proved right, and the mistypes that led up to it. */
   forgive(attempt: Attempt): Promise<void>;
   forget(email: string): Promise<void>;
@@ -61,11 +63,11 @@ function countersOf({ secret, email, ip }: Attempt): Record<keyof typeof ATTEMPT
 }
 
 export function createAttempts(db: Database, clock: Clock): Attempts {
-  async function count(counter: Counter, limit: number): Promise<number> {
+  async function count(counter: Counter, limit: number, window = ATTEMPT_WINDOW): Promise<number> {
     const now = clock();
     const row = await db
       .insertInto('attempts')
-      .values({ ...counter, count: 1, expires_at: now + ATTEMPT_WINDOW })
+      .values({ ...counter, count: 1, expires_at: now + window })
       .onConflict((conflict) =>
         conflict.column('hash').doUpdateSet((eb) => {
           const ifExpired = eb.case().when('attempts.expires_at', '<=', now);
@@ -95,6 +97,11 @@ export function createAttempts(db: Database, clock: Clock): Attempts {
         (await count(counters.perEmailAndNetwork, ATTEMPT_LIMITS.perEmailAndNetwork)) ||
         (await count(counters.perEmail, ATTEMPT_LIMITS.perEmail))
       );
+    },
+
+    admitSignUp(ip, perHour) {
+      const counter = { hash: digest(`sign-ups ${networkOf(ip)}`), email_hash: null };
+      return count(counter, perHour, millisecondsInHour);
     },
 
     async forgive(attempt) {

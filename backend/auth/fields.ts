@@ -3,6 +3,7 @@ import { domainToUnicode } from 'node:url';
 import * as z from 'zod';
 
 import { visibleLength } from '../../shared/text';
+import { newSecret } from './secrets';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
@@ -55,3 +56,5 @@ export const newPasswordField = requiredText('Choose a password.', normalizePass
   );
 
 export const recoveryCodeField = requiredText('Enter your recovery code.', (code) => code.trim());
+
+export const seedField = z.base64url().length(newSecret().length).catch(newSecret);

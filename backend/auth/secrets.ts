@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 
 // Crockford's base 32, which leaves out the letters that look like digits.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -14,10 +14,11 @@ export function newSecret(): string {
   return randomBytes(32).toString('base64url');
 }
 
-/** 100 random bits, such as `7GQ4-XN2B-0KZD-M9TA-HC5W`. */
-export function newRecoveryCode(): string {
-  const character = (): string => ALPHABET.charAt(randomInt(ALPHABET.length));
-  const group = (): string => Array.from({ length: GROUP_LENGTH }, character).join('');
+/** 100 bits of a random seed, such as `7GQ4-XN2B-0KZD-M9TA-HC5W`. Each use has its own `context`. */
+export function recoveryCodeFrom(seed: string, context: string): string {
+  const bytes = createHmac('sha256', seed).update(context).digest();
+  const characters = [...bytes].map((byte) => ALPHABET.charAt(byte % ALPHABET.length));
+  const group = (): string => characters.splice(0, GROUP_LENGTH).join('');
   return Array.from({ length: RECOVERY_GROUPS }, group).join('-');
 }
 

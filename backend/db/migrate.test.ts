@@ -48,7 +48,9 @@ test('a version 1 database opens with its records, cursors and secrets intact', 
   const next = await app.inject({ url: `/sync?since=${page.cursor}`, headers });
   expect(next.json().urges).toEqual(urges);
   expect(await signInThroughPage(app, owner)).toMatchObject({ email: owner.email });
-  expect(await createAccounts(db).recover(owner.email, recoveryCode, 'a new one')).not.toBeNull();
+  expect(
+    await createAccounts(db).recover(owner.email, recoveryCode, 'a new one', 'NEXT')
+  ).not.toBeNull();
 });
 
 test('a database from a newer version is refused', async () => {

@@ -34,9 +34,11 @@ handlebars.registerPartial({
   // The server checks the fields, so that every error is worded and placed the same way.
   form: `<form method="post" action="{{action}}{{query}}" novalidate>
   <input type="hidden" name="_csrf" value="{{csrfToken}}">
-  {{#if errors.form}}<p class="card error" role="alert">{{errors.form}}</p>{{/if}}
+  <input type="hidden" name="seed" value="{{seed}}">
   {{> @partial-block}}
 </form>`,
+
+  formError: `{{#if errors.form}}<p class="card error" role="alert">{{errors.form}}</p>{{/if}}`,
 
   field: `<div class="field">
   <label for="{{name}}">{{label}}</label>
@@ -52,6 +54,9 @@ handlebars.registerPartial({
 </div>`,
 
   email: `{{> field name="email" label="Email" type="email" autocomplete="username"}}`,
+
+  password: `{{> field name="password" label="Password" type="password"
+    autocomplete="current-password"}}`,
 });
 
 /** Every value is escaped, so what a person typed stays text. */

@@ -1,4 +1,4 @@
-import type { Deed } from '../auth/forms';
+import type { AccountChange } from '../auth/submission';
 import { compilePage } from './layout';
 import { PATHS } from './paths';
 
@@ -7,7 +7,7 @@ interface Wording {
   text: string;
 }
 
-export const DEED_WORDING: Record<Deed, Wording> = {
+export const CHANGE_WORDING: Record<AccountChange, Wording> = {
   created: {
     title: 'Save your recovery code',
     text: 'Your account is ready. If you forget your password, this code is the only way back in.',
@@ -44,8 +44,8 @@ export const donePage = compilePage<DoneView>(`{{#> page}}
 {{#if recoveryCode}}
   <p class="code" id="recovery-code" translate="no">{{recoveryCode}}</p>
   <p>
-    It is for <strong>{{email}}</strong>, and is shown only once. Write it down, or keep it in a
-    password manager.
+    It is for <strong>{{email}}</strong>, and is not shown again once you leave this page. Write it
+    down, or keep it in a password manager.
   </p>
 {{/if}}
 {{#if ticket}}

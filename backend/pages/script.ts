@@ -1,6 +1,6 @@
 /**
- * A double tap would post twice and show only the second answer, which for a new account is
- * "already has an account" in place of its recovery code. The pages also work without this.
+ * A double tap would post twice and show only the second answer, which for Continue or a new
+ * password is that the page has expired. The pages also work without this.
  */
 export const SCRIPT = `
 let sentAt = -Infinity;

@@ -51,6 +51,18 @@ input:focus-visible { outline-offset: -1px; }
 input[aria-invalid] { border-color: var(--danger); outline-color: var(--danger); }
 .error { color: var(--danger); font-weight: 600; }
 .card.error { border-color: var(--danger); }
+.card.notice { border-color: var(--accent); background: var(--wash); color: var(--ink); }
+
+.devices { padding: 0; list-style: none; border-bottom: 1px solid var(--raised); }
+.devices li {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 16px;
+  padding: 12px 0;
+  border-top: 1px solid var(--raised);
+}
+.devices li > div { flex: 1 1 9rem; }
 
 button, .button {
   justify-content: center;

@@ -1,12 +1,15 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { newCredentials, suiteServer, syncStatus } from '../__fixtures__/suite';
-import { Flow, send, signInThroughPage, Visitor } from '../__fixtures__/visitor';
+import { Flow, PHONE_REDIRECT, send, signInThroughPage, Visitor } from '../__fixtures__/visitor';
 import type { Credentials, SignedIn } from '../__fixtures__/visitor';
 import { createAccounts, type Account } from '../auth/accounts';
 import { createGrants, LIFETIMES } from '../auth/grants';
+import { digest } from '../auth/secrets';
 
 const NEW_PASSWORD = 'another long password';
 
-const server = suiteServer();
+const server = suiteServer({ env: { SIGN_UPS_PER_HOUR: '1000' } });
 let owner: Credentials;
 let device: SignedIn;
 let flow: Flow;
@@ -45,12 +48,17 @@ describe('the sign-in form', () => {
   test.each([
     ['Ann.Lee@Example.COM', ' ann.lee@example.com\u200b '],
     ['zoë@bücher.example', 'ZOE\u0308@xn--bcher-kva.example'],
+    ['İpek@example.com', 'ipek@example.com'],
+    ['ışık@example.com', 'IŞIK@example.com'],
+    ['groß@example.com', 'GROSS@example.com'],
   ])('%j and %j are one email', async (first, second) => {
     const created = { email: first, password: 'pässword one' };
     const { user_id } = await signInThroughPage(server.app, created, 'create');
     const typed = { email: second, password: created.password.normalize('NFD') };
     const email = first.toLowerCase();
     expect(await signInThroughPage(server.app, typed)).toMatchObject({ user_id, email });
+    await post('/auth/authorize', { ...typed, intent: 'create' });
+    expect(visitor.errorBeside('email')).toMatch(/already has an account/);
   });
 
   test.each([
@@ -95,7 +103,7 @@ describe('the sign-in form', () => {
   });
 });
 
-test.each(['/auth/authorize', '/auth/recover', '/auth/account', '/auth/continue'])(
+test.each(['/auth/authorize', '/auth/recover', '/auth/account', '/auth/manage', '/auth/continue'])(
   '%s refuses a post from another site',
   async (path) => {
     const { text } = await new Visitor(server.app).open(flow.url());
@@ -135,18 +143,85 @@ describe('a recovery code', () => {
 });
 
 describe('managing an account', () => {
-  const manage = (intent: string, password = owner.password) =>
-    post('/auth/account', { email: owner.email, password, newPassword: NEW_PASSWORD, intent });
+  async function manage(intent: string, fields = {}) {
+    await post('/auth/account', { ...owner });
+    return visitor.submit({ newPassword: NEW_PASSWORD, intent, ...fields });
+  }
+  const devicesListed = () =>
+    [...visitor.page.text.matchAll(/<li>(.*?)<button name="device" value="([^"]+)"/gs)].map(
+      ([, about = '', id = '']) => ({ id, about: about.replace(/(<[^>]*>|\s)+/g, ' ').trim() })
+    );
+
+  test('needs the password, and offers the way to reset it', async () => {
+    const { text } = await post('/auth/account', { ...owner, password: 'a wrong guess' });
+    expect(visitor.errorBeside('password')).toMatch(/don’t match/);
+    expect(text).toMatch(/href="\/auth\/recover[^"]*">Forgot your password/);
+  });
 
   test.each(['change-password', 'replace-code', 'sign-out'])(
-    '%s needs the password',
+    '%s needs a page that was opened lately',
     async (intent) => {
-      await manage(intent, 'a wrong guess');
-      expect(visitor.errorBeside('password')).toMatch(/don’t match/);
+      await manage(intent, { session: device.access_token });
+      expect(visitor.page.text).toContain('That page had expired');
+      await visitor.submit({ ...owner });
+      server.time.now += LIFETIMES.session;
+      await visitor.submit({ intent, newPassword: NEW_PASSWORD });
+      expect(visitor.page.text).toContain('That page had expired');
       expect(await syncStatus(server, device.access_token)).toBe(200);
       expect((await recover(device.recoveryCode)).status).toBe(200);
     }
   );
+
+  test('lists the devices by when they were last seen, and signs out one', async () => {
+    const signInFrom = async (userAgent: string, redirect_uri: string) => {
+      const [itsFlow, browser] = [
+        new Flow({ redirect_uri }),
+        new Visitor(server.app, { 'user-agent': userAgent }),
+      ];
+      await browser.open(itsFlow.url());
+      const { headers } = await browser.submit({ ...owner, intent: 'sign-in' });
+      return (await itsFlow.exchange(server.app, headers.location)).access_token;
+    };
+    const laptop = await signInFrom(
+      'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0',
+      'http://localhost:4000/auth/callback'
+    );
+    const phone = await signInFrom(
+      'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.5 Mobile/15E148 Safari/604.1',
+      PHONE_REDIRECT
+    );
+    server.time.now += millisecondsInDay;
+    await syncStatus(server, phone);
+    server.time.now += 2 * millisecondsInDay;
+    await syncStatus(server, laptop);
+
+    await post('/auth/account', { ...owner });
+    const listed = devicesListed();
+    expect(listed.map(({ about }) => about)).toEqual([
+      'Firefox on Windows Last seen within the last hour Signed in 3 days ago',
+      'The app on iPhone Last seen 2 days ago Signed in 3 days ago',
+      'Unnamed device Last seen 3 days ago Signed in 3 days ago',
+    ]);
+
+    await visitor.submit({ intent: 'sign-out-device', device: String(listed[1]?.id) });
+    expect(devicesListed()).toEqual([listed[0], listed[2]]);
+    expect([await syncStatus(server, phone), await syncStatus(server, laptop)]).toEqual([401, 200]);
+    const { headers } = await visitor.submit({ intent: 'continue' });
+    expect((await flow.exchange(server.app, headers.location)).user_id).toBe(device.user_id);
+  });
+
+  test('cannot sign out another account’s device', async () => {
+    const stranger = await server.addAccount();
+    await manage('sign-out-device', { device: digest(stranger.token) });
+    expect(await syncStatus(server, stranger.token)).toBe(200);
+  });
+
+  test('a new password that is too short can be corrected on the spot', async () => {
+    await manage('change-password', { newPassword: 'short' });
+    expect(visitor.errorBeside('newPassword')).toMatch(/at least 8/);
+    await visitor.submit({ intent: 'change-password', newPassword: NEW_PASSWORD });
+    expect(visitor.heading).toBe('Password changed');
+  });
 
   test('a new password ends other sign-ins and keeps the recovery code', async () => {
     await manage('change-password');
@@ -182,9 +257,38 @@ describe('managing an account', () => {
 
   test('works from any browser, with no app to return to', async () => {
     await visitor.open('/auth/account');
-    const { text } = await visitor.submit({ ...owner, intent: 'sign-out' });
+    await visitor.submit({ ...owner });
+    const { text } = await visitor.submit({ intent: 'sign-out' });
     expect(visitor.heading).toBe('Devices signed out');
     expect(text).not.toContain('<form');
     expect(await syncStatus(server, device.access_token)).toBe(401);
   });
+});
+
+test.each(['created', 'recovered', 'replaced'])(
+  'reloading the page of a %s code shows the same code, and it works',
+  async (how) => {
+    const { recoveryCode = '' } = device;
+    if (how === 'created') owner = newCredentials();
+    if (how === 'replaced') await post('/auth/account', { ...owner });
+    else await visitor.open(flow.url(how === 'created' ? '/auth/authorize' : '/auth/recover'));
+    const form = visitor.page;
+    const intent = how === 'created' ? 'create' : 'replace-code';
+    const fields = { ...owner, recoveryCode, newPassword: NEW_PASSWORD, intent };
+    await visitor.submit(fields);
+    const shown = visitor.recoveryCode;
+
+    visitor.page = form;
+    await visitor.submit(fields);
+    expect(visitor.recoveryCode).toBe(shown);
+    expect(await syncStatus(server, (await continueToApp()).access_token)).toBe(200);
+    expect((await recover(shown)).status).toBe(200);
+  }
+);
+
+test('the right password on another form does not show the recovery code again', async () => {
+  await post('/auth/authorize', { ...owner, intent: 'create' });
+  expect(visitor.errorBeside('email')).toMatch(/already has an account/);
+  await post('/auth/recover', { ...owner, recoveryCode: 'A', newPassword: owner.password });
+  expect(visitor.errorBeside('recoveryCode')).toMatch(/don’t match/);
 });

@@ -1,70 +1,34 @@
-import { stringify } from 'node:querystring';
-
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formbody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import type { Outcome, Submission } from '../auth/forms';
-import { FormProblem, submitAccountChange, submitRecovery, submitSignIn } from '../auth/forms';
-import type { Authorization } from '../auth/oauth';
-import { accountPage, recoveryPage, signInPage, type FormView } from '../pages/formPages';
+import { submitRecovery, submitSignIn } from '../auth/forms';
+import { recoveryPage, signInPage, type FormView } from '../pages/formPages';
 import { PATHS } from '../pages/paths';
-import { pagePolicy } from '../pages/policy';
-import { DEED_WORDING, donePage, PROBLEM_WORDING, problemPage } from '../pages/resultPages';
+import { PROBLEM_WORDING, problemPage } from '../pages/resultPages';
 import { describeIssues, parseOrRefuse } from '../refusal';
 import type { Services } from '../services';
 import { usesHttps } from '../settings';
+import { accountPageRoutes } from './accountPages';
 import { explain } from './failures';
-
-interface HostedForm {
-  path: string;
-  page(view: FormView): string;
-  submit(submission: Submission): Promise<Outcome>;
-}
-
-const FORMS: HostedForm[] = [
-  { path: PATHS.signIn, page: signInPage, submit: submitSignIn },
-  { path: PATHS.recovery, page: recoveryPage, submit: submitRecovery },
-  { path: PATHS.account, page: accountPage, submit: submitAccountChange },
-];
+import { formView, handleForm, queryOf, sendOutcome, sendPage } from './pageReplies';
 
 /** These also work when no app has asked to be signed in. */
-const STANDALONE_PATHS: unknown[] = [PATHS.recovery, PATHS.account];
+const STANDALONE_PATHS: unknown[] = [PATHS.recovery, PATHS.account, PATHS.manage];
 
-const typedSchema = z
-  .object({ email: z.string().optional(), recoveryCode: z.string().optional() })
-  .catch({});
 const continueSchema = z.object({ ticket: z.string() });
 
-function authorizationOf(request: FastifyRequest): Authorization | null {
-  return request.getDecorator('authorization');
-}
-
-function queryOf(request: FastifyRequest): string {
-  const authorization = authorizationOf(request);
-  return authorization ? `?${stringify(authorization)}` : '';
-}
-
-function sendPage(reply: FastifyReply, html: string): FastifyReply {
-  const policy = pagePolicy(authorizationOf(reply.request)?.redirect_uri);
-  return reply
-    .header('content-security-policy', policy)
-    .type('text/html; charset=utf-8')
-    .send(html);
-}
-
-function formView(reply: FastifyReply, errors: FormView['errors'] = {}): FormView {
-  const { request } = reply;
-  const typed = typedSchema.parse(request.body);
-  return { csrfToken: reply.generateCsrf(), query: queryOf(request), typed, errors };
+/** Some proxies write `192.0.2.1:5678` or `[2001:db8::1]:5678`, which match no address or range. */
+function withoutPorts(forwardedFor: string): string {
+  return forwardedFor.replace(/(\.\d+):\d+|\[([^\]]*)\](?::\d+)?/g, '$1$2');
 }
 
 function sendProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, description } = explain(error, request);
-  const form = FORMS.find(({ path }) => path === request.routeOptions.url);
-  const retryUrl = `${form?.path ?? PATHS.signIn}${queryOf(request)}`;
+  const { url } = request.routeOptions;
+  const retryUrl = `${STANDALONE_PATHS.includes(url) ? url : PATHS.signIn}${queryOf(request)}`;
   const wording =
     status === 403
       ? PROBLEM_WORDING.expiredForm
@@ -74,8 +38,8 @@ function sendProblem(error: FastifyError, request: FastifyRequest, reply: Fastif
 
 /** The pages that a person meets in the browser that the app opens. */
 export async function hostedRoutes(app: FastifyInstance, services: Services): Promise<void> {
-  const { accounts, attempts, grants, oauth } = services;
-  const secure = usesHttps(services.settings);
+  const { grants, oauth, settings } = services;
+  const secure = usesHttps(settings);
 
   await app.register(formbody);
   await app.register(cookie);
@@ -90,6 +54,9 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
   app.decorateRequest('authorization', null);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    const forwardedFor = request.raw.headers['x-forwarded-for'];
+    if (forwardedFor) request.raw.headers['x-forwarded-for'] = withoutPorts(String(forwardedFor));
+
     const isFromApp = request.url.includes('client_id=');
     if (!isFromApp && STANDALONE_PATHS.includes(request.routeOptions.url)) return;
     const { data, error } = oauth.authorizationSchema.safeParse(request.query);
@@ -99,40 +66,34 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
     return sendPage(reply.code(400), problemPage({ ...PROBLEM_WORDING.badLink, detail }));
   });
 
-  async function finish(reply: FastifyReply, outcome: Outcome): Promise<FastifyReply> {
-    const { account, deed, recoveryCode } = outcome;
-    const authorization = authorizationOf(reply.request);
-    if (deed) {
-      const ticket = authorization ? await grants.issue('ticket', account) : undefined;
-      const view = { ...formView(reply), ...DEED_WORDING[deed], email: account.email };
-      return sendPage(reply, donePage({ ...view, recoveryCode, ticket }));
-    }
-    if (!authorization) throw new Error('A sign-in reached its end with no app to return to.');
-    return reply.redirect(await oauth.authorize(authorization, account, null), 303);
-  }
+  await app.register(accountPageRoutes, services);
 
   const guarded = { preValidation: app.csrfProtection };
+  const canSignUp = settings.signUpsPerHour > 0;
+  const forms = [
+    {
+      path: PATHS.signIn,
+      page: (view: FormView) => signInPage({ ...view, canSignUp }),
+      submit: submitSignIn,
+    },
+    { path: PATHS.recovery, page: recoveryPage, submit: submitRecovery },
+  ];
 
-  for (const { path, page, submit } of FORMS) {
+  for (const { path, page, submit } of forms) {
     app.get(path, (_request, reply) => sendPage(reply, page(formView(reply))));
 
-    app.post(path, guarded, async ({ body, ip }, reply) => {
-      try {
-        return await finish(reply, await submit({ body, ip, accounts, attempts }));
-      } catch (problem) {
-        if (!(problem instanceof FormProblem)) throw problem;
-        const { errors, retryAfterSeconds } = problem;
-        if (retryAfterSeconds) reply.code(429).header('retry-after', retryAfterSeconds);
-        else reply.code(400);
-        return sendPage(reply, page(formView(reply, errors)));
-      }
-    });
+    app.post(path, guarded, (_request, reply) =>
+      handleForm(reply, services, page, async (submission) =>
+        sendOutcome(reply, services, await submit(submission))
+      )
+    );
   }
 
   app.post(PATHS.continue, guarded, async (request, reply) => {
     const { ticket } = parseOrRefuse(continueSchema, request.body);
     const grant = await grants.find('ticket', ticket);
-    if (grant && (await grants.revoke('ticket', ticket))) return finish(reply, grant);
+    if (grant && (await grants.revoke('ticket', ticket)))
+      return sendOutcome(reply, services, grant);
     const retryUrl = `${PATHS.signIn}${queryOf(request)}`;
     return sendPage(reply.code(400), problemPage({ ...PROBLEM_WORDING.expiredTicket, retryUrl }));
   });
