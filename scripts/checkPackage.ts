@@ -53,6 +53,17 @@ async function checkServes(command: string, home: string): Promise<void> {
   assert.equal(databases.length, 1, "The data is not in the user's data folder.");
 }
 
+function checkCopies(command: string, home: string): void {
+  const run = (...args: string[]): string =>
+    execFileSync(command, args, {
+      cwd: home,
+      env: { NODE_ENV: 'production', PATH: process.env.PATH, HOME: home },
+      encoding: 'utf8',
+    });
+  assert.match(run('backup', 'pause.sqlite'), /^Copied 0 accounts to /);
+  assert.match(run('restore', 'pause.sqlite'), /^Restored 0 accounts .*\n.* is kept as /);
+}
+
 async function checkInstall(source: string, home: string): Promise<void> {
   console.log(`Installing ${source}`);
   const prefix = path.join(home, 'programs');
@@ -66,6 +77,7 @@ async function checkInstall(source: string, home: string): Promise<void> {
   assert.match(execFileSync(command, ['--help'], { encoding: 'utf8' }), /^Usage: /);
   assert.equal(spawnSync(command, ['--no-such-option']).status, 1);
   await checkServes(command, home);
+  checkCopies(command, home);
 }
 
 runCommand(async () => {

@@ -15,6 +15,12 @@ export function describeLocation({ databaseUrl, dataDir }: Location): string {
   return databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
 }
 
+/** A host with several addresses refuses with a code and no message. */
+export function messageOf(error: unknown): string | undefined {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || code;
+}
+
 function connect({ databaseUrl, dataDir }: Location, options?: { forLongWork: boolean }): Database {
   if (databaseUrl) return connectPostgres(databaseUrl, options);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -28,10 +34,7 @@ export async function openDatabase(location: Location): Promise<Database> {
     await migrate(migrating).finally(() => migrating.destroy());
     return connect(location);
   } catch (cause) {
-    // A host with several addresses refuses with a code and no message.
-    const { message, code } = cause as NodeJS.ErrnoException;
-    throw new Error(`Cannot open the database ${describeLocation(location)}: ${message || code}`, {
-      cause,
-    });
+    const place = describeLocation(location);
+    throw new Error(`Cannot open the database ${place}: ${messageOf(cause)}`, { cause });
   }
 }
