@@ -1,6 +1,6 @@
 import type { BucketReader } from './bucketReader';
 import { Buckets, summariesOf, type Bucket } from './buckets';
-import { changesOf, isDeletion, isEntry, type Changes, type StoredEntry } from './entries';
+import { changesOf, isDeletion, isEntry, type Changes } from './entries';
 import { isFormat1Key } from './format1';
 import type { KeyValueStore } from './keyValueStore';
 import {
@@ -54,22 +54,21 @@ export class BucketWriter {
     await this.commit(placement, [...replaced, ...broken.map((bucket) => bucket.key)]);
   }
 
-  /** Every bucket has been read. */
-  replaceAll(entries: readonly StoredEntry[]): Promise<void> {
+  /** With no room to do both in one step, it only erases. A stop midway then shows as damage. */
+  async eraseAndWrite(changes: Changes): Promise<boolean> {
+    const { storage, reader } = this;
     const nothing = { buckets: new Buckets(), live: new Map(), root: EMPTY_ROOT };
-    return this.commit(placeChanges(changesOf(entries), nothing), [
-      ...this.reader.buckets.byKey.keys(),
-    ]);
-  }
-
-  /** For a device with no room for `replaceAll`. A stop midway shows as damage. */
-  async removeAll(): Promise<void> {
-    const keys = (await this.storage.keys()).filter((key) => isBucketKey(key) || isFormat1Key(key));
-    // The documents go last, as they say who is signed in.
-    keys.sort(
-      (left, right) => Number(left.includes('/document/')) - Number(right.includes('/document/'))
-    );
-    await this.storage.remove([...keys, ROOT_KEY]).finally(() => this.reader.refresh());
+    try {
+      await this.commit(placeChanges(changes, nothing), [...reader.buckets.byKey.keys()]);
+      return true;
+    } catch {
+      const keys = (await storage.keys()).filter((key) => isBucketKey(key) || isFormat1Key(key));
+      // The documents go last, as they say who is signed in.
+      const turnOf = (key: string): number => Number(key.includes('/document/'));
+      keys.sort((left, right) => turnOf(left) - turnOf(right));
+      await storage.remove([...keys, ROOT_KEY]).finally(() => reader.refresh());
+      return false;
+    }
   }
 
   /** Removes copies that no longer count, or never did because the app stopped. */

@@ -156,6 +156,5 @@ test.each(['urge/0', 'urge/3', 'category/0', 'settings/0', 'root'])(
 );
 
 test('at least 1,000 faults were injected', () => {
-  console.log(faults);
   expect(Object.values(faults).reduce((sum, count) => sum + count)).toBeGreaterThanOrEqual(1_000);
 });
