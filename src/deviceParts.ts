@@ -8,6 +8,7 @@ import { deviceHaptics } from './services/device/deviceHaptics';
 import { readDeviceLocale } from './services/device/deviceLocale';
 import { deviceSecrets } from './services/device/deviceSecrets';
 import { deviceFiles } from './services/files/deviceFiles';
+import { createDeviceInstallation } from './services/files/deviceInstallation';
 import { newId } from './services/device/newId';
 import { createDeviceNotifier } from './services/reminders/deviceNotifier';
 import { reminderWords } from './services/reminders/reminderWords';
@@ -32,6 +33,8 @@ export function assembleForDevice(): RootProps {
       billing: createLocalBilling(storage, deviceSecrets),
       notifier: createDeviceNotifier(reminderWords(formats)),
       files: deviceFiles,
+      installation: createDeviceInstallation(),
+      loadFileTasks: async () => (await loadLazyModules()).fileTasks,
       haptics: deviceHaptics,
       clock: systemClock,
       onResume: onAppResume,

@@ -1,6 +1,6 @@
 import type { Reminder } from '../domain/urges/reminders';
-import type { FileSharer } from '../services/files/fileSharer';
 import type { NotificationPermission, Notifier, ReminderTap } from '../services/reminders/notifier';
+import type { FileAccess, OutgoingFile } from '../services/files/fileAccess';
 import type { Secrets } from '../services/device/secrets';
 
 const IOS_PENDING_LIMIT = 64;
@@ -62,8 +62,10 @@ export class FakeNotifier implements Notifier {
   };
 }
 
-export class FakeFiles implements FileSharer {
-  csv: string | null = null;
-  shareCsv = async (parts: readonly string[]) => void (this.csv = parts.join(''));
-  discard = async () => void (this.csv = null);
+export class FakeFiles implements FileAccess {
+  shared: { name: string; text: string } | null = null;
+  share = async ({ name, parts }: OutgoingFile) =>
+    void (this.shared = { name, text: parts.join('') });
+  pick = async () => null;
+  discard = async () => void (this.shared = null);
 }

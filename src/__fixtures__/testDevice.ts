@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createLocalBilling } from '../services/billing/localBilling';
+import { createDeviceInstallation } from '../services/files/deviceInstallation';
 import { createApp, type App, type AppParts } from '../store/createApp';
 import { FakeFiles, FakeNotifier, memorySecrets } from './fakeParts';
 import { MemoryDisk } from './memoryStorage';
@@ -34,6 +35,8 @@ export class TestDevice {
       billing: this.billing,
       notifier: this.notifier,
       files: this.files,
+      installation: createDeviceInstallation(),
+      loadFileTasks: () => import('../store/files/fileTasks'),
       haptics: {
         celebrate: () => this.haptics.push('celebrate'),
         acknowledge: () => this.haptics.push('acknowledge'),

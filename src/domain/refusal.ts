@@ -5,6 +5,7 @@ export type RefusalReason =
   | 'coolHoursRange'
   | 'needsPro'
   | 'recordLimit'
+  | 'copyTooLarge'
   | 'duplicateName'
   | 'boughtBeforeParked'
   | 'inFuture';

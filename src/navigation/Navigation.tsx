@@ -24,6 +24,7 @@ const PAGE_TITLES = {
   Urge: t('urge.title'),
   History: t('history.title'),
   Category: t('category.title'),
+  Import: t('importing.title'),
 };
 
 const SHEET_TITLES = {

@@ -11,6 +11,7 @@ export { CategoryScreen as Category } from '../screens/CategoryScreen';
 export { EditCategoryScreen as EditCategory } from '../screens/EditCategoryScreen';
 export { EditUrgeScreen as EditUrge } from '../screens/EditUrgeScreen';
 export { HistoryScreen as History } from '../screens/HistoryScreen';
+export { ImportScreen as Import } from '../screens/ImportScreen';
 export { ParkScreen as Park } from '../screens/ParkScreen';
 export { ProgressScreen as Progress } from '../screens/ProgressScreen';
 export { ProScreen as Pro } from '../screens/ProScreen';

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Category: 'category/:id',
       EditCategory: 'category/:id/edit',
       Purchase: 'category/:id/bought',
+      Import: 'import',
       Pro: 'pro',
     },
   },

@@ -25,6 +25,7 @@ export type StackRoutes = {
   EditCategory: { id: string };
   /** `day` is like `2027-03-14`. */
   Purchase: { id: string; day?: string };
+  Import: undefined;
   Pro: { for: ProUnlock } | undefined;
 };
 

@@ -5,6 +5,7 @@ import { List } from '../components/list/List';
 import { Screen } from '../components/layout/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { EmptyHome } from '../components/home/EmptyHome';
+import { EvictionNotice } from '../components/files/EvictionNotice';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { ParkButton } from '../components/home/ParkButton';
 import { StreakLine } from '../components/home/StreakLine';
@@ -56,7 +57,14 @@ function WaitingList(): ReactElement {
   );
   // A tap is answered first, by its card and the total. Moving the other cards takes longer.
   const rows = useOneStepBehind(latestRows);
-  return <List data={rows} renderItem={renderRow} ListHeaderComponent={HomeHeader} />;
+  return (
+    <List
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={HomeHeader}
+      ListFooterComponent={EvictionNotice}
+    />
+  );
 }
 
 export function HomeScreen(): ReactElement {

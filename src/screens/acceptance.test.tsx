@@ -135,8 +135,8 @@ test('9. CSV export', async () => {
   });
   await tap('Settings', 'tab');
   await tap('Export CSV');
-  expect(device.files.csv.split('\r\n')).toHaveLength(4);
-  expect(device.files.csv).toContain(',"Lamp, brass",89.99,');
+  expect(device.files.shared.text.split('\r\n')).toHaveLength(4);
+  expect(device.files.shared.text).toContain(',"Lamp, brass",89.99,');
 });
 
 test('10. Sync while offline', async () => {

@@ -2,12 +2,11 @@ import { Mutex } from 'async-mutex';
 
 import type { Currency } from '../../shared/currencies';
 import { SETTINGS_ID } from '../../shared/records';
-import { ensure } from '../domain/refusal';
 import { untouchedSettings } from '../domain/settings';
 import type { OnResume } from '../services/device/appResume';
 import type { Billing } from '../services/billing/billing';
 import type { Clock } from '../services/device/clock';
-import type { FileSharer } from '../services/files/fileSharer';
+import type { Installation } from '../services/files/installation';
 import type { Haptics } from '../services/device/haptics';
 import type { Notifier } from '../services/reminders/notifier';
 import type { Secrets } from '../services/device/secrets';
@@ -23,6 +22,8 @@ import { createBackup } from './backup/createBackup';
 import type { Backup } from './backup/types';
 import { createCategoryActions, type CategoryActions } from './actions/categoryActions';
 import { createLastAction, type LastAction } from './feedback/lastAction';
+import { createFiles, type FileParts, type Files } from './files/createFiles';
+import { createSafekeeping, type Safekeeping } from './files/safekeeping';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createParkDraft, type ParkDraft } from './parkDraft';
 import { createPro, type Pro } from './pro';
@@ -35,12 +36,12 @@ import { createTicker, type Ticker } from './ticker';
 import { createUrgeActions, type UrgeActions } from './actions/urgeActions';
 
 /** Everything that differs between a phone, a browser and a test. */
-export interface AppParts {
+export interface AppParts extends FileParts {
   storage: KeyValueStore;
   secrets: Secrets;
   billing: Billing;
   notifier: Notifier;
-  files: FileSharer;
+  installation: Installation;
   haptics: Haptics;
   clock: Clock;
   onResume: OnResume;
@@ -66,7 +67,8 @@ export interface App {
   onReminderTap: OnReminderTap;
   backup: Backup;
   openAccountPage(): Promise<void>;
-  exportCsv(): Promise<void>;
+  files: Files;
+  safekeeping: Safekeeping;
   deleteAllData(): Promise<void>;
   /** Opens the records and starts what follows them. Call it again to retry a failed opening. */
   start(): Promise<void>;
@@ -108,6 +110,8 @@ export function createApp(parts: AppParts): App {
   const context: ActionContext = { records, recordsStore, pro, lastAction, newId, act };
   const urges = createUrgeActions(context);
 
+  const safekeeping = createSafekeeping(records, parts.installation, clock);
+
   let running: (() => void)[] = [];
 
   function stop(): void {
@@ -120,6 +124,7 @@ export function createApp(parts: AppParts): App {
     stop();
     await Promise.all([pro.refresh(), records.open()]);
     if (records.status().phase !== 'open' || running.length > 0) return;
+    void safekeeping.refresh();
     running = [
       ticker.start(),
       reminders.start(),
@@ -153,14 +158,12 @@ export function createApp(parts: AppParts): App {
     onReminderTap: followReminderTaps(notifier, recordsStore, urges),
     backup,
     openAccountPage: parts.openAccountPage,
-    async exportCsv() {
-      ensure(pro.allows({ to: 'export' }), 'needsPro');
-      const [{ shareCsv }] = await Promise.all([
-        import('./actions/csvExport'),
-        records.whenLoaded(),
-      ]);
-      await shareCsv(recordsStore.getState(), files, clock.now());
-    },
+    files: createFiles(
+      { ...context, isSignedIn: () => backup.store.getState().account !== null },
+      safekeeping,
+      parts
+    ),
+    safekeeping,
     deleteAllData: () =>
       act(async () => {
         lastAction.dismiss();

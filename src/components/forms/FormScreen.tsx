@@ -19,6 +19,8 @@ export interface FormScreenOptions {
 }
 
 interface Props extends FormScreenOptions {
+  saveLabel?: string;
+  isSaving?: boolean;
   isDirty: boolean;
   /** Closes the form without asking. */
   isFinished: boolean;
@@ -31,6 +33,8 @@ export const FormScreen = memo(function FormScreen({
   title,
   summary,
   onDiscard,
+  saveLabel = t('common.save'),
+  isSaving,
   isDirty,
   isFinished,
   onSave,
@@ -54,7 +58,12 @@ export const FormScreen = memo(function FormScreen({
         footer={
           <View className="flex-row flex-wrap items-center gap-x-md gap-y-xs border-t border-raised px-lg py-sm">
             {summary}
-            <Button className="min-w-[7rem] flex-1" label={t('common.save')} onPress={onSave} />
+            <Button
+              className="min-w-[7rem] flex-1"
+              label={saveLabel}
+              busy={isSaving}
+              onPress={onSave}
+            />
           </View>
         }>
         <ScrollBody>

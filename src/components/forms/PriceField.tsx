@@ -2,8 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { minorPerMajor, type Currency } from '../../../shared/currencies';
-import { MAX_PRICE_MAJOR } from '../../../shared/limits';
+import type { Currency } from '../../../shared/currencies';
 import type { Money } from '../../domain/money/amounts';
 import { filledPrice, readPriceFields, type PriceFields } from '../../domain/money/priceSchema';
 import type { PriceProblem } from '../../domain/money/readings';
@@ -14,8 +13,8 @@ import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { CurrencyButton } from './CurrencyButton';
 import { FormTextField } from './FormTextField';
+import { choiceLabel, priceProblemText } from './priceWords';
 
-const EXAMPLE_MINOR = 1299;
 /** `1 2` is on its way to `1 299`, and needs no question yet. */
 const HALF_TYPED = /^[\d\s.,']*$/;
 
@@ -36,12 +35,7 @@ export function PriceField({ autoFocus }: { autoFocus?: boolean }): ReactElement
   const explain = (problem: string): string =>
     problem === 'required' && choices.length > 0
       ? t('fieldProblem.price.pickOrType')
-      : t(`fieldProblem.price.${problem as PriceProblem}`, {
-          currency,
-          currencyName: t(`currencies.${currency}`),
-          example: formats.priceText({ minor: EXAMPLE_MINOR, currency }),
-          limit: formats.money({ minor: MAX_PRICE_MAJOR * minorPerMajor(currency), currency }),
-        });
+      : priceProblemText(problem as PriceProblem, currency, formats);
 
   function setPrice(fields: PriceFields): void {
     setValue('price', fields, { shouldDirty: true });
@@ -61,10 +55,7 @@ export function PriceField({ autoFocus }: { autoFocus?: boolean }): ReactElement
   const { isTouched, invalid } = getFieldState('price.text', formState);
   const showsChoices = choices.length > 0 && (!problem || isQuestion || isTouched || invalid);
   const understood = amount && t('park.understood', { amount: formats.money(amount) });
-  // Intl gives `$` or `kr` for the region's currency, whichever that is.
-  const hasOneCurrency = choices.every((choice) => choice.currency === choices[0]?.currency);
-  const labelOf = (choice: Money): string =>
-    hasOneCurrency ? formats.money(choice) : `${formats.priceText(choice)} ${choice.currency}`;
+  const labelOf = (choice: Money): string => choiceLabel(choice, choices, formats);
 
   return (
     <View className="gap-sm">

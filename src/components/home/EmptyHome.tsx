@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SnowflakeIcon } from '../ui/icons';
+import { useOpenFile } from '../files/useOpenFile';
 
 function SignInLink(): ReactElement {
   const signIn = useSignIn();
@@ -26,11 +27,13 @@ function ReturningUserLink(): ReactElement {
 export function EmptyHome(): ReactElement {
   const isNew = useRecords((state) => state.totals.urges === 0);
   const isSignedOut = useBackup((state) => state.account === null);
+  const openFile = useOpenFile();
   return (
     <EmptyState
       glyph={SnowflakeIcon}
       title={t('home.empty')}
       help={isNew ? t('home.howItWorks') : undefined}>
+      {isNew && <Button kind="link" label={t('files.openCopy')} onPress={openFile} />}
       {isNew && isSignedOut && <ReturningUserLink />}
     </EmptyState>
   );

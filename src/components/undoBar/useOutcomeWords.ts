@@ -18,6 +18,13 @@ export function useOutcomeWords(outcome: Outcome): OutcomeWords {
   const formats = useFormats();
   const category = useCategory(outcome.kind === 'bought' ? outcome.urge.categoryId : null);
   const since = useStreak(category)?.since;
+  if (outcome.kind === 'importUndone') return { headline: t('importing.undone') };
+  if (outcome.kind === 'imported') {
+    const count = outcome.urges;
+    return {
+      headline: count > 0 ? t('importing.done', { count }) : t('importing.doneWithoutUrges'),
+    };
+  }
   if (!('urge' in outcome))
     return { headline: t(`outcome.${outcome.kind}`, { name: outcome.name }) };
 

@@ -22,7 +22,7 @@ export interface CategoryDetails {
 }
 
 /** Equal for names that differ only in case, spacing, invisible marks or Unicode form. */
-function nameKey(name: string): string {
+export function nameKey(name: string): string {
   // Going through upper case also folds ß and the final sigma.
   return name
     .replace(/[\u00ad\u200b\u2060]/g, '')

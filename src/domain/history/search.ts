@@ -2,6 +2,7 @@ import { shopOf } from '../../../shared/links';
 import type { Urge } from '../../../shared/records';
 import type { DecidedUrge, Decision } from '../urges/urges';
 import { priceMatcher } from './priceSearch';
+import { fold } from '../fold';
 
 export interface HistoryQuery {
   only: Decision | null;
@@ -10,33 +11,8 @@ export interface HistoryQuery {
   categoryName(categoryId: string | null): string;
 }
 
-const UNACCENTED: Record<string, string> = {
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  ð: 'd',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  // Capitals do not tell these from i and σ.
-  ı: 'i',
-  ς: 'σ',
-  þ: 'th',
-  '’': "'",
-};
-
 /** Longer than any name, and short enough that a stray paste cannot stall the search. */
 const MAX_SEARCH_LENGTH = 300;
-
-/** Drops case and accents, so that "zolta" finds "Żółta". */
-function fold(text: string): string {
-  const lower = text.toLowerCase();
-  if (!/[^\n\x20-\x7e]/.test(lower)) return lower;
-  return lower
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[łøđðßæœıςþ’]/g, (letter) => UNACCENTED[letter] ?? letter);
-}
 
 const searchTexts = new WeakMap<Urge, string>();
 

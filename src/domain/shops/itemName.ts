@@ -20,7 +20,7 @@ function trimSeparators(text: string): string {
 }
 
 /** Cuts at a word where there is one, and never inside an emoji. */
-function cutToFit(name: string): string {
+export function cutToFit(name: string): string {
   if (fitsLimit(name, URGE_NAME_LIMIT)) return name;
   let kept = '';
   for (const { segment } of graphemeSegments(name)) {

@@ -1,6 +1,8 @@
-import { CSV_FILE_NAME, CSV_MIME_TYPE, type FileSharer } from './fileSharer';
+import { getDocumentAsync } from 'expo-document-picker';
 
-/** Kept until the next export, as a browser may read it only once the user confirms the download. */
+import type { FileAccess } from './fileAccess';
+
+/** Kept until the next download, as a browser may read it only once the user confirms it. */
 let lastDownload: string | null = null;
 
 async function discard(): Promise<void> {
@@ -8,14 +10,25 @@ async function discard(): Promise<void> {
   lastDownload = null;
 }
 
-export const deviceFiles: FileSharer = {
-  async shareCsv(parts) {
+export const deviceFiles: FileAccess = {
+  async share({ name, mimeType, parts }) {
     await discard();
-    lastDownload = URL.createObjectURL(new Blob([...parts], { type: CSV_MIME_TYPE }));
+    lastDownload = URL.createObjectURL(new Blob([...parts], { type: mimeType }));
     const link = document.createElement('a');
     link.href = lastDownload;
-    link.download = CSV_FILE_NAME;
+    link.download = name;
     link.click();
+  },
+  async pick() {
+    const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    if (!picked?.file) return null;
+    const { file, uri } = picked;
+    return {
+      name: file.name,
+      size: file.size,
+      bytes: async () => new Uint8Array(await file.arrayBuffer()),
+      release: () => URL.revokeObjectURL(uri),
+    };
   },
   discard,
 };

@@ -6,7 +6,9 @@ export type Outcome =
   | { kind: 'parked' | 'bought' | 'waitsAgain'; urge: Urge }
   | { kind: 'categoryAdded'; id: string; name: string; startsNow: boolean }
   | { kind: 'edited' | 'deleted'; id: string; name: string }
+  | { kind: 'imported'; urges: number }
   /** The results of an undo. */
+  | { kind: 'importUndone' }
   | { kind: 'reopened' | 'putBack' | 'removed'; id: string; name: string };
 
 /** The id of the one urge or category that it is about, if there is one. */

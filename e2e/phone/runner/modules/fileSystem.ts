@@ -44,11 +44,26 @@ export const standIn: StandIn = (app) => {
     }
   }
 
+  class Directory extends Entry {
+    private get contents(): string[] {
+      const start = this.uri.replace(/\/?$/, '/');
+      return [...files.keys()].filter((uri) => uri.startsWith(start));
+    }
+    listAsRecords(): { uri: string; isDirectory: boolean }[] {
+      const depth = this.uri.replace(/\/$/, '').split('/').length + 1;
+      const uris = this.contents.map((uri) => uri.split('/').slice(0, depth).join('/'));
+      return [...new Set(uris)].map((uri) => ({ uri, isDirectory: !files.has(uri) }));
+    }
+    delete(): void {
+      for (const uri of this.contents) files.delete(uri);
+    }
+  }
+
   return {
     expo: {
       FileSystem: {
         FileSystemFile: File,
-        FileSystemDirectory: Entry,
+        FileSystemDirectory: Directory,
         FileSystemUploadTask: ExpoEmitter,
         FileSystemDownloadTask: ExpoEmitter,
         cacheDirectory: 'file:///cache/',

@@ -42,6 +42,7 @@ export const general = {
     notLoadedHelp: 'Check your connection. Once it has loaded, it works offline.',
   },
   refusal: {
+    copyTooLarge: 'The copy would be too large to open again. Export a CSV, or use backup.',
     changed: 'That has been decided or deleted somewhere else, so it cannot be changed from here.',
     undoExpired: 'A decision can be undone for 24 hours, and that time has passed.',
     coolHoursRange: 'Choose a length from 24 hours to 14 days.',

@@ -1,6 +1,7 @@
 import { backup } from './backup';
 import { categories } from './categories';
 import { deciding } from './deciding';
+import { files } from './files';
 import { general } from './general';
 import { parking } from './parking';
 import { progress } from './progress';
@@ -11,6 +12,7 @@ export const en = {
   ...backup,
   ...categories,
   ...deciding,
+  ...files,
   ...general,
   ...parking,
   ...progress,

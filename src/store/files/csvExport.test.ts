@@ -9,8 +9,8 @@ let device;
 
 async function exported(contents) {
   device = await launchWith({ isPro: true, ...contents });
-  await device.app.exportCsv();
-  return device.files.csv;
+  await device.app.files.exportCsv();
+  return device.files.shared.text;
 }
 
 const rowsOf = (csv) => parse(csv, { header: true }).data;
@@ -59,9 +59,9 @@ test('a long history is exported whole, without deleted urges', async () => {
   const history = aHistory({ urges: 1_201, now: START });
   await exported(history);
   await device.app.urges.remove(history.urges[0]);
-  await device.app.exportCsv();
+  await device.app.files.exportCsv();
   expect(
-    rowsOf(device.files.csv)
+    rowsOf(device.files.shared.text)
       .map(({ id }) => id)
       .sort()
   ).toEqual(
@@ -76,7 +76,7 @@ test('a free user is refused, and deleting all data removes the exported file', 
   await expect(exported({ isPro: false })).rejects.toThrow('needsPro');
   await exported({ urges: [anUrge(START)] });
   await device.app.deleteAllData();
-  expect(device.files.csv).toBeNull();
+  expect(device.files.shared).toBeNull();
 });
 
 test('a link follows the note in its cell, after one space', async () => {

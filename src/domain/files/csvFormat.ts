@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 
+import { isLink } from '../../../shared/links';
 import type { Urge } from '../../../shared/records';
 import { priceOf, toMajorText } from '../money/amounts';
 import { statusAt } from '../urges/urges';
@@ -22,8 +23,9 @@ type Row = Record<(typeof COLUMNS)[number], string | number | null>;
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-// Papa's own pattern misses a formula that has a line break in it.
-const FORMULA_START = /^[=+\-@\t\r]/;
+// Papa's own pattern misses a formula that has a line break in it. Text that only looks escaped
+// is escaped too, so that reading it back is exact.
+const FORMULA_START = /^'*[=+\-@\t\r]/;
 
 /** Spreadsheets read the file as UTF-8 only if it starts with the mark. */
 export const CSV_HEADER = BYTE_ORDER_MARK + unparse([[...COLUMNS]]);
@@ -51,4 +53,15 @@ export function csvLines(
       escapeFormulae: FORMULA_START,
     })
   );
+}
+
+export function unescapeFormula(cell: string): string {
+  return cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+}
+
+/** Takes the link off the end of a `note` cell. */
+export function splitNote(cell: string): { note: string; link: string | null } {
+  const lastWord = cell.lastIndexOf(' ') + 1;
+  const link = cell.slice(lastWord);
+  return isLink(link) ? { note: cell.slice(0, lastWord).trim(), link } : { note: cell, link: null };
 }

@@ -1,0 +1,80 @@
+import type { Columns } from '../../domain/files/columns';
+import {
+  checkRecord,
+  copyOf,
+  looksLikeJson,
+  recordsInCopy,
+  type Copy,
+} from '../../domain/files/copyFormat';
+import { ensureUsable, MAX_FILE_BYTES, type UnreadableRow } from '../../domain/files/fileProblem';
+import type { Item } from '../../domain/files/item';
+import type { DateOrder } from '../../domain/files/readDate';
+import { linesOf, readLine } from '../../domain/files/readList';
+import { readTable, type Table } from '../../domain/files/readTable';
+import { readTableRow } from '../../domain/files/readTableRow';
+import { formatOfTable } from '../../domain/files/tableFormat';
+import type { PriceFormat } from '../../domain/money/readings';
+import { inSteps } from './inSteps';
+
+/** What a file or a pasted text holds. */
+export type Contents = { unreadable: UnreadableRow[] } & (
+  | { kind: 'copy'; copy: Copy }
+  | { kind: 'list'; items: Item[] }
+  | { kind: 'table'; items: Item[]; table: Table; ambiguousDate?: string; dateOrder?: DateOrder }
+);
+
+export interface Reader {
+  device: PriceFormat;
+  now: number;
+  onProgress(percent: number): void;
+}
+
+const isUnreadable = (read: object): read is UnreadableRow => 'cause' in read;
+
+async function readEach<Row, Read extends object>(
+  rows: readonly Row[],
+  read: (row: Row) => Read | UnreadableRow | null,
+  { onProgress }: Reader
+): Promise<{ items: Read[]; unreadable: UnreadableRow[] }> {
+  const slices = await inSteps(rows, (slice) => slice.map(read), onProgress);
+  const results = slices.flat().filter((result) => result !== null);
+  return {
+    items: results.filter((result): result is Read => !isUnreadable(result)),
+    unreadable: results.filter(isUnreadable),
+  };
+}
+
+export interface TableAnswers {
+  columns?: Columns;
+  dateOrder?: DateOrder;
+}
+
+export async function readTableContents(
+  found: Table,
+  { columns = found.columns, dateOrder }: TableAnswers,
+  reader: Reader
+): Promise<Contents> {
+  const table = { ...found, columns };
+  const format = formatOfTable(table, reader.device, dateOrder);
+  const context = { ...reader, table, format };
+  const read = await readEach(table.rows, (row) => readTableRow(row, context), reader);
+  return { kind: 'table', ...read, table, ambiguousDate: format.ambiguousDate, dateOrder };
+}
+
+/** Throws `UnusableFile` if nothing in the text can be used. */
+export async function readContents(written: string, reader: Reader): Promise<Contents> {
+  ensureUsable(written.length <= MAX_FILE_BYTES, 'tooLarge');
+  if (looksLikeJson(written)) {
+    const { items, unreadable } = await readEach(recordsInCopy(written), checkRecord, reader);
+    return { kind: 'copy', copy: copyOf(items), unreadable };
+  }
+  const text = written.replace(/\r\n?/g, '\n');
+  const table = readTable(text);
+  if (table) return readTableContents(table, {}, reader);
+  const lines = linesOf(text);
+  ensureUsable(lines.length > 0, 'empty');
+  return {
+    kind: 'list',
+    ...(await readEach(lines, (line) => readLine(line, reader.device), reader)),
+  };
+}

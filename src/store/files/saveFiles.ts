@@ -1,0 +1,32 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { utf8Length } from '../../../shared/text';
+import { copyFrame, copyLines } from '../../domain/files/copyFormat';
+import { CSV_HEADER, csvLines } from '../../domain/files/csvFormat';
+import { MAX_FILE_BYTES } from '../../domain/files/fileProblem';
+import { ensure } from '../../domain/refusal';
+import { COPY_FILE_START, CSV_FILE_NAME, type OutgoingFile } from '../../services/files/fileAccess';
+import type { ActionContext } from '../actions/actionContext';
+import { heldRecords } from './heldRecords';
+import { inSteps } from './inSteps';
+
+export async function makeCsv(context: ActionContext, now: number): Promise<OutgoingFile> {
+  const { categoryByMember } = context.recordsStore.getState();
+  const categoryName = (id: string): string | undefined => categoryByMember.get(id)?.name;
+  const lines = await inSteps(heldRecords(context).urges, (urges) =>
+    csvLines(urges, categoryName, now)
+  );
+  return { name: CSV_FILE_NAME, mimeType: 'text/csv', parts: [CSV_HEADER, ...lines] };
+}
+
+export async function makeCopy(context: ActionContext, now: number): Promise<OutgoingFile> {
+  const held = heldRecords(context);
+  const { start, end } = copyFrame(held, now);
+  const parts = [start, ...(await inSteps(held.urges, copyLines)), end];
+  // A copy that would not open again is no protection. No character takes over three bytes.
+  const fits = (sizeOf: (part: string) => number): boolean =>
+    parts.reduce((bytes, part) => bytes + sizeOf(part), 0) <= MAX_FILE_BYTES;
+  ensure(fits((part) => 3 * part.length) || fits(utf8Length), 'copyTooLarge');
+  const name = `${COPY_FILE_START}${lightFormat(now, 'yyyy-MM-dd')}.json`;
+  return { name, mimeType: 'application/json', parts };
+}
