@@ -60,6 +60,10 @@ function EditForm({ category }: { category: CategoryGroup }): ReactElement {
         bestStreakDays: String(bestStreakDays || ''),
       }}
       opened={opened}
+      bestOnRecord={
+        streakAt(standingOf({ ...category, bestStreakDays: 0 }, purchaseTimes), opened.openedAt)
+          .bestDays
+      }
       describeStart={describeStart}
       save={(values) =>
         categories.edit(id, changedFields(detailsIn(values, clock.now(), opened), original))

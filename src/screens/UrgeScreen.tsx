@@ -17,6 +17,7 @@ import { useApp } from '../hooks/data/useApp';
 import { useUrge } from '../hooks/data/useAppState';
 import { useLastAction } from '../hooks/data/useLastAction';
 import { useClose } from '../hooks/platform/useClose';
+import { useIsShortScreen } from '../hooks/platform/useIsShortScreen';
 import { useNow } from '../hooks/time/useNow';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
@@ -29,6 +30,7 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
   const title = t(status ? `urge.status.${status}` : 'urge.title');
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  const choicesFirst = useIsShortScreen() && status === 'ready';
   const last = useLastAction();
   const isAboutThis = last !== null && subjectOf(last.outcome) === id;
   const { lastAction } = useApp();
@@ -44,6 +46,7 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
   );
 
   if (!urge || !status) return <GoneScreen subject="urge" />;
+  const wait = <UrgeWait urge={urge} status={status} />;
   return (
     <Screen
       header={<HeaderBar title={title} onEdit={() => navigation.navigate('EditUrge', { id })} />}
@@ -51,7 +54,7 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
       <ScrollBody>
         <View className="gap-sm">
           <UrgeHeadline urge={urge} status={status} />
-          <UrgeWait urge={urge} status={status} />
+          {!choicesFirst && wait}
         </View>
         <View className="mt-auto gap-sm">
           {isDecided(urge) ? (
@@ -67,6 +70,7 @@ export function UrgeScreen({ route, navigation }: ScreenProps<'Urge'>): ReactEle
               onPress={() => navigation.navigate('Park', { again: id })}
             />
           )}
+          {choicesFirst && wait}
           <UrgeCorrections urge={urge} />
         </View>
       </ScrollBody>

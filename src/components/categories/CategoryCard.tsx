@@ -43,7 +43,7 @@ export const CategoryCard = memo(function CategoryCard({
         className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs rounded-card p-md"
         onPress={() => navigation.navigate('Category', { id: category.id })}>
         <EmojiTile emoji={category.emoji} />
-        <View className="shrink grow basis-[6rem]">
+        <View className="max-w-full grow basis-[6rem]">
           <Text variant="strong">{category.name}</Text>
           <Text variant="caption" tone="muted" tabular>
             {keptText}

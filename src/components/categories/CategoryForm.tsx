@@ -21,6 +21,8 @@ interface Props extends StartFieldProps {
   title: string;
   initial: Omit<CategoryFields, 'day' | 'timeOfDay'>;
   save(values: CategoryValues): Promise<unknown>;
+  /** The longest run that the app has seen for itself. */
+  bestOnRecord?: number;
   isAbandoned?: boolean;
   children?: ReactNode;
 }
@@ -29,6 +31,7 @@ export function CategoryForm({
   opened,
   describeStart,
   initial,
+  bestOnRecord,
   children,
   ...form
 }: Props): ReactElement {
@@ -50,7 +53,12 @@ export function CategoryForm({
           name="bestStreakDays"
           label={t('categoryForm.best')}
           optional
-          hint={t('categoryForm.bestHelp')}
+          placeholder=""
+          hint={
+            bestOnRecord
+              ? t('categoryForm.bestOnRecord', { count: bestOnRecord })
+              : t('categoryForm.bestHelp')
+          }
         />
       </View>
       <EmojiField followsName={!opened} />

@@ -69,13 +69,15 @@ export function StartField({ opened, describeStart }: StartFieldProps): ReactEle
           hint={hint}
         />
       )}
-      <Button
-        kind="link"
-        className="-ml-sm self-start"
-        label={t(isByDate ? 'categoryForm.typeDays' : 'categoryForm.pickDate')}
-        onPress={switchWay}
-      />
-      {isByDate && <TimeOfDayField />}
+      <View className="flex-row flex-wrap gap-x-md">
+        <Button
+          kind="link"
+          className="-ml-sm"
+          label={t(isByDate ? 'categoryForm.typeDays' : 'categoryForm.pickDate')}
+          onPress={switchWay}
+        />
+        {isByDate && <TimeOfDayField />}
+      </View>
     </View>
   );
 }

@@ -9,8 +9,7 @@ const ANY_WIDTH = { minWidth: 0 };
 
 const LOOKS = {
   plain: { ground: '', text: 'text-ink' },
-  faint: { ground: '', text: 'text-outline' },
-  tinted: { ground: 'bg-wash', text: 'text-ink' },
+  faint: { ground: '', text: 'text-muted opacity-40' },
   raised: { ground: 'bg-raised', text: 'font-semibold text-ink' },
   filled: { ground: 'bg-accent', text: 'font-bold text-onAccent' },
 };

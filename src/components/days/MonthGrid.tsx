@@ -13,6 +13,12 @@ import { Text } from '../ui/Text';
 
 export const monthOfDay = (day: Day): number => startOfMonth(firstMomentOf(day)).getTime();
 
+function Band({ opens, closes }: { opens: boolean; closes: boolean }): ReactElement {
+  const left = opens ? 'left-[2px] rounded-l-card' : 'left-0';
+  const right = closes ? 'right-[2px] rounded-r-card' : 'right-0';
+  return <View className={`absolute inset-y-[2px] bg-wash ${left} ${right}`} />;
+}
+
 interface Props {
   /** Its first moment. */
   month: number;
@@ -20,15 +26,25 @@ interface Props {
   first: Day;
   last: Day;
   onMonth(month: number): void;
+  /** Neighbouring days for which this holds are joined by a band. */
+  isInRun?(day: Day): boolean;
   renderDay(day: Day): ReactNode;
 }
 
 /** A month's heading, arrows and weeks. Its days are radios, of which one can be picked. */
-export function MonthGrid({ month, first, last, onMonth, renderDay }: Props): ReactElement {
+export function MonthGrid({
+  month,
+  first,
+  last,
+  onMonth,
+  isInRun,
+  renderDay,
+}: Props): ReactElement {
   const formats = useFormats();
   const weeks = weeksOf(month, formats.weekStartsOn);
   const title = formats.time(month, 'month');
   const step = (months: number): number => startOfMonth(addMonths(month, months)).getTime();
+  const runs = (day: Day | null | undefined): boolean => Boolean(day && isInRun?.(day));
   return (
     <View>
       <View className="flex-row items-center">
@@ -65,6 +81,9 @@ export function MonthGrid({ month, first, last, onMonth, renderDay }: Props): Re
           <View key={row} className="flex-row">
             {week.map((day, column) => (
               <View key={day ?? column} className="flex-1">
+                {runs(day) && (
+                  <Band opens={!runs(week[column - 1])} closes={!runs(week[column + 1])} />
+                )}
                 {day && renderDay(day)}
               </View>
             ))}

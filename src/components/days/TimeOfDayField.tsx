@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { t } from '../../i18n';
 import { FormTextField } from '../forms/FormTextField';
@@ -8,17 +9,19 @@ import { Button } from '../ui/Button';
 export function TimeOfDayField(): ReactElement {
   const [isShown, setIsShown] = useState(false);
   return isShown ? (
-    <FormTextField
-      name="timeOfDay"
-      label={t('day.time')}
-      optional
-      autoFocus
-      autoCorrect={false}
-      autoCapitalize="none"
-      keyboardType="numbers-and-punctuation"
-      placeholder={t('day.timePlaceholder')}
-      explain={() => t('day.notATime')}
-    />
+    <View className="w-full">
+      <FormTextField
+        name="timeOfDay"
+        label={t('day.time')}
+        optional
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="none"
+        keyboardType="numbers-and-punctuation"
+        placeholder={t('day.timePlaceholder')}
+        explain={() => t('day.notATime')}
+      />
+    </View>
   ) : (
     <Button
       kind="link"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { amountIn, type Money } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { useRecords, useSetting } from '../../hooks/data/useAppState';
+import { useIsShortScreen } from '../../hooks/platform/useIsShortScreen';
 import { useCountUp } from './useCountUp';
 import { t } from '../../i18n';
 import { BigFigure } from '../ui/BigFigure';
@@ -33,18 +34,22 @@ function RisingAmount({ minor, currency }: Money): ReactElement {
 }
 
 export function KeptTotal(): ReactElement {
+  const isShort = useIsShortScreen();
   const kept = useRecords((state) => state.totals.kept);
   const currency = useSetting('currency');
   return (
     <Card flush>
-      <View accessible className="px-md pb-[12px] pt-md">
-        <Text variant="label" tone="muted">
-          {t('home.kept')}
-        </Text>
+      <View accessible className={isShort ? 'px-md pb-xs pt-[12px]' : 'px-md pb-[12px] pt-md'}>
+        <View className="flex-row flex-wrap justify-between gap-x-sm">
+          <Text variant="label" tone="muted">
+            {t('home.kept')}
+          </Text>
+          {isShort && <OnIce />}
+        </View>
         <RisingAmount key={currency} {...amountIn(kept, currency)} />
         <View className="gap-sm">
           <OtherCurrencies amounts={kept} />
-          <OnIce />
+          {!isShort && <OnIce />}
         </View>
       </View>
       <LevelLine />

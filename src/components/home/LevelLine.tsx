@@ -15,7 +15,7 @@ export function LevelLine(): ReactElement {
   return (
     <View
       accessible
-      className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs border-t border-raised px-md py-[12px]">
+      className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs border-t border-raised px-md py-[10px]">
       <Text variant="label">{t('level.name', { level })}</Text>
       <View className="grow basis-[2rem]">
         <Meter thin percent={fraction * 100} />

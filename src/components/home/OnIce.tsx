@@ -23,7 +23,7 @@ export function OnIce(): ReactElement | null {
   }, [waiting, currency]);
   if (amounts.length === 0) return null;
   return (
-    <View className="flex-row items-center gap-[6px]">
+    <View className="max-w-full flex-row items-center gap-[6px]">
       <Icon glyph={SnowflakeIcon} size={14} />
       <Text variant="caption" tone="muted" tabular testID="on-ice" className="shrink">
         {t('home.onIce', { amount: amounts.map(formats.money).join(' + ') })}

@@ -10,7 +10,7 @@ import { PlusIcon } from '../ui/icons';
 export function ParkButton(): ReactElement {
   const navigation = useNavigation();
   return (
-    <View className="px-lg py-sm">
+    <View className="border-t border-raised px-lg py-sm">
       <Button glyph={PlusIcon} label={t('home.park')} onPress={() => navigation.navigate('Park')} />
     </View>
   );

@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 import { MilestoneNote } from './MilestoneNote';
 
 const PLACES = 5;
-/** Up to this many, each has room for its name beside its emoji. */
+/** Up to this many, each has room for its figure beside its emoji. */
 const WIDE_PLACES = 2;
 const PLACE = 'grow items-center justify-center rounded-card py-[12px]';
 
@@ -33,22 +33,20 @@ function RunningStreak({
     <Touchable
       testID="home-streak"
       aria-label={days === undefined ? name : t('home.streakSpoken', { name, count: days })}
-      className={`${PLACE} ${isWide ? 'basis-[7rem] flex-row gap-sm px-md' : 'basis-[3rem] px-[2px]'}`}
+      className={`${PLACE} ${isWide ? 'basis-[7rem] flex-row gap-[12px] px-md' : 'basis-[3rem] px-[2px]'}`}
       onPress={() => navigation.navigate('Category', { id })}>
       <PlainText allowFontScaling={false} className="text-[20px] leading-[28px] text-ink">
         {emoji}
       </PlainText>
-      {/* The space holds the line's height until old purchases have been read. */}
-      <Text variant="heading" tabular>
-        {days === undefined ? ' ' : formats.number(days)}
-      </Text>
-      <Text
-        variant={isWide ? 'caption' : 'small'}
-        tone="muted"
-        numberOfLines={1}
-        className={isWide ? 'flex-1' : ''}>
-        {name}
-      </Text>
+      <View className={isWide ? 'flex-1' : 'max-w-full items-center'}>
+        {/* The space holds the line's height until old purchases have been read. */}
+        <Text variant="heading" tabular>
+          {days === undefined ? ' ' : formats.number(days)}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
     </Touchable>
   );
 }

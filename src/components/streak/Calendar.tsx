@@ -9,7 +9,6 @@ import type { DecidedUrge } from '../../domain/urges/urges';
 import { useToday } from '../../hooks/time/useToday';
 import { t } from '../../i18n';
 import { MonthGrid, monthOfDay } from '../days/MonthGrid';
-import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { CalendarCell, DayMark } from './CalendarCell';
 import { DayDialog } from './DayDialog';
@@ -51,12 +50,13 @@ export function Calendar({ category, decided }: Props): ReactElement {
   const facts = (day: Day): DayFacts => factsOf(day, decided, started, today);
 
   return (
-    <Card flush className="pb-md">
+    <View className="pb-sm">
       <MonthGrid
         month={month}
         first={firstDecision < started ? firstDecision : started}
         last={today}
         onMonth={turnTo}
+        isInRun={(day) => facts(day).isClean}
         renderDay={(day) => (
           <CalendarCell
             day={day}
@@ -77,6 +77,6 @@ export function Calendar({ category, decided }: Props): ReactElement {
           onClose={() => pick(null)}
         />
       )}
-    </Card>
+    </View>
   );
 }

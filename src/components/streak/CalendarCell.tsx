@@ -52,7 +52,7 @@ export const CalendarCell = memo(function CalendarCell({
     <DayCell
       day={day}
       spokenLabel={spoken.filter(Boolean).join(', ')}
-      look={(bought > 0 && 'raised') || (isClean && 'tinted') || (isAhead && 'faint') || 'plain'}
+      look={(bought > 0 && 'raised') || (isAhead && 'faint') || 'plain'}
       isToday={day === today}
       disabled={isAhead}
       {...cell}>

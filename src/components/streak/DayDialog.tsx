@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { firstMomentOf, type Day } from '../../domain/days/days';
-import { priceOf } from '../../domain/money/amounts';
 import type { DecidedUrge } from '../../domain/urges/urges';
 import { useFormats } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { Icon } from '../ui/Icon';
-import { BagIcon, SparklesIcon } from '../ui/icons';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { UrgeSummary } from '../urge/UrgeSummary';
 
 interface Props {
   categoryId: string;
@@ -35,26 +31,12 @@ export function DayDialog({ categoryId, day, isClean, decided, onClose }: Props)
       {decided.map((urge) => (
         <Touchable
           key={urge.id}
-          className="flex-row flex-wrap items-center gap-x-[12px] rounded-button py-xs"
+          className="rounded-button pb-sm"
           onPress={() => {
             onClose();
             navigation.navigate('Urge', { id: urge.id });
           }}>
-          <Icon
-            glyph={urge.status === 'kept' ? SparklesIcon : BagIcon}
-            tone={urge.status === 'kept' ? 'accent' : 'ink'}
-          />
-          <View className="shrink grow basis-[5rem]">
-            <Text variant="strong" numberOfLines={2}>
-              {urge.name}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {t(`urge.status.${urge.status}`)}
-            </Text>
-          </View>
-          <Text variant="strong" tabular>
-            {formats.money(priceOf(urge))}
-          </Text>
+          <UrgeSummary urge={urge} caption={t(`urge.status.${urge.status}`)} />
         </Touchable>
       ))}
       <Button

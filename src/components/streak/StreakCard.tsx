@@ -21,17 +21,19 @@ export function StreakCard({ emoji, streak }: { emoji: string; streak: Streak })
   const goal = next * millisecondsInDay;
   return (
     <Card className="gap-md">
-      <View accessible className="items-center gap-xs">
+      <View accessible className="flex-row items-start gap-md">
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-baseline gap-x-sm">
+            <BigFigure tone="accent" testID="running-days">
+              {formats.number(streak.days)}
+            </BigFigure>
+            <Text variant="heading">{t('categories.daysClean', { count: streak.days })}</Text>
+          </View>
+          <Text variant="caption" tone="muted">
+            {t('category.since', { date: formats.time(streak.since, 'date') })}
+          </Text>
+        </View>
         <EmojiTile emoji={emoji} />
-        <BigFigure tone="accent" testID="running-days">
-          {formats.number(streak.days)}
-        </BigFigure>
-        <Text variant="strong" className="text-center">
-          {t('categories.daysClean', { count: streak.days })}
-        </Text>
-        <Text variant="caption" tone="muted" className="text-center">
-          {t('category.since', { date: formats.time(streak.since, 'momentWithYear') })}
-        </Text>
       </View>
       <View accessible className="gap-sm">
         <View className="flex-row flex-wrap justify-between gap-x-md">

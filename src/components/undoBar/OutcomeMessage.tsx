@@ -35,7 +35,7 @@ export function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactElement 
       ref={message}
       tabIndex={-1}
       role={takesFocus ? 'status' : 'alert'}
-      className="flex-row items-center gap-[12px] py-[12px] pl-md pr-xs web:outline-none">
+      className="flex-row items-center gap-[12px] py-[12px] pl-lg pr-xs web:outline-none">
       <View>
         <Icon glyph={GLYPHS[outcome.kind] ?? CheckIcon} tone="accent" size={22} />
         {outcome.kind === 'kept' && <Burst reach={30} />}

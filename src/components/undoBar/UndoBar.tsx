@@ -22,13 +22,13 @@ export function UndoBar(): ReactElement | null {
     <ScrollView
       key={last.doneAt}
       testID={undo ? 'undo-bar' : 'done-bar'}
-      className="mx-lg my-xs max-h-[40%] shrink-0 grow-0 rounded-card border border-outline bg-card">
+      className="max-h-[40%] shrink-0 grow-0 border-t border-raised bg-card">
       <View className="flex-row flex-wrap items-center justify-end">
-        <View className="shrink grow basis-[9rem]">
+        <View className="shrink grow basis-[11rem]">
           <OutcomeMessage outcome={outcome} />
         </View>
         {undo && (
-          <View className="flex-row items-center">
+          <View className="flex-row items-center pr-sm">
             <Button kind="link" label={t('decide.undo')} onPress={() => void runAction(undo())} />
             <IconButton
               glyph={CloseIcon}

@@ -21,7 +21,7 @@ export function UrgeHeadline({ urge, status }: { urge: Urge; status: UrgeStatus 
     <Card className="gap-[12px]">
       <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-sm">
         <EmojiTile emoji={category?.emoji} />
-        <View className="shrink grow basis-[8rem]">
+        <View className="max-w-full grow basis-[9rem]">
           <Text variant="heading" level={2}>
             {urge.name}
           </Text>
@@ -32,7 +32,9 @@ export function UrgeHeadline({ urge, status }: { urge: Urge; status: UrgeStatus 
           )}
         </View>
       </View>
-      <BigFigure>{formats.money(priceOf(urge))}</BigFigure>
+      <BigFigure tone={status === 'kept' ? 'accent' : 'ink'}>
+        {formats.money(priceOf(urge))}
+      </BigFigure>
       {/* While it cools, the point is to stay away from the shop. */}
       {urge.link && (status === 'ready' || status === 'bought') && (
         <ShopButton link={urge.link} className="-mx-sm self-start" />

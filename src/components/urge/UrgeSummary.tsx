@@ -9,27 +9,50 @@ import { EmojiTile } from '../ui/EmojiTile';
 import { Text } from '../ui/Text';
 import { useUrgeOrigin } from './useUrgeOrigin';
 
-/** The top line of a waiting urge's card. With large text the price drops below the name. */
-export function UrgeSummary({ urge }: { urge: Urge }): ReactElement {
+const PRICE_LOOKS = {
+  cooling: { variant: 'heading' },
+  ready: { variant: 'heading' },
+  kept: { variant: 'strong', tone: 'accent' },
+  bought: { variant: 'strong', tone: 'muted' },
+} as const;
+
+/** The room that a name asks for, so that the price drops below it before a word is split. */
+function roomFor(name: string): string {
+  const letters = Math.max(name.length / 2, ...name.split(' ').map((word) => word.length));
+  if (letters <= 8) return letters <= 6 ? 'basis-[4rem]' : 'basis-[5rem]';
+  return letters <= 11 ? 'basis-[7rem]' : 'basis-[9rem]';
+}
+
+interface Props {
+  urge: Urge;
+  /** In place of the category and the shop. */
+  caption?: string;
+}
+
+/** The top line of an urge's card. */
+export function UrgeSummary({ urge, caption }: Props): ReactElement {
   const formats = useFormats();
   const category = useCategory(urge.categoryId);
-  const label = useUrgeOrigin(urge);
+  const origin = useUrgeOrigin(urge);
+  const below = caption ?? origin;
   return (
     <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs">
       <EmojiTile emoji={category?.emoji} />
-      <View className="shrink grow basis-[5rem]">
-        <Text variant="strong" numberOfLines={2}>
-          {urge.name}
-        </Text>
-        {label && (
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {label}
+      <View className="max-w-full grow basis-[9rem] flex-row flex-wrap items-center gap-x-[12px]">
+        <View className={`max-w-full grow ${roomFor(urge.name)}`}>
+          <Text variant="strong" numberOfLines={2}>
+            {urge.name}
           </Text>
-        )}
+          {below && (
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {below}
+            </Text>
+          )}
+        </View>
+        <Text {...PRICE_LOOKS[urge.status]} tabular>
+          {formats.money(priceOf(urge))}
+        </Text>
       </View>
-      <Text variant="heading" tabular className="ml-auto">
-        {formats.money(priceOf(urge))}
-      </Text>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Urge, UrgeStatus } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
+import { dayOf, lastMomentOf } from '../../domain/days/days';
 import { wasNeverParked } from '../../domain/urges/purchases';
 import { firstParkedAt, hasTimeLeft, isDecided } from '../../domain/urges/urges';
 import { useFormats } from '../../hooks/data/useApp';
@@ -21,7 +22,7 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Text variant="label" tabular>
+      <Text variant="label" tabular className="ml-auto">
         {value}
       </Text>
     </View>
@@ -48,6 +49,8 @@ export function UrgeWait({ urge, status }: { urge: Urge; status: UrgeStatus }): 
   const until = isDecided(urge) ? toMillis(urge.decidedAt) : now;
   const wasParked = !wasNeverParked(urge);
   const isStillAhead = status === 'cooling' || hasTimeLeft(urge, until);
+  // The user gave a day and no time, so showing one would make it up.
+  const isDayOnly = until === lastMomentOf(dayOf(until));
   const moment = (time: number | string): string => formats.time(time, 'momentWithYear');
   return (
     <Card className="gap-sm">
@@ -64,7 +67,7 @@ export function UrgeWait({ urge, status }: { urge: Urge; status: UrgeStatus }): 
       {!isDecided(urge) && began < toMillis(urge.parkedAt) && (
         <Fact label={t('urge.waitedAgain')} value={moment(urge.parkedAt)} />
       )}
-      {!isDecided(urge) && (
+      {wasParked && (
         <Fact label={t('length.label')} value={durationText(urge.coolHours * millisecondsInHour)} />
       )}
       {/* A wait that a decision cut short has no end of its own. */}
@@ -72,7 +75,10 @@ export function UrgeWait({ urge, status }: { urge: Urge; status: UrgeStatus }): 
         <Fact label={t(isStillAhead ? 'urge.ends' : 'urge.ended')} value={moment(urge.endsAt)} />
       )}
       {isDecided(urge) && (
-        <Fact label={t(`urge.decided.${urge.status}`)} value={moment(urge.decidedAt)} />
+        <Fact
+          label={t(`urge.decided.${urge.status}`)}
+          value={isDayOnly ? formats.time(until, 'date') : moment(until)}
+        />
       )}
     </Card>
   );
