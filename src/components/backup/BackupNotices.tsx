@@ -4,42 +4,41 @@ import { useApp } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
-import type { BackupNotice } from '../../store/backup/types';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import type { StoredNotice } from '../../store/backup/types';
+import { BackupBanner } from './BackupBanner';
+import { LostChanges } from './LostChanges';
+import { QueuedWipe } from './QueuedWipe';
+import { SignInAgain } from './SignInAgain';
+import { SyncProgress } from './SyncProgress';
+import { UnsentAtWipe } from './UnsentAtWipe';
 
-function wordsFor(notice: BackupNotice): string {
-  switch (notice.kind) {
-    case 'decisionReplaced':
-      return t(
-        notice.decision.status === 'kept'
-          ? 'backup.notice.replacedKept'
-          : 'backup.notice.replacedBought',
-        { name: notice.name }
-      );
-    case 'wipedElsewhere':
-      return t('backup.notice.wipedElsewhere');
-    default:
-      return t(`backup.notice.${notice.kind}`, { count: notice.count });
-  }
+function wordsFor(notice: StoredNotice): string {
+  return 'count' in notice
+    ? t(`backup.notice.${notice.kind}`, { count: notice.count })
+    : t(`backup.notice.${notice.kind}`);
 }
 
-export function BackupNotices(): ReactElement[] {
+/** What backup has to tell or ask, on Home and in Settings. */
+export function BackupNotices(): ReactElement {
   const { backup } = useApp();
   const runAction = useRunAction();
-  return useBackup((state) => state.notices).map((notice) => (
-    <Banner
-      key={notice.id}
-      text={wordsFor(notice)}
-      onDismiss={() => void runAction(backup.dismissNotice(notice.id))}>
-      {notice.kind === 'decisionReplaced' && (
-        <Button
-          kind="secondary"
-          label={t('backup.notice.putBack')}
-          about={notice.name}
-          onPress={() => void runAction(backup.restoreDecision(notice.id))}
+  const notices = useBackup((state) => state.notices);
+  const unsentAtWipe = useBackup((state) => state.unsentAtWipe);
+  const needsSignIn = useBackup((state) => state.needsSignIn && state.queuedWipe !== 'thisAccount');
+  return (
+    <>
+      {needsSignIn && <SignInAgain />}
+      <QueuedWipe />
+      {unsentAtWipe > 0 && <UnsentAtWipe count={unsentAtWipe} />}
+      {notices.map((notice) => (
+        <BackupBanner
+          key={notice.kind}
+          text={wordsFor(notice)}
+          onDismiss={() => void runAction(backup.dismissNotice(notice.kind))}
         />
-      )}
-    </Banner>
-  ));
+      ))}
+      <LostChanges />
+      <SyncProgress />
+    </>
+  );
 }

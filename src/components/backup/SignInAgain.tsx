@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { useAllows, useBackup } from '../../hooks/data/useAppState';
+import { useAllows } from '../../hooks/data/useAppState';
 import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
-import { Banner } from '../ui/Banner';
+import type { SignInPurpose } from '../../store/backup/types';
 import { Button } from '../ui/Button';
+import { BackupBanner } from './BackupBanner';
+
+export function SignInButton({ purpose }: { purpose: SignInPurpose }): ReactElement {
+  const signIn = useSignIn();
+  return (
+    <Button kind="secondary" label={t('backup.signIn')} onPress={() => void signIn(purpose)} />
+  );
+}
 
 export function SignInAgain(): ReactElement {
-  const signIn = useSignIn();
-  // Signed out, all that can be waiting is the deletion of a cloud copy.
-  const isSignedOut = useBackup((state) => state.account === null);
-  const purpose = useAllows({ to: 'backUp' }) && !isSignedOut ? 'backUp' : 'delete';
+  const purpose = useAllows({ to: 'backUp' }) ? 'backUp' : 'delete';
   return (
-    <Banner text={t(purpose === 'backUp' ? 'backup.signInAgain' : 'backup.signInToDelete')}>
-      <Button kind="secondary" label={t('backup.signIn')} onPress={() => void signIn(purpose)} />
-    </Banner>
+    <BackupBanner text={t(purpose === 'backUp' ? 'backup.signInAgain' : 'backup.signInToDelete')}>
+      <SignInButton purpose={purpose} />
+    </BackupBanner>
   );
 }

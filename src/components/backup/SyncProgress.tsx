@@ -10,8 +10,11 @@ import { Text } from '../ui/Text';
 export function SyncProgress(): ReactElement | null {
   const formats = useFormats();
   const progress = useBackup((state) => state.progress);
-  if (!progress) return null;
-  const { direction, done, total } = progress;
+  const isRestoring = useBackup(
+    (state) => state.isRestoring && state.syncState === 'syncing' && !state.isStalled
+  );
+  if (!progress && !isRestoring) return null;
+  const { direction, done, total } = progress ?? { direction: 'down', done: 0, total: null };
   return (
     <Card className="gap-sm">
       <Text variant="caption" tabular>

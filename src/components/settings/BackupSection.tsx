@@ -8,10 +8,9 @@ import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
 import { AccountQuestion } from '../backup/AccountQuestion';
 import { BackupNotices } from '../backup/BackupNotices';
-import { SignInAgain } from '../backup/SignInAgain';
-import { SyncProgress } from '../backup/SyncProgress';
 import { Row } from './Row';
 import { Section } from './Section';
+import { SignOutRow } from './SignOutRow';
 import { SyncStatus } from './SyncStatus';
 
 export function BackupSection(): ReactElement {
@@ -20,16 +19,10 @@ export function BackupSection(): ReactElement {
   const signIn = useSignIn();
   const canBackUp = useAllows({ to: 'backUp' });
   const isSignedIn = useBackup((state) => state.account !== null);
-  const needsSignIn = useBackup((state) => state.needsSignIn);
   return (
     <View className="gap-sm">
       <Section title={t('backup.title')}>
         <SyncStatus />
-        {needsSignIn && (
-          <View className="p-sm">
-            <SignInAgain />
-          </View>
-        )}
         {!isSignedIn && (
           <Row
             label={t('backup.signIn')}
@@ -48,15 +41,8 @@ export function BackupSection(): ReactElement {
             onPress={() => void runAction(openAccountPage())}
           />
         )}
-        {isSignedIn && (
-          <Row
-            label={t('backup.signOut')}
-            help={t('backup.signOutHelp')}
-            onPress={() => void runAction(backup.signOut())}
-          />
-        )}
+        {isSignedIn && <SignOutRow />}
       </Section>
-      <SyncProgress />
       <BackupNotices />
       <AccountQuestion />
     </View>

@@ -4,17 +4,25 @@ import { useState, type ReactElement } from 'react';
 import { useApp } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
+import { useSignIn } from '../../hooks/data/useSignIn';
 import { t } from '../../i18n';
+import type { BackupState } from '../../store/backup/types';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { TextField } from '../ui/TextField';
 import { Row } from './Row';
 
+function whatIsErased({ account, owner }: BackupState): string {
+  if (account) return t('deleteAll.bodySignedIn', { email: account.email });
+  return owner ? t('deleteAll.bodySignedOut', { email: owner.email }) : t('deleteAll.body');
+}
+
 function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
   const { deleteAllData } = useApp();
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const isSignedIn = useBackup((state) => state.account !== null);
+  const signIn = useSignIn();
+  const backup = useBackup((state) => state);
   const [typed, setTyped] = useState('');
   const [wasTried, setWasTried] = useState(false);
   const [isWorking, setIsWorking] = useState(false);
@@ -29,11 +37,16 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
     if (isDeleted) navigation.navigate('Tabs', { screen: 'Home' });
   }
 
+  async function reachCloud(): Promise<void> {
+    // The screen's own message about a failed sign-in would be behind the dialog.
+    if ((await signIn('delete')) !== 'signedIn') onClose();
+  }
+
   return (
-    <Dialog
-      title={t('deleteAll.title')}
-      body={t(isSignedIn ? 'deleteAll.bodySignedIn' : 'deleteAll.body')}
-      onClose={onClose}>
+    <Dialog title={t('deleteAll.title')} body={whatIsErased(backup)} onClose={onClose}>
+      {!backup.account && backup.owner && (
+        <Button kind="tinted" label={t('deleteAll.reachCloud')} onPress={() => void reachCloud()} />
+      )}
       <TextField
         label={t('deleteAll.label')}
         error={wasTried && !matches ? t('deleteAll.mismatch') : undefined}

@@ -16,6 +16,7 @@ function lastBackupText({ lastSyncAt }: BackupState, formats: Formats): string {
 
 function statusText(backup: BackupState, formats: Formats, canBackUp: boolean): string {
   if (!backup.account) return t('backup.off');
+  if (backup.wipeQuestion || backup.unsentAtWipe > 0) return t('backup.needsAnswer');
   if (backup.syncState === 'idle') return lastBackupText(backup, formats);
   if (backup.syncState !== 'off') return t(`backup.${backup.syncState}`);
   return t(canBackUp ? 'backup.notStarted' : 'backup.needsPro');
@@ -25,11 +26,10 @@ export function SyncStatus(): ReactElement {
   const formats = useFormats();
   const canBackUp = useAllows({ to: 'backUp' });
   const backup = useBackup((state) => state);
-  const { account, syncState, waitingChanges, cloudWipeWaiting } = backup;
+  const { account, syncState, waitingChanges } = backup;
   const details = [
     account && syncState !== 'idle' && syncState !== 'syncing' && lastBackupText(backup, formats),
     account && waitingChanges > 0 && t('backup.waiting', { count: waitingChanges }),
-    cloudWipeWaiting && t('backup.wipeWaiting'),
   ].filter((line) => typeof line === 'string');
   return (
     <View className="px-md py-[12px]">

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 
 import { t } from '../../i18n';
 import type { SignInOutcome, SignInPurpose } from '../../store/backup/types';
@@ -11,12 +10,12 @@ export function useSignIn(): (purpose: SignInPurpose) => Promise<SignInOutcome> 
   const navigation = useNavigation();
   const { show } = useScreenProblem();
 
-  useEffect(() => void backup.prepare(), [backup]);
-
   return async (purpose) => {
     const outcome = await backup.signIn(purpose);
-    show(outcome === 'failed' ? t('backup.signInFailed') : null);
-    if (outcome === 'needsPro') navigation.navigate('Pro');
+    const hasFailed =
+      outcome === 'failed' || outcome === 'popupBlocked' || outcome === 'needsHttps';
+    show(hasFailed ? t(`backup.signInProblem.${outcome}`) : null);
+    if (outcome === 'needsPro') navigation.navigate('Pro', { for: 'backup' });
     if (outcome === 'asking') navigation.navigate('Tabs', { screen: 'Settings' });
     return outcome;
   };

@@ -14,9 +14,8 @@ export interface RecordsStatus {
 }
 
 export interface EraseRequest {
-  at: number;
   /** What is left of the urges and categories. `content` is all but the deleted ones. */
-  leaves: 'nothing' | 'tombstones' | 'content';
+  leaves: 'nothing' | 'content';
   /** What the device starts again with, unless its content is left. */
   settings: Settings;
   /** Written in the same step, by name. Unless content is left, all other documents go. */

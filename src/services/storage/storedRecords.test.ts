@@ -115,7 +115,7 @@ describe('limits', () => {
     const { records } = device.app;
     device.disk.limits.totalBytes = 0;
     const { settings } = device.state;
-    await records.erase({ at: START, leaves: 'nothing', settings, documents: { wipe: 'queued' } });
+    await records.erase({ leaves: 'nothing', settings, documents: { wipe: 'queued' } });
     expect(storedText(device.disk)).toBe('');
     expect(device.state).toMatchObject({
       totals: { urges: 0 },

@@ -18,12 +18,12 @@ export interface BackupStorage {
   isBlank(): boolean;
   /** Rejects if the change is not saved. */
   revise(revision: Revision): Promise<void>;
-  /** Erases records and replaces the state, as one step. A blank state stays blank. */
-  erase(terms: Pick<EraseRequest, 'at' | 'leaves'>, saved: SavedBackupState): Promise<void>;
+  /** Erases records and replaces the state, as one step. Before any sign-in it stores no state. */
+  erase(leaves: EraseRequest['leaves'], saved: SavedBackupState): Promise<void>;
   /** Runs `work` while no tab can change generation. It must never wait for the network. */
   hold<Result>(work: (saved: SavedBackupState) => Promise<Result> | Result): Promise<Result>;
   /** Runs `work` while no other tab syncs. */
-  syncAlone(work: () => Promise<void>): Promise<void>;
+  syncAlone<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
 interface BackupStorageParts {
@@ -61,11 +61,11 @@ export function createBackupStorage(parts: BackupStorageParts): BackupStorage {
     tokens: createTokenVault(secrets),
     isBlank,
     revise: (revision) => records.updateDocument(DOCUMENT, (stored) => revised(stored, revision)),
-    erase: (terms, saved) =>
+    erase: (leaves, saved) =>
       records.erase({
-        ...terms,
+        leaves,
         settings: firstSettings,
-        documents: isBlank() ? {} : { [DOCUMENT]: saved },
+        documents: isBlank() && !saved.account ? {} : { [DOCUMENT]: saved },
       }),
     hold: (work) =>
       exclusive('backup-notes', async () => {

@@ -12,7 +12,7 @@ export function createDeviceBackupLink(): BackupLink {
   const apiUrl = readApiUrl();
   const outside: Outside = {
     api: createHttpSyncApi(apiUrl),
-    authorize: () => authorizeInBrowser(apiUrl),
+    authorize: (popup) => authorizeInBrowser(apiUrl, popup),
     onReconnect,
   };
   return { startEngine: (needs) => startEngine(outside, needs) };

@@ -1,4 +1,5 @@
-import type { IsoTime, Urge } from '../../../shared/records';
+import type { IsoTime } from '../../../shared/records';
+import { toMillis } from '../../../shared/time';
 
 export interface Account {
   userId: string;
@@ -8,26 +9,33 @@ export interface Account {
 /** Signing in to delete needs no Pro, and uploads nothing. */
 export type SignInPurpose = 'backUp' | 'delete';
 
+/** When the device last had an answer from the backup, by both clocks. */
+export interface Contact {
+  serverNow: IsoTime;
+  deviceNow: number;
+}
+
 /** A "Delete all data" that has not reached its account yet. */
 export interface QueuedWipe {
   userId: string;
   /** By this device's clock. */
   tappedAt: number;
+  /** The last one before the tap. */
+  contact?: Contact | null;
   /** The tap by the server's clock. Fixed once, so that a retry removes nothing newer. */
   before: IsoTime | null;
-  /** Deleted by id even if their tombstones are lost, as they are in an account change. */
+  /** Also deleted by id, since a push that was on its way lands after the tap. */
   recentIds: string[];
+  /** It was tapped under an earlier sign-in, perhaps by someone else. */
+  needsConfirming?: boolean;
 }
 
-/** Holds no text of the user's, so that none outlives its urge. */
-export type StoredNotice = { id: string } & (
-  | { kind: 'decisionReplaced'; urgeId: string; decision: Pick<Urge, 'status' | 'decidedAt'> }
-  | { kind: 'wipedElsewhere' }
-  | { kind: 'rejected'; count: number }
-  | { kind: 'unreadable'; count: number }
-);
+/** A notice about one record is not here but beside that record, so that it goes with it. */
+export type StoredNotice =
+  | { kind: 'wipedElsewhere' | 'sparedByWipe' | 'accountDeleted' | 'accountWipedAndDeleted' }
+  | { kind: 'rejected' | 'unreadable'; count: number };
 
-/** All that backup stores on the device, apart from tokens and the queue marks on records. */
+/** All that backup stores on the device, apart from tokens and the marks on records. */
 export interface SavedBackupState {
   /** Rises at each sign-in, sign-out and wipe. An answer from an earlier generation is dropped. */
   generation: number;
@@ -39,16 +47,20 @@ export interface SavedBackupState {
   owner: Account | null;
   wipes: QueuedWipe[];
 
-  /** The two steps of the repair: queue every record, then pull everything before pushing. */
-  repair: 'queue' | 'pull' | null;
-  /** The backup's settings replace the device's, until the first full pull is over. */
-  joining: boolean;
+  /** The repair queues every record, as new to the account if it is to `join`, then pulls all. */
+  repair: 'join' | 'queue' | 'pull' | null;
   /** The damaged copies that have already had their repair. */
   repairedDamage: readonly string[];
+  /** The device may hold only part of the backup. */
+  restoring: boolean;
 
   cursor: IsoTime | null;
+  checkpoint: string | null;
+  contact: Contact | null;
   /** The latest wipe that the device knows of. Null until it has pulled from this owner. */
   knownWipe: IsoTime | null;
+  /** It has sent a wipe and not pulled since, so whatever arrives was spared by it. */
+  justWiped: boolean;
   lastSyncAt: IsoTime | null;
   /** How many records the last push had refused, so that the same ones raise one notice. */
   rejectedCount: number;
@@ -63,14 +75,28 @@ export const BLANK_STATE: SavedBackupState = {
   owner: null,
   wipes: [],
   repair: null,
-  joining: false,
   repairedDamage: [],
+  restoring: false,
   cursor: null,
+  checkpoint: null,
+  contact: null,
   knownWipe: null,
+  justWiped: false,
   lastSyncAt: null,
   rejectedCount: 0,
   notices: [],
 };
+
+/** The next generation, with nothing of the account that the records belonged to. */
+export function withoutOwner(saved: SavedBackupState): SavedBackupState {
+  const { generation, deviceId, account, purpose, wipes } = saved;
+  return { ...BLANK_STATE, generation: generation + 1, deviceId, account, purpose, wipes };
+}
+
+/** A time of the server's, as this device's clock would have shown it. */
+export function onDeviceClock(time: IsoTime, { deviceNow, serverNow }: Contact): number {
+  return toMillis(time) + deviceNow - toMillis(serverNow);
+}
 
 export function isBackingUp({ account, purpose }: SavedBackupState): boolean {
   return account !== null && purpose === 'backUp';
@@ -86,6 +112,18 @@ export function wipeFor({ wipes }: SavedBackupState, userId: string): QueuedWipe
 
 export function wipesApartFrom({ wipes }: SavedBackupState, userId: string): QueuedWipe[] {
   return wipes.filter((wipe) => wipe.userId !== userId);
+}
+
+export function withWipeChanged(
+  { wipes }: SavedBackupState,
+  userId: string,
+  changes: Partial<QueuedWipe>
+): Pick<SavedBackupState, 'wipes'> {
+  return { wipes: wipes.map((wipe) => (wipe.userId === userId ? { ...wipe, ...changes } : wipe)) };
+}
+
+export function isNewWipe({ knownWipe }: SavedBackupState, wipedAt: IsoTime | null): boolean {
+  return knownWipe !== null && wipedAt !== null && wipedAt > knownWipe;
 }
 
 export function withWipeKnown(

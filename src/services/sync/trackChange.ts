@@ -30,11 +30,15 @@ export function lostApartFrom(entry: Entry, settled: readonly string[]): LostCha
   return { ...lost, groups, values: withGroupsFrom(entry.kind, {}, lost.values, groups) };
 }
 
-/** Notes beside a record what a user's action changed, so that a merge can tell. */
+/**
+ * Notes beside a record what a user's action changed, so that a merge can tell. It does so before
+ * any sign-in too, since a saved copy may have taken the record to another device.
+ */
 export function trackChange(next: Entry, held: Entry | undefined, author: Author): Entry {
-  // Before the first sign-in no other copy exists, unless the record came from a file.
-  if (next.record === held?.record || (!author.deviceId && !held?.sync)) return next;
-  if (!held || isTombstone(held)) return withMarks(next, { waitingSince: author.now });
+  if (next.record === held?.record) return next;
+  if (!held || isTombstone(held)) {
+    return author.deviceId ? withMarks(next, { waitingSince: author.now }) : next;
+  }
 
   const waitingSince = isUnsent(held) ? held.sync?.waitingSince : author.now;
   if (isTombstone(next)) {

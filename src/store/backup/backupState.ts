@@ -1,43 +1,72 @@
+import type { Fields } from '../../../shared/records/fieldGroups';
+import { toMillis } from '../../../shared/time';
+import { idOf } from '../../services/storage/entries';
 import type { Records } from '../../services/storage/records';
 import type { Activity } from '../../services/sync/backupLink';
-import {
-  isBackingUp,
-  wipeFor,
-  type SavedBackupState,
-  type StoredNotice,
-} from '../../services/sync/savedBackupState';
-import { urgeToRestore } from '../../services/sync/notices';
-import { countWaiting } from '../../services/sync/engine/queue';
-import type { BackupNotice, BackupState } from './types';
+import { hasUntouchedSettingsUnsent, isTombstone, isUnsent } from '../../services/sync/marks';
+import { isBackingUp, wipeFor, type SavedBackupState } from '../../services/sync/savedBackupState';
+import type { MarkIndex } from './markIndex';
+import type { BackupState, LostChangeNotice } from './types';
 
 export const NO_ACTIVITY: Activity = {
   phase: 'idle',
+  isStalled: false,
   needsSignIn: false,
   progress: null,
   accountQuestion: null,
+  wipeQuestion: null,
 };
 
-function shown(notice: StoredNotice, records: Records): BackupNotice[] {
-  if (notice.kind !== 'decisionReplaced') return [notice];
-  const urge = urgeToRestore(notice, records);
-  return urge ? [{ ...notice, name: urge.name }] : [];
+function lostChangeOf(records: Records, id: string): LostChangeNotice[] {
+  const entry = records.get(id);
+  if (!entry?.sync?.lost) return [];
+  const { groups, values } = entry.sync.lost;
+  const { name }: Fields = { ...values, ...entry.record };
+  const wasDeleted = isTombstone(entry);
+  return [
+    { id: idOf(entry), kind: entry.kind, name: String(name ?? ''), wasDeleted, groups, values },
+  ];
+}
+
+/** The queue is in the order of its changes, as near as a restart allows, so the first will do. */
+function waitingSince(records: Records): number | null {
+  for (const id of records.queuedIds()) {
+    const entry = records.get(id);
+    const isUntouched = entry?.kind === 'settings' && hasUntouchedSettingsUnsent(records);
+    if (!entry || !isUnsent(entry) || isUntouched) continue;
+    return entry.sync?.waitingSince ?? toMillis(entry.record.updatedAt);
+  }
+  return null;
+}
+
+function queuedWipeOf(saved: SavedBackupState): BackupState['queuedWipe'] {
+  if (saved.account && wipeFor(saved, saved.account.userId)) return 'thisAccount';
+  return saved.wipes.length > 0 ? 'earlierAccount' : null;
 }
 
 export function backupStateOf(
   saved: SavedBackupState,
   { phase, ...activity }: Activity,
-  records: Records,
-  mayBackUp: boolean
+  { records, marks, mayBackUp }: { records: Records; marks: MarkIndex; mayBackUp: boolean }
 ): BackupState {
-  const { account, wipes } = saved;
+  const { account, owner, restoring } = saved;
   const backsUp = isBackingUp(saved);
+  // Settings that the user never changed are not a change of theirs.
+  const notChanges = marks.rechecks.size + Number(hasUntouchedSettingsUnsent(records));
   return {
     ...activity,
     account,
+    owner,
     syncState: backsUp && mayBackUp ? phase : 'off',
     lastSyncAt: backsUp ? saved.lastSyncAt : null,
-    waitingChanges: backsUp ? countWaiting(records) : 0,
-    cloudWipeWaiting: account ? wipeFor(saved, account.userId) !== undefined : wipes.length > 0,
-    notices: saved.notices.flatMap((notice) => shown(notice, records)),
+    waitingChanges: owner ? Math.max(0, records.queuedIds().size - notChanges) : 0,
+    waitingSince: backsUp ? waitingSince(records) : null,
+    isRestoring: backsUp && restoring,
+    queuedWipe: queuedWipeOf(saved),
+    // Until the pull is over, some of them may yet turn out to be in the backup.
+    unsentAtWipe: backsUp && restoring ? 0 : marks.awaitsAnswer.size,
+    // Those of version 1.0 are shown once the engine has upgraded them.
+    notices: saved.deviceId ? saved.notices : [],
+    lostChanges: [...marks.lost].flatMap((id) => lostChangeOf(records, id)),
   };
 }

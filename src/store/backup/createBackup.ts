@@ -1,28 +1,29 @@
 import { createStore } from 'zustand/vanilla';
 
-import { changedFields, revise } from '../../domain/revisions';
-import type { Entry } from '../../services/storage/entries';
+import { changedFields } from '../../domain/revisions';
 import type { Activity } from '../../services/sync/backupLink';
 import { isBackingUp } from '../../services/sync/savedBackupState';
 import { eraseDevice } from '../../services/sync/wipe/eraseDevice';
 import { createBackupStorage } from '../../services/sync/backupStorage';
-import { urgeToRestore, withoutNotice } from '../../services/sync/notices';
+import { withoutNotice } from '../../services/sync/notices';
 import { NO_ACTIVITY, backupStateOf } from './backupState';
 import { createLazyEngine } from './lazyEngine';
-import type { Backup, BackupNeeds, BackupState } from './types';
+import { indexMarks } from './markIndex';
+import type { Backup, BackupNeeds, BackupState, SignInOutcome, SignInPurpose } from './types';
 
 const isSameJson = (left: unknown, right: unknown): boolean =>
   JSON.stringify(left) === JSON.stringify(right);
 
 /** The part of backup that every launch loads. Whatever needs the network is in the engine. */
 export function createBackup(needs: BackupNeeds): Backup {
-  const { records, pro, clock, onResume, firstSettings, loadLink } = needs;
+  const { records, pro, clock, onResume, firstSettings, newId, act, loadLink } = needs;
+  const marks = indexMarks(records);
   const backupStorage = createBackupStorage(needs);
   const mayBackUp = (): boolean => pro.allows({ to: 'backUp' });
 
   let activity = NO_ACTIVITY;
   const stateNow = (): BackupState =>
-    backupStateOf(backupStorage.read(), activity, records, mayBackUp());
+    backupStateOf(backupStorage.read(), activity, { records, marks, mayBackUp: mayBackUp() });
   const store = createStore<BackupState>(stateNow);
 
   function report(changes: Partial<Activity> = {}): void {
@@ -32,7 +33,16 @@ export function createBackup(needs: BackupNeeds): Backup {
     if (Object.keys(changed).length > 0) store.setState(changed);
   }
 
-  const engineNeeds = { records, backupStorage, clock, firstSettings, mayBackUp, report };
+  const engineNeeds = {
+    records,
+    backupStorage,
+    clock,
+    firstSettings,
+    newId,
+    act,
+    mayBackUp,
+    report,
+  };
   const lazy = createLazyEngine(loadLink, engineNeeds);
   const sync = (): void => void lazy.ifNeeded((engine) => engine.sync());
 
@@ -65,12 +75,22 @@ export function createBackup(needs: BackupNeeds): Backup {
     );
   }
 
-  const dismissNotice = (id: string): Promise<void> =>
-    backupStorage.revise(({ notices }) => ({ notices: withoutNotice(notices, id) }));
+  async function signIn(purpose: SignInPurpose): Promise<SignInOutcome> {
+    if (purpose === 'backUp' && !mayBackUp()) return 'needsPro';
+    const popup = needs.openSignInPopup();
+    if (typeof popup === 'string') return popup;
+    try {
+      return await (await lazy.load()).signIn(purpose, popup);
+    } catch {
+      return 'failed';
+    } finally {
+      popup?.close();
+    }
+  }
 
   return {
     store,
-    dismissNotice,
+    signIn,
     start() {
       const stops = [followRecords(), pro.store.subscribe(restart), onResume(sync), lazy.stop];
       report(NO_ACTIVITY);
@@ -78,15 +98,6 @@ export function createBackup(needs: BackupNeeds): Backup {
       dropOrphanedTokens().catch(() => undefined);
       sync();
       return () => stops.forEach((stop) => stop());
-    },
-    // A failure shows at the tap, when `signIn` tries again.
-    prepare: async () => void (await lazy.load().catch(() => undefined)),
-    async signIn(purpose) {
-      if (purpose === 'backUp' && !mayBackUp()) return 'needsPro';
-      return lazy.load().then(
-        (engine) => engine.signIn(purpose),
-        () => 'failed'
-      );
     },
     answerAccountQuestion: async (answer) => (await lazy.load()).answer(answer),
     signOut: () =>
@@ -103,17 +114,13 @@ export function createBackup(needs: BackupNeeds): Backup {
     deleteAccount: () =>
       lazy.load().then(
         (engine) => engine.deleteAccount(),
-        () => 'failed'
+        () => 'stillThere'
       ),
-    async restoreDecision(noticeId) {
-      const notice = backupStorage.read().notices.find(({ id }) => id === noticeId);
-      if (notice?.kind !== 'decisionReplaced') return;
-      await records.apply((): Entry[] => {
-        const urge = urgeToRestore(notice, records);
-        if (!urge) return [];
-        return [{ kind: 'urge', record: revise(urge, notice.decision, clock.now()), queued: true }];
-      });
-      if (!records.status().unsaved) await dismissNotice(noticeId);
-    },
+    dismissNotice: (kind) =>
+      backupStorage.revise(({ notices }) => ({ notices: withoutNotice(notices, kind) })),
+    putBack: async (id) => (await lazy.load()).putBack(id),
+    dismissLostChange: async (id) => (await lazy.load()).dismissLostChange(id),
+    answerAboutUnsent: async (answer) => (await lazy.load()).answerAboutUnsent(answer),
+    answerAboutWipe: async (answer) => (await lazy.load()).answerAboutWipe(answer),
   };
 }

@@ -24,8 +24,14 @@ export function createLazyEngine(
 
   async function isNeeded(): Promise<boolean> {
     if (backupStorage.isBlank()) return false;
-    const { account, wipes } = backupStorage.read();
-    return account !== null || wipes.length > 0 || (await backupStorage.tokens.all()).length > 0;
+    const { account, wipes, deviceId } = backupStorage.read();
+    const needsUpgrade = deviceId === null;
+    return (
+      account !== null ||
+      wipes.length > 0 ||
+      needsUpgrade ||
+      (await backupStorage.tokens.all()).length > 0
+    );
   }
 
   return {
@@ -37,7 +43,7 @@ export function createLazyEngine(
         await records.whenLoaded();
         if (await isNeeded()) await work(await load(stopsAtCall));
       } catch {
-        if (stops === stopsAtCall) report({ phase: 'error' });
+        if (stops === stopsAtCall) report({ phase: 'error', isStalled: true });
       }
     },
     stop() {

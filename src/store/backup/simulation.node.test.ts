@@ -12,15 +12,22 @@ const MS_PER_SEED = 3_000;
 
 const TROUBLES = [
   '401s',
+  '409s',
   'account changes',
+  'changes lost to a change',
+  'changes lost to a deletion',
   'crashes',
+  'deleted accounts',
   'late requests',
   'lost answers',
+  'lost phones',
   'lost requests',
   'offline spells',
   'pages',
+  'plain pushes',
+  'questions about unsent records',
   'refused writes',
-  'replaced decisions',
+  'restores',
   'wipes',
 ];
 
@@ -59,7 +66,7 @@ test(
 
 test('the runs meet every kind of trouble', async () => {
   const met = new Set<string>();
-  for (let seed = 1; seed <= 20; seed += 1) {
+  for (let seed = 1; seed <= 30; seed += 1) {
     for (const event of (await play(seed)).events.keys()) met.add(event);
   }
   expect([...met].sort()).toEqual(TROUBLES);

@@ -25,7 +25,7 @@ describe('what starts a sync', () => {
 
     await wait(1);
 
-    expect(device.api.calls).toEqual(['push', 'pull']);
+    expect(device.api.calls).toEqual(['pull', 'push']);
     expect(home.annas.urges).toHaveLength(2);
   });
 
@@ -165,10 +165,10 @@ describe('when the server fails', () => {
     expect(home.annas.settings?.currency).toBe('GBP');
   });
 
-  test('a push whose answer was lost is sent again and doubles nothing', async () => {
+  test('a push whose answer was lost is found by the next pull and doubles nothing', async () => {
     const device = await quietDevice();
     await device.park();
-    device.api.failure = 'answerLost';
+    Object.assign(device.api, { failure: 'answerLost', only: 'push' });
     await device.sync();
     expect(device.backup.waitingChanges).toBe(1);
 
@@ -179,7 +179,21 @@ describe('when the server fails', () => {
     expect(home.annas.urges).toHaveLength(1);
   });
 
-  test('stopping the app leaves no timer and makes no further request', async () => {
+  test('a first backup at 128 kbit/s finishes, with no request timing out', async () => {
+    const device = await home.proDevice({ clock: Date });
+    await device.giveHistory(3_000);
+    device.api.uploadBytesPerSecond = 16_000;
+    const states = new Set<string>();
+    device.app.backup.store.subscribe(({ syncState }) => states.add(syncState));
+
+    void device.signIn();
+    await wait(90 * SECOND);
+
+    expect(home.annas.urges).toHaveLength(3_000);
+    expect(states).not.toContain('error');
+  });
+
+  test('stopping the app makes no further request', async () => {
     const device = await quietDevice();
     device.goOffline();
     await device.sync();
@@ -188,7 +202,7 @@ describe('when the server fails', () => {
 
     device.app.stop();
     device.goOnline();
-    await wait(1);
+    await wait(30 * MINUTE);
 
     expect(jest.getTimerCount()).toBe(0);
     expect(device.api.calls).toEqual([]);

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { IsoTime, Settings } from '../../../shared/records';
+import type { Fields, RecordKind } from '../../../shared/records/fieldGroups';
 import type { OpenSignInPopup } from '../../services/sync/account/signInPopup';
 import type { OnResume } from '../../services/device/appResume';
 import type { Clock } from '../../services/device/clock';
@@ -10,36 +11,61 @@ import type { Records } from '../../services/storage/records';
 import type {
   AccountAnswer,
   Activity,
+  Answers,
   BackupLink,
   DeleteAccountOutcome,
+  EngineNeeds,
   SignInOutcome,
+  WipeAnswer,
 } from '../../services/sync/backupLink';
 import type { Account, SignInPurpose, StoredNotice } from '../../services/sync/savedBackupState';
-import type { DecisionNotice } from '../../services/sync/notices';
 import type { Pro } from '../pro';
 
-export type { AccountAnswer, DeleteAccountOutcome, SignInOutcome, SignInPurpose };
+export type {
+  AccountAnswer,
+  DeleteAccountOutcome,
+  SignInOutcome,
+  SignInPurpose,
+  StoredNotice,
+  WipeAnswer,
+};
 
-export type BackupNotice =
-  Exclude<StoredNotice, DecisionNotice> | (DecisionNotice & { name: string });
+/** A change made here that lost to another device's change or deletion. */
+export interface LostChangeNotice {
+  /** The record's. */
+  id: string;
+  kind: RecordKind;
+  name: string;
+  wasDeleted: boolean;
+  groups: readonly string[];
+  values: Fields;
+}
 
 export interface BackupState extends Omit<Activity, 'phase'> {
   account: Account | null;
+  /** The account that has a copy of this device's records, signed in or not. */
+  owner: Account | null;
   /** `off` when signed out, and when signed in without Pro. */
   syncState: 'off' | Activity['phase'];
   lastSyncAt: IsoTime | null;
+  /** How many changes have not reached the owner's backup, and since when. */
   waitingChanges: number;
-  /** "Delete all data" has not reached the cloud copy yet. */
-  cloudWipeWaiting: boolean;
-  notices: readonly BackupNotice[];
+  waitingSince: number | null;
+  /** The device may hold only part of the backup. */
+  isRestoring: boolean;
+  /** Whose cloud copy a "Delete all data" has not reached yet. */
+  queuedWipe: 'thisAccount' | 'earlierAccount' | null;
+  /** How many unsent records are older than another device's wipe, and wait for an answer. */
+  unsentAtWipe: number;
+  notices: readonly StoredNotice[];
+  lostChanges: readonly LostChangeNotice[];
 }
 
-export interface Backup {
+export interface Backup extends Answers {
   store: StoreApi<BackupState>;
   /** Call once the records are open. Returns a function that stops all timers and listeners. */
   start(): () => void;
-  /** Loads the sign-in code ahead of the tap, since a browser opens a popup only straight after one. */
-  prepare(): Promise<void>;
+  /** Call it in the tap itself, or a browser may block its popup. */
   signIn(purpose: SignInPurpose): Promise<SignInOutcome>;
   answerAccountQuestion(answer: AccountAnswer): Promise<void>;
   signOut(): Promise<void>;
@@ -49,11 +75,10 @@ export interface Backup {
   deleteAllData(): Promise<void>;
   /** Removes the account and its cloud copy. The device keeps its data. */
   deleteAccount(): Promise<DeleteAccountOutcome>;
-  dismissNotice(id: string): Promise<void>;
-  restoreDecision(noticeId: string): Promise<void>;
+  dismissNotice(kind: StoredNotice['kind']): Promise<void>;
 }
 
-export interface BackupNeeds {
+export interface BackupNeeds extends Pick<EngineNeeds, 'act' | 'newId'> {
   records: Records;
   exclusive: KeyValueStore['exclusive'];
   secrets: Secrets;
@@ -62,8 +87,6 @@ export interface BackupNeeds {
   onResume: OnResume;
   /** The settings of a fresh install on this device. */
   firstSettings: Settings;
-  newId(): string;
-  act<Result>(action: (now: number) => Promise<Result>): Promise<Result>;
   openSignInPopup: OpenSignInPopup;
   /** Loads the network code, which a signed-out user never needs. */
   loadLink(): Promise<BackupLink>;

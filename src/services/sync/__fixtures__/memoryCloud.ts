@@ -1,4 +1,5 @@
-import { supersedes } from '../../../../shared/records/merge';
+import { editsAfterPlainPush, type Deletion, type WithEdits } from '../../../../shared/api/edits';
+import { supersedes, withFieldsLeftOut } from '../../../../shared/records/merge';
 import {
   SETTINGS_ID,
   UNTOUCHED,
@@ -10,11 +11,17 @@ import {
 } from '../../../../shared/records';
 import { settingsSchema } from '../../../../shared/records/schemas';
 import { toIso, toMillis } from '../../../../shared/time';
-import { readRecord, type Changes, type Page, type PushResult } from '../../../../shared/api/wire';
-import { SignInRequired } from '../transport/syncApi';
+import {
+  deletionSchema,
+  readRecord,
+  type Changes,
+  type Page,
+  type PushResult,
+} from '../../../../shared/api/wire';
+import { AccountDeleted, BackupMovedOn, SignInRequired } from '../transport/syncApi';
 
 type Kind = 'urge' | 'category' | 'settings';
-type Stored = Urge | Category | Settings | Tombstone;
+type Stored = WithEdits<Urge | Category | Settings | (Tombstone & Deletion)>;
 
 interface Row {
   kind: Kind;
@@ -30,7 +37,7 @@ class MemoryBackup {
   /** In the order of their stamps. */
   rows = new Map<string, Row>();
   private stamp = 0;
-  private wipedAt: IsoTime | null = null;
+  wipedAt: IsoTime | null = null;
 
   constructor(
     readonly userId: string,
@@ -40,6 +47,10 @@ class MemoryBackup {
 
   get urges() {
     return this.live<Urge>('urge', [...this.rows.values()]);
+  }
+
+  get categories() {
+    return this.live<Category>('category', [...this.rows.values()]);
   }
 
   get settings() {
@@ -55,49 +66,79 @@ class MemoryBackup {
     const changed = [...this.rows].filter(([, row]) => row.stamp > from);
     const shown = changed.slice(0, this.cloud.pageSize);
     const rows = shown.map(([, row]) => row);
+    const removed = shown.filter(([, row]) => isRemoved(row));
+    const more = changed.length > shown.length;
     return {
       urges: this.live('urge', rows),
       categories: this.live('category', rows),
       settings: this.live<Settings>('settings', rows)[0] ?? null,
-      removed: shown.filter(([, row]) => isRemoved(row)).map(([id]) => id),
+      removed: removed.map(([id]) => id),
+      deletions: Object.fromEntries(
+        removed.map(([id, { record }]) => [id, deletionSchema.parse(record)])
+      ),
       wipedAt: this.wipedAt,
-      cursor: toIso(rows.at(-1)?.stamp ?? from),
-      more: changed.length > shown.length,
+      cursor: toIso(more ? rows.at(-1)!.stamp : Math.max(from, this.stamp)),
+      more,
       serverNow: toIso(this.cloud.now()),
     };
   }
 
-  push({ urges, categories, settings }: Changes): PushResult {
+  push({ urges, categories, settings, since }: Changes): PushResult {
+    if (since !== undefined && toMillis(since) !== this.stamp) throw new BackupMovedOn();
     const rejected: PushResult['rejected'] = [];
-    const take = (kind: Kind, id: string, raw: Stored) => {
+    const take = (kind: Kind, id: string, { edits, ...raw }: Stored) => {
       const { data } = kind === 'settings' ? settingsSchema.safeParse(raw) : readRecord(kind, raw);
-      const held = this.rows.get(id);
-      if (!data || this.cloud.refusedIds.has(id)) rejected.push({ id, reason: 'refused' });
-      else if (!held || supersedes(data, held.record)) this.put(kind, id, data);
+      const held = this.rows.get(id)?.record;
+      if (!data || this.cloud.refusedIds.has(id)) return rejected.push({ id, reason: 'refused' });
+      if (held && !supersedes(data, held)) return;
+      if ('deleted' in data && data.deleted)
+        return this.put(kind, id, { ...data, ...deletionSchema.parse(raw) });
+      const record = held ? withFieldsLeftOut<Stored>(data, held) : data;
+      const known = edits ?? (held && editsAfterPlainPush(kind, { ...held }, { ...record }));
+      this.put(kind, id, { ...record, ...(known && { edits: known }) });
     };
     for (const category of categories) take('category', category.id, category);
     for (const urge of urges) take('urge', urge.id, urge);
     if (settings) take('settings', SETTINGS_ID, settings);
-    return { rejected };
+    const position = { cursor: toIso(this.stamp), serverNow: toIso(this.cloud.now()) };
+    return { rejected, ...(since !== undefined && position) };
   }
 
   wipe(before: IsoTime) {
     if (this.wipedAt !== null && before <= this.wipedAt) return;
+    const wipedAt = toIso(Math.min(toMillis(before), this.cloud.now()));
     for (const [id, row] of [...this.rows]) {
-      if (isRemoved(row) || row.receivedAt > toMillis(before)) continue;
-      if (row.kind === 'settings') this.rows.delete(id);
-      else this.put(row.kind, id, { id, updatedAt: before, deleted: true });
+      const isSpared = row.receivedAt > toMillis(before);
+      if (row.kind === 'settings') {
+        this.rows.delete(id);
+        if (isSpared) this.rows.set(id, { ...row, stamp: this.nextStamp() });
+      } else if (!isRemoved(row) && !isSpared) {
+        this.put(row.kind, id, { id, updatedAt: before, deleted: true, wipedAt });
+      }
     }
-    this.wipedAt = toIso(Math.min(toMillis(before), this.cloud.now()));
+    this.nextStamp();
+    this.wipedAt = wipedAt;
+  }
+
+  /** Returns a function that puts the backup back as it is now, which ends every sign-in. */
+  takeCopy() {
+    const copy = { rows: new Map(this.rows), stamp: this.stamp, wipedAt: this.wipedAt };
+    return () => {
+      Object.assign(this, copy);
+      this.cloud.tokens.clear();
+    };
   }
 
   /** Stores without checking, as a newer or faulty server might. */
   put(kind: Kind, id: string, record: Stored) {
     const now = this.cloud.now();
     const receivedAt = kind === 'settings' ? now : (this.rows.get(id)?.receivedAt ?? now);
-    this.stamp = Math.max(now, this.stamp + 1);
     this.rows.delete(id);
-    this.rows.set(id, { kind, record, stamp: this.stamp, receivedAt });
+    this.rows.set(id, { kind, record, stamp: this.nextStamp(), receivedAt });
+  }
+
+  private nextStamp() {
+    return (this.stamp = Math.max(this.cloud.now(), this.stamp + 1));
   }
 
   private live<Live>(kind: Kind, rows: Row[]) {
@@ -151,7 +192,8 @@ export class MemoryCloud {
 
   backupFor(token: string) {
     const backup = this.tokens.get(token);
-    if (!backup || this.backups.get(backup.email) !== backup) throw new SignInRequired();
+    if (!backup) throw new SignInRequired();
+    if (this.backups.get(backup.email) !== backup) throw new AccountDeleted(backup.wipedAt);
     return backup;
   }
 

@@ -6,6 +6,7 @@ import {
   SignInRequired,
   type AuthCode,
   type Caller,
+  type Position,
   type SyncApi,
 } from '../transport/syncApi';
 import type { MemoryCloud } from './memoryCloud';
@@ -21,6 +22,8 @@ const overTheWire = <Value>(value: Value): Value => value && JSON.parse(JSON.str
 export class MemorySyncApi implements SyncApi {
   /** How long an answer takes. The server has acted by then. */
   delayMs = 0;
+  /** Adds the time that a push's body takes to go up. The server acts only once it is there. */
+  uploadBytesPerSecond = Infinity;
   failure: Failure | null = null;
   /** Limits the delay and the failure to one kind of call. */
   only: CallName | null = null;
@@ -35,17 +38,26 @@ export class MemorySyncApi implements SyncApi {
     return this.call('exchangeCode', undefined, () => this.cloud.exchange(code));
   }
 
-  pull(since: IsoTime | null, { token, signal }: Caller) {
+  pull({ since }: Position, { token, signal }: Caller) {
     return this.call('pull', signal, () => this.cloud.backupFor(token).pull(since));
   }
 
-  push(changes: Changes, { token, signal }: Caller) {
+  async push(changes: Changes, { token, signal }: Caller) {
     this.pushes.push(changes);
+    const uploadMs = (1_000 * JSON.stringify(changes).length) / this.uploadBytesPerSecond;
+    if (uploadMs > 0) await this.wait(uploadMs, signal);
     return this.call('push', signal, () => this.cloud.backupFor(token).push(overTheWire(changes)));
   }
 
   deleteAll(before: IsoTime, { token, signal }: Caller) {
     return this.call('deleteAll', signal, () => this.cloud.backupFor(token).wipe(before));
+  }
+
+  countRecords({ token, signal }: Caller) {
+    return this.call('countRecords', signal, () => {
+      const { urges, categories } = this.cloud.backupFor(token);
+      return urges.length + categories.length;
+    });
   }
 
   deleteAccount({ token, signal }: Caller) {
@@ -73,15 +85,17 @@ export class MemorySyncApi implements SyncApi {
   }
 
   private wait(delayMs: number, signal: AbortSignal | undefined) {
+    let onAbort: () => void;
     return new Promise<void>((resolve, reject) => {
       const timer =
         delayMs < REQUEST_TIMEOUT_MS
           ? setTimeout(resolve, delayMs)
           : setTimeout(() => reject(new Error('Timed out')), REQUEST_TIMEOUT_MS);
-      signal?.addEventListener('abort', () => {
+      onAbort = () => {
         clearTimeout(timer);
         reject(new Error('Aborted'));
-      });
-    });
+      };
+      signal?.addEventListener('abort', onAbort);
+    }).finally(() => signal?.removeEventListener('abort', onAbort));
   }
 }

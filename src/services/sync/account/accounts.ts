@@ -1,98 +1,109 @@
 import type { AccountAnswer, Engine, EngineNeeds, SignInOutcome } from '../backupLink';
+import { isContent, isTombstone, isUnsent } from '../marks';
 import {
-  BLANK_STATE,
   isBackingUp,
   isOwner,
-  wipesApartFrom,
+  wipeFor,
+  withoutOwner,
+  withWipeChanged,
   type Account,
   type SavedBackupState,
   type SignInPurpose,
 } from '../savedBackupState';
-import { isContent } from '../engine/queue';
-import { SignInRequired, type AuthCode, type SyncApi } from '../transport/syncApi';
+import type { AuthCode, SyncApi } from '../transport/syncApi';
+import { newDeviceId, upgradeIfDue } from '../upgrade';
+import { countBothSides } from './counts';
+import type { SignInPopup } from './signInPopup';
 
 /** Shows the sign-in page. Resolves to null if the user closes it. */
-export type Authorize = () => Promise<AuthCode | null>;
+export type Authorize = (popup: SignInPopup | null) => Promise<AuthCode | null>;
 
-export type Accounts = Pick<Engine, 'signIn' | 'beginBackingUp' | 'answer' | 'deleteAccount'>;
+export type Accounts = Pick<Engine, 'signIn' | 'beginBackingUp' | 'answer'>;
 
 interface SignIn {
   account: Account;
-  /** Absent when the device has this account's token already. */
-  token?: string;
-}
-
-function belongsElsewhere(
-  saved: SavedBackupState,
-  account: Account
-): saved is SavedBackupState & { owner: Account } {
-  return saved.owner !== null && !isOwner(saved, account.userId);
-}
-
-function backingUpTo(account: Account, saved: SavedBackupState): SavedBackupState {
-  const { generation, wipes, notices } = saved;
-  const kept = isOwner(saved, account.userId)
-    ? saved
-    : { ...BLANK_STATE, wipes, notices, joining: true };
-  return {
-    ...kept,
-    generation: generation + 1,
-    account,
-    owner: account,
-    purpose: 'backUp',
-    repair: 'queue',
-  };
+  token: string;
 }
 
 /** Each change here starts a new generation, and the first sync follows from that. */
 export function createAccounts(api: SyncApi, authorize: Authorize, needs: EngineNeeds): Accounts {
-  const { records, backupStorage, clock, mayBackUp, report } = needs;
+  const { records, backupStorage, newId, mayBackUp, report } = needs;
   let asking: SignIn | undefined;
 
   async function keepToken({ account: { userId }, token }: SignIn): Promise<void> {
-    if (token) await backupStorage.tokens.add({ userId, token });
+    if (token === (await backupStorage.tokens.newestFor(userId))) return;
+    // Whoever tapped it may have found the phone, and this sign-in must not carry it out for them.
+    if (wipeFor(backupStorage.read(), userId)) {
+      await backupStorage.revise((saved) =>
+        withWipeChanged(saved, userId, { needsConfirming: true })
+      );
+    }
+    await backupStorage.tokens.add({ userId, token });
   }
 
-  /** Deletions made in one account must never reach another, which may hold the same ids. */
+  function signedIn(account: Account, purpose: SignInPurpose): Partial<SavedBackupState> {
+    const generation = backupStorage.read().generation + 1;
+    return { generation, account, purpose, deviceId: newDeviceId(newId), checkpoint: null };
+  }
+
+  function joined(account: Account): SavedBackupState {
+    const state = { ...withoutOwner(backupStorage.read()), ...signedIn(account, 'backUp') };
+    return { ...state, owner: account, repair: 'join', restoring: true };
+  }
+
   function addDataTo(account: Account): Promise<void> {
-    const saved = backupStorage.read();
-    return belongsElsewhere(saved, account)
-      ? backupStorage.erase({ at: clock.now(), leaves: 'content' }, backingUpTo(account, saved))
-      : backupStorage.revise((latest) => backingUpTo(account, latest));
-  }
-
-  function replaceDataFrom(account: Account): Promise<void> {
-    const joined = { ...backingUpTo(account, backupStorage.read()), notices: [] };
-    return backupStorage.erase({ at: clock.now(), leaves: 'nothing' }, joined);
+    if (isOwner(backupStorage.read(), account.userId)) {
+      return backupStorage.revise(({ repair }) => ({
+        ...signedIn(account, 'backUp'),
+        repair: repair === 'join' ? repair : 'queue',
+      }));
+    }
+    // Deletions made elsewhere must never reach this account, which may hold the same ids.
+    return records.all().some(isTombstone)
+      ? backupStorage.erase('content', joined(account))
+      : backupStorage.revise(() => joined(account));
   }
 
   async function holdCaughtUp<Result>(
     work: (saved: SavedBackupState) => Promise<Result>
   ): Promise<Result> {
     await records.whenLoaded();
-    return backupStorage.hold((saved) => records.catchUp().then(() => work(saved)));
+    return needs.act(() =>
+      backupStorage.hold(async () => {
+        await records.catchUp();
+        await upgradeIfDue(needs);
+        return work(backupStorage.read());
+      })
+    );
   }
 
-  function enter(signIn: SignIn, purpose: SignInPurpose): Promise<SignInOutcome> {
-    const { account } = signIn;
-    return holdCaughtUp(async (saved) => {
+  /** An account with the owner's email can only have been made after the owner's was deleted. */
+  function otherOwner({ owner }: SavedBackupState, account: Account): Account | null {
+    if (!owner || owner.userId === account.userId || owner.email === account.email) return null;
+    const isAtStake = records
+      .all()
+      .some((entry) => isContent(entry) || (isTombstone(entry) && isUnsent(entry)));
+    return isAtStake ? owner : null;
+  }
+
+  async function enter(signIn: SignIn, purpose: SignInPurpose): Promise<SignInOutcome> {
+    const { account, token } = signIn;
+    const previous = await holdCaughtUp(async (saved) => {
       const isRenewal = isBackingUp(saved) && saved.account?.userId === account.userId;
       const backsUp = purpose === 'backUp' || isRenewal;
-      if (backsUp && belongsElsewhere(saved, account) && records.all().some(isContent)) {
-        asking = signIn;
-        report({ accountQuestion: { email: account.email, previousEmail: saved.owner.email } });
-        return 'asking';
-      }
+      const owner = backsUp ? otherOwner(saved, account) : null;
+      if (owner) return owner;
       await keepToken(signIn);
       if (backsUp) await addDataTo(account);
-      else
-        await backupStorage.revise(({ generation }) => ({
-          generation: generation + 1,
-          account,
-          purpose,
-        }));
-      return 'signedIn';
+      else await backupStorage.revise(() => signedIn(account, purpose));
+      return null;
     });
+    if (!previous) return 'signedIn';
+
+    const counts = await countBothSides({ api, records }, { token });
+    asking = signIn;
+    report({ accountQuestion: { ...counts, email: account.email, previousEmail: previous.email } });
+    return 'asking';
   }
 
   async function answer(choice: AccountAnswer): Promise<void> {
@@ -104,29 +115,17 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
       // Kept after a cancel too, so that it is revoked like any other spent token.
       await keepToken(signIn);
       if (choice === 'add') await addDataTo(signIn.account);
-      if (choice === 'replace') await replaceDataFrom(signIn.account);
+      if (choice === 'replace') {
+        await backupStorage.erase('nothing', joined(signIn.account));
+      }
     });
-  }
-
-  async function removeAccount(): Promise<void> {
-    const userId = backupStorage.read().account?.userId;
-    const token = userId && (await backupStorage.tokens.newestFor(userId));
-    if (!userId || !token) throw new SignInRequired();
-    await api.deleteAccount({ token });
-    await backupStorage.hold(() =>
-      backupStorage.revise((saved) => ({
-        generation: saved.generation + 1,
-        account: saved.account?.userId === userId ? null : saved.account,
-        wipes: wipesApartFrom(saved, userId),
-      }))
-    );
   }
 
   return {
     answer,
-    async signIn(purpose) {
+    async signIn(purpose, popup) {
       try {
-        const code = await authorize();
+        const code = await authorize(popup);
         if (!code) return 'cancelled';
         const { user_id: userId, email, access_token: token } = await api.exchangeCode(code);
         await answer('cancel');
@@ -137,14 +136,10 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
     },
     async beginBackingUp() {
       const { account, purpose } = backupStorage.read();
-      if (account && purpose === 'delete' && mayBackUp() && !asking) {
-        await enter({ account }, 'backUp');
-      }
+      if (!account || purpose !== 'delete' || !mayBackUp() || asking) return;
+      const token = await backupStorage.tokens.newestFor(account.userId);
+      // If the question's counts cannot be fetched, the sync that follows says why.
+      if (token) await enter({ account, token }, 'backUp').catch(() => undefined);
     },
-    deleteAccount: () =>
-      removeAccount().then(
-        () => 'deleted',
-        (error) => (error instanceof SignInRequired ? 'needsSignIn' : 'failed')
-      ),
   };
 }

@@ -40,7 +40,7 @@ function pageAnswers(query: (state: string | null) => string) {
 test('opens the hosted page with a PKCE challenge, and returns the code with its verifier', async () => {
   pageAnswers((state) => `code=the-code&state=${state}`);
 
-  const result = await authorizeInBrowser(SERVER);
+  const result = await authorizeInBrowser(SERVER, null);
 
   const opened = new URL(browser.mock.lastCall![0]);
   expect(opened.origin + opened.pathname).toBe(`${SERVER}/auth/authorize`);
@@ -59,7 +59,7 @@ test.each([WebBrowserResultType.CANCEL, WebBrowserResultType.DISMISS])(
   'gives null when the browser says %s',
   async (type) => {
     browser.mockResolvedValueOnce({ type });
-    expect(await authorizeInBrowser(SERVER)).toBeNull();
+    expect(await authorizeInBrowser(SERVER, null)).toBeNull();
   }
 );
 
@@ -69,5 +69,35 @@ test.each([
   ['no code', (state: string | null) => `state=${state}`],
 ])('fails on a redirect with %s', async (_name, query) => {
   pageAnswers(query);
-  await expect(authorizeInBrowser(SERVER)).rejects.toThrow('refused');
+  await expect(authorizeInBrowser(SERVER, null)).rejects.toThrow('refused');
+});
+
+describe('in a popup', () => {
+  const channel = { onmessage: (_event: { data: string }) => undefined, close: jest.fn() };
+  const newPopup = () => ({ location: { href: '' }, closed: false, close: jest.fn() });
+  beforeEach(() => {
+    jest.useFakeTimers();
+    Object.assign(globalThis, { BroadcastChannel: jest.fn(() => channel) });
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('takes its own answer and not another tab’s, then closes the popup', async () => {
+    const popup = newPopup();
+    const result = authorizeInBrowser(SERVER, popup);
+    await jest.advanceTimersByTimeAsync(0);
+    const state = new URL(popup.location.href).searchParams.get('state');
+
+    channel.onmessage({ data: `${SERVER}/auth/callback?code=another&state=another` });
+    channel.onmessage({ data: `${SERVER}/auth/callback?code=the-code&state=${state}` });
+
+    expect(await result).toMatchObject({ code: 'the-code' });
+    expect(popup.close).toHaveBeenCalled();
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('gives null once the user has closed it', async () => {
+    const result = authorizeInBrowser(SERVER, { ...newPopup(), closed: true });
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(await result).toBeNull();
+  });
 });

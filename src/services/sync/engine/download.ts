@@ -1,46 +1,47 @@
 import type * as z from 'zod';
 
-import type { Category, Settings, Urge } from '../../../../shared/records';
-import { categorySchema, settingsSchema, urgeSchema } from '../../../../shared/records/schemas';
-import type { PageEnvelope } from '../../../../shared/api/wire';
-import type { Records } from '../../storage/records';
+import type { Deletion } from '../../../../shared/api/edits';
+import { editsSchema, type PageEnvelope } from '../../../../shared/api/wire';
+import {
+  categorySchema,
+  idSchema,
+  settingsSchema,
+  urgeSchema,
+} from '../../../../shared/records/schemas';
+import type { Entry } from '../../storage/entries';
 
 /** A page's records, each checked alone so that a bad one blocks no other. */
 export interface Download {
-  urges: Urge[];
-  categories: Category[];
-  settings: Settings | undefined;
-  removed: string[];
+  entries: Entry[];
+  deletions: Map<string, Deletion>;
   unreadable: unknown[];
 }
 
-/** The pull after a push brings back what was sent, and checking it again would change nothing. */
-function isEcho(raw: unknown, records: Records): boolean {
-  const fields: Record<string, unknown> = Object(raw);
-  const held = records.get(String(fields.id));
-  if (!held || held.queued) return false;
-  return Object.entries(held.record).every(([name, value]) => fields[name] === value);
+function readEntry(kind: Entry['kind'], schema: z.ZodType, raw: unknown): Entry | undefined {
+  const { edits, ...fields }: Record<string, unknown> = Object(raw);
+  const { data: record } = schema.safeParse(fields);
+  if (!record) return undefined;
+  const entry = { kind, record, queued: false } as Entry;
+  if (edits === undefined) return entry;
+  const { data } = editsSchema.safeParse(edits);
+  return data && { ...entry, sync: { edits: data } };
 }
 
-export function readDownload(page: PageEnvelope, records: Records): Download {
-  const unreadable: unknown[] = [];
-
-  function readEach<Read>(schema: z.ZodType<Read>, raws: unknown[]): Read[] {
-    const readable: Read[] = [];
+export function readDownload(page: PageEnvelope): Download {
+  const download: Download = { entries: [], deletions: new Map(), unreadable: [] };
+  for (const [kind, schema, raws] of [
+    ['settings', settingsSchema, page.settings ? [page.settings] : []],
+    ['category', categorySchema, page.categories],
+    ['urge', urgeSchema, page.urges],
+  ] as const) {
     for (const raw of raws) {
-      if (isEcho(raw, records)) continue;
-      const result = schema.safeParse(raw);
-      if (result.success) readable.push(result.data);
-      else unreadable.push(raw);
+      const entry = readEntry(kind, schema, raw);
+      if (entry) download.entries.push(entry);
+      else download.unreadable.push(raw);
     }
-    return readable;
   }
-
-  return {
-    urges: readEach(urgeSchema, page.urges),
-    categories: readEach(categorySchema, page.categories),
-    settings: readEach(settingsSchema, page.settings ? [page.settings] : [])[0],
-    removed: page.removed,
-    unreadable,
-  };
+  for (const id of page.removed) {
+    if (idSchema.safeParse(id).success) download.deletions.set(id, page.deletions?.[id] ?? {});
+  }
+  return download;
 }

@@ -1,5 +1,8 @@
 import { createAccounts, type Authorize } from '../account/accounts';
-import { createSyncRunner } from './syncRun';
+import { deleteAccount } from '../account/deletedAccount';
+import { createAnswers } from '../answers';
+import { upgradeIfDue } from '../upgrade';
+import { createSyncRunner, type RunSync } from './syncRun';
 import type { Activity, Engine, EngineNeeds } from '../backupLink';
 import { retireTokens } from '../account/retireTokens';
 import { createRetrier } from './retrier';
@@ -18,35 +21,34 @@ export interface Outside {
 
 export function startEngine({ api, authorize, onReconnect }: Outside, needs: EngineNeeds): Engine {
   const accounts = createAccounts(api, authorize, needs);
-  const runSync = createSyncRunner(api, needs);
-
-  const reportUnless =
-    (signal: AbortSignal) =>
-    (changes: Partial<Activity>): void => {
-      if (!signal.aborted) needs.report(changes);
-    };
+  const answers = createAnswers(needs);
+  const runAlone = createSyncRunner(api, needs);
+  const runSync: RunSync = (signal, work) =>
+    runAlone(signal, (run) => run.step(() => upgradeIfDue(run)).then(() => work(run)));
 
   const backingUp = createRetrier(async (signal) => {
     if (!needs.backupStorage.read().account) return;
-    const report = reportUnless(signal);
+    const report = (changes: Partial<Activity>): void => {
+      if (!signal.aborted) needs.report(changes);
+    };
     report({ phase: 'syncing' });
     try {
       await runSync(signal, (run) => syncAccount({ ...run, report }));
-      report({ phase: 'idle', needsSignIn: false });
+      report({ phase: 'idle', isStalled: false, needsSignIn: false });
     } catch (error) {
       const refused = error instanceof SignInRequired;
-      report({ phase: 'error', progress: null, ...(refused && { needsSignIn: true }) });
+      report({
+        phase: 'error',
+        isStalled: true,
+        progress: null,
+        ...(refused && { needsSignIn: true }),
+      });
       throw error;
     }
   });
 
   // Apart from the backup, so that trouble with an old sign-in never pauses the new one.
-  const retiring = createRetrier((signal) => {
-    const report = reportUnless(signal);
-    return runSync(signal, (run) =>
-      retireTokens({ ...run, report }).finally(() => report({ progress: null }))
-    );
-  });
+  const retiring = createRetrier((signal) => runSync(signal, retireTokens));
 
   const retriers = [backingUp, retiring];
   async function sync(): Promise<void> {
@@ -58,6 +60,7 @@ export function startEngine({ api, authorize, onReconnect }: Outside, needs: Eng
 
   return {
     ...accounts,
+    ...answers,
     sync,
     syncSoon() {
       changeTimer ??= setTimeout(() => {
@@ -73,6 +76,16 @@ export function startEngine({ api, authorize, onReconnect }: Outside, needs: Eng
     async answer(choice) {
       await accounts.answer(choice);
       void retiring.run();
+    },
+    async answerAboutUnsent(answer) {
+      await answers.answerAboutUnsent(answer);
+      void sync();
+    },
+    async deleteAccount() {
+      for (const retrier of retriers) retrier.abandon();
+      const outcome = await deleteAccount(runSync);
+      void sync();
+      return outcome;
     },
     stop() {
       clearTimeout(changeTimer);

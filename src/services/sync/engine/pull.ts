@@ -1,69 +1,114 @@
-import { UNTOUCHED } from '../../../../shared/records';
 import type { PageEnvelope } from '../../../../shared/api/wire';
-import { saveOrFail, type SyncRun } from './syncRun';
-import { withWipeKnown, type SavedBackupState, type StoredNotice } from '../savedBackupState';
-import { readDownload, type Download } from './download';
-import { mergeDownload, type MergeTerms } from './mergeDownload';
-import { urgeToRestore, withNotices } from '../notices';
+import { UNTOUCHED } from '../../../../shared/records';
+import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
+import { idOf, type Entry } from '../../storage/entries';
+import type { Records } from '../../storage/records';
+import { isContent } from '../marks';
+import { withNotice } from '../notices';
+import {
+  isNewWipe,
+  onDeviceClock,
+  withWipeKnown,
+  type SavedBackupState,
+  type StoredNotice,
+} from '../savedBackupState';
 import type { Caller } from '../transport/syncApi';
+import { hearOfWipe } from '../wipe/hearOfWipe';
+import { readDownload, type Download } from './download';
+import { Draft } from './draft';
+import { mergeDownload } from './mergeDownload';
+import { saveOrFail, type SyncRun } from './syncRun';
+
+/** Untouched settings are not something that a user deleted. */
+function isNewHere(incoming: Entry, records: Records): boolean {
+  const held = records.get(idOf(incoming));
+  if (incoming.kind !== 'settings' || !held) return !held;
+  const differs = groupsThatDiffer('settings', held.record, incoming.record).length > 0;
+  return differs && incoming.record.updatedAt !== UNTOUCHED;
+}
+
+function wipesAnythingHere({ deletions }: Download, records: Records): boolean {
+  return [...deletions].some(
+    ([id, { wipedAt }]) =>
+      wipedAt && isContent(records.get(id)) && !records.get(id)?.sync?.broughtBack
+  );
+}
+
+function unreadableNotice({ notices }: SavedBackupState, { unreadable }: Download): StoredNotice[] {
+  const earlier = notices.find(({ kind }) => kind === 'unreadable');
+  const count = unreadable.length + (earlier && 'count' in earlier ? earlier.count : 0);
+  return unreadable.length > 0 ? [{ kind: 'unreadable', count }] : [];
+}
+
+async function tell({ backupStorage }: SyncRun, notice: StoredNotice): Promise<void> {
+  await backupStorage.revise(({ notices }) => ({ notices: withNotice(notices, notice) }));
+}
 
 /** Resolves to how many records it changed. */
-async function saveDownload(run: SyncRun, download: Download, terms: MergeTerms): Promise<number> {
-  const { records, backupStorage } = run;
-  const { entries, removedIds, replacedDecisions } = mergeDownload(download, records, terms);
-  const told = new Set(backupStorage.read().notices.map(({ id }) => id));
-  if (replacedDecisions.some(({ id }) => !told.has(id))) {
-    // A decision is saved in its notice before it is replaced. The user may act meanwhile.
-    await backupStorage.revise(({ notices }) => ({
-      notices: withNotices(notices, replacedDecisions),
-    }));
-    return saveDownload(run, download, terms);
-  }
-  await saveOrFail(records, entries, removedIds);
-  return entries.length + removedIds.length;
-}
-
-function unreadableNotice({ notices }: SavedBackupState, count: number): StoredNotice[] {
-  const earlier = notices.find((notice) => notice.kind === 'unreadable')?.count ?? 0;
-  return count > 0 ? [{ id: 'unreadable', kind: 'unreadable', count: earlier + count }] : [];
-}
-
 async function takePage(
   run: SyncRun,
   page: PageEnvelope,
-  { knownWipe, joining }: SavedBackupState
-): Promise<{ changed: number; more: boolean }> {
-  const { records, backupStorage, firstSettings } = run;
+  saved: SavedBackupState
+): Promise<number> {
+  const { records, backupStorage, clock, firstSettings } = run;
+  const contact = { serverNow: page.serverNow, deviceNow: clock.now() };
   const wipedAt = page.wipedAt ?? UNTOUCHED;
-  const isNewWipe = knownWipe !== null && wipedAt > knownWipe;
-  const download = readDownload(page, records);
+  const download = readDownload(page);
 
+  // Before the records, so that a stop in between cannot leave the user untold.
+  if (isNewWipe(saved, wipedAt) || wipesAnythingHere(download, records)) {
+    await tell(run, { kind: 'wipedElsewhere' });
+  }
+  if (saved.justWiped && download.entries.some((entry) => isNewHere(entry, records))) {
+    await tell(run, { kind: 'sparedByWipe' });
+  }
   for (const [index, raw] of download.unreadable.entries()) {
     await records.keepUnreadable(`${page.cursor}/${index}`, JSON.stringify(raw));
   }
-  const resetSettingsTo = isNewWipe ? firstSettings : undefined;
-  const changed = await saveDownload(run, download, { joining, resetSettingsTo });
 
-  await backupStorage.revise((saved) => ({
-    ...withWipeKnown(saved, wipedAt),
-    // Only a pull from the start shows whether the backup's settings outlived the wipe.
-    cursor: isNewWipe ? null : page.cursor,
-    notices: withNotices(saved.notices, [
-      ...(isNewWipe ? [{ id: 'wipedElsewhere', kind: 'wipedElsewhere' } as const] : []),
-      ...unreadableNotice(saved, download.unreadable.length),
-    ]).filter((notice) => notice.kind !== 'decisionReplaced' || urgeToRestore(notice, records)),
+  const draft = new Draft(records);
+  if (isNewWipe(saved, wipedAt)) {
+    // They differ if the clock has been changed since the last sync.
+    const times = [
+      onDeviceClock(wipedAt, contact),
+      onDeviceClock(wipedAt, saved.contact ?? contact),
+    ];
+    hearOfWipe(draft, { earliest: Math.min(...times), latest: Math.max(...times) }, firstSettings);
+  }
+  const { deviceId } = saved;
+  mergeDownload(draft, download, { deviceId, now: clock.now(), contact });
+  const changes = draft.changes();
+  await saveOrFail(records, changes);
+
+  await backupStorage.revise((latest) => ({
+    ...withWipeKnown(latest, wipedAt),
+    cursor: page.cursor,
+    checkpoint: page.checkpoint ?? null,
+    contact,
+    restoring: page.more,
+    ...(!page.more && { repair: null, justWiped: false }),
+    notices: unreadableNotice(latest, download).reduce(withNotice, latest.notices),
   }));
-  return { changed, more: page.more || isNewWipe };
+  return changes.length;
+}
+
+/** A server that was put back from an old copy may have forgotten the last wipe. */
+async function pullAfterResendingWipe(run: SyncRun, caller: Caller): Promise<PageEnvelope> {
+  const { api, backupStorage, step } = run;
+  const { cursor, checkpoint, knownWipe, repair } = backupStorage.read();
+  const page = await api.pull({ since: cursor, checkpoint }, caller);
+  if (!repair || !knownWipe || knownWipe <= (page.wipedAt ?? UNTOUCHED)) return page;
+  await step(() => backupStorage.revise(() => ({ justWiped: true })));
+  await api.deleteAll(knownWipe, caller);
+  return api.pull({ since: cursor, checkpoint }, caller);
 }
 
 export async function pullChanges(run: SyncRun, caller: Caller): Promise<void> {
-  const { api, backupStorage, step, report } = run;
   let done = 0;
   for (;;) {
-    const page = await api.pull(backupStorage.read().cursor, caller);
-    const { changed, more } = await step((saved) => takePage(run, page, saved));
-    if (!more) return report({ progress: null });
-    done += changed;
-    if (done > 0) report({ progress: { direction: 'down', done, total: null } });
+    const page = await pullAfterResendingWipe(run, caller);
+    done += await run.step((saved) => takePage(run, page, saved));
+    if (!page.more) return run.report({ progress: null });
+    if (done > 0) run.report({ progress: { direction: 'down', done, total: null } });
   }
 }

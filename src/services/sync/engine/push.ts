@@ -1,64 +1,94 @@
-import { idOf, type Entry } from '../../storage/entries';
-import { isSameEntry } from '../../storage/entries';
+import type { PushResult } from '../../../../shared/api/wire';
+import { idOf, isSameEntry, type Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
-import { saveOrFail, type SyncRun } from './syncRun';
-import { changesIn, intoBatches } from '../transport/batches';
-import { withNotices, withoutNotice } from '../notices';
-import { hasUntouchedSettingsQueued, isContent, isTombstone, queuedEntries } from './queue';
+import {
+  asDelivered,
+  hasUntouchedSettingsUnsent,
+  isContent,
+  queuedEntries,
+  withMarks,
+} from '../marks';
+import { withNotice, withoutNotice } from '../notices';
+import {
+  batchFrom,
+  changesIn,
+  FIRST_BATCH_BYTES,
+  inSendingOrder,
+  nextBatchBytes,
+} from '../transport/batches';
 import type { Caller } from '../transport/syncApi';
+import { saveOrFail, type SyncRun } from './syncRun';
 
-const REJECTED = 'rejected';
+/** Call straight after a pull. Null while a question holds the queue back. */
+async function readyToSend(records: Records): Promise<Entry[] | null> {
+  const queued = queuedEntries(records);
+  if (queued.some(({ sync }) => sync?.awaitsAnswer)) return null;
 
-/** A record that changed while it was on its way keeps its mark. */
-function markDelivered(records: Records, delivered: readonly Entry[]): Promise<void> {
-  const unchanged = delivered.filter((entry) => isSameEntry(records.get(idOf(entry)), entry));
-  const kept = unchanged.filter((entry) => !isTombstone(entry));
-  return saveOrFail(
-    records,
-    kept.map((entry) => ({ ...entry, queued: false })),
-    unchanged.filter(isTombstone).map(idOf)
-  );
+  // The pull met no other copy of these, so from here on a deletion of one is a new deletion.
+  const unopposed = queued.filter(({ sync }) => sync?.broughtBack ?? sync?.untracked);
+  const marks = { broughtBack: undefined, untracked: undefined };
+  const entries = queued.map((entry) => (entry.sync ? withMarks(entry, marks) : entry));
+  if (unopposed.length > 0)
+    await saveOrFail(
+      records,
+      unopposed.map((entry) => withMarks(entry, marks))
+    );
+
+  // Untouched settings wait for the first urge or category, so an unused device sets nothing.
+  const holdsSettings = hasUntouchedSettingsUnsent(records) && !records.all().some(isContent);
+  return inSendingOrder(entries.filter(({ kind }) => !holdsSettings || kind !== 'settings'));
 }
 
-/** Resolves to how many the server refused. Those stay queued. */
-export async function pushEntries(
-  { api, records, step, report }: SyncRun,
-  caller: Caller,
-  entries: readonly Entry[]
-): Promise<number> {
-  const batches = intoBatches(entries);
-  let done = 0;
-  let refused = 0;
-  for (const batch of batches) {
-    if (batches.length > 1) report({ progress: { direction: 'up', done, total: entries.length } });
-    const { rejected } = await api.push(changesIn(batch), caller);
-    const rejectedIds = new Set(rejected.map(({ id }) => id));
-    const delivered = batch.filter((entry) => !rejectedIds.has(idOf(entry)));
-    await step(() => markDelivered(records, delivered));
-    done += batch.length;
-    refused += batch.length - delivered.length;
-  }
-  report({ progress: null });
-  return refused;
+/** A record that changed on its way stays queued. Resolves to how many the server refused. */
+async function takeAnswer(run: SyncRun, batch: Entry[], answer: PushResult): Promise<number> {
+  const { records, backupStorage, clock } = run;
+  const { rejected, cursor, serverNow, checkpoint = null } = answer;
+  const rejectedIds = new Set(rejected.map(({ id }) => id));
+  const accepted = batch.filter((entry) => !rejectedIds.has(idOf(entry)));
+  const unchanged = accepted.filter((entry) => isSameEntry(records.get(idOf(entry)), entry));
+  // The checkpoint goes first: a record must not count as delivered to a server that forgets it.
+  const contact = serverNow && { serverNow, deviceNow: clock.now() };
+  await backupStorage.revise(() => ({ checkpoint, ...(contact && { contact }) }));
+  await saveOrFail(records, unchanged.map(asDelivered));
+  if (cursor) await backupStorage.revise(() => ({ cursor }));
+  return batch.length - accepted.length;
 }
 
-/** Untouched settings wait for the first urge or category, so an unused device sets nothing. */
-function readyToSend(records: Records): Entry[] {
-  const holdsBack = hasUntouchedSettingsQueued(records) && !records.all().some(isContent);
-  return queuedEntries(records).filter((entry) => !holdsBack || entry.kind !== 'settings');
-}
-
-export async function pushQueue(run: SyncRun, caller: Caller): Promise<void> {
-  const { records, backupStorage, step } = run;
-  const count = await pushEntries(run, caller, await step(() => readyToSend(records)));
+async function noteRefused({ backupStorage, step }: SyncRun, count: number): Promise<void> {
   if (count === backupStorage.read().rejectedCount) return;
   await step(() =>
     backupStorage.revise(({ notices }) => ({
       rejectedCount: count,
       notices:
         count > 0
-          ? withNotices(notices, [{ id: REJECTED, kind: 'rejected', count }])
-          : withoutNotice(notices, REJECTED),
+          ? withNotice(notices, { kind: 'rejected', count })
+          : withoutNotice(notices, 'rejected'),
     }))
   );
+}
+
+/** Rejects with `BackupMovedOn` if another device has written since the pull. */
+export async function pushQueue(run: SyncRun, caller: Caller): Promise<'sent' | 'held'> {
+  const { api, records, backupStorage, clock, step, report } = run;
+  const entries = await step(() => readyToSend(records));
+  if (!entries) return 'held';
+
+  let [done, refused, bytes] = [0, 0, FIRST_BATCH_BYTES];
+  while (done < entries.length) {
+    const batch = batchFrom(entries, done, bytes);
+    const total = entries.length;
+    if (batch.length < total) report({ progress: { direction: 'up', done, total } });
+    const { cursor, checkpoint } = backupStorage.read();
+    const sentAt = clock.now();
+    const answer = await api.push(
+      { ...changesIn(batch), since: cursor ?? undefined, checkpoint: checkpoint ?? undefined },
+      caller
+    );
+    bytes = nextBatchBytes(bytes, clock.now() - sentAt);
+    refused += await step(() => takeAnswer(run, batch, answer));
+    done += batch.length;
+  }
+  report({ progress: null });
+  await noteRefused(run, refused);
+  return 'sent';
 }

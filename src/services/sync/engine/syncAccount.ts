@@ -1,25 +1,45 @@
 import { toIso } from '../../../../shared/time';
-import type { SyncRun } from './syncRun';
-import { isBackingUp } from '../savedBackupState';
+import { countBothSides } from '../account/counts';
+import { noticingDeletedAccount } from '../account/deletedAccount';
+import { isBackingUp, wipeFor } from '../savedBackupState';
+import { BackupMovedOn, type Caller } from '../transport/syncApi';
 import { deliverWipe } from '../wipe/deliverWipe';
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
-import { repairIfDue } from './repair';
-import { SignInRequired } from '../transport/syncApi';
+import { beginRepairIfDue } from './repair';
+import { callerFor, type SyncRun } from './syncRun';
 
-/** One sync of the signed-in account: a queued wipe, a repair if one is due, push, then pull. */
+/** Each round that is turned back means that another device got through, so few are needed. */
+const MOST_ROUNDS = 10;
+
+async function pullThenPush(run: SyncRun, caller: Caller): Promise<'sent' | 'held'> {
+  for (let round = 1; ; round += 1) {
+    await pullChanges(run, caller);
+    try {
+      return await pushQueue(run, caller);
+    } catch (error) {
+      if (!(error instanceof BackupMovedOn) || round === MOST_ROUNDS) throw error;
+    }
+  }
+}
+
+/** One sync of the signed-in account: a queued wipe, a repair if one is due, pull, then push. */
 export async function syncAccount(run: SyncRun): Promise<void> {
-  const { backupStorage, clock, signal, step, mayBackUp } = run;
-  const { account } = backupStorage.read();
-  if (!account) return;
-  const token = await step(() => backupStorage.tokens.newestFor(account.userId));
-  if (!token) throw new SignInRequired();
-  const caller = { token, signal };
+  const { backupStorage, clock, step, mayBackUp, report } = run;
+  const userId = backupStorage.read().account?.userId;
+  if (!userId) return;
+  const caller = await callerFor(run, userId);
 
-  await deliverWipe(run, caller, account.userId);
-  if (!isBackingUp(backupStorage.read()) || !mayBackUp()) return;
-  await repairIfDue(run, caller);
-  await pushQueue(run, caller);
-  await pullChanges(run, caller);
-  await step(() => backupStorage.revise(() => ({ lastSyncAt: toIso(clock.now()) })));
+  await noticingDeletedAccount(run, userId, async () => {
+    const wipe = wipeFor(backupStorage.read(), userId);
+    if (wipe?.needsConfirming) {
+      const counts = await countBothSides(run, caller);
+      return report({ wipeQuestion: { ...counts, tappedAt: wipe.tappedAt } });
+    }
+    await deliverWipe(run, caller, userId);
+    if (!isBackingUp(backupStorage.read()) || !mayBackUp()) return;
+    await beginRepairIfDue(run);
+    if ((await pullThenPush(run, caller)) === 'held') return;
+    await step(() => backupStorage.revise(() => ({ lastSyncAt: toIso(clock.now()) })));
+  });
 }

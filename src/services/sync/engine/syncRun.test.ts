@@ -13,7 +13,15 @@ test('an attempt takes no step in a later generation, even if nothing has aborte
   await records.open();
   const parts = { records, firstSettings: untouchedSettings('USD') };
   const backupStorage = createBackupStorage({ ...parts, ...storage, secrets: memorySecrets() });
-  const needs = { ...parts, backupStorage, clock: Date, mayBackUp: () => true, report: jest.fn() };
+  const needs = {
+    ...parts,
+    backupStorage,
+    clock: Date,
+    mayBackUp: () => true,
+    report: jest.fn(),
+    newId: jest.fn(),
+    act: <Result>(action: (now: number) => Result) => action(0),
+  };
   const runSync = createSyncRunner(new MemorySyncApi(new MemoryCloud()), needs);
   const work = jest.fn();
 

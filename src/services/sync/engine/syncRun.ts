@@ -2,7 +2,7 @@ import type { Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import type { EngineNeeds } from '../backupLink';
 import type { SavedBackupState } from '../savedBackupState';
-import type { SyncApi } from '../transport/syncApi';
+import { SignInRequired, type Caller, type SyncApi } from '../transport/syncApi';
 
 /** One go at syncing, tied to the generation in which it began. */
 export interface SyncRun extends EngineNeeds {
@@ -15,10 +15,13 @@ export interface SyncRun extends EngineNeeds {
   step<Result>(work: (saved: SavedBackupState) => Promise<Result> | Result): Promise<Result>;
 }
 
-export type RunSync = (signal: AbortSignal, work: (run: SyncRun) => Promise<void>) => Promise<void>;
+export type RunSync = <Result>(
+  signal: AbortSignal,
+  work: (run: SyncRun) => Promise<Result>
+) => Promise<Result>;
 
 export function createSyncRunner(api: SyncApi, needs: EngineNeeds): RunSync {
-  const { records, backupStorage } = needs;
+  const { records, backupStorage, act } = needs;
   // Rereading every bucket is slow, so it waits until the saved state has moved since this tab's turn.
   let left: Pick<SavedBackupState, 'generation' | 'cursor'> = backupStorage.read();
 
@@ -30,25 +33,33 @@ export function createSyncRunner(api: SyncApi, needs: EngineNeeds): RunSync {
 
   return async (signal, work) => {
     await records.whenLoaded();
-    await backupStorage.syncAlone(async () => {
+    return backupStorage.syncAlone(async () => {
       const generation = await backupStorage.hold(begin);
       try {
-        await work({
+        return await work({
           ...needs,
           api,
           signal,
           step: (stepWork) =>
-            backupStorage.hold((saved) => {
-              if (signal.aborted || saved.generation !== generation)
-                throw new Error('This sync was overtaken');
-              return stepWork(saved);
-            }),
+            act(() =>
+              backupStorage.hold((saved) => {
+                if (signal.aborted || saved.generation !== generation)
+                  throw new Error('This sync was overtaken');
+                return stepWork(saved);
+              })
+            ),
         });
       } finally {
         left = { generation, cursor: backupStorage.read().cursor };
       }
     });
   };
+}
+
+export async function callerFor(run: SyncRun, userId: string): Promise<Caller> {
+  const token = await run.step(() => run.backupStorage.tokens.newestFor(userId));
+  if (!token) throw new SignInRequired();
+  return { token, signal: run.signal };
 }
 
 /** Sync moves on only from what is on disk. */

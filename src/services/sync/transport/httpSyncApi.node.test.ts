@@ -24,13 +24,17 @@ afterEach(() => {
 
 test('gives up on a silent server after 15 s', async () => {
   const api = await apiServedBy(() => undefined);
-  const failure = await api.pull(null, caller).catch((error: unknown) => error);
+  const failure = await api
+    .pull({ since: null, checkpoint: null }, caller)
+    .catch((error: unknown) => error);
   expect(failure).toMatchObject({ message: 'timeout of 15000ms exceeded' });
 });
 
 test('a 503 is a failure that asks for no sign-in', async () => {
   const api = await apiServedBy((_request, response) => response.writeHead(503).end());
-  const failure = await api.pull(null, caller).catch((error: unknown) => error);
+  const failure = await api
+    .pull({ since: null, checkpoint: null }, caller)
+    .catch((error: unknown) => error);
   expect(failure).toMatchObject({ status: 503 });
   expect(failure).not.toBeInstanceOf(SignInRequired);
 });
@@ -38,12 +42,13 @@ test('a 503 is a failure that asks for no sign-in', async () => {
 test('a Wi-Fi login page passes for no answer', async () => {
   const api = await apiServedBy((_request, response) => response.end('<h1>Accept the terms</h1>'));
   const outcomes = await Promise.allSettled([
-    api.pull(null, caller),
+    api.pull({ since: null, checkpoint: null }, caller),
     api.push(NO_CHANGES, caller),
     api.deleteAll('2027-01-01T00:00:00.000Z', caller),
     api.deleteAccount(caller),
+    api.countRecords(caller),
     api.revoke(caller),
     api.serverNow(),
   ]);
-  expect(outcomes.map(({ status }) => status)).toEqual(Array(6).fill('rejected'));
+  expect(outcomes.map(({ status }) => status)).toEqual(Array(7).fill('rejected'));
 });

@@ -3,12 +3,21 @@ import * as z from 'zod';
 
 import { CLIENT_ID } from '../../../../shared/api/oauth';
 import {
+  accountDeletedSchema,
+  accountSchema,
   healthSchema,
   pageEnvelopeSchema,
   pushResultSchema,
   tokenAnswerSchema,
 } from '../../../../shared/api/wire';
-import { REQUEST_TIMEOUT_MS, SignInRequired, type Caller, type SyncApi } from './syncApi';
+import {
+  AccountDeleted,
+  BackupMovedOn,
+  REQUEST_TIMEOUT_MS,
+  SignInRequired,
+  type Caller,
+  type SyncApi,
+} from './syncApi';
 
 const AS_FORM = { 'Content-Type': 'application/x-www-form-urlencoded' };
 // A Wi-Fi login page answers 200 to anything, which must not pass for success.
@@ -19,10 +28,23 @@ function from({ token, signal }: Caller): Pick<AxiosRequestConfig, 'signal' | 'h
   return { signal, headers: { Authorization: `Bearer ${token}` } };
 }
 
+/** The refusals that the engine acts on. */
+export function errorFor(status: number, body: unknown): Error | undefined {
+  if (status === 409) return new BackupMovedOn();
+  if (status !== 401) return undefined;
+  const { data } = accountDeletedSchema.safeParse(body);
+  return data ? new AccountDeleted(data.accountDeleted.wipedAt) : new SignInRequired();
+}
+
 export function createHttpSyncApi(baseURL: string): SyncApi {
   const http = create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
   http.interceptors.response.use(undefined, (error: unknown) => {
-    throw isAxiosError(error) && error.response?.status === 401 ? new SignInRequired() : error;
+    throw (
+      (isAxiosError(error) &&
+        error.response &&
+        errorFor(error.response.status, error.response.data)) ||
+      error
+    );
   });
 
   return {
@@ -37,8 +59,8 @@ export function createHttpSyncApi(baseURL: string): SyncApi {
       const { data } = await http.post('/auth/token', form, { headers: AS_FORM });
       return tokenAnswerSchema.parse(data);
     },
-    async pull(since, caller) {
-      const { data } = await http.get('/sync', { ...from(caller), params: { since } });
+    async pull(position, caller) {
+      const { data } = await http.get('/sync', { ...from(caller), params: position });
       return pageEnvelopeSchema.parse(data);
     },
     async push(changes, caller) {
@@ -47,6 +69,10 @@ export function createHttpSyncApi(baseURL: string): SyncApi {
     },
     async deleteAll(before, caller) {
       await http.delete('/account/data', { ...from(caller), params: { before }, ...NO_CONTENT });
+    },
+    async countRecords(caller) {
+      const { data } = await http.get('/account', from(caller));
+      return accountSchema.parse(data).records;
     },
     async deleteAccount(caller) {
       await http.delete('/account', { ...from(caller), ...NO_CONTENT });

@@ -1,54 +1,61 @@
-import type { IsoTime, Tombstone } from '../../../../shared/records';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { IsoTime } from '../../../../shared/records';
 import { toIso, toMillis } from '../../../../shared/time';
-import { idOf } from '../../storage/entries';
 import type { SyncRun } from '../engine/syncRun';
 import {
   isOwner,
   wipeFor,
   wipesApartFrom,
+  withWipeChanged,
   withWipeKnown,
   type QueuedWipe,
 } from '../savedBackupState';
-import { pushEntries } from '../engine/push';
-import { queuedDeletions } from '../engine/queue';
 import type { Caller } from '../transport/syncApi';
 
-/** Only the time since the tap is taken from the device, whose clock may be days out. */
+/**
+ * The tap by the server's clock. Only spans of time are taken from the device, whose clock may be
+ * days out, and may have been changed while the wipe waited. Where they disagree the earlier time
+ * counts, since what a wipe spares can still be deleted. It covers all that the device had synced.
+ */
+function cutOffOf({ tappedAt, contact }: QueuedWipe, serverNow: number, now: number): IsoTime {
+  const waited = now - tappedAt;
+  const countedBack = serverNow - Math.max(0, waited);
+  if (!contact) return toIso(countedBack);
+  const lastHeard = toMillis(contact.serverNow);
+  const countedOn = lastHeard + tappedAt - contact.deviceNow;
+  // Neither a wipe that goes at once nor a clock that was set back before the tap leaves any doubt.
+  const isSure = (waited >= 0 && waited < millisecondsInMinute) || countedOn < lastHeard;
+  return toIso(Math.max(lastHeard, isSure ? countedBack : Math.min(countedBack, countedOn)));
+}
+
 async function fixBefore(run: SyncRun, wipe: QueuedWipe): Promise<IsoTime> {
   const { api, backupStorage, clock, signal, step } = run;
-  const serverNow = toMillis(await api.serverNow(signal));
-  const before = toIso(serverNow - Math.max(0, clock.now() - wipe.tappedAt));
+  const before = cutOffOf(wipe, toMillis(await api.serverNow(signal)), clock.now());
   await step(() =>
-    backupStorage.revise((saved) => ({
-      wipes: [...wipesApartFrom(saved, wipe.userId), { ...wipe, before }],
-    }))
+    backupStorage.revise((saved) => withWipeChanged(saved, wipe.userId, { before }))
   );
   return before;
 }
 
-/** Sends the account's queued wipe, if it has one, and the deletions that go with it. */
+/** Sends the account's queued wipe, if it has one that needs no confirming. */
 export async function deliverWipe(run: SyncRun, caller: Caller, userId: string): Promise<void> {
-  const { api, records, backupStorage, step } = run;
+  const { api, backupStorage, step } = run;
   const wipe = wipeFor(backupStorage.read(), userId);
-  if (!wipe) return;
+  if (!wipe || wipe.needsConfirming) return;
 
   const before = wipe.before ?? (await fixBefore(run, wipe));
   await api.deleteAll(before, caller);
-
-  // A push that was on its way at the tap lands after `before`, so its records are deleted by id.
-  const queued = await step((saved) => (isOwner(saved, userId) ? queuedDeletions(records) : []));
-  const queuedIds = new Set(queued.map(idOf));
-  const urges = wipe.recentIds
-    .filter((id) => !queuedIds.has(id))
-    .map((id): Tombstone => ({ id, updatedAt: before, deleted: true }));
+  const urges = wipe.recentIds.map(
+    (id) => ({ id, updatedAt: before, deleted: true, wipedAt: before }) as const
+  );
   if (urges.length > 0) await api.push({ urges, categories: [], settings: null }, caller);
-  await pushEntries(run, caller, queued);
 
   await step(() =>
     backupStorage.revise((saved) => ({
       wipes: wipesApartFrom(saved, userId),
       // So that the device does not take its own wipe for another's.
-      ...(isOwner(saved, userId) && withWipeKnown(saved, before)),
+      ...(isOwner(saved, userId) && { ...withWipeKnown(saved, before), justWiped: true }),
     }))
   );
 }

@@ -1,33 +1,50 @@
 import { MAX_RECORDS_PER_PUSH } from '../../../../shared/limits';
-import { SETTINGS_ID } from '../../../../shared/records';
 import { idOf } from '../../storage/entries';
 import type { Records } from '../../storage/records';
+import type { BackupStorage } from '../backupStorage';
+import { isContent, queuedEntries } from '../marks';
 import {
-  BLANK_STATE,
   isOwner,
   wipeFor,
   wipesApartFrom,
+  withoutOwner,
+  type QueuedWipe,
   type SavedBackupState,
 } from '../savedBackupState';
-import type { BackupStorage } from '../backupStorage';
 
-/** Those most likely to reach the server around the tap come first: the queued, then the newest. */
+/** Those most likely to reach the server after the tap come first: the queued, then the newest. */
 function idsAtRisk(records: Records): string[] {
-  const ids = [...records.queuedIds(), ...records.all().map(idOf).reverse()];
-  return ids.filter((id) => id !== SETTINGS_ID);
+  const entries = [...queuedEntries(records), ...records.all().filter(isContent).reverse()];
+  return entries.filter(({ kind }) => kind !== 'settings').map(idOf);
 }
 
-function withWipeQueued(
+function afterErasing(
   saved: SavedBackupState,
-  tappedAt: number,
-  ids: string[]
+  records: Records,
+  tappedAt: number
 ): SavedBackupState {
-  if (!saved.account) return saved;
+  const erased = withoutOwner(saved);
+  if (!saved.account) return erased;
+
   const { userId } = saved.account;
-  const wanted = new Set([...ids, ...(wipeFor(saved, userId)?.recentIds ?? [])]);
-  const recentIds = [...wanted].slice(0, MAX_RECORDS_PER_PUSH);
-  const wipe = { userId, tappedAt, before: null, recentIds };
-  return { ...saved, wipes: [...wipesApartFrom(saved, userId), wipe] };
+  const { owner, knownWipe, checkpoint, contact } = saved;
+  const wipesOwner = isOwner(saved, userId);
+  const ids = [
+    ...(wipesOwner ? idsAtRisk(records) : []),
+    ...(wipeFor(saved, userId)?.recentIds ?? []),
+  ];
+  const wipe: QueuedWipe = {
+    userId,
+    tappedAt,
+    contact: wipesOwner ? contact : null,
+    before: null,
+    recentIds: [...new Set(ids)].slice(0, MAX_RECORDS_PER_PUSH),
+  };
+  return {
+    ...erased,
+    ...(wipesOwner && { owner, knownWipe, checkpoint, contact, repair: 'pull' }),
+    wipes: [...wipesApartFrom(saved, userId), wipe],
+  };
 }
 
 /** "Delete all data": empties the device at once and, if signed in, queues the cloud's wipe. */
@@ -37,19 +54,7 @@ export async function eraseDevice(
   at: number
 ): Promise<void> {
   await records.whenLoaded();
-  await backupStorage.hold((saved) => {
-    const { generation, account, purpose, owner, knownWipe, wipes } = saved;
-    const wipesOwner = account !== null && isOwner(saved, account.userId);
-    const kept = {
-      generation: generation + 1,
-      account,
-      purpose,
-      wipes,
-      ...(wipesOwner && { owner, knownWipe }),
-    };
-    return backupStorage.erase(
-      { at, leaves: wipesOwner ? 'tombstones' : 'nothing' },
-      withWipeQueued({ ...BLANK_STATE, ...kept }, at, wipesOwner ? idsAtRisk(records) : [])
-    );
-  });
+  await backupStorage.hold((saved) =>
+    backupStorage.erase('nothing', afterErasing(saved, records, at))
+  );
 }

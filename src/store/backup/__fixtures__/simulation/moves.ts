@@ -1,5 +1,7 @@
 import { THEME_IDS, type Urge } from '../../../../../shared/records';
 import { DAY, HOUR } from '../../../../__fixtures__/testDevice';
+import { bringBack, type Content } from '../../../../services/sync/bringBack';
+import { isContent } from '../../../../services/sync/marks';
 import type { Player } from './player';
 import type { World } from './world';
 
@@ -39,10 +41,24 @@ const USING_THE_APP: Move[] = [
   },
   {
     name: 'edit',
-    weight: 12,
-    tap: onAnUrge(({ app }, urge, { dice }) => app.urges.edit(urge, { note: dice.uuid() })),
+    weight: 18,
+    tap: onAnUrge(({ app }, urge, { dice }) =>
+      app.urges.edit(
+        urge,
+        dice.pick([
+          { note: dice.uuid() },
+          { priceMinor: 1 + dice.below(1e8) },
+          { link: `https://shop.example/${dice.uuid()}` },
+        ])!
+      )
+    ),
   },
   { name: 'undo', weight: 5, tap: onAnUrge(({ app }, urge) => app.urges.undo(urge)) },
+  {
+    name: 'undo the last action',
+    weight: 6,
+    tap: ({ app }) => app.lastAction.store.getState().last?.undo?.(),
+  },
   { name: 'delete', weight: 7, tap: onAnUrge(({ app }, urge) => app.urges.remove(urge)) },
   {
     name: 'change a category',
@@ -51,7 +67,8 @@ const USING_THE_APP: Move[] = [
       const id = dice.pick(state.categories)?.id;
       const name = dice.pick(['Coffee', 'coffee', 'Clothes'])!;
       if (!id || dice.chance(0.4)) return app.categories.add({ name, emoji: '☕' });
-      return dice.chance(0.7) ? app.categories.edit(id, { name }) : app.categories.remove(id);
+      const changes = dice.chance(0.5) ? { name } : { bestStreakDays: dice.below(1e4) };
+      return dice.chance(0.7) ? app.categories.edit(id, changes) : app.categories.remove(id);
     },
   },
   {
@@ -60,17 +77,37 @@ const USING_THE_APP: Move[] = [
     tap: ({ app }, { dice }) => app.changeSettings({ themeId: dice.pick(THEME_IDS) }),
   },
   {
-    name: 'restore a decision',
-    weight: 2,
-    tap: ({ app, backup }, { dice }) =>
-      app.backup.restoreDecision(dice.pick(backup.notices)?.id ?? ''),
+    name: 'deal with a notice',
+    weight: 8,
+    tap({ app, backup }, { dice }) {
+      const id = dice.pick(backup.lostChanges)?.id ?? '';
+      return dice.chance(0.7) ? app.backup.putBack(id) : app.backup.dismissLostChange(id);
+    },
+  },
+  {
+    name: 'open a copy from another device',
+    weight: 1,
+    tap({ app }, { dice, players }) {
+      const items = dice.pick(players)!.app.records.all().filter(isContent) as Content[];
+      return app.records.apply(() => bringBack(app.records, items, app.clock.now()));
+    },
+  },
+  {
+    name: 'the plain client changes an urge',
+    weight: 6,
+    happen: (_player, world) => world.plainClient?.changeAnUrge(),
+  },
+  {
+    name: 'the plain client syncs',
+    weight: 8,
+    happen: (_player, world) => world.plainClient?.sync(),
   },
 ];
 
 const MANAGING_BACKUP: Move[] = [
   { name: 'start a sync', weight: 16, tap: ({ app }) => app.backup.syncNow() },
   { name: 'sync to the end', weight: 20, happen: (player, world) => world.syncFully(player) },
-  { name: 'delete all data', weight: 3, tap: (player) => player.deleteAllData() },
+  { name: 'delete all data', weight: 2, tap: (player) => player.deleteAllData() },
   { name: 'sign out', weight: 2, tap: ({ app }) => app.backup.signOut() },
   {
     name: 'sign in',
@@ -79,15 +116,29 @@ const MANAGING_BACKUP: Move[] = [
       const { dice, server } = world;
       const { account, needsSignIn } = player.backup;
       if (account && !needsSignIn && dice.chance(0.7)) return;
-      const usual = player.owner ?? server.userIds[0]!;
-      const userId = account || dice.chance(0.3) ? dice.pick(server.userIds)! : usual;
+      const userId = dice.chance(0.2) ? dice.pick(server.userIds)! : world.usualAccountOf(player);
       await world.tap(player.signIn(userId, dice.chance(0.1) ? 'delete' : 'backUp'));
-      for (let hop = 0; hop < 4 && !player.backup.accountQuestion; hop += 1)
+      for (let hop = 0; hop < 6 && !player.backup.accountQuestion; hop += 1)
         await world.hop(player);
       if (dice.chance(0.8)) await world.tap(answerAtRandom(player, world));
     },
   },
-  { name: 'answer the question', weight: 4, tap: answerAtRandom },
+  { name: 'answer about the account', weight: 4, tap: answerAtRandom },
+  {
+    name: 'answer about unsent records',
+    weight: 8,
+    tap: (player, { dice }) => player.answerAboutUnsent(dice.chance(0.5) ? 'keep' : 'erase'),
+  },
+  {
+    name: 'answer about a wipe',
+    weight: 4,
+    tap: (player, { dice }) => player.answerAboutWipe(dice.chance(0.3) ? 'keep' : 'erase'),
+  },
+  {
+    name: 'delete the account',
+    weight: 1,
+    tap: ({ app }, { dice }) => (dice.chance(0.5) ? app.backup.deleteAccount() : undefined),
+  },
   {
     name: 'refund or buy Pro',
     weight: 2,
@@ -97,8 +148,7 @@ const MANAGING_BACKUP: Move[] = [
 ];
 
 function answerAtRandom(player: Player, { dice }: World) {
-  if (!player.backup.accountQuestion) return undefined;
-  return player.answer(dice.pick(['add', 'add', 'replace', 'cancel'] as const)!);
+  return player.answerAboutAccount(dice.pick(['add', 'add', 'replace', 'cancel'] as const)!);
 }
 
 const TROUBLE: Move[] = [
@@ -120,10 +170,11 @@ const TROUBLE: Move[] = [
   },
   {
     name: 'the clock is changed',
-    weight: 2,
+    weight: 1,
     happen(player, { dice }) {
-      // The one thing a wipe takes from the device's clock is the time since its tap.
-      if (player.saved.wipes.every(({ before }) => before)) player.skew = skewOf(dice);
+      // Once only: two changes between one sync and the next can hide each other.
+      if (!player.hasChangedClock) player.skew = skewOf(dice);
+      player.hasChangedClock = true;
     },
   },
   { name: 'crash', weight: 4, happen: (player) => player.crash() },
@@ -133,11 +184,32 @@ const TROUBLE: Move[] = [
     happen: (player, { dice }) =>
       player.setTrap(dice.below(6), dice.chance(0.5) ? 'crash' : 'refusal'),
   },
-  { name: 'storage fills', weight: 2, happen: (player) => player.fillDisk() },
+  { name: 'storage fills', weight: 1, happen: (player) => player.fillDisk() },
+  { name: 'room is made', weight: 4, happen: (player) => player.clearTrap() },
   {
-    name: 'sign-ins are ended',
+    name: 'the phone is lost and signed out',
     weight: 1,
-    happen: (_player, { server, dice }) => server.endSignIns(dice.pick(server.userIds)!),
+    async happen(player, world) {
+      // Lets a sign-in that is on its way finish, since the finder has no password.
+      await world.drain();
+      await world.tap(player.answerAboutAccount('cancel'));
+      await world.server.signOutDevice(player);
+      if (world.dice.chance(0.3)) return;
+      world.count('lost phones');
+      await world.tap(player.deleteAllData({ isFinders: true }));
+    },
+  },
+  { name: 'the server is copied', weight: 3, happen: (_player, { server }) => server.takeCopy() },
+  {
+    name: 'the copy is put back',
+    weight: 2,
+    happen(_player, { server, dice, players }) {
+      // Until it is noticed, a copy honours the tokens that it holds.
+      const hasLostPhone = players.some(({ owedWipes }) =>
+        owedWipes.some((owed) => owed.isFinders)
+      );
+      return server.putCopyBack(hasLostPhone || dice.chance(0.5));
+    },
   },
 ];
 

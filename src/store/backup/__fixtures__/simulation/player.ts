@@ -1,33 +1,55 @@
-import { SETTINGS_ID, type UrgeStatus } from '../../../../../shared/records';
+import { SETTINGS_ID } from '../../../../../shared/records';
 import { TestDevice } from '../../../../__fixtures__/testDevice';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 import type { Records } from '../../../../services/storage/records';
-import { BLANK_STATE, type SavedBackupState } from '../../../../services/sync/savedBackupState';
+import { readSavedState } from '../../../../services/sync/backupStorage';
 import { startEngine } from '../../../../services/sync/engine/engine';
-import { isContent } from '../../../../services/sync/engine/queue';
-import type { AccountAnswer, SignInPurpose } from '../../types';
-import type { Holder, Version } from './referee';
+import { isContent, isTombstone } from '../../../../services/sync/marks';
+import type { Account } from '../../../../services/sync/savedBackupState';
+import type { AccountAnswer, SignInPurpose, WipeAnswer } from '../../types';
+import { logChange, Observer } from './observer';
+import type { Version, Wipe } from './referee';
 import type { World } from './world';
 
-const versionOf = (entry: Entry): Version => ({ ...entry.record, id: idOf(entry) });
+/** A document that only erasing everything removes, which shows whether that outlived a crash. */
+const NOT_ERASED = 'simulation';
+
+export const versionOf = (entry: Entry): Version => ({ ...entry.record, id: idOf(entry) });
+
+/** A wipe that this device's user is owed. */
+export interface OwedWipe {
+  userId: string;
+  wipe: Wipe;
+  /** It was tapped by someone who found the phone, and the owner has not confirmed it. */
+  isFinders: boolean;
+  /** The device has had only this account since, so it can send the wipe again, and be told. */
+  stayed: boolean;
+}
 
 /** A device running the real app. It tells the referee what its user does. */
-export class Player extends TestDevice implements Holder {
-  owner: string | null = null;
-  promised: Version[] = [];
+export class Player extends TestDevice {
+  owner: Account | null = null;
   skew = 0;
+  hasChangedClock = false;
+  wasToldOfSpared = false;
+  owedWipes: OwedWipe[] = [];
+  /** Deleted here and saved, under the present owner. */
+  deletedIds = new Set<string>();
 
+  private readonly observer: Observer;
   private chosenAccount = '';
   private isDead = false;
   private agreedToMove = false;
-  private reportWipe: (() => void) | undefined;
-  private wipedIds: string[] = [];
+  /** What to tell the referee once it is clear whether the last tap took effect. */
+  private afterTap: ((wasErased: boolean) => void) | undefined;
+  private triedToDelete = new Set<string>();
+  private ownersSinceCheck: string[] = [];
   /** While changes are unsaved, a restart can bring back any of these. */
   private heldSinceSaved: Version[] = [];
-  private decisions = new Map<string, UrgeStatus>();
 
   constructor(private readonly world: World) {
     super();
+    this.observer = new Observer(world.referee, this, world.count);
     const api = world.server.apiFor(this, world.network);
     const outside = {
       api: { ...api, ...world.sabotage.api?.(api, this) },
@@ -47,11 +69,11 @@ export class Player extends TestDevice implements Holder {
   }
 
   get saved() {
-    return (this.app.records.readDocument('backup') ?? BLANK_STATE) as SavedBackupState;
+    return readSavedState(this.app.records);
   }
 
-  get held() {
-    return this.app.records.all().map(versionOf);
+  get content() {
+    return this.app.records.all().filter(isContent).map(versionOf);
   }
 
   override build() {
@@ -96,23 +118,58 @@ export class Player extends TestDevice implements Holder {
     return this.app.backup.signIn(purpose);
   }
 
-  answer(choice: AccountAnswer) {
+  answerAboutAccount(choice: AccountAnswer) {
+    const question = this.backup.accountQuestion;
+    if (!question || (choice === 'replace' && question.inBackup === 0)) return undefined;
     this.agreedToMove = choice !== 'cancel';
     return this.app.backup.answerAccountQuestion(choice);
   }
 
-  deleteAllData() {
+  answerAboutUnsent(answer: WipeAnswer) {
+    if (this.backup.unsentAtWipe === 0) return undefined;
+    this.world.count('questions about unsent records');
+    const asked = this.app.records.all().filter(({ sync }) => sync?.awaitsAnswer);
+    if (answer === 'erase') this.observer.sawErased(asked);
+    else this.wants(asked.map(versionOf), true);
+    return this.app.backup.answerAboutUnsent(answer);
+  }
+
+  answerAboutWipe(answer: WipeAnswer) {
+    const { queuedWipe, wipeQuestion, account } = this.backup;
+    if (answer === 'erase' ? !wipeQuestion : !queuedWipe) return undefined;
+    const { wipes } = this.saved;
+    const { userId } = wipes.find((wipe) => wipe.userId === account?.userId) ?? wipes[0]!;
+    const held = this.owedTo(userId).flatMap(({ wipe }) => [...wipe.held]);
+    this.afterTap = () => {
+      const queued = this.saved.wipes.find((wipe) => wipe.userId === userId);
+      if (answer === 'erase' ? queued?.needsConfirming : queued) return;
+      this.owedWipes = this.owedWipes.filter((owed) => owed.userId !== userId);
+      if (answer === 'keep') return;
+      this.owe(userId, held, false);
+      this.wants([...this.heldSinceSaved, ...this.content], false);
+    };
+    return this.app.backup.answerAboutWipe(answer);
+  }
+
+  deleteAllData({ isFinders = false } = {}) {
     const userId = this.backup.account?.userId;
-    const staysWithOwner = userId === this.owner;
-    const ids = this.held.map(({ id }) => id).filter((id) => staysWithOwner && id !== SETTINGS_ID);
-    const { generation } = this.saved;
-    this.reportWipe = () => {
-      if (this.saved.generation === generation) return;
+    const ids = this.app.records
+      .all()
+      .map(idOf)
+      .filter((id) => id !== SETTINGS_ID);
+    const held = userId === this.owner?.userId ? ids : [];
+    this.afterTap = (wasErased) => {
+      if (!wasErased) return;
       this.world.count('wipes');
-      if (userId) this.world.referee.sawWipe(userId, ids);
-      Object.assign(this, { owner: staysWithOwner ? userId : null, promised: [], wipedIds: ids });
+      if (!this.saved.wipes.some((wipe) => wipe.userId === userId)) return;
+      for (const owed of this.owedTo(userId!)) owed.isFinders &&= isFinders;
+      this.owe(userId!, held, isFinders);
     };
     return this.app.deleteAllData();
+  }
+
+  owedTo(userId: string) {
+    return this.owedWipes.filter((owed) => owed.userId === userId);
   }
 
   /** Call after each event, before the network moves again. */
@@ -121,15 +178,47 @@ export class Player extends TestDevice implements Holder {
       this.isDead = false;
       this.clearTrap();
       await this.launch();
+      this.observer.sawRestart(this.app.records.all());
     }
-    this.disk.log = [];
-    this.reportWipe?.();
-    this.heldSinceSaved = [...(this.state.status.unsaved ? this.heldSinceSaved : []), ...this.held];
-    this.checkOwner();
-    this.checkDeletions();
-    this.checkDecisions();
-    this.reportWipe = undefined;
-    this.agreedToMove = false;
+    const wasErased = await this.noticeErasure();
+    this.afterTap?.(wasErased);
+    this.afterTap = undefined;
+
+    const { unsaved } = this.state.status;
+    this.heldSinceSaved = [...(unsaved ? this.heldSinceSaved : []), ...this.content];
+    this.followOwner();
+    // Until its first pull, a device that joins knows of no wipe to be asked about.
+    if (this.saved.knownWipe === null) this.wants(this.heldSinceSaved, true);
+    this.wasToldOfSpared ||= this.backup.notices.some(({ kind }) => kind === 'sparedByWipe');
+    if (!unsaved) this.checkScreen();
+  }
+
+  async markNotErased() {
+    const { fault } = this.disk;
+    this.clearTrap();
+    await this.app.records.updateDocument(NOT_ERASED, () => true);
+    this.disk.fault = fault;
+  }
+
+  private async noticeErasure() {
+    if (this.app.records.readDocument(NOT_ERASED)) return false;
+    await this.markNotErased();
+    this.observer.sawAllErased();
+    this.deletedIds.clear();
+    this.triedToDelete.clear();
+    return true;
+  }
+
+  private owe(userId: string, held: string[], isFinders: boolean) {
+    const wipe = this.world.referee.sawWipeTapped(userId, held);
+    this.owedWipes.push({ userId, wipe, isFinders, stayed: userId === this.owner?.userId });
+    this.wasToldOfSpared = false;
+  }
+
+  private wants(versions: Version[], mayTakeNewId: boolean) {
+    if (!this.owner) return;
+    for (const each of versions)
+      this.world.referee.sawWanted(this.owner.userId, each, mayTakeNewId);
   }
 
   private fail(kind: 'crash' | 'refusal') {
@@ -138,58 +227,52 @@ export class Player extends TestDevice implements Holder {
     throw new Error('Disk full');
   }
 
-  private checkOwner() {
-    const { records } = this.app;
-    const userId = this.saved.owner?.userId;
-    if (!userId || userId === this.owner) return;
-    if (this.owner !== null) this.world.count('account changes');
-    if (this.owner !== null && !this.agreedToMove && records.all().some(isContent)) {
+  private followOwner() {
+    const [before, now] = [this.owner, this.saved.owner];
+    const { agreedToMove } = this;
+    this.agreedToMove = false;
+    if (now) this.ownersSinceCheck.push(now.userId);
+    if (before?.userId === now?.userId) return;
+    this.owner = now;
+    this.deletedIds.clear();
+    for (const owed of this.owedWipes) owed.stayed = false;
+    if (!before || !now || before.email === now.email) return;
+    this.world.count('account changes');
+    if (!agreedToMove && this.content.length > 0) {
       this.world.referee.call('something is in the wrong account', 'the user was not asked');
     }
-    this.world.referee.sawJoin(this, userId, this.heldSinceSaved);
-    if (records.status().unsaved) this.promised = [];
-    this.wipedIds = [];
   }
 
-  private checkDeletions() {
-    const deletedIds = this.promised.filter(({ deleted }) => deleted).map(({ id }) => id);
-    for (const id of [...deletedIds, ...this.wipedIds]) {
-      const entry = this.app.records.get(id);
-      if (entry && isContent(entry)) this.world.referee.call('something deleted came back', entry);
+  private checkScreen() {
+    const { records } = this.app;
+    this.observer.check(records.all(), this.backup, this.ownersSinceCheck, this.triedToDelete);
+    this.ownersSinceCheck = this.owner ? [this.owner.userId] : [];
+    for (const id of this.triedToDelete) {
+      if (this.owner && isTombstone(records.get(id))) this.deletedIds.add(id);
     }
-  }
-
-  private checkDecisions() {
-    const { urges, status } = this.state;
-    for (const [id, decision] of this.decisions) {
-      if ((urges.get(id)?.status ?? decision) === decision) continue;
-      this.world.count('replaced decisions');
-      const isTold = this.backup.notices.some(
-        (notice) =>
-          'urgeId' in notice && notice.urgeId === id && notice.decision.status === decision
-      );
-      if (!isTold) this.world.referee.call('a decision was replaced silently', urges.get(id));
+    this.triedToDelete.clear();
+    for (const id of this.deletedIds) {
+      if (isContent(records.get(id))) this.world.referee.call('something deleted came back', id);
     }
-    const decided = [...urges.values()].filter(({ decidedAt }) => decidedAt && !status.unsaved);
-    this.decisions = new Map(decided.map((urge) => [urge.id, urge.status]));
   }
 
   private watchChanges(records: Records) {
+    const { referee } = this.world;
     const apply = records.apply.bind(records);
-    records.apply = async (rule) => {
-      const { promised, saved } = this;
-      const made = await apply(() => {
-        const entries = rule();
-        for (const change of entries.map(versionOf)) {
-          if (this.owner) this.world.referee.sawChange(this.owner, change);
-          this.decisions.delete(change.id);
+    records.apply = (rule) =>
+      apply(() => {
+        const made = rule();
+        for (const next of made as readonly Entry[]) {
+          const held = records.get(idOf(next));
+          this.observer.sawChanges(logChange(referee, this, next, held));
+          if (isContent(next) && !isContent(held)) this.wants([versionOf(next)], !!next.sync);
+          if (next.sync?.untracked)
+            referee.sourceUnknown.add(referee.log.originOf(versionOf(next)));
+          if (!isTombstone(next) || isTombstone(held)) continue;
+          this.triedToDelete.add(idOf(next));
+          if (this.owner) referee.of(this.owner.userId).deleted.add(idOf(next));
         }
-        return entries;
+        return made;
       });
-      // Settings changed while joining give way to the backup's.
-      const binding = made.filter(({ kind }) => kind !== 'settings' || !saved.joining);
-      if (!records.status().unsaved) promised.push(...binding.map(versionOf));
-      return made;
-    };
   }
 }

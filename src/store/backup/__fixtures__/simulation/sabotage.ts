@@ -1,9 +1,15 @@
 import { UNTOUCHED } from '../../../../../shared/records';
 import { toIso } from '../../../../../shared/time';
+import type { Entry } from '../../../../services/storage/entries';
 import type { Records } from '../../../../services/storage/records';
+import type { SyncMarks } from '../../../../services/storage/syncMarks';
+import { asDelivered, isTombstone, withMarks } from '../../../../services/sync/marks';
 import type { SavedBackupState } from '../../../../services/sync/savedBackupState';
-import { isTombstone } from '../../../../services/sync/engine/queue';
-import type { SyncApi } from '../../../../services/sync/transport/syncApi';
+import {
+  AccountDeleted,
+  SignInRequired,
+  type SyncApi,
+} from '../../../../services/sync/transport/syncApi';
 import type { Player } from './player';
 import type { Foul } from './referee';
 import { versionsIn } from './server';
@@ -24,32 +30,174 @@ function rewriteSavedState(
       const updateDocument = records.updateDocument.bind(records);
       const erase = records.erase.bind(records);
       records.updateDocument = (name, update) =>
-        updateDocument(name, (current) => rewritten(update(current)));
-      records.erase = (request) =>
-        erase({
-          ...request,
-          documents: request.documents.backup
-            ? { backup: rewritten(request.documents.backup) }
-            : {},
-        });
+        updateDocument(name, name === 'backup' ? (current) => rewritten(update(current)) : update);
+      records.erase = (request) => {
+        const { backup } = request.documents;
+        return erase({ ...request, documents: backup ? { backup: rewritten(backup) } : {} });
+      };
     },
+  };
+}
+
+/** Changes what sync itself saves. */
+function rewriteEntries(rewrite: (entry: Entry) => Entry | []): Sabotage {
+  return {
+    records(records) {
+      const write = records.write.bind(records);
+      records.write = (entries, removedIds) => write(entries.flatMap(rewrite), removedIds);
+    },
+  };
+}
+
+const withoutMark = (mark: keyof SyncMarks, from = (_entry: Entry) => true) =>
+  rewriteEntries((entry) => (from(entry) ? withMarks(entry, { [mark]: undefined }) : entry));
+
+function rewritePages(
+  rewrite: (page: Awaited<ReturnType<SyncApi['pull']>>, since: string) => object
+): Sabotage {
+  return {
+    api: (api) => ({
+      async pull(position, caller) {
+        const page = await api.pull(position, caller);
+        return { ...page, ...rewrite(page, position.since ?? UNTOUCHED) };
+      },
+    }),
   };
 }
 
 /** Each rule, what the simulation must report without it, and how it is taken out. */
 export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   [
-    'the cursor is the server’s',
+    'changes are merged by field',
+    'a change was lost untold',
+    {
+      records(records) {
+        const get = records.get.bind(records);
+        records.get = (id) => {
+          const entry = get(id);
+          return entry && withMarks(entry, { edits: undefined });
+        };
+      },
+    },
+  ],
+  [
+    'a stale push is turned back',
     'devices disagree',
     {
       api: (api) => ({
-        async pull(since, caller) {
-          const page = await api.pull(since, caller);
-          const isNewer = (urge: unknown) => Object(urge).updatedAt > (since ?? UNTOUCHED);
-          return { ...page, urges: page.urges.filter(isNewer) };
-        },
+        push: (changes, caller) =>
+          api.push({ ...changes, since: changes.since && '9999-01-01T00:00:00.000Z' }, caller),
       }),
     },
+  ],
+  [
+    'a change that loses is told',
+    'a change was lost untold',
+    withoutMark('lost', (entry) => !isTombstone(entry)),
+  ],
+  [
+    'a change that loses to a deletion is told',
+    'a change was lost untold',
+    withoutMark('lost', isTombstone),
+  ],
+  [
+    'a change says what its author had seen',
+    'a notice is false',
+    rewritePages(({ urges }) => ({
+      urges: JSON.parse(
+        JSON.stringify(urges, (key, value) => (key === 'seen' ? undefined : value))
+      ),
+    })),
+  ],
+  [
+    'a deletion says what its author had seen',
+    'a notice is false',
+    rewritePages(({ deletions = {} }) => ({
+      deletions: Object.fromEntries(
+        Object.entries(deletions).map(([id, { wipedAt }]) => [id, { wipedAt }])
+      ),
+    })),
+  ],
+  [
+    'records that are brought in outlive an old deletion',
+    'a record was lost untold',
+    withoutMark('broughtBack', ({ kind }) => kind !== 'settings'),
+  ],
+  [
+    'settings given up for a backup’s are told',
+    'a change was lost untold',
+    withoutMark('own', ({ kind }) => kind === 'settings'),
+  ],
+  [
+    'unsent records older than a wipe are asked about',
+    'something deleted came back',
+    withoutMark('awaitsAnswer'),
+  ],
+  [
+    'a wipe from an earlier sign-in is asked about',
+    'a backup was wiped unasked',
+    rewriteSavedState(({ wipes }) => ({
+      wipes: wipes.map((wipe) => ({ ...wipe, needsConfirming: false })),
+    })),
+  ],
+  [
+    'a device can tell that its account is gone',
+    'a notice is false',
+    {
+      api: (api) => ({
+        pull: (...call) =>
+          api.pull(...call).catch((error: unknown) => {
+            throw error instanceof AccountDeleted ? new SignInRequired() : error;
+          }),
+      }),
+    },
+  ],
+  [
+    'a plain 401 never empties a device',
+    'a record was lost untold',
+    {
+      api: (api, player) => ({
+        pull: (...call) =>
+          api.pull(...call).catch((error: unknown) => {
+            throw error instanceof SignInRequired
+              ? new AccountDeleted(toIso(player.app.clock.now()))
+              : error;
+          }),
+      }),
+    },
+  ],
+  [
+    'an old copy is noticed by its checkpoint',
+    'devices disagree',
+    rewriteSavedState(() => ({ checkpoint: null })),
+  ],
+  [
+    'a sign-in refills the backup',
+    'devices disagree',
+    rewriteSavedState(({ repair }) => ({ repair: repair === 'queue' ? 'pull' : repair })),
+  ],
+  [
+    'forgotten deletions are sent again',
+    'devices disagree',
+    rewriteEntries((entry) => (isTombstone(entry) ? asDelivered(entry) : entry)),
+  ],
+  [
+    'a forgotten wipe is sent again',
+    'something deleted came back',
+    {
+      api: (api, player) => ({
+        deleteAll: async (...call) =>
+          player.saved.wipes.length > 0 ? api.deleteAll(...call) : undefined,
+      }),
+      ...rewriteSavedState(() => ({ justWiped: false })),
+    },
+  ],
+  [
+    'the cursor is the server’s',
+    'devices disagree',
+    rewritePages(({ urges }, since) => ({
+      urges: urges.filter((urge) => Object(urge).updatedAt > since),
+    })),
   ],
   [
     'the cursor moves only after the records are saved',
@@ -63,14 +211,14 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   ],
   [
     'a record that changed on its way up stays queued',
-    'an action was lost',
+    'devices disagree',
     {
       api: (api, player) => ({
         async push(changes, caller) {
           const result = await api.push(changes, caller);
           const { records } = player.app;
           const sent = versionsIn(changes).flatMap(({ id }) => records.get(id) ?? []);
-          await records.write(sent.map((entry) => ({ ...entry, queued: isTombstone(entry) })));
+          await records.write(sent.map(asDelivered));
           return result;
         },
       }),
@@ -84,17 +232,13 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
         const apply = records.apply.bind(records);
         records.apply = (rule) =>
           apply(() => {
-            const entries = rule();
-            for (const { record } of entries) record.updatedAt = toIso(player.app.clock.now());
-            return entries;
+            const made = rule();
+            for (const { record } of made as readonly Entry[])
+              record.updatedAt = toIso(player.app.clock.now());
+            return made;
           });
       },
     },
-  ],
-  [
-    'a joining device takes the backup’s settings',
-    'something is in the wrong account',
-    rewriteSavedState(() => ({ joining: false })),
   ],
   [
     'deletions stay with their account',
@@ -111,12 +255,12 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   ],
   [
     'an answer from before a wipe or account change is dropped',
-    'something is in the wrong account',
+    'devices disagree',
     rewriteSavedState(() => ({ generation: 0 })),
   ],
   [
     'a wipe removes nothing newer than the tap',
-    'an action was lost',
+    'a record was lost untold',
     {
       api: (api) => ({
         deleteAll: async (_, caller) => api.deleteAll(await api.serverNow(), caller),
@@ -124,26 +268,11 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     },
   ],
   [
-    'a wipe goes by the server’s clock',
-    'something deleted came back',
-    { api: (_api, player) => ({ serverNow: async () => toIso(player.app.clock.now()) }) },
-  ],
-  [
     'a wipe also deletes by id',
     'something deleted came back',
-    {
-      records(records, player) {
-        const erase = records.erase.bind(records);
-        records.erase = (request) =>
-          erase({
-            ...request,
-            leaves: request.leaves === 'tombstones' ? 'nothing' : request.leaves,
-          });
-        rewriteSavedState(({ wipes }) => ({
-          wipes: wipes.map((wipe) => ({ ...wipe, recentIds: [] })),
-        })).records?.(records, player);
-      },
-    },
+    rewriteSavedState(({ wipes }) => ({
+      wipes: wipes.map((wipe) => ({ ...wipe, recentIds: [] })),
+    })),
   ],
   [
     'a queued wipe outlives a sign-out or account change',
@@ -152,25 +281,5 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
       wipes: wipes.filter(({ userId }) => userId === account?.userId),
     })),
   ],
-  [
-    'a new wipe resets older settings',
-    'devices disagree',
-    {
-      api: (api) => ({
-        pull: async (...call) => ({ ...(await api.pull(...call)), wipedAt: null }),
-      }),
-    },
-  ],
-  [
-    'a sign-in queues everything',
-    'an action was lost',
-    rewriteSavedState(({ repair }) => ({ repair: repair && 'pull' })),
-  ],
-  [
-    'a replaced decision is told',
-    'a decision was replaced silently',
-    rewriteSavedState(({ notices }) => ({
-      notices: notices.map(({ id }) => ({ id, kind: 'wipedElsewhere' })),
-    })),
-  ],
+  ['a new wipe resets older settings', 'devices disagree', rewritePages(() => ({ wipedAt: null }))],
 ];

@@ -2,32 +2,34 @@ import { addAccount } from '../../../../../backend/__fixtures__/accounts';
 import { createAccounts, type Account } from '../../../../../backend/auth/accounts';
 import { createGrants, type Grants } from '../../../../../backend/auth/grants';
 import type { Database } from '../../../../../backend/db/tables';
+import { Refusal } from '../../../../../backend/refusal';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
-import type { BackupHead } from '../../../../../backend/sync/head';
-import { SETTINGS_ID } from '../../../../../shared/records';
-import { toIso } from '../../../../../shared/time';
-import type { Page } from '../../../../../shared/api/wire';
-import { SignInRequired, type SyncApi } from '../../../../services/sync/transport/syncApi';
+import type { Changes } from '../../../../../shared/api/wire';
+import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
+import { toIso, toMillis } from '../../../../../shared/time';
+import { errorFor } from '../../../../services/sync/transport/httpSyncApi';
+import type { Caller, SyncApi } from '../../../../services/sync/transport/syncApi';
 import type { Network } from './network';
+import type { Player } from './player';
 import type { Referee, Version } from './referee';
 
 const PAGE_SIZE = 3;
+const END_OF_TIME = '9999-01-01T00:00:00.000Z';
 
-const overTheWire = <Value>(value: Value): Value =>
-  JSON.parse(JSON.stringify(value, (name, field) => (name === 'edits' ? undefined : field)));
+const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
-export function versionsIn(
-  changes: Pick<Page, 'settings'> & { urges: Version[]; categories: Version[] }
-) {
-  const versions = [...changes.urges, ...changes.categories];
-  return changes.settings ? [...versions, { ...changes.settings, id: SETTINGS_ID }] : versions;
+export function versionsIn({ urges, categories, settings }: Changes): Version[] {
+  return [...urges, ...categories, ...(settings ? [{ ...settings, id: SETTINGS_ID }] : [])];
 }
 
 /** The server's own storage and sign-in code, without HTTP or passwords. */
 export class Server {
+  readonly backups: Backups;
+  restores = 0;
   private readonly accounts = new Map<string, Account>();
-  private readonly backups: Backups;
   private readonly grants: Grants;
+  private readonly tokens = new Map<Player, string[]>();
+  private copy: Awaited<ReturnType<Server['readTables']>> | undefined;
 
   constructor(
     private readonly db: Database,
@@ -43,64 +45,118 @@ export class Server {
     return [...this.accounts.keys()];
   }
 
-  async addAccount() {
-    const { id, email, generation } = await addAccount(this.db, this.now);
+  async addAccount(email: string) {
+    const { id, generation } = await addAccount(this.db, this.now);
     this.accounts.set(id, { id, email, generation });
   }
 
-  async endSignIns(userId: string) {
-    this.accounts.set(
-      userId,
-      (await createAccounts(this.db).endSignIns(this.accounts.get(userId)!))!
-    );
+  async signOutDevice(player: Player) {
+    for (const token of this.tokens.get(player) ?? []) await this.grants.revoke('token', token);
+  }
+
+  async takeCopy() {
+    this.copy = await this.readTables();
+  }
+
+  /** Unless the server notices by itself and ends every sign-in, only the devices can show it. */
+  async putCopyBack(isNoticed: boolean) {
+    const { db, copy } = this;
+    const accounts = copy?.accounts.filter(({ id }) => this.accounts.has(id)) ?? [];
+    for (const account of accounts) {
+      const isIts = ({ account_id }: { account_id: string }) => account_id === account.id;
+      const [records, grants] = [copy!.records.filter(isIts), copy!.grants.filter(isIts)];
+      await db.deleteFrom('accounts').where('id', '=', account.id).execute();
+      await db.insertInto('accounts').values(account).execute();
+      if (records.length > 0) await db.insertInto('records').values(records).execute();
+      if (grants.length > 0 && !isNoticed) await db.insertInto('grants').values(grants).execute();
+      this.referee.of(account.id).wasRestored = true;
+    }
+    if (accounts.length === 0) return;
+    this.restores += 1;
+    this.count('restores');
   }
 
   /** Every live record and the settings. */
   async contentOf(userId: string) {
-    const page = overTheWire(await createBackups(this.db, this.now).pull(userId));
+    const page = await createBackups(this.db, this.now).pull(userId);
     return new Map(versionsIn(page).map((version) => [version.id, version]));
   }
 
+  async push(userId: string, changes: Changes, isPlain = false) {
+    const { wipedAt } = await this.backups.pull(userId, { since: END_OF_TIME });
+    const result = await this.backups.push(userId, overTheWire(changes));
+    if (result.rejected.length > 0) this.referee.call('devices disagree', result.rejected);
+    const versions = versionsIn({ ...changes, settings: null });
+    this.referee.sawPush(userId, versions, toMillis(wipedAt ?? UNTOUCHED), isPlain);
+    return result;
+  }
+
   /** In this `SyncApi`, a sign-in code is the account's id. */
-  apiFor(device: object, network: Network): SyncApi {
-    const { backups, grants, referee } = this;
+  apiFor(player: Player, network: Network): SyncApi {
+    const { backups, grants } = this;
     const signedIn = <Answer>(
-      { token, signal }: { token: string; signal?: AbortSignal },
-      serve: (userId: string, head: BackupHead) => Promise<Answer>
+      { token, signal }: Caller,
+      serve: (userId: string) => Promise<Answer>
     ) =>
-      network.send(device, signal, async () => {
-        const caller = await grants.authenticate(token).catch(() => null);
-        if (caller) return serve(caller.account.id, caller.head);
-        this.count('401s');
-        throw new SignInRequired();
+      network.send(player, signal, async () => {
+        try {
+          return await serve((await grants.authenticate(token)).account.id);
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+          this.count(`${error.statusCode}s`);
+          throw errorFor(error.statusCode, error.details) ?? error;
+        }
       });
 
     return {
       exchangeCode: ({ code }) =>
-        network.send(device, undefined, async () => {
+        network.send(player, undefined, async () => {
           const account = this.accounts.get(code)!;
           const access_token = await grants.issue('token', account);
+          this.tokens.set(player, [...(this.tokens.get(player) ?? []), access_token]);
           return { access_token, token_type: 'Bearer', user_id: code, email: account.email };
         }),
-      pull: (since, caller) =>
-        signedIn(caller, async (userId, head) => {
-          const page = await backups.pull(userId, { since: since ?? undefined }, head);
+      pull: ({ since, checkpoint }, caller) =>
+        signedIn(caller, async (userId) => {
+          const query = { since: since ?? undefined, checkpoint: checkpoint ?? undefined };
+          const page = await backups.pull(userId, query);
           if (page.more) this.count('pages');
-          return overTheWire(page);
+          return page;
         }),
-      push(changes, caller) {
-        const body = overTheWire(changes);
-        return signedIn(caller, async (userId) => {
-          const result = await backups.push(userId, body);
-          referee.sawPush(userId, versionsIn(body), result);
-          return result;
-        });
-      },
-      deleteAll: (before, caller) => signedIn(caller, (userId) => backups.wipe(userId, before)),
-      deleteAccount: () => Promise.reject(new Error('Not simulated')),
+      push: (changes, caller) => signedIn(caller, (userId) => this.push(userId, changes)),
+      deleteAll: (before, caller) =>
+        signedIn(caller, (userId) => {
+          this.sawWipe(player, userId, toMillis(before));
+          return backups.wipe(userId, before);
+        }),
+      countRecords: (caller) => signedIn(caller, backups.count),
+      deleteAccount: (caller) =>
+        signedIn(caller, async (userId) => {
+          this.count('deleted accounts');
+          await createAccounts(this.db).remove(userId);
+          const { email } = this.accounts.get(userId)!;
+          this.accounts.delete(userId);
+          await this.addAccount(email);
+        }),
       revoke: ({ token, signal }) =>
-        network.send(device, signal, async () => void (await grants.revoke('token', token))),
-      serverNow: (signal) => network.send(device, signal, async () => toIso(this.now())),
+        network.send(player, signal, async () => void (await grants.revoke('token', token))),
+      serverNow: (signal) => network.send(player, signal, async () => toIso(this.now())),
+    };
+  }
+
+  private sawWipe(player: Player, userId: string, before: number) {
+    const { wipes } = this.referee.of(userId);
+    const finders = player.owedTo(userId).filter(({ isFinders }) => isFinders);
+    if (finders.length > 0) this.referee.call('a backup was wiped unasked', userId);
+    for (const wipe of wipes) wipe.wasSent ||= wipe.at >= before;
+  }
+
+  private async readTables() {
+    const { db } = this;
+    return {
+      accounts: await db.selectFrom('accounts').selectAll().execute(),
+      records: await db.selectFrom('records').selectAll().execute(),
+      grants: await db.selectFrom('grants').selectAll().execute(),
     };
   }
 }

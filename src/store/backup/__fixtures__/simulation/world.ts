@@ -1,20 +1,22 @@
 import type { Database } from '../../../../../backend/db/tables';
-import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
 import { START } from '../../../../__fixtures__/testDevice';
 import { Dice } from './dice';
+import { judgeOutcome } from './judge';
 import { MOVES, skewOf } from './moves';
 import { Network, quiet } from './network';
+import { PlainClient } from './plainClient';
 import { Player } from './player';
-import { fingerprintOf, Referee, type Version } from './referee';
+import { Referee } from './referee';
 import type { Sabotage } from './sabotage';
 import { Server } from './server';
 
 const DEVICES = 3;
-const ACCOUNTS = 2;
+const EMAILS = ['anna@example.com', 'ben@example.com'];
 const MOVES_PER_RUN = 150;
 const LONGEST_TIMER_MS = 600_000;
 /** Far more than any sync here needs, so that one that never ends fails instead of hanging. */
 const MOST_HOPS = 1_000;
+const MOST_ROUNDS = 10;
 
 /** Three devices, two accounts and the network between them, for one seed. Needs fake timers. */
 export class World {
@@ -26,6 +28,8 @@ export class World {
   network: Network;
   server: Server;
   players: Player[];
+  /** In a third of the runs. */
+  plainClient: PlainClient | undefined;
 
   constructor(
     db: Database,
@@ -50,7 +54,7 @@ export class World {
       await this.tap(move.tap?.(player, this));
     }
     await this.calmDown();
-    await this.judge();
+    await judgeOutcome(this);
     for (const player of this.players) player.kill();
     return this.referee.fouls;
   }
@@ -82,22 +86,29 @@ export class World {
     await this.drain(player);
   }
 
-  private async drain(sender?: Player) {
+  usualAccountOf({ owner }: Player) {
+    const { userIds } = this.server;
+    return userIds.find((userId) => userId === owner?.userId) ?? userIds[0]!;
+  }
+
+  async drain(sender?: Player) {
     for (let hops = 0; await this.hop(sender); hops += 1) {
       if (hops > MOST_HOPS) return this.referee.call('devices disagree', 'a sync never ends');
     }
   }
 
   private async setUp() {
-    for (let made = 0; made < ACCOUNTS; made += 1) await this.server.addAccount();
+    for (const email of EMAILS) await this.server.addAccount(email);
+    if (this.dice.chance(1 / 3)) this.plainClient = new PlainClient(this, this.server.userIds[0]!);
     const clocksAgree = this.dice.chance(0.2);
     for (const player of this.players) {
       player.skew = clocksAgree ? 0 : skewOf(this.dice);
       await player.launch();
+      await player.markNotErased();
       await player.app.pro.buy();
     }
     for (const player of this.players) {
-      if (this.dice.chance(0.7)) await this.tap(player.signIn(this.server.userIds[0]!, 'backUp'));
+      if (this.dice.chance(0.8)) await this.tap(player.signIn(this.server.userIds[0]!, 'backUp'));
     }
     await this.drain();
   }
@@ -107,45 +118,44 @@ export class World {
     this.network.offline.clear();
     for (const player of this.players) player.clearTrap();
     await this.drain();
-    for (const player of this.players) {
-      await this.tap(player.answer('cancel'));
-      await this.tap(player.app.pro.buy());
-      await this.tap(player.app.backup.syncNow());
-      await this.drain();
-      await this.tap(player.answer('cancel'));
-      for (const { userId } of player.saved.wipes) {
-        await this.tap(player.signIn(userId, 'delete'));
-        await this.drain();
-      }
-      if (player.backup.syncState !== 'idle') {
-        await this.tap(player.signIn(player.owner ?? this.server.userIds[0]!, 'backUp'));
-        await this.drain();
-      }
-    }
-    for (let round = 0; round < 3; round += 1) {
-      for (const player of this.players) await this.syncFully(player);
+    for (let round = 0; round < MOST_ROUNDS; round += 1) {
+      const before = this.fingerprint();
+      for (const player of this.players) await this.attendTo(player);
+      await this.plainClient?.sync();
+      if (round > 0 && this.fingerprint() === before) return;
     }
   }
 
-  private async judge() {
-    for (const userId of this.server.userIds) {
-      const backup = await this.server.contentOf(userId);
-      this.referee.judge(userId, backup, this.players);
-      for (const player of this.players.filter(({ owner }) => owner === userId)) {
-        // Until a backup has settings, each device keeps those of its own region.
-        const isShared = ({ id, updatedAt }: Version) =>
-          id !== SETTINGS_ID || updatedAt !== UNTOUCHED || backup.size > 0;
-        const onDevice = player.held.filter(isShared).map(fingerprintOf).sort();
-        const inCloud = [...backup.values()].map(fingerprintOf).sort();
-        if (onDevice.join() !== inCloud.join()) {
-          this.referee.call('devices disagree', { onDevice, inCloud });
-        }
-      }
+  private fingerprint() {
+    const positions = this.players.map(({ saved, backup }) => [
+      saved.generation,
+      saved.cursor,
+      backup.syncState,
+    ]);
+    return JSON.stringify([positions, this.plainClient?.live]);
+  }
+
+  private async attendTo(player: Player) {
+    const answer = () => (this.dice.chance(0.5) ? 'keep' : 'erase');
+    await this.tap(player.answerAboutAccount('cancel'));
+    if (!player.app.pro.store.getState().isPro) await this.tap(player.app.pro.buy());
+    await this.syncFully(player);
+    await this.tap(player.answerAboutAccount('cancel'));
+    for (const { userId } of player.saved.wipes) {
+      if (this.server.userIds.includes(userId)) await this.signIn(player, userId, 'delete');
+      await this.tap(player.answerAboutWipe(player.backup.wipeQuestion ? answer() : 'keep'));
+      await this.drain();
     }
-    for (const { backup, saved } of this.players) {
-      if (backup.syncState !== 'idle' || backup.waitingChanges + saved.wipes.length > 0) {
-        this.referee.call('devices disagree', backup);
-      }
+    if (player.backup.syncState !== 'idle') {
+      await this.signIn(player, this.usualAccountOf(player), 'backUp');
+      await this.tap(player.answerAboutAccount('add'));
     }
+    await this.tap(player.answerAboutUnsent(answer()));
+    await this.drain();
+  }
+
+  private async signIn(...[player, ...choices]: [Player, ...Parameters<Player['signIn']>]) {
+    await this.tap(player.signIn(...choices));
+    await this.drain();
   }
 }

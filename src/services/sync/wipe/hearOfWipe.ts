@@ -1,0 +1,38 @@
+import { UNTOUCHED, type Settings } from '../../../../shared/records';
+import { withGroupsFrom } from '../../../../shared/records/fieldGroups';
+import type { Entry } from '../../storage/entries';
+import type { Draft } from '../engine/draft';
+import { isContent, onlyFor, withMarks } from '../marks';
+
+/** Back to those of a fresh install, apart from what the user has chosen here since the wipe. */
+function settingsAfterWipe(held: Entry, wipedAt: number, firstSettings: Settings): Entry {
+  const { own = {}, edits, lost, waitingSince } = held.sync ?? {};
+  const kept = Object.keys(own).filter((group) => own[group]! > wipedAt);
+  const record = {
+    ...withGroupsFrom('settings', firstSettings, held.record, kept),
+    updatedAt: kept.length > 0 ? held.record.updatedAt : UNTOUCHED,
+  };
+  const marks = { own: onlyFor(kept, own), edits: onlyFor(kept, edits), lost, waitingSince };
+  return withMarks({ kind: 'settings', record, queued: true }, marks);
+}
+
+/**
+ * What a wipe made elsewhere does beyond the ids that the server lists. The server cannot know of
+ * unsent records, so the user is asked about them. Of the times that this device's clock may have
+ * shown at the wipe, each choice takes the one that erases less unasked.
+ */
+export function hearOfWipe(
+  draft: Draft,
+  { earliest, latest }: { earliest: number; latest: number },
+  firstSettings: Settings
+): void {
+  for (const held of draft.all()) {
+    const { lost, waitingSince = -Infinity } = held.sync ?? {};
+    let entry = lost && lost.at <= earliest ? withMarks(held, { lost: undefined }) : held;
+    if (entry.kind === 'settings') entry = settingsAfterWipe(entry, earliest, firstSettings);
+    if (isContent(entry) && entry.queued && waitingSince <= latest) {
+      entry = withMarks(entry, { awaitsAnswer: true });
+    }
+    if (entry !== held) draft.set(entry);
+  }
+}

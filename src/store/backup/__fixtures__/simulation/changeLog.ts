@@ -1,0 +1,53 @@
+import { fieldsIn, type Fields, type RecordKind } from '../../../../../shared/records/fieldGroups';
+
+/** What one user did to one group of fields. Records go by the id that they were made with. */
+export interface Change {
+  maker: object;
+  kind: RecordKind;
+  origin: string;
+  group: string;
+  /** Null for a deletion. */
+  value: string | null;
+  /** What the user had in front of them. */
+  shown: string;
+  at: number;
+}
+
+export const valueOf = (kind: RecordKind, record: Fields, group: string) =>
+  JSON.stringify(fieldsIn(kind, group).map((field) => record[field] ?? null));
+
+/** Every change in the order of its tap. It knows values, and none of the marks that sync keeps. */
+export class ChangeLog {
+  private readonly changes = new Map<string, Change[]>();
+  private readonly origins = new Map<string, string>();
+
+  originOf({ id, originalId }: { id: string; originalId?: unknown }) {
+    if (typeof originalId === 'string') this.origins.set(id, this.originOf({ id: originalId }));
+    return this.origins.get(id) ?? id;
+  }
+
+  add(change: Change) {
+    this.changes.set(change.origin + change.group, [...this.to(change), change]);
+    return change;
+  }
+
+  to({ origin, group }: Pick<Change, 'origin' | 'group'>) {
+    return this.changes.get(origin + group) ?? [];
+  }
+
+  /** A user changed or deleted it afterwards, with its value in front of them. */
+  wasReplacedKnowingly(change: Change) {
+    const all = this.to(change);
+    return all.slice(all.indexOf(change) + 1).some(({ shown }) => shown === change.value);
+  }
+
+  /** True only if it is certain that whoever set `value`, or deleted, had seen `change`. */
+  wasSeenBy(change: Change, value: string | null): boolean {
+    const all = this.to(change);
+    const authors = all.filter((each) => each.value === value);
+    // A value that the record has had twice does not say which time it was seen.
+    if (value !== null && (authors.length !== 1 || value === all[0]?.shown)) return false;
+    if (authors[0] === change) return true;
+    return authors.length > 0 && authors.every(({ shown }) => this.wasSeenBy(change, shown));
+  }
+}

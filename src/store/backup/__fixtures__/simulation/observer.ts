@@ -1,0 +1,170 @@
+import { SETTINGS_ID } from '../../../../../shared/records';
+import { groupsThatDiffer, type Fields } from '../../../../../shared/records/fieldGroups';
+import { idOf, type Entry } from '../../../../services/storage/entries';
+import { isContent, isTombstone } from '../../../../services/sync/marks';
+import type { BackupState, LostChangeNotice } from '../../types';
+import { valueOf, type Change } from './changeLog';
+import type { Referee } from './referee';
+
+const WIPE_NOTICES = ['wipedElsewhere', 'accountWipedAndDeleted'];
+
+/** Logs what a user's action changes, whoever makes it. */
+export function logChange(referee: Referee, maker: object, next: Entry, held: Entry | undefined) {
+  if (!held || isTombstone(held) || held.record === next.record) return [];
+  const { kind } = held;
+  const origin = referee.log.originOf({ ...held.record, id: idOf(held) });
+  const groups = isTombstone(next)
+    ? groupsThatDiffer(kind, held.record, { note: 'any', link: 'any', categoryId: 'any' })
+    : groupsThatDiffer(kind, held.record, next.record);
+  return groups.map((group) =>
+    referee.log.add({
+      maker,
+      kind,
+      origin,
+      group,
+      value: isTombstone(next) ? null : valueOf(kind, next.record, group),
+      shown: valueOf(kind, held.record, group),
+      at: referee.now(),
+    })
+  );
+}
+
+/**
+ * Watches one device's screen. Each change that its user made must stay there until someone who saw
+ * it replaces it or the device announces its loss, and each announcement must be true.
+ */
+export class Observer {
+  /** The saved changes of this user that the screen still shows. */
+  private standing = new Map<string, Change>();
+  private unsaved: Change[] = [];
+  private records = new Map<string, Entry>();
+  private announced = new Set<string>();
+  /** Values of other users that count as this one's, because both made the same decision. */
+  private shared = new Set<string>();
+
+  constructor(
+    private readonly referee: Referee,
+    private readonly maker: { hasChangedClock: boolean },
+    private readonly count: (event: string) => void
+  ) {}
+
+  sawChanges(changes: Change[]) {
+    this.unsaved.push(...changes.filter(({ value }) => value !== null));
+  }
+
+  sawAllErased() {
+    this.records.clear();
+    this.standing.clear();
+    this.unsaved = [];
+  }
+
+  sawErased(entries: Entry[]) {
+    const origins = new Set(entries.map((entry) => this.originOf(entry)));
+    for (const entry of entries) this.records.delete(idOf(entry));
+    for (const [key, { origin }] of this.standing)
+      if (origins.has(origin)) this.standing.delete(key);
+    this.unsaved = this.unsaved.filter(({ origin }) => !origins.has(origin));
+  }
+
+  /** A crash loses what was not saved yet, which the app has warned of. */
+  sawRestart(entries: Entry[]) {
+    this.unsaved = this.unsaved.filter((change) =>
+      this.valuesOf(change, entries).includes(change.value!)
+    );
+  }
+
+  /** Call while everything is saved. `userIds` are the accounts that it had since the last call. */
+  check(entries: Entry[], state: BackupState, userIds: string[], ownDeletions: Set<string>) {
+    const isToldOfWipe = state.notices.some(({ kind }) => WIPE_NOTICES.includes(kind));
+    for (const change of this.unsaved.splice(0))
+      this.standing.set(change.origin + change.group, change);
+    for (const notice of state.lostChanges) this.checkNotice(notice, entries, userIds);
+
+    for (const [key, change] of this.standing) {
+      const wipedAfter = this.maker.hasChangedClock ? -Infinity : change.at;
+      const isWiped =
+        isToldOfWipe && userIds.some((id) => this.referee.wasWipedAfter(id, wipedAfter));
+      if (!isWiped && this.stillStands(key, change, entries)) continue;
+      this.standing.delete(key);
+      if (
+        isWiped ||
+        this.isAnnounced(change, state) ||
+        this.referee.log.wasReplacedKnowingly(change)
+      )
+        continue;
+      this.referee.call('a change was lost untold', { ...change, maker: undefined });
+    }
+
+    const live = entries.filter(isContent);
+    const origins = new Set(live.map((entry) => this.originOf(entry)));
+    for (const [id, entry] of this.records) {
+      if (origins.has(this.originOf(entry)) || ownDeletions.has(id)) continue;
+      const isExplained = (userId: string) =>
+        this.referee.of(userId).deleted.has(id) ||
+        (isToldOfWipe && this.referee.mayBeWiped(userId, id));
+      if (!userIds.some(isExplained)) this.referee.call('a record was lost untold', entry);
+    }
+    this.records = new Map(live.map((entry) => [idOf(entry), entry]));
+  }
+
+  private originOf(entry: Entry) {
+    return this.referee.log.originOf({ ...entry.record, id: idOf(entry) });
+  }
+
+  private valuesOf(
+    { kind, origin, group }: Omit<Change, 'maker' | 'value' | 'shown' | 'at'>,
+    entries: Entry[]
+  ) {
+    return entries
+      .filter((entry) => !isTombstone(entry) && this.originOf(entry) === origin)
+      .map(({ record }) => valueOf(kind, record, group));
+  }
+
+  private stillStands(key: string, change: Change, entries: Entry[]) {
+    const values = this.valuesOf(change, entries);
+    if (values.includes(change.value!)) return true;
+    const decisionIn = (value: string) => /^\["(kept|bought)"/.exec(value)?.[1];
+    const decision = change.group === 'status' && decisionIn(change.value!);
+    const same = decision && values.find((value) => decisionIn(value) === decision);
+    if (!same || this.referee.log.wasReplacedKnowingly(change)) return false;
+    this.shared.add(same);
+    this.standing.set(
+      key,
+      this.referee.log.to(change).find(({ value }) => value === same) ?? { ...change, value: same }
+    );
+    return true;
+  }
+
+  private isAnnounced({ kind, origin, group, value }: Change, { lostChanges }: BackupState) {
+    return lostChanges.some(
+      (notice) =>
+        this.referee.log.originOf(notice) === origin &&
+        notice.groups.includes(group) &&
+        valueOf(kind, notice.values, group) === value
+    );
+  }
+
+  private checkNotice(notice: LostChangeNotice, entries: Entry[], userIds: string[]) {
+    const { log, sourceUnknown } = this.referee;
+    const { id, kind, values, wasDeleted } = notice;
+    const origin = log.originOf(notice);
+    const current: Fields = entries.find((entry) => idOf(entry) === id)!.record;
+    for (const group of notice.groups) {
+      const value = valueOf(kind, values, group);
+      if (this.announced.has(origin + value)) continue;
+      this.announced.add(origin + value);
+      this.count(wasDeleted ? 'changes lost to a deletion' : 'changes lost to a change');
+      // Settings are announced whoever chose them, since a device gives them up to join a backup.
+      if (id === SETTINGS_ID && valueOf(kind, current, group) !== value) continue;
+      const mine = log.to({ origin, group }).filter((each) => each.value === value);
+      const change = mine.find(({ maker }) => maker === this.maker);
+      const wasWiped = userIds.some((userId) => this.referee.mayBeWiped(userId, id));
+      const isKnowable =
+        mine.length === 1 && !sourceUnknown.has(origin) && !(wasDeleted && wasWiped);
+      const isFalse = change
+        ? isKnowable && log.wasSeenBy(change, wasDeleted ? null : valueOf(kind, current, group))
+        : !this.shared.has(value);
+      if (isFalse) this.referee.call('a notice is false', { notice, group, isOwn: !!change });
+    }
+  }
+}

@@ -1,0 +1,22 @@
+import type { Records } from '../../services/storage/records';
+
+const INDEXED = ['lost', 'awaitsAnswer', 'rechecks'] as const;
+
+/** The ids of the records that have each mark. */
+export type MarkIndex = Record<(typeof INDEXED)[number], ReadonlySet<string>>;
+
+/** Follows the records, so that finding the few with a notice costs nothing in a long history. */
+export function indexMarks(records: Records): MarkIndex {
+  const index = {
+    lost: new Set<string>(),
+    awaitsAnswer: new Set<string>(),
+    rechecks: new Set<string>(),
+  };
+  records.subscribe((changedIds) => {
+    for (const id of changedIds) {
+      const marks = records.get(id)?.sync;
+      for (const mark of INDEXED) index[mark][marks?.[mark] ? 'add' : 'delete'](id);
+    }
+  });
+  return index;
+}
