@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../services/storage/keyValueStore';
-import { createLocalLocks } from '../services/storage/localLocks';
+import { createLocalLocks } from '../services/device/localLocks';
 
 /** AsyncStorage on Android: a cursor window per entry, and the cap that the app config sets. */
 const ANDROID_LIMITS = { entryBytes: 2 * 1024 * 1024, totalBytes: 200 * 1024 * 1024 };

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createLocalLocks } from '../device/localLocks';
 import type { KeyValueStore } from './keyValueStore';
-import { createLocalLocks } from './localLocks';
 
 export function createDeviceStorage(): KeyValueStore {
   return {

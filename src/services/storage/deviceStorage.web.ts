@@ -2,8 +2,8 @@ import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval'
 
 import { withDatabaseLock } from '../device/databaseLock';
 import { withWebLock } from '../device/webLocks';
+import { createLocalLocks } from '../device/localLocks';
 import type { KeyValueStore } from './keyValueStore';
-import { createLocalLocks } from './localLocks';
 
 const NAME = 'impulse-spending-pause';
 

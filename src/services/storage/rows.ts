@@ -1,11 +1,19 @@
-import { str as crc32 } from 'crc-32';
-
 import type { StoredEntry } from './entries';
 
 const CHECKSUM_LENGTH = 8;
 
-const checksumOf = (json: string): string =>
-  (crc32(json) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+const encoder = new TextEncoder();
+
+/** Takes four bytes a step. CRC libraries take one, and without a JIT triple the load time. */
+function checksumOf(json: string): string {
+  const { buffer, byteOffset, length } = encoder.encode(`${json}   `);
+  const words = new Int32Array(buffer, byteOffset, length >> 2);
+  let sum = length;
+  for (let index = 0; index < words.length; index += 1) {
+    sum = Math.imul(sum ^ (sum >>> 15) ^ words[index]!, 0x9e3779b1);
+  }
+  return (sum >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+}
 
 /** Each stored line has its own checksum, so damage is noticed in any field and costs one row. */
 export const toLine = (json: string): string => `${checksumOf(json)} ${json}`;
@@ -13,7 +21,7 @@ export const toLine = (json: string): string => `${checksumOf(json)} ${json}`;
 /** Undefined for a damaged line. */
 export function fromLine(line: string): object | undefined {
   const json = line.slice(CHECKSUM_LENGTH + 1);
-  return json && line.startsWith(checksumOf(json)) ? (JSON.parse(json) as object) : undefined;
+  return json && line.startsWith(`${checksumOf(json)} `) ? (JSON.parse(json) as object) : undefined;
 }
 
 /** A header, then one line for each entry's JSON. */

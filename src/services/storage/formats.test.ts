@@ -4,6 +4,7 @@ import { trackDevices } from '../../__fixtures__/devices';
 import { unseenDamage } from '../../store/records/damage';
 import { contentOf, damage, fill, storedText, VERSION_1_SAMPLES } from './__fixtures__/disks';
 import version1 from './__fixtures__/version-1.json';
+import version2 from './__fixtures__/version-2.json';
 import { isDeletion } from './entries';
 
 const launchWith = trackDevices();
@@ -26,9 +27,12 @@ function digestOf(records) {
   return createHash('sha256').update(rows.sort().join('\n')).digest('hex');
 }
 
-// The sample is what version 1 left on a device. It must never be edited or made again.
-test('data stored in version 1 opens whole', async () => {
-  const device = await upgrade(version1);
+// The samples are what each format left on a device. They must never be edited or made again.
+test.each([
+  [1, version1],
+  [2, version2],
+])('data stored in format %i opens whole', async (_format, sample) => {
+  const device = await upgrade(sample);
   const { status, totals, settings, categories, urges } = device.state;
   expect(status).toEqual({ phase: 'open', unread: null, unsaved: false, damage: [] });
   expect(totals).toEqual({ urges: 3, beaten: 1, xp: 24, kept: { EUR: 1499 } });

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { KeyValueStore } from './keyValueStore';
+import type { KeyValueStore } from '../storage/keyValueStore';
 
 /** `exclusive` for a store that only one running app can reach. */
 export function createLocalLocks(): KeyValueStore['exclusive'] {
