@@ -10,6 +10,7 @@ import { createPostgresDatabase } from './database';
 export interface ServerProcess {
   /** The address that it printed. */
   url: string;
+  pid: number;
   output(): string;
   /** Gives the exit code, or null if the signal itself ended the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
@@ -18,9 +19,11 @@ export interface ServerProcess {
 /** Starts a server on a free loopback port. Rejects with its output if it ends first. */
 export function startProcess(
   env: Environment,
-  entry = path.join(__dirname, 'main.ts')
+  entry = path.join(__dirname, 'main.ts'),
+  wrapper: string[] = []
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
+  const [command, ...args] = [...wrapper, process.execPath, '--import', 'tsx', entry];
+  const child = spawn(command, args, {
     env: { NODE_ENV: 'production', PATH: process.env.PATH, PORT: '0', ...env },
   });
   const closed = once(child, 'close');
@@ -35,7 +38,7 @@ export function startProcess(
     child.stdout.on('data', (chunk) => {
       output += chunk;
       const url = /running at (\S+)\n/.exec(output)?.[1];
-      if (url) resolve({ url, output: () => output, stop });
+      if (url) resolve({ url, pid: Number(child.pid), output: () => output, stop });
     });
     closed.then(() => reject(new Error(`Exit code ${child.exitCode}: ${output}`)), reject);
   });

@@ -1,22 +1,13 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { sql } from 'kysely';
 
 import { createEmptyDatabase, type TestDatabase } from '../__fixtures__/database';
 import { anUrge } from '../__fixtures__/records';
+import { loadVersion1 } from '../__fixtures__/version1';
 import { signInThroughPage } from '../__fixtures__/visitor';
 import { buildApp } from '../app';
 import { createAccounts } from '../auth/accounts';
 import { readSettings } from '../settings';
 import { migrate } from './migrate';
-
-const VERSION_1 = {
-  dump: path.join(__dirname, '../__fixtures__/version-1.sql'),
-  owner: { email: 'ann@example.com', password: 'a version 1 password' },
-  recoveryCode: 'J56R-59QE-YK33-J0G0-KM6H',
-  headers: { authorization: 'Bearer LknX-qDSvl2ERO3ZqlKrF66AqOAKYe0vmvtiY_nxrGM' },
-};
 
 let database: TestDatabase;
 beforeEach(async () => {
@@ -24,33 +15,60 @@ beforeEach(async () => {
 });
 afterEach(() => database.close());
 
-test('a version 1 database opens with its records, cursors and secrets intact', async () => {
+async function upgradeVersion1() {
   const { db } = database;
-  const { dump, owner, recoveryCode, headers } = VERSION_1;
-  const statements = readFileSync(dump, 'utf8').match(/^[A-Z].*/gm) ?? [];
-  for (const statement of statements) await sql.raw(statement).execute(db);
+  const old = await loadVersion1(db);
   await migrate(db);
+  const clock = () => Date.parse(old.page.serverNow);
+  return { ...old, db, app: await buildApp({ db, clock, settings: readSettings({}, '') }) };
+}
 
-  const clock = () => Date.parse('2027-01-06T00:00:00.000Z');
-  const app = await buildApp({ db, clock, settings: readSettings({}, '') });
-  const page = (await app.inject({ url: '/sync', headers })).json();
-  expect(page).toMatchObject({
-    urges: [{ name: 'Żółta kurtka ☕', priceMinor: 8999 }],
-    categories: [{ name: 'Coffee' }],
-    settings: { currency: 'EUR' },
-    removed: ['00000000-0000-4000-8000-000000000001'],
-    wipedAt: '2027-01-05T12:00:00.000Z',
-    cursor: '2027-01-05T12:01:00.002Z',
+describe('a version 1 database', () => {
+  test('opens with its records, cursors and secrets intact', async () => {
+    const { app, db, page, password, recoveryCode, token, signedOutToken } =
+      await upgradeVersion1();
+    const headers = { authorization: `Bearer ${token}` };
+    expect(page.urges).toMatchObject([{ name: 'Żółta kurtka ☕' }]);
+    const { checkpoint, ...now } = (await app.inject({ url: '/sync', headers })).json();
+    expect(now).toEqual({ ...page, deletions: {} });
+
+    const urges = [anUrge()];
+    await app.inject({ method: 'POST', url: '/sync', headers, body: { urges } });
+    const next = await app.inject({
+      url: '/sync',
+      query: { since: page.cursor, checkpoint },
+      headers,
+    });
+    expect(next.json().urges).toEqual(urges);
+
+    const signedOut = { authorization: `Bearer ${signedOutToken}` };
+    expect((await app.inject({ url: '/sync', headers: signedOut })).statusCode).toBe(401);
+    const email = 'ann@example.com';
+    expect(await signInThroughPage(app, { email, password })).toMatchObject({ email });
+    expect(await createAccounts(db).recover(email, recoveryCode, 'a new one', 'A')).not.toBeNull();
   });
 
-  const urges = [anUrge()];
-  await app.inject({ method: 'POST', url: '/sync', headers, body: { urges } });
-  const next = await app.inject({ url: `/sync?since=${page.cursor}`, headers });
-  expect(next.json().urges).toEqual(urges);
-  expect(await signInThroughPage(app, owner)).toMatchObject({ email: owner.email });
-  expect(
-    await createAccounts(db).recover(owner.email, recoveryCode, 'a new one', 'NEXT')
-  ).not.toBeNull();
+  test('has its backups measured in bytes', async () => {
+    const { db, page } = await upgradeVersion1();
+    const bodies = [...page.urges, ...page.categories, page.settings].map((record) =>
+      JSON.stringify(record)
+    );
+    const sizes = await db.selectFrom('accounts').select('bytes').where('bytes', '>', 0).execute();
+    expect(sizes).toEqual([{ bytes: Buffer.byteLength(bodies.join('')) }]);
+  });
+
+  test('signs in every email as before, also two that are now one, and in new spellings', async () => {
+    const { app, password, userIds } = await upgradeVersion1();
+    const expected = {
+      ...userIds,
+      'inci@example.com': userIds['İnci@example.com'],
+      'IŞIK@example.com': userIds['ışık@example.com'],
+    };
+    expect(userIds['İpek@example.com']).not.toBe(userIds['ipek@example.com']);
+    for (const [email, user_id] of Object.entries(expected)) {
+      expect(await signInThroughPage(app, { email, password })).toMatchObject({ user_id });
+    }
+  });
 });
 
 test('a database from a newer version is refused', async () => {

@@ -1,8 +1,8 @@
 import { statfsSync } from 'node:fs';
 
 import BetterSqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
-import type { DialectAdapter, SqliteDatabase } from 'kysely';
+import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import type { DatabaseConnection, DialectAdapter, Driver, SqliteDatabase } from 'kysely';
 
 import type { Engine, Marker } from './engine';
 import { createSqliteMarker } from './sqliteMarker';
@@ -21,9 +21,28 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+// On a full disk SQLite rolls back by itself, and the error of a second rollback would hide why.
+class RollBackOnceDriver extends SqliteDriver {
+  constructor(private readonly database: BetterSqlite.Database) {
+    super({ database: withKeptStatements(database) });
+  }
+
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
 class TransactionalDialect extends SqliteDialect {
+  constructor(private readonly database: BetterSqlite.Database) {
+    super({ database });
+  }
+
   override createAdapter(): DialectAdapter {
     return new TransactionalAdapter();
+  }
+
+  override createDriver(): Driver {
+    return new RollBackOnceDriver(this.database);
   }
 }
 
@@ -73,8 +92,6 @@ export function connectSqlite(file: string): Database {
   database.pragma('fullfsync = ON');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  const db = new Kysely<Tables>({
-    dialect: new TransactionalDialect({ database: withKeptStatements(database) }),
-  });
+  const db = new Kysely<Tables>({ dialect: new TransactionalDialect(database) });
   return Object.assign(db, { engine: engineOf(db, database) });
 }
