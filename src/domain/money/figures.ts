@@ -121,6 +121,11 @@ export function followsWord({ signBefore, before }: Figure): boolean {
   return !signBefore && /\p{L},?[ \u00a0]?$/u.test(before);
 }
 
+/** As in `A4`. */
+export function touchesWord({ signBefore, before }: Figure): boolean {
+  return !signBefore && /\p{L}$/u.test(before);
+}
+
 export function precedesWord({ signAfter, after }: Figure): boolean {
   return !signAfter && /^[ \u00a0-]?[\p{L}"″]/u.test(after);
 }

@@ -3,7 +3,6 @@ import type { Money } from './amounts';
 import type { Sign } from './currencySigns';
 import {
   findFigures,
-  followsWord,
   hasCents,
   isMarked,
   isUnfinished,
@@ -40,11 +39,11 @@ function isSignInProse(text: string, sign: Sign, own: Currency): boolean {
 
 /** `iPhone 15 999 €` and `$79 500 ml` may each be one number or two. */
 function partsOf(figure: Figure): WrittenNumber[] {
-  const couldEndName = followsWord(figure) || (!figure.signBefore && /^\s$/.test(figure.before));
-  return figure.number.gaps.flatMap(({ head, tail }) => [
-    ...(couldEndName && !tail.digits.startsWith('0') ? [tail] : []),
-    ...(precedesWord(figure) && figure.signBefore ? [head] : []),
-  ]);
+  const startsClause = /(?:^|[:|(\n]\s?|\s-\s)$/.test(figure.before);
+  return figure.number.gaps.flatMap(({ isLineBreak, head, tail }) => {
+    if (figure.signBefore) return isLineBreak || precedesWord(figure) ? [head] : [];
+    return (isLineBreak || !startsClause) && !tail.digits.startsWith('0') ? [tail] : [];
+  });
 }
 
 function isRange(low: Figure | undefined, high: Figure | undefined): boolean {

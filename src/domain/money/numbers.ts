@@ -4,6 +4,7 @@ import { GROUPED, type WrittenNumber } from './toMinor';
 /** A place inside a number where it could also be two numbers side by side. */
 export interface Gap {
   kind: 'thousands' | 'markAndSpace' | 'bareCents';
+  isLineBreak: boolean;
   head: WrittenNumber;
   tail: WrittenNumber;
 }
@@ -50,7 +51,12 @@ function withThousands(number: FoundNumber, text: string): FoundNumber {
     tail: { digits: earlier.tail.digits + separator + more },
   }));
   if (gap !== FIXED_SPACE)
-    gaps.push({ kind: 'thousands', head: { digits }, tail: { digits: more } });
+    gaps.push({
+      kind: 'thousands',
+      isLineBreak: gap.includes('\n'),
+      head: { digits },
+      tail: { digits: more },
+    });
   const longer = { ...number, digits: digits + separator + more, end: end + match.length, gaps };
   return withThousands(longer, text);
 }
@@ -85,7 +91,13 @@ function withEnding(number: FoundNumber, text: string, signs: SignsAround): Foun
   const joined = { ...withCents(number, cents, match.length), hasEuroInside };
   if (/^(\s?[.,]|[:·€])$|^\s[.,]\s$/.test(mark)) return joined;
   const kind = isBare || hasEuroInside ? 'bareCents' : 'markAndSpace';
-  return { ...joined, gaps: [...joined.gaps, { kind, head: { digits }, tail: { digits: cents } }] };
+  return {
+    ...joined,
+    gaps: [
+      ...joined.gaps,
+      { kind, isLineBreak: mark === '\n', head: { digits }, tail: { digits: cents } },
+    ],
+  };
 }
 
 /** Each number in plain text, with the pieces that a page's markup has pulled apart. */

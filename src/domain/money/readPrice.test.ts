@@ -182,6 +182,8 @@ describe.each(['.', ','])('on a device whose decimal mark is "%s"', (mark) => {
     ['USD', '10-20 €', 'whichAmount', '10.00 EUR, 20.00 EUR'],
     ['EUR', 'von 5 bis 9,99 €', 'whichAmount', '5.00 EUR, 9.99 EUR'],
     ['EUR', '899,00 649,00 €', 'whichAmount', '899.00 EUR, 649.00 EUR'],
+    ['EUR', '1 to 5 €', 'whichAmount', '1.00 EUR, 5.00 EUR'],
+    ['EUR', 'm2 499 €', 'whichAmount', '2499.00 EUR, 499.00 EUR'],
     ['EUR', '19 € 24 €', 'whichAmount', '19.00 EUR, 24.00 EUR'],
     ['EUR', '3 x 19,99 €', 'whichAmount', '3.00 EUR, 19.99 EUR'],
     ['EUR', '49,99 лв. / 25,56 €', 'whichAmount', '49.99 BGN, 25.56 EUR'],

@@ -7,6 +7,7 @@ import {
   isMarked,
   isUnfinished,
   precedesWord,
+  touchesWord,
   type Figure,
 } from './figures';
 import { toPlainText } from './plainText';
@@ -34,7 +35,10 @@ function isBesideTheAmount(figure: Figure, amount: Figure): boolean {
   // What the price is for: `/ 100 g`, `/ 0,75 l`.
   if (isAfter && /\/\s?$/.test(figure.before) && precedesWord(figure)) return true;
   if (!/^\d+$/.test(figure.number.digits) || hasCents(figure)) return false;
-  if (figure.number.digits === '1' || /\p{L}$/u.test(figure.before)) return true;
+  if (touchesWord(figure)) return true;
+  // `1 ks 499 Kč` is a count, where `1 to 5 €` is a range.
+  const mayStartRange = !isAfter && ONE_WORD.test(figure.after) && amount.number.digits.length < 3;
+  if (figure.number.digits === '1' && (isAfter || precedesWord(figure))) return !mayStartRange;
   if (
     isAfter &&
     figure.number.digits.length === 1 &&
@@ -52,7 +56,9 @@ function isBesideTheAmount(figure: Figure, amount: Figure): boolean {
 function partsOf(figure: Figure): WrittenNumber[] {
   const startsWithSymbol = /[$£€]/.test(figure.signBefore?.written ?? '');
   return figure.number.gaps.flatMap(({ kind, head, tail }) => [
-    ...(kind === 'bareCents' && followsWord(figure) && tail.digits[0] !== '0' ? [tail] : []),
+    ...((kind === 'bareCents' ? followsWord(figure) : touchesWord(figure)) && tail.digits[0] !== '0'
+      ? [tail]
+      : []),
     ...(precedesWord(figure) && (kind !== 'thousands' || (startsWithSymbol && !hasCents(figure)))
       ? [head]
       : []),
@@ -107,7 +113,7 @@ export function readPrice(typed: string, currency: Currency, decimalMark: string
   if (!first) return reading;
   if (!second && (first.isNegative || /^-\s?$/.test(first.before))) return { problem: 'negative' };
   // The word may be a unit or a currency that we do not know: `5 kg`, `50 öre`, `A4`.
-  const mayBeOtherThing = !amount && (precedesWord(first) || /\p{L}$/u.test(first.before));
+  const mayBeOtherThing = !amount && (precedesWord(first) || touchesWord(first));
   // `99 zł 99` is not one amount said twice.
   const mayBeCents = second && !hasCents(second) && (!isMarked(second) || second.start < first.end);
   return (mayBeOtherThing || mayBeCents) && 'minor' in reading

@@ -114,11 +114,16 @@ function withoutShop(line: string, link: string | null): string {
 
 /** The first line that says something, else the words in the link's path, else the shop. */
 export function itemName(lines: readonly string[], link: string | null): string {
-  const names = lines
-    .map((line) => line.replace(/[\s\p{Cc}]+/gu, ' ').trim())
-    // A line that ends with a colon only introduces what follows it.
-    .filter((line, index) => !(line.endsWith(':') && (link !== null || index < lines.length - 1)))
-    .map((line) => trimSeparators(withoutShop(withoutLeadIn(line, link), link)))
-    .filter((name) => /[\p{L}\p{N}\p{So}]/u.test(name) && !namesShop(name, link));
-  return cutToFit(names[0] ?? (link ? nameInPath(link) || shopOf(link) : ''));
+  const said = lines
+    .map((line) =>
+      withoutShop(withoutLeadIn(line.replace(/[\s\p{Cc}]+/gu, ' ').trim(), link), link)
+    )
+    .filter((line) => /[\p{L}\p{N}\p{So}]/u.test(line) && !namesShop(line, link));
+  // "Look at this:" and "Check this out!" give way to anything that names the thing.
+  const line =
+    said.find((text) => !/[:!]$/.test(text)) ??
+    (link
+      ? nameInPath(link) || (said.find((text) => text.endsWith('!')) ?? shopOf(link))
+      : said[0]);
+  return cutToFit(trimSeparators(line ?? ''));
 }

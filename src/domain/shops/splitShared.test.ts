@@ -144,6 +144,8 @@ test.each<[Currency, string | SharedText, string, string]>([
     'Oak side table: Natural',
     '120.00 USD',
   ],
+  ['EUR', 'Ich habe das hier bei Basar gefunden: 12,34€ | USB-Hub', 'USB-Hub', '12.34 EUR'],
+  ['USD', 'Check this out! $12 https://a.example/p/blue-mug', 'Blue mug', '12.00 USD'],
   ['EUR', 'Phone 15 - 799 €', 'Phone 15', '799.00 EUR'],
 ])('%s, text %#', (currency, shared, name, price) => {
   expect(split(shared, currency)).toMatchObject({ name, price });
@@ -167,6 +169,10 @@ test.each<[string, string, string[]]>([
   ['Rug 80-120 €', 'Rug', ['80.00 EUR', '120.00 EUR']],
   ['Console 5 499,99 €', 'Console 5 499,99 €', ['5499.99 EUR', '499.99 EUR']],
   ['Flask €29 500 ml', 'Flask €29 500 ml', ['29500.00 EUR', '29.00 EUR']],
+  ['Shoe Gr. 42 120 €', 'Shoe Gr. 42 120 €', ['42120.00 EUR', '120.00 EUR']],
+  ['Book #3 15 €', 'Book #3 15 €', ['3.15 EUR', '15.00 EUR']],
+  ['Lamp\n2\n29 €', 'Lamp', ['2.29 EUR', '29.00 EUR']],
+  ['Lamp\n€199\n120', 'Lamp', ['199120.00 EUR', '199.00 EUR']],
   ['Lamp $40', 'Lamp', ['40.00 USD', '40.00 CAD']],
   ['Lamp 49,99', 'Lamp 49,99', ['49.99 EUR']],
 ])('%j offers its amounts and takes none', (text, name, price) => {

@@ -27,6 +27,9 @@ export interface SharedItem {
 /** One word between a separator and the amount: "Lamp, price: 20 €", "Sofa, was 899 €". */
 const LABEL = /(?<=[,;|(.!]\s?|\s[-–—]\s)\p{L}+\.?(\s?:)?\s*$/u;
 
+/** In words. */
+const LONGEST_NAME_BEFORE_COLON = 5;
+
 /** The lines of the text, with a break in place of each amount. */
 function linesAround(text: string, spans: FoundPrices['spans']): string[] {
   const pieces = [...spans, { start: text.length }].map(({ start }, index) =>
@@ -42,7 +45,9 @@ function linesAround(text: string, spans: FoundPrices['spans']): string[] {
     const nextHasLabel = index + 1 < spans.length && isOneWord(pieces[index + 1]);
     if (isOneWord(last) && (isBetweenAmounts || nextHasLabel)) return lines;
     const name = label && (label[1] || nextHasLabel) ? last.slice(0, label.index) : last;
-    return [...lines, name.replace(/:\s*$/, '')];
+    // "Oak table: $120" names the thing, where a whole sentence before the colon only leads up to it.
+    const isSentence = name.trim().split(' ').length > LONGEST_NAME_BEFORE_COLON;
+    return [...lines, isSentence ? name : name.replace(/:\s*$/, '')];
   });
 }
 
