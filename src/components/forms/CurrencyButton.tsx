@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Currency } from '../../../shared/currencies';
 import { distinctSignOf } from '../../domain/money/currencySigns';
@@ -24,7 +25,10 @@ export function CurrencyButton({ value, onChange }: Props): ReactElement {
       <Touchable
         aria-label={t('park.currency', { name: t(`currencies.${value}`) })}
         className="mr-xs shrink-0 flex-row items-center gap-xs self-stretch border-r border-raised pr-sm"
-        onPress={() => setIsOpen(true)}>
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}>
         <Text variant="heading" tone="muted">
           {distinctSignOf(value, own)}
         </Text>

@@ -31,7 +31,7 @@ export function CurrencyDialog({ body, chosen, onChoose, onClose }: Props): Reac
             role="radio"
             aria-checked={currency === chosen}
             aria-label={`${currency}, ${t(`currencies.${currency}`)}`}
-            className={`flex-row items-center gap-sm rounded-button px-sm ${currency === chosen ? 'bg-wash' : ''}`}
+            className={`flex-row items-center gap-sm rounded-button p-sm ${currency === chosen ? 'bg-wash' : ''}`}
             onPress={() => onChoose(currency)}>
             <View className="flex-1 flex-row flex-wrap items-center gap-x-sm">
               <Text variant="strong" className="min-w-touch">

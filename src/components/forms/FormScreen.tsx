@@ -56,14 +56,9 @@ export const FormScreen = memo(function FormScreen({
       <Screen
         header={<HeaderBar title={title} closeLabel={t('common.cancel')} />}
         footer={
-          <View className="flex-row flex-wrap items-center gap-x-md gap-y-xs border-t border-raised px-lg py-sm">
+          <View className="flex-row items-center gap-md border-t border-raised px-lg py-sm">
             {summary}
-            <Button
-              className="min-w-[7rem] flex-1"
-              label={saveLabel}
-              busy={isSaving}
-              onPress={onSave}
-            />
+            <Button className="shrink-0 grow" label={saveLabel} busy={isSaving} onPress={onSave} />
           </View>
         }>
         <ScrollBody>

@@ -31,7 +31,7 @@ function LockedLength({ hours }: { hours: number }): ReactElement {
   return (
     <Touchable
       aria-label={t('length.locked', { length })}
-      className="flex-row flex-wrap items-center justify-between gap-x-sm"
+      className="flex-row flex-wrap content-center items-center justify-between gap-x-sm"
       onPress={() => navigation.navigate('Pro', { for: unlockFor({ to: 'chooseLength' }) })}>
       <Text variant="label">{t('length.label')}</Text>
       <View className="flex-row items-center gap-sm">

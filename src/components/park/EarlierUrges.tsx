@@ -46,7 +46,10 @@ function EarlierUrge({ urge, onChoose }: Props & { urge: Urge }): ReactElement {
 export function EarlierUrges({ onChoose }: Props): ReactElement | null {
   const urgeIndex = useRecords((state) => state.urgeIndex);
   const typed = useDeferredValue(
-    useWatch({ compute: ({ name, price }: UrgeFields) => (price.text === '' ? name : '') })
+    useWatch({
+      compute: ({ name, price }: UrgeFields) =>
+        price.text === '' && price.offered.length === 0 ? name : '',
+    })
   );
   useReadyToSearch(urgeIndex.decided);
   const repeats = useMemo(() => findRepeats(urgeIndex, typed), [urgeIndex, typed]);

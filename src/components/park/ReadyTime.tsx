@@ -11,6 +11,9 @@ import { useNowInSteps } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { Text } from '../ui/Text';
 
+/** It shares a line with Save, and any taller would leave no room for a field above the keyboard. */
+const MOST_GROWTH = 1.15;
+
 /** When the wait in the form would end. Without `parkedAt`, it starts now. */
 export function ReadyTime({ parkedAt }: { parkedAt?: number }): ReactElement {
   const formats = useFormats();
@@ -19,11 +22,19 @@ export function ReadyTime({ parkedAt }: { parkedAt?: number }): ReactElement {
   const endsAt = endOfWait(parkedAt ?? now, hours);
   const time = formats.time(endsAt, 'moment');
   return (
-    <View testID="ready-time" className="shrink grow basis-0">
-      <Text variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
+    <View testID="ready-time" className="shrink">
+      <Text
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={MOST_GROWTH}
+        className="web:text-[length:min(0.75rem,14px)] web:leading-[1.3]">
         {t('length.ready')}
       </Text>
-      <Text variant="label" tabular maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        tabular
+        maxFontSizeMultiplier={MOST_GROWTH}
+        className="web:text-[length:min(0.875rem,16px)] web:leading-[1.4]">
         {isCoolHours(hours) ? (endsAt > now ? time : t('length.atOnce')) : t('length.unknown')}
       </Text>
     </View>

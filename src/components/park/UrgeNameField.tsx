@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { URGE_NAME_LIMIT } from '../../../shared/limits';
 import type { Urge } from '../../../shared/records';
 import { splitPasted } from '../../domain/shops/pastedText';
-import { filledPart, itemOfShared, itemOfUrge, type UrgeFields } from '../../domain/urges/urgeForm';
+import { itemOfShared, itemOfUrge, type UrgeFields } from '../../domain/urges/urgeForm';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
 import { t } from '../../i18n';
@@ -25,7 +25,7 @@ export function UrgeNameField({ autoFocus, offersEarlier }: Props): ReactElement
   const formats = useFormats();
   const format = usePriceFormat();
   const { getValues, setFocus } = useFormContext<UrgeFields>();
-  const { fill, overwrite, question } = useFill();
+  const { complete, overwrite, question } = useFill();
   const [problem, setProblem] = useState<string>();
 
   function takePaste(text: string): string {
@@ -35,8 +35,10 @@ export function UrgeNameField({ autoFocus, offersEarlier }: Props): ReactElement
     if (!shared) return text;
     if (shared.problem === 'tooLong') return before;
     const { name, ...details } = itemOfShared(shared, price.currency, formats);
-    fill(filledPart(details));
-    if (name && !shared.price && shared.choices.length === 0 && !price.text) setFocus('price.text');
+    complete(details);
+    // On a small phone the keyboard would hide the amounts to pick from.
+    if (shared.choices.length > 0) Keyboard.dismiss();
+    else if (name && !shared.price && !price.text) setFocus('price.text');
     return name;
   }
 
@@ -44,7 +46,7 @@ export function UrgeNameField({ autoFocus, offersEarlier }: Props): ReactElement
     const { name, ...details } = itemOfUrge(urge, formats);
     const category = recordsStore.getState().categoryByMember.get(urge.categoryId ?? '');
     overwrite({ name, categoryId: getValues('categoryId') ?? category?.id });
-    fill(filledPart(details));
+    complete(details);
   }
 
   return (

@@ -1,7 +1,12 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { wouldOverwrite, type UrgeFields } from '../../domain/urges/urgeForm';
+import {
+  filledPart,
+  wouldOverwrite,
+  type ItemFields,
+  type UrgeFields,
+} from '../../domain/urges/urgeForm';
 import { t } from '../../i18n';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
@@ -10,6 +15,8 @@ type Changes = Partial<UrgeFields>;
 interface Filler {
   /** Writes into the form, asking first if that would replace some of its text. */
   fill(changes: Changes): void;
+  /** Adds to the item in the form: what fits goes in at once, and the rest is asked about. */
+  complete(details: Partial<ItemFields>): void;
   overwrite(changes: Changes): void;
   /** To be drawn. */
   question: ReactElement | null;
@@ -34,6 +41,19 @@ export function useFill(): Filler {
     [getValues, overwrite]
   );
 
+  function complete(details: Partial<ItemFields>): void {
+    const changes = filledPart(details);
+    const current = getValues();
+    overwrite(
+      Object.fromEntries(
+        Object.entries(changes).filter(
+          ([name, value]) => !wouldOverwrite(current, { [name]: value })
+        )
+      )
+    );
+    if (wouldOverwrite(current, changes)) setHeldBack(changes);
+  }
+
   const question = heldBack && (
     <ConfirmDialog
       title={t('park.replace.title')}
@@ -48,5 +68,5 @@ export function useFill(): Filler {
       onClose={() => setHeldBack(null)}
     />
   );
-  return { fill, overwrite, question };
+  return { fill, complete, overwrite, question };
 }
