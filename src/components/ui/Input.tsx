@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type GestureResponderEvent, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../../theme/ThemeScope';
 import { useTapGuard } from './taps/tapGuard';
@@ -22,6 +22,8 @@ export function Input({
   const palette = usePalette();
   const guard = useTapGuard();
   const id = useId();
+  // The keyboard rises after a tap, and may bring Save under the finger.
+  const noteTap = (event: GestureResponderEvent): boolean => guard.admits(event, id);
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? 'border-accent' : 'border-outline';
   return (
@@ -34,8 +36,7 @@ export function Input({
         placeholderTextColor={palette.outline}
         selectionColor={palette.accent}
         autoComplete="off"
-        // The keyboard rises after a tap, and may bring Save under the finger.
-        onPressIn={(event) => guard.admits(event, id)}
+        {...Platform.select<object>({ web: { onClick: noteTap }, default: { onPressIn: noteTap } })}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

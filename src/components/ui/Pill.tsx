@@ -31,6 +31,7 @@ export function Pill({
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
+      choosesOnArrow
       aria-checked={selected}
       aria-label={spokenLabel}
       className={`max-w-full flex-row items-center justify-center rounded-[24px] border py-xs ${compact ? 'gap-xs px-[12px]' : 'gap-sm px-md'} ${selected ? 'border-accent bg-accent' : 'border-outline bg-card'}`}
