@@ -1,17 +1,10 @@
 const plugin = require('tailwindcss/plugin');
+const tsx = require('tsx/cjs/api');
 
-const COLORS = [
-  'page',
-  'card',
-  'raised',
-  'outline',
-  'ink',
-  'muted',
-  'danger',
-  'accent',
-  'onAccent',
-  'wash',
-];
+const { paletteFor } = tsx.require(`${__dirname}/shared/palette.ts`, __dirname);
+
+const light = paletteFor('lime', 'light');
+const dark = paletteFor('lime', 'dark');
 
 // Used or not, these put some fifty variables on every element of the page, slowing each restyle.
 const COSTLY_UTILITIES = [
@@ -44,6 +37,14 @@ const sizesThatFollowText = plugin(({ matchUtilities, theme }) => {
   }
 });
 
+// The page has the app's ground before the app is drawn, so that loading does not flash.
+const pageGround = plugin(({ addBase }) =>
+  addBase({
+    body: { background: light.page },
+    '@media (prefers-color-scheme: dark)': { body: { background: dark.page } },
+  })
+);
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./src/{components,screens,navigation}/**/*.tsx'],
@@ -51,15 +52,14 @@ module.exports = {
   corePlugins: Object.fromEntries(
     [...COSTLY_UTILITIES, ...Object.keys(SIZES)].map((name) => [name, false])
   ),
-  plugins: [sizesThatFollowText],
+  plugins: isForPhones ? [sizesThatFollowText] : [pageGround],
   theme: {
     // ThemeScope sets these variables from shared/palette.ts.
     colors: {
-      ...Object.fromEntries(COLORS.map((name) => [name, `var(--${name})`])),
+      ...Object.fromEntries(Object.keys(light).map((name) => [name, `var(--${name})`])),
       // Tailwind's base styles colour placeholders with this one.
       gray: { 400: 'var(--outline)' },
       transparent: 'transparent',
-      scrim: 'rgba(2, 6, 23, 0.7)',
     },
     spacing: { 0: '0px', xs: '4px', sm: '8px', md: '16px', lg: '24px', xl: '32px', touch: '48px' },
     borderRadius: { badge: '4px', button: '8px', card: '12px', pill: '9999px' },

@@ -4,14 +4,15 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
-    <title>Signing in to Impulse Spending Pause</title>
+    <title>{{words.webPages.signIn.title}}</title>
     <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
     <script src="/auth-callback.js" defer></script>
   </head>
   <body>
     <main>
-      <h1>Back to the app</h1>
-      <p>If this window stays open, close it or <a href="/">open Impulse Spending Pause</a>.</p>
+      <h1>{{words.webPages.signIn.heading}}</h1>
+      <p>{{words.webPages.signIn.help}}</p>
+      <p><a href="/">{{words.webPages.signIn.link}}</a></p>
     </main>
   </body>
 </html>

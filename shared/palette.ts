@@ -39,7 +39,7 @@ const ACCENTS: Record<ThemeId, Record<ColorMode, string>> = {
 };
 
 export type Palette = Record<
-  keyof (typeof SURFACES)['dark'] | 'accent' | 'accentFill' | 'onAccent' | 'wash',
+  keyof (typeof SURFACES)['dark'] | 'accent' | 'accentFill' | 'onAccent' | 'wash' | 'scrim',
   string
 >;
 
@@ -53,5 +53,7 @@ export function paletteFor(themeId: ThemeId, mode: ColorMode): Palette {
     onAccent: SURFACES.dark.page,
     // The fill at 12% or 25% opacity, for tinted grounds.
     wash: accentFill + (mode === 'dark' ? '1f' : '40'),
+    // Dims what lies behind a dialog.
+    scrim: '#020617b3',
   };
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { runExpo } from '../expo';
 import { ROOT } from '../paths';
 import { addCompileHints } from './compileHints';
+import { fillPages } from './fillPages';
 import { fingerprint } from './fingerprint';
 import { writeServiceWorker, writeSignInScript } from './pageScripts';
 import { precompress } from './precompress';
@@ -19,6 +20,7 @@ export async function buildWeb(outDir: string): Promise<void> {
     });
     // It describes phone bundles for Expo's update service.
     await rm(path.join(dir, 'metadata.json'));
+    await fillPages(dir);
     await addCompileHints(dir);
     await writeSignInScript(dir);
     await writeServiceWorker(dir);

@@ -6,17 +6,10 @@ body,
   height: 100%;
 }
 
-/* Lists scroll, not the page. The ground matches the app's so that loading does not flash. */
+/* Lists scroll, not the page. */
 html body {
   overflow: hidden;
-  background: #f8fafc;
   color-scheme: light dark;
-}
-
-@media (prefers-color-scheme: dark) {
-  html body {
-    background: #0f172a;
-  }
 }
 
 #root {
@@ -24,13 +17,14 @@ html body {
 }
 
 /* Fields show focus with their own border. */
-:focus-visible:not(input, textarea, select, [tabindex='-1']) {
+:focus-visible:not(input, textarea, select, [tabindex='-1']),
+[role='radio']:focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
 
 /* The second kind take focus only so that the keyboard carries on from them. */
 select:focus-visible,
-[tabindex='-1']:focus-visible {
+[tabindex='-1']:not([role='radio']):focus-visible {
   outline: none;
 }

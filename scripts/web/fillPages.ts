@@ -1,0 +1,37 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import Handlebars from 'handlebars';
+
+import { paletteFor } from '../../shared/palette';
+import { en } from '../../src/i18n/locales/en';
+import { webPages } from '../../src/i18n/locales/en/webPages';
+
+const VALUES = {
+  words: { ...en, webPages },
+  light: paletteFor('lime', 'light'),
+  dark: paletteFor('lime', 'dark'),
+};
+
+const fillHtml = (html: string): string => Handlebars.compile(html, { strict: true })(VALUES);
+
+const fillJson = (json: string): string =>
+  JSON.stringify(JSON.parse(json), (_key, value: unknown) =>
+    typeof value === 'string'
+      ? Handlebars.compile(value, { strict: true, noEscape: true })(VALUES)
+      : value
+  );
+
+const FILES = {
+  'index.html': fillHtml,
+  'auth-callback.html': fillHtml,
+  'manifest.webmanifest': fillJson,
+};
+
+/** Puts the app's wording and colours into the files that came from public/. */
+export async function fillPages(webDir: string): Promise<void> {
+  for (const [name, fill] of Object.entries(FILES)) {
+    const file = path.join(webDir, name);
+    await writeFile(file, fill(await readFile(file, 'utf8')));
+  }
+}
