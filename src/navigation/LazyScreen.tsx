@@ -1,5 +1,6 @@
 import {
   createContext,
+  createElement,
   useContext,
   useEffect,
   useState,
@@ -12,9 +13,14 @@ import { Loading } from '../components/ui/Loading';
 import { TroubleScreen } from '../components/layout/TroubleScreen';
 import { useRecords } from '../hooks/data/useAppState';
 import { t } from '../i18n';
-import type * as lazyScreens from './lazyScreens';
+import type { ScreenProps, StackRoutes, TabRoutes } from './routes';
 
-export type LazyScreens = typeof lazyScreens;
+export type LazyRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+type LazyTabRoute = Exclude<keyof TabRoutes, 'Home'>;
+type StackScreens = { [Name in LazyRoute]: ComponentType<ScreenProps<Name>> };
+
+/** Each screen under the name of its route, taking that route's parameters. */
+export type LazyScreens = StackScreens & Record<LazyTabRoute, ComponentType>;
 
 type Loaded = { screens: LazyScreens } | { retry(): void } | null;
 
@@ -38,22 +44,37 @@ export function LazyScreensProvider({ load, children }: ProviderProps): ReactEle
   return <LoadedContext value={loaded}>{children}</LoadedContext>;
 }
 
-/**
- * Draws the screen that is named after its route, once its code and the whole history are there.
- * Park alone does not wait for the history, so that parking is as quick after years of use.
- */
-export function LazyScreen(props: { route: { name: keyof LazyScreens } }): ReactElement {
+interface GateProps {
+  needsHistory: boolean;
+  draw(screens: LazyScreens): ReactElement;
+}
+
+/** Waits for the screens' code, and for the whole history to be in memory. */
+function OnceLoaded({ needsHistory, draw }: GateProps): ReactElement {
   const loaded = useContext(LoadedContext);
-  const hasRecords = useRecords((state) => state.isLoaded || props.route.name === 'Park');
+  const hasRecords = useRecords((state) => state.isLoaded || !needsHistory);
   if (loaded === null || !hasRecords) return <Loading />;
-  if ('retry' in loaded)
-    return (
-      <TroubleScreen
-        title={t('crash.notLoaded')}
-        help={t('crash.notLoadedHelp')}
-        onRetry={loaded.retry}
-      />
-    );
-  const Loaded = loaded.screens[props.route.name] as ComponentType<object>;
-  return <Loaded {...props} />;
+  if ('screens' in loaded) return draw(loaded.screens);
+  return (
+    <TroubleScreen
+      title={t('crash.notLoaded')}
+      help={t('crash.notLoadedHelp')}
+      onRetry={loaded.retry}
+    />
+  );
+}
+
+/** Park alone does not wait for the history, so that parking is as quick after years of use. */
+export function LazyScreen<Name extends LazyRoute>(props: ScreenProps<Name>): ReactElement {
+  const name: Name = props.route.name;
+  return (
+    <OnceLoaded
+      needsHistory={name !== 'Park'}
+      draw={(screens: StackScreens) => createElement<ScreenProps<Name>>(screens[name], props)}
+    />
+  );
+}
+
+export function LazyTab({ route }: { route: { name: LazyTabRoute } }): ReactElement {
+  return <OnceLoaded needsHistory draw={(screens) => createElement(screens[route.name])} />;
 }

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/HomeScreen';
-import { LazyScreen } from './LazyScreen';
+import { LazyTab } from './LazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -22,9 +22,9 @@ export function Tabs(): ReactElement {
       screenLayout={frame}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Categories" component={LazyScreen} />
-      <Tab.Screen name="Progress" component={LazyScreen} />
-      <Tab.Screen name="Settings" component={LazyScreen} />
+      <Tab.Screen name="Categories" component={LazyTab} />
+      <Tab.Screen name="Progress" component={LazyTab} />
+      <Tab.Screen name="Settings" component={LazyTab} />
     </Tab.Navigator>
   );
 }
