@@ -73,7 +73,7 @@ test('a quick tap on Undo counts, and a double one undoes once', async ({ app, p
 
 test('a switch and the keyboard act every time, however fast', async ({ app, page }) => {
   await app.open(undefined, '/settings');
-  const toggle = page.getByRole('switch');
+  const toggle = page.getByRole('switch').first();
   const { x, y } = await centreOf(toggle);
   await holdTime(page);
   for (const checked of [false, true, false]) {
