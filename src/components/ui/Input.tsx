@@ -1,5 +1,11 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type GestureResponderEvent, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type GestureResponderEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import { usePalette } from '../../theme/ThemeScope';
 import { useTapGuard } from './taps/tapGuard';
