@@ -1,22 +1,5 @@
-import { LINK_SCHEME } from '../../shared/api/oauth';
-import { aCategory, aDecidedUrge, anUrge } from '../../src/__fixtures__/records';
-import { DAY, expect, HOUR, launchWith, NOW, test } from './support/journey';
-
-const clothes = aCategory('Clothes', NOW - 40 * DAY, { emoji: '👕' });
-const coffee = aCategory('Coffee and pastries to go', NOW - 3 * DAY);
-const inClothes = { categoryId: clothes.id };
-const ready = anUrge(NOW - 4 * DAY, {
-  ...inClothes,
-  name: 'Wool overshirt, dark green',
-  note: 'I have two already.',
-});
-const cooling = anUrge(NOW - HOUR, { name: 'Mechanical keyboard', priceMinor: 129_950 });
-const kept = aDecidedUrge('kept', NOW - HOUR, { ...inClothes, name: 'Lamp', priceMinor: 24_900 });
-const bought = aDecidedUrge('bought', NOW - 9 * DAY, { ...inClothes, name: 'Scarf' });
-const inEuros = aDecidedUrge('kept', NOW - 35 * DAY, { name: 'Hat', currency: 'EUR' });
-const contents = { categories: [clothes, coffee], urges: [ready, cooling, kept, bought, inEuros] };
-
-const linkTo = (path: string) => `${LINK_SCHEME}://${path}`;
+import { expect, launchWith, linkTo, test } from './support/journey';
+import { bought, contents, cooling, kept, ready } from './support/someRecords';
 
 test('with nothing stored', async ({ phone }) => {
   await phone.launch();
@@ -95,4 +78,20 @@ test('progress and settings', async ({ phone }) => {
   await phone.tap('Delete everything');
   await phone.launch();
   expect(phone.texts()).toContain('Nothing on ice. Park your next urge.');
+});
+
+test('a screen that has crashed', async ({ phone }) => {
+  await launchWith(phone, contents);
+  const { prototype } = phone.app.global.Intl.NumberFormat;
+  const format = Object.getOwnPropertyDescriptor(prototype, 'format')!;
+  Object.defineProperty(prototype, 'format', { get: () => undefined, configurable: true });
+  await phone.openLink(linkTo(`urge/${kept.id}`));
+  expect([...phone.faults].join()).toContain('TypeError');
+  phone.faults.clear();
+  Object.defineProperty(prototype, 'format', format);
+
+  expect(phone.texts()).toContain('This screen stopped working');
+  await phone.look('Crashed');
+  await phone.tap('Retry');
+  expect(phone.texts()).toContain(kept.name);
 });

@@ -1,14 +1,14 @@
 import type { AppProcess } from './engine/appProcess';
 import { pageOriginOf, rectInWindow, type Point } from './views/geometry';
 import { keyboardOf } from './views/keyboard';
-import { viewAt } from './views/layers';
+import { layersOf, viewAt } from './views/layers';
 import type { View } from './views/view';
 
 /** The app's view at this point of the window, unless the keyboard is in the way. */
 export function touchedAt(app: AppProcess, point: Point): View | null {
   app.views.layOut();
   const isOnKeyboard = point.y >= app.phone.screen.height - keyboardOf(app).height;
-  return isOnKeyboard ? null : viewAt(app.views.root, point);
+  return isOnKeyboard ? null : viewAt(layersOf(app.views.root), point);
 }
 
 /** Puts a finger on this point of the window. The returned function lifts it. */

@@ -81,10 +81,15 @@ export class PhoneViewer extends Phone {
     const scroller = this.mainScroller();
     const start = scroller?.scroll;
     const pages = this.focusedField === null ? MOST_PAGES_LOOKED_AT : 1;
+    let checked: string | null = null;
     for (let page = 1; page <= pages; page++) {
       if (page > 1 && !(await this.scrollPage())) break;
       this.app.views.layOut();
       this.pictures.push({ name: page > 1 ? `${name} (${page})` : name, svg: drawScreen(this) });
+      // The checks allow for scrolling, so a later page needs them only if a list has new rows.
+      const content = this.texts().join();
+      if (content === checked) continue;
+      checked = content;
       for (const check of [checkText, checkControls, checkKeyboard]) {
         for (const fault of check(this)) this.faults.add(`${name}: ${fault}`);
       }

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
+import { LINK_SCHEME } from '../../../shared/api/oauth';
 import { diskWith, type Contents } from '../../../src/__fixtures__/records';
 import { loadBundle } from '../runner/bundles';
 import { DEVICES, type DeviceName } from '../runner/devices';
@@ -13,6 +14,8 @@ import { drawScreen } from '../runner/pictures/drawScreen';
 export { START_TIME as NOW } from '../runner/phone';
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
+
+export const linkTo = (path: string) => `${LINK_SCHEME}://${path}`;
 
 /** Fills the phone's storage through the app's own storage code, and starts the app. */
 export async function launchWith(phone: PhoneDriver, contents: Contents, link?: string) {

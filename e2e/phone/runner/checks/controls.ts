@@ -12,7 +12,7 @@ import {
   type Rect,
 } from '../views/geometry';
 import { keyboardOf } from '../views/keyboard';
-import { touchArea, viewAt } from '../views/layers';
+import { layersOf, touchArea, viewAt } from '../views/layers';
 import { offsetShowing, scrollersAround } from '../views/scrolling';
 import { ancestorsOf, isWithin, type View } from '../views/view';
 
@@ -50,8 +50,9 @@ export function obstacleTo(control: View, phone: Phone, { keyboard = true } = {}
   }
   const keyboardTop = phone.screen.height - keyboardOf(phone.app).height;
   if (keyboard && bottomOf(shown) > keyboardTop + TOLERANCE) return 'is under the keyboard';
+  const layers = layersOf(phone.app.views.root);
   for (const point of pointsIn(shown)) {
-    const touched = viewAt(phone.app.views.root, point);
+    const touched = viewAt(layers, point);
     if (!touched || !isWithin(touched, control)) return `is covered by ${describe(touched)}`;
   }
   return null;

@@ -32,11 +32,13 @@ const isHiddenFromScreenReader = ({ props }: View): boolean =>
   props.accessibilityElementsHidden === true ||
   props.importantForAccessibility === 'no-hide-descendants';
 
-function viewsIn(view: View, skips: (view: View) => boolean): View[] {
-  if (skips(view)) return [];
+function viewsIn(view: View, skips: (view: View) => boolean, found: View[] = []): View[] {
+  if (skips(view)) return found;
+  found.push(view);
   const children = innerChildren(view);
   const modal = children.findLast((child) => child.props.accessibilityViewIsModal === true);
-  return [view, ...(modal ? [modal] : children).flatMap((child) => viewsIn(child, skips))];
+  for (const child of modal ? [modal] : children) viewsIn(child, skips, found);
+  return found;
 }
 
 function frontLayers(root: View): View[] {

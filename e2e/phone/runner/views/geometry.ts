@@ -71,7 +71,7 @@ export function offsetOf(view: View): Point {
 }
 
 export function rectInWindow(view: View): Rect {
-  const rect = { ...view.frame, x: 0, y: 0 };
+  const rect = { x: 0, y: 0, width: view.frame.width, height: view.frame.height };
   for (const each of nativeLineage(view)) {
     const { x, y } = offsetOf(each);
     rect.x += x - (each === view ? 0 : each.scroll.x);

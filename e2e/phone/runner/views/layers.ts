@@ -1,5 +1,13 @@
 import type { Insets } from '../devices';
-import { clipsChildren, contains, rectInWindow, shrink, type Point, type Rect } from './geometry';
+import {
+  clipsChildren,
+  contains,
+  offsetOf,
+  shrink,
+  windowOf,
+  type Point,
+  type Rect,
+} from './geometry';
 import type { Presentation, View } from './view';
 
 /** The children that are on screen, from back to front. */
@@ -40,12 +48,13 @@ export function layersOf(root: View): View[] {
   ];
 }
 
-/** Its frame and its `hitSlop`. */
+/** Its frame and its `hitSlop`, with the origin at its own corner. */
 export function touchArea(view: View): Rect {
-  const slop = view.props.hitSlop ?? 0;
+  const slop = view.props.hitSlop;
+  if (!slop) return windowOf(view.frame);
   const outward = (side: keyof Insets): number =>
     -(typeof slop === 'number' ? slop : (slop[side] ?? 0));
-  return shrink(rectInWindow(view), {
+  return shrink(windowOf(view.frame), {
     top: outward('top'),
     right: outward('right'),
     bottom: outward('bottom'),
@@ -62,9 +71,16 @@ function isFlattened({ name, props }: View): boolean {
   return isPlain && !Object.keys(props).some((prop) => NEEDS_A_NATIVE_VIEW.test(prop));
 }
 
-function hitChildren(view: View, point: Point): View | null {
+/** A point of the parent's content, as seen from the view's own corner. */
+function pointIn(view: View, { x, y }: Point): Point {
+  const offset = offsetOf(view);
+  return { x: x - offset.x, y: y - offset.y };
+}
+
+function hitChildren(view: View, { x, y }: Point): View | null {
+  const inContent = { x: x + view.scroll.x, y: y + view.scroll.y };
   for (const child of innerChildren(view).reverse()) {
-    const found = hit(child, point);
+    const found = hit(child, pointIn(child, inContent));
     if (found) return found;
   }
   return null;
@@ -79,9 +95,9 @@ function hit(view: View, point: Point): View | null {
 }
 
 /** The view that a finger at this point of the window would touch. */
-export function viewAt(root: View, point: Point): View | null {
-  for (const layer of layersOf(root).reverse()) {
-    const found = hitChildren(layer, point);
+export function viewAt(layers: View[], point: Point): View | null {
+  for (const layer of layers.toReversed()) {
+    const found = hitChildren(layer, pointIn(layer, point));
     if (found || !presentationOf(layer)?.passesTouches) return found;
   }
   return null;

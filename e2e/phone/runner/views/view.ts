@@ -90,7 +90,9 @@ export interface ViewKind {
 }
 
 export function ancestorsOf(view: View): View[] {
-  return view.parent ? [view.parent, ...ancestorsOf(view.parent)] : [];
+  const ancestors: View[] = [];
+  for (let each = view.parent; each; each = each.parent) ancestors.push(each);
+  return ancestors;
 }
 
 export const isWithin = (view: View, outer: View): boolean =>
@@ -98,8 +100,11 @@ export const isWithin = (view: View, outer: View): boolean =>
 
 /** The view and those that it lies in, up to the root or to the sheet or dialog that holds it. */
 export function nativeLineage(view: View): View[] {
-  const isTop = !view.parent || view.kind.presentation?.(view);
-  return isTop ? [view] : [view, ...nativeLineage(view.parent!)];
+  const lineage = [view];
+  for (let each = view; each.parent && !each.kind.presentation?.(each); each = each.parent) {
+    lineage.push(each.parent);
+  }
+  return lineage;
 }
 
 /** The first of these that is set. React Native has several names for most sides and corners. */
