@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ParseKeys } from 'i18next';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -13,45 +14,45 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { useApp } from '../hooks/data/useApp';
 import { t } from '../i18n';
 import { useColorMode } from '../theme/ThemeScope';
-import { LazyScreen } from './LazyScreen';
+import { LazyScreen, type LazyRoute } from './LazyScreen';
 import { linking } from './linking';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const PAGE_TITLES = {
-  Urge: t('urge.title'),
-  History: t('history.title'),
-  Category: t('category.title'),
-  Import: t('importing.title'),
-};
+interface LazyEntry {
+  name: LazyRoute;
+  title: ParseKeys;
+}
 
-const SHEET_TITLES = {
-  Park: t('park.title'),
-  EditUrge: t('park.editTitle'),
-  BoughtUrge: t('decide.alreadyBought'),
-  AddCategory: t('categoryForm.addTitle'),
-  EditCategory: t('categoryForm.editTitle'),
-  Purchase: t('purchase.title'),
-  Pro: t('pro.title'),
-};
+const PAGES: LazyEntry[] = [
+  { name: 'Urge', title: 'urge.title' },
+  { name: 'History', title: 'history.title' },
+  { name: 'Category', title: 'category.title' },
+  { name: 'Import', title: 'importing.title' },
+];
 
-type LazyRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+const SHEETS: LazyEntry[] = [
+  { name: 'Park', title: 'park.title' },
+  { name: 'EditUrge', title: 'park.editTitle' },
+  { name: 'BoughtUrge', title: 'decide.alreadyBought' },
+  { name: 'AddCategory', title: 'categoryForm.addTitle' },
+  { name: 'EditCategory', title: 'categoryForm.editTitle' },
+  { name: 'Purchase', title: 'purchase.title' },
+  { name: 'Pro', title: 'pro.title' },
+];
 
-function lazyScreens(
-  titles: Partial<Record<LazyRoute, string>>,
-  onPhones?: 'modal'
-): ReactElement[] {
+function lazyScreens(entries: LazyEntry[], onPhones?: 'modal'): ReactElement[] {
   // On the web any other presentation collapses the screen below, and its list mounts every row.
   // On iOS an explicit `card` would open behind a sheet, so pages are left the default.
   const presentation = Platform.OS === 'web' ? 'transparentModal' : onPhones;
-  return Object.entries(titles).map(([name, title]) => (
+  return entries.map(({ name, title }) => (
     <Stack.Screen
       key={name}
-      name={name as LazyRoute}
+      name={name}
       component={LazyScreen}
-      options={{ title, presentation }}
+      options={{ title: t(title), presentation }}
     />
   ));
 }
@@ -93,8 +94,8 @@ export function Navigation(): ReactElement {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenLayout={frame} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {lazyScreens(PAGE_TITLES)}
-        {lazyScreens(SHEET_TITLES, 'modal')}
+        {lazyScreens(PAGES)}
+        {lazyScreens(SHEETS, 'modal')}
       </Stack.Navigator>
     </NavigationContainer>
   );
