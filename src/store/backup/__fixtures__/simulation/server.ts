@@ -26,6 +26,8 @@ export function versionsIn({ urges, categories, settings }: Changes): Version[] 
 export class Server {
   readonly backups: Backups;
   restores = 0;
+  /** The devices whose last call was answered with the news that its account is deleted. */
+  toldOfDeletion = new Set<Player>();
   private readonly accounts = new Map<string, Account>();
   private readonly grants: Grants;
   private readonly tokens = new Map<Player, string[]>();
@@ -99,10 +101,12 @@ export class Server {
       serve: (userId: string) => Promise<Answer>
     ) =>
       network.send(player, signal, async () => {
+        this.toldOfDeletion.delete(player);
         try {
           return await serve((await grants.authenticate(token)).account.id);
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
+          if ('accountDeleted' in error.details) this.toldOfDeletion.add(player);
           this.count(`${error.statusCode}s`);
           throw errorFor(error.statusCode, error.details) ?? error;
         }

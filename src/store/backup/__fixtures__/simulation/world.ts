@@ -140,6 +140,9 @@ export class World {
     await this.tap(player.answerAboutAccount('cancel'));
     if (!player.app.pro.store.getState().isPro) await this.tap(player.app.pro.buy());
     await this.syncFully(player);
+    if (this.server.toldOfDeletion.has(player) && player.backup.needsSignIn) {
+      this.referee.call('a notice is false', 'it asks for a sign-in to a deleted account');
+    }
     await this.tap(player.answerAboutAccount('cancel'));
     for (const { userId } of player.saved.wipes) {
       if (this.server.userIds.includes(userId)) await this.signIn(player, userId, 'delete');
