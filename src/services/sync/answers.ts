@@ -36,8 +36,11 @@ function entriesPuttingBack(records: Records, id: string, author: Author): Entry
 }
 
 export function createAnswers({ records, backupStorage, act }: EngineNeeds): Answers {
-  const apply = (rule: (now: number) => Entry[]): Promise<void> =>
-    act(async (now) => void (await records.apply(() => rule(now))));
+  async function apply(rule: (now: number) => Entry[]): Promise<void> {
+    // A category's urges follow it, however old they are.
+    await records.whenLoaded();
+    await act((now) => records.apply(() => rule(now)));
+  }
 
   return {
     putBack: (id) =>
