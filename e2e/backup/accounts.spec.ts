@@ -1,6 +1,6 @@
 import { aHistory } from '../../src/__fixtures__/records';
 import { DAY, expect, newEmail, NOW, readyUrge } from '../support/app';
-import { goOffline, notice, shareAccount, sync, test } from './support';
+import { goOffline, notice, shareAccount, sync, test } from '../support/twoDevices';
 
 test('a returning user restores a long history, and Home says so while it is unfinished', async ({
   app,

@@ -1,6 +1,6 @@
 import { aCategory } from '../../src/__fixtures__/records';
 import { DAY, expect, NOW, readyUrge } from '../support/app';
-import { goOffline, notice, shareAccount, sync, test } from './support';
+import { goOffline, notice, shareAccount, sync, test } from '../support/twoDevices';
 
 test('changes made apart to different fields all hold, with no notice', async ({
   app: a,

@@ -1,6 +1,6 @@
 import { expect, newEmail, readyUrge } from '../support/app';
 import { readValues } from '../support/storage';
-import { goOffline, goOnline, notice, shareAccount, sync, test } from './support';
+import { goOffline, goOnline, notice, shareAccount, sync, test } from '../support/twoDevices';
 
 const withAnUrge = () => ({ urges: [readyUrge()] });
 

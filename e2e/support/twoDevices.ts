@@ -4,7 +4,7 @@ import { administer } from '../../backend/__fixtures__/database';
 import { createStorage, startProcess, type Storage } from '../../backend/__fixtures__/process';
 import { WEB_DIR } from '../../scripts/paths';
 import type { Contents } from '../../src/__fixtures__/records';
-import { newEmail, test as base, type AppPage } from '../support/app';
+import { newEmail, test as base, type AppPage } from './app';
 
 interface Server {
   url: string;
@@ -28,6 +28,7 @@ async function moveDatabase({ location }: Storage, from: string, to: string) {
 
 /** Each test has a real server of its own: on PostgreSQL with TEST_DATABASE_URL, or else SQLite. */
 export const test = base.extend<{ server: Server }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, provide) => {
     const storage = await createStorage();
     const env = { ...storage.env, WEB_DIR: process.env.E2E_WEB_DIR ?? WEB_DIR };
