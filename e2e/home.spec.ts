@@ -1,6 +1,6 @@
 import { aCategory, anUrge } from '../src/__fixtures__/records';
 import { DAY, expect, NOW, test } from './support/app';
-import { storedUrges } from './support/storage';
+import { readValues, storedUrges } from './support/storage';
 
 const clothes = aCategory('Clothes', NOW - 9 * DAY);
 const ready = (count: number) =>
@@ -66,4 +66,21 @@ test('a link past the free categories carries on after paying, and leaves otherw
   await app.tap('Save');
   await expect(page).toHaveURL('/categories');
   await expect(app.id('category-row')).toHaveCount(6);
+});
+
+test('a milestone counts as seen only once it has been in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ categories: [clothes], urges: ready(1) });
+  await expect(app.id('milestone')).not.toBeInViewport();
+  await page.clock.runFor(2_000);
+  await app.open();
+  await app.tap('Let it go, Thing 0');
+  await app.id('milestone').scrollIntoViewIfNeeded();
+  await expect(app.id('milestone')).toHaveText('Clothes reached 7 days clean');
+  await expect
+    .poll(async () => [...(await readValues(page)).keys()].join())
+    .toContain('milestones-seen');
+  await app.open();
+  await expect(app.button('Clothes: 9 days clean')).toBeVisible();
+  await expect(app.id('milestone')).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import type { Urge } from '../../shared/records';
 import { List } from '../components/list/List';
@@ -7,6 +7,7 @@ import { SectionTitle } from '../components/ui/SectionTitle';
 import { EmptyHome } from '../components/home/EmptyHome';
 import { EvictionNotice } from '../components/files/EvictionNotice';
 import { HomeHeader } from '../components/home/HomeHeader';
+import { StreaksInView } from '../components/home/MilestoneNote';
 import { ParkButton } from '../components/home/ParkButton';
 import { StreakLine } from '../components/home/StreakLine';
 import { CoolingCard } from '../components/urge/CoolingCard';
@@ -26,6 +27,8 @@ type Row =
 
 const STREAKS: Row = { type: 'streaks', id: 'streaks' };
 const EMPTY: Row = { type: 'empty', id: 'empty' };
+
+const HALF_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 function section(type: Section, urges: readonly Urge[]): Row[] {
   if (urges.length === 0) return [];
@@ -57,13 +60,24 @@ function WaitingList(): ReactElement {
   );
   // A tap is answered first, by its card and the total. Moving the other cards takes longer.
   const rows = useOneStepBehind(latestRows);
+  // By place, not by row: the list says nothing when rows move and the same places stay in view.
+  const [lastPlaceInView, setLastPlaceInView] = useState(-1);
+  const noteView = useCallback(
+    ({ viewableItems }: { viewableItems: { index: number | null }[] }) =>
+      setLastPlaceInView(viewableItems.at(-1)?.index ?? -1),
+    []
+  );
   return (
-    <List
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={HomeHeader}
-      ListFooterComponent={EvictionNotice}
-    />
+    <StreaksInView value={rows.indexOf(STREAKS) <= lastPlaceInView}>
+      <List
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={HomeHeader}
+        ListFooterComponent={EvictionNotice}
+        viewabilityConfig={HALF_IN_VIEW}
+        onViewableItemsChanged={noteView}
+      />
+    </StreaksInView>
   );
 }
 

@@ -20,7 +20,11 @@ function ReturningUserLink(): ReactElement {
   const navigation = useNavigation();
   if (useAllows({ to: 'backUp' })) return <SignInLink />;
   return (
-    <Button kind="link" label={t('home.restoreFirst')} onPress={() => navigation.navigate('Pro')} />
+    <Button
+      kind="link"
+      label={t('home.restoreFirst')}
+      onPress={() => navigation.navigate('Pro', { for: 'backup' })}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CategoryGroup } from '../../domain/categories/categories';
@@ -17,11 +17,15 @@ const DOCUMENT = 'milestones-seen';
 
 const momentIn = (stored: unknown): number => (typeof stored === 'number' ? stored : 0);
 
+/** A row is drawn before it scrolls into view, and a milestone must not count as seen by then. */
+export const StreaksInView = createContext(false);
+
 /** Marks a milestone once: it stays until it is dismissed or the user leaves Home. */
 export function MilestoneNote({ category }: { category: CategoryGroup }): ReactElement | null {
   const { records } = useApp();
   const streak = useStreak(category);
   const isInFront = useIsFocused();
+  const isInView = useContext(StreaksInView);
   const stored = momentIn(records.readDocument(DOCUMENT));
   const [seenUntil, setSeenUntil] = useState(stored);
   if (!isInFront && seenUntil < stored) setSeenUntil(stored);
@@ -29,12 +33,12 @@ export function MilestoneNote({ category }: { category: CategoryGroup }): ReactE
   const milestone = streak && latestMilestone(category, streak);
   const dueAt = isInFront && milestone && milestone.at > seenUntil ? milestone.at : null;
   useEffect(() => {
-    if (dueAt === null) return;
+    if (dueAt === null || !isInView) return;
     // If this cannot be saved, the worst is that the milestone is marked twice.
     records
       .updateDocument(DOCUMENT, (seen) => Math.max(momentIn(seen), dueAt))
       .catch(() => undefined);
-  }, [records, dueAt]);
+  }, [records, dueAt, isInView]);
 
   if (!milestone || dueAt === null) return null;
   return (

@@ -8,6 +8,8 @@ import { standingsOf } from '../../domain/progress/bestStreak';
 import { Refusal } from '../../domain/refusal';
 import { wasNeverParked } from '../../domain/urges/purchases';
 import { canUndo, firstParkedAt, statusAt } from '../../domain/urges/urges';
+import { MemoryCloud } from '../../services/sync/__fixtures__/memoryCloud';
+import { CloudDevice } from '../backup/__fixtures__/cloudDevice';
 
 const launchWith = trackDevices();
 const lastOn = (device) => device.app.lastAction.store.getState().last;
@@ -133,4 +135,45 @@ test('Undo is withdrawn once the record changes elsewhere, or all data is delete
   await device.app.urges.remove(second);
   await device.app.deleteAllData();
   expect(lastOn(device)).toBeNull();
+});
+
+describe('with a backup that has already heard of the action', () => {
+  const devices = [];
+  afterEach(() => devices.splice(0).forEach((device) => device.kill()));
+
+  async function twoDevices() {
+    const cloud = new MemoryCloud(() => START);
+    devices.push(new CloudDevice(cloud), new CloudDevice(cloud));
+    for (const device of devices) {
+      await (await device.launch()).pro.buy();
+      await device.signIn();
+    }
+    const { id } = await devices[0].app.categories.add({ name: 'Coffee', emoji: '☕' });
+    const urge = await devices[0].park({ categoryId: id });
+    devices.forEach((device) => (device.now += 4 * DAY));
+    return { urge, category: { id } };
+  }
+
+  test.each([
+    ['deleting an urge', (app, { urge }) => app.urges.remove(urge)],
+    ['deleting a category', (app, { category }) => app.categories.remove(category.id)],
+    ['waiting again', (app, { urge }) => app.urges.waitAgain(urge)],
+  ])('Undo of %s holds on both devices', async (_name, act) => {
+    const subjects = await twoDevices();
+    const syncAll = async () => {
+      for (const device of [...devices, ...devices]) await device.sync();
+    };
+    const summaryOf = (device) => {
+      const { urges, categories } = seenOn(device);
+      return [Object.values(urges), categories.map(({ name, streak }) => ({ name, streak }))];
+    };
+    await syncAll();
+    const expected = summaryOf(devices[0]);
+    await act(devices[0].app, subjects);
+    await syncAll();
+    expect(summaryOf(devices[1])).not.toEqual(expected);
+    await lastOn(devices[0]).undo();
+    await syncAll();
+    expect(devices.map(summaryOf)).toEqual([expected, expected]);
+  });
 });
