@@ -30,9 +30,9 @@ function EarlierUrge({ urge, onChoose }: Props & { urge: Urge }): ReactElement {
   return (
     <Touchable
       aria-label={t('park.earlier.fill', { name: urge.name, what })}
-      className="justify-center rounded-button bg-raised px-md py-xs"
+      className="max-w-[16rem] justify-center rounded-button bg-raised px-md py-xs"
       onPress={() => onChoose(urge)}>
-      <Text variant="label" numberOfLines={1} className="max-w-[220px]">
+      <Text variant="label" numberOfLines={1}>
         {urge.name}
       </Text>
       <Text variant="small" tone="muted" tabular>

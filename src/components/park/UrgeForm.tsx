@@ -76,7 +76,7 @@ export function UrgeForm({
       save={saveWithCategory}
       refusalFields={DAY_REFUSALS}
       summary={hasLength && <ReadyTime parkedAt={parkedAt} />}>
-      <View className="gap-[12px]">
+      <View className="-mt-sm gap-[12px]">
         {children}
         <UrgeNameField autoFocus={isNew ? name === '' : !decided} offersEarlier={isNew} />
         <PriceField autoFocus={needsPrice} />

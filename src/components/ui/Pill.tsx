@@ -28,13 +28,14 @@ export function Pill({
 }: Props): ReactElement {
   const tone = selected ? 'onAccent' : 'ink';
   const mark = selected ? CheckIcon : glyph;
+  const compactPadding = emoji ? 'gap-xs pl-sm pr-[10px]' : 'gap-xs px-[12px]';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       choosesOnArrow
       aria-checked={selected}
       aria-label={spokenLabel}
-      className={`max-w-full flex-row items-center justify-center rounded-[24px] border py-xs ${compact ? 'gap-xs px-[12px]' : 'gap-sm px-md'} ${selected ? 'border-accent bg-accent' : 'border-outline bg-card'}`}
+      className={`max-w-full flex-row items-center justify-center rounded-[24px] border py-xs ${compact ? compactPadding : 'gap-sm px-md'} ${selected ? 'border-accent bg-accent' : 'border-outline bg-card'}`}
       onPress={onPress}>
       {mark ? <Icon glyph={mark} tone={tone} /> : emoji && <Text>{emoji}</Text>}
       <Text variant="label" tone={tone} className="shrink">

@@ -8,12 +8,13 @@ import { useRecords } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { useBuyingEffect } from './useBuyingEffect';
 import { t } from '../../i18n';
-import { ShopButton } from '../park/ShopButton';
+import { ShopRow } from '../park/ShopButton';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Choice } from './Choice';
 import { OpenUrge } from './OpenUrge';
 import { UrgeSummary } from './UrgeSummary';
+import { useCategoryLabel } from './useCategoryLabel';
 import { WaitAgainButton } from './WaitAgainButton';
 
 /** Answers the tap in the moment before the list drops the card. */
@@ -37,7 +38,8 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
   return (
     <FadesOnceChanged urge={urge}>
       <OpenUrge urge={urge} state={[t('urge.status.ready'), urge.note].filter(Boolean).join(', ')}>
-        <UrgeSummary urge={urge} />
+        {/* The shop has a row of its own. */}
+        <UrgeSummary urge={urge} caption={useCategoryLabel(urge) ?? ''} />
         {urge.note !== null && (
           <Text
             variant="caption"
@@ -67,14 +69,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
           onPress={() => void runAction(urges.decide(urge, 'bought'))}
         />
       </View>
-      {urge.link && (
-        <ShopButton
-          key={`shop ${urge.id}`}
-          link={urge.link}
-          isQuiet
-          className="border-t border-raised"
-        />
-      )}
+      {urge.link && <ShopRow key={`shop ${urge.id}`} link={urge.link} />}
       <WaitAgainButton key={`wait ${urge.id}`} urge={urge} />
     </FadesOnceChanged>
   );

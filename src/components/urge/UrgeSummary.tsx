@@ -43,7 +43,7 @@ export function UrgeSummary({ urge, caption }: Props): ReactElement {
           <Text variant="strong" numberOfLines={2}>
             {urge.name}
           </Text>
-          {below && (
+          {Boolean(below) && (
             <Text variant="caption" tone="muted" numberOfLines={2}>
               {below}
             </Text>
