@@ -24,7 +24,7 @@ export function UndoBar(): ReactElement | null {
       testID={undo ? 'undo-bar' : 'done-bar'}
       className="max-h-[40%] shrink-0 grow-0 border-t border-raised bg-card">
       <View className="flex-row flex-wrap items-center justify-end">
-        <View className="shrink grow basis-[11rem]">
+        <View className="max-w-full grow basis-[11rem]">
           <OutcomeMessage outcome={outcome} />
         </View>
         {undo && (
