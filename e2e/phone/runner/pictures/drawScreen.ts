@@ -7,11 +7,28 @@ import { cssColor, element } from './svg';
 
 const SYSTEM_GREY = '#808890';
 
-function drawBox({ frame: { width, height }, props }: View): string {
-  const radius = numberIn(props, 'borderRadius', 'borderTopLeftRadius');
-  const rx = Math.min(radius, width / 2, height / 2);
+/** The view's outline with its rounded corners, as a path that lies `inset` inside its frame. */
+function outlineOf({ frame: { width, height }, props }: View, inset: number): string {
+  const [a, b, c, d] = ['TopLeft', 'TopRight', 'BottomRight', 'BottomLeft'].map((corner) => {
+    const radius = numberIn(props, `border${corner}Radius`, 'borderRadius');
+    return Math.max(0, Math.min(radius, width / 2, height / 2) - inset);
+  }) as [number, number, number, number];
+  const [right, bottom] = [width - inset, height - inset];
+  const arc = (radius: number, x: number, y: number): string =>
+    `A${radius} ${radius} 0 0 1 ${x} ${y}`;
+  return [
+    `M${inset} ${inset + a} ${arc(a, inset + a, inset)}`,
+    `H${right - b} ${arc(b, right, inset + b)}`,
+    `V${bottom - c} ${arc(c, right - c, bottom)}`,
+    `H${inset + d} ${arc(d, inset, bottom - d)} Z`,
+  ].join(' ');
+}
+
+function drawBox(view: View): string {
+  const { props } = view;
+  const { width, height } = view.frame;
   const fill = props.backgroundColor && cssColor(props.backgroundColor);
-  const ground = fill ? element('rect', { width, height, rx, fill }) : '';
+  const ground = fill ? element('path', { d: outlineOf(view, 0), fill }) : '';
 
   const sides = ['Top', 'Right', 'Bottom', 'Left'].map((side) => ({
     size: numberIn(props, `border${side}Width`, 'borderWidth'),
@@ -19,9 +36,8 @@ function drawBox({ frame: { width, height }, props }: View): string {
   }));
   const { size, color } = sides[0]!;
   if (sides.every((side) => side.size === size)) {
-    const outline = { x: size / 2, y: size / 2, width: width - size, height: height - size, rx };
     const stroke = { fill: 'none', stroke: color, 'stroke-width': size };
-    return ground + (size ? element('rect', { ...outline, ...stroke }) : '');
+    return ground + (size ? element('path', { d: outlineOf(view, size / 2), ...stroke }) : '');
   }
   const strips = sides.map((side, index) => {
     const strip = index % 2 ? { width: side.size, height } : { width, height: side.size };
@@ -38,7 +54,10 @@ function drawView(view: View): string {
   const inside = view.kind.draw?.(view) ?? innerChildren(view).map(drawView).join('');
   const viewBox = `${view.scroll.x} ${view.scroll.y} ${width} ${height}`;
   const isClipped = clipsChildren(view) || view.kind.isLeaf;
-  const content = isClipped ? element('svg', { width, height, viewBox }, inside) : inside;
+  const rounding = { style: `clip-path: path("${outlineOf(view, 0)}") view-box` };
+  const content = isClipped
+    ? element('g', rounding, element('svg', { width, height, viewBox }, inside))
+    : inside;
   const place = { transform: `translate(${x} ${y})`, opacity: view.props.opacity };
   return element('g', place, drawBox(view) + content);
 }
