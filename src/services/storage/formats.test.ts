@@ -51,6 +51,7 @@ test.each([
       emoji: '☕',
       cleanSince: '2026-11-22T12:00:00.000Z',
       bestStreakDays: 3,
+      createdAt: '2026-11-22T12:00:00.000Z',
     },
   ]);
   expect(urges.get(id(3))).toMatchObject({
