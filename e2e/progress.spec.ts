@@ -46,7 +46,7 @@ test('a column opens History on its month, which survives a reload', async ({ ap
   await expect(page).toHaveURL('/history?month=2026-03');
   await page.reload();
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('March 2026');
-  await app.tap('Show later months');
+  await app.tap('Show latest');
   await expect(page.getByRole('heading', { level: 2 }).first()).toHaveText('January 2027');
 });
 

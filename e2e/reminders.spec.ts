@@ -59,21 +59,27 @@ test.describe('once allowed', () => {
     ]);
   });
 
-  test('the night follows a clock change and a flight', async ({ app, page }) => {
-    // Parked at 07:30, it ends at 08:30 once the clocks have gone forward.
-    const morning = anUrge(Date.parse('2027-03-12T07:30-05:00'));
-    // This one ends at 03:30 in New York, which is 08:30 in Berlin.
-    const beforeFlight = anUrge(Date.parse(morning.parkedAt), { coolHours: 91 });
-    await page.clock.setSystemTime(Date.parse(morning.parkedAt));
-    await openWith(app, [morning, beforeFlight]);
-    await waitUntilShown(page, morning);
+  test.describe('on the move', () => {
+    // Only whoever set a page's zone may change it, so the test sets its own.
+    test.use({ timezoneId: '' });
 
-    const browser = await page.context().newCDPSession(page);
-    await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Berlin' });
-    await page.clock.runFor(2_000);
-    await shown(page);
-    await waitUntilShown(page, beforeFlight);
-    expect((await shown(page)).map(({ silent }) => silent)).toEqual([false, false]);
+    test('the night follows a clock change and a flight', async ({ app, page }) => {
+      // Parked at 07:30, it ends at 08:30 once the clocks have gone forward.
+      const morning = anUrge(Date.parse('2027-03-12T07:30-05:00'));
+      // This one ends at 03:30 in New York, which is 08:30 in Berlin.
+      const beforeFlight = anUrge(Date.parse(morning.parkedAt), { coolHours: 91 });
+      const browser = await page.context().newCDPSession(page);
+      await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
+      await page.clock.setSystemTime(Date.parse(morning.parkedAt));
+      await openWith(app, [morning, beforeFlight]);
+      await waitUntilShown(page, morning);
+
+      await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Berlin' });
+      await page.clock.runFor(2_000);
+      await shown(page);
+      await waitUntilShown(page, beforeFlight);
+      expect((await shown(page)).map(({ silent }) => silent)).toEqual([false, false]);
+    });
   });
 
   test('a shown reminder goes when its urge is decided, deleted or waits again', async ({

@@ -82,7 +82,7 @@ test('a month opens History there, from where a search and a jump reach every mo
   await tap(/^May 2024/);
   expect(listed()).toEqual(['Grinder']);
 
-  await tap('Show later months');
+  await tap('Show latest');
   expect(monthTotals()).toEqual(expect.arrayContaining(['$50.00 kept', '€300.00 kept']));
 });
 

@@ -67,6 +67,9 @@ export function KeptByCategory({ currency }: { currency: Currency }): ReactEleme
     <View>
       <SectionTitle title={t('progress.byCategory')} />
       <Card className="gap-md">
+        <Text variant="label" tone="muted">
+          {t('progress.allTime')}
+        </Text>
         {shares.slice(0, limit).map((share) => (
           <CategoryShare key={share.category?.id ?? NO_CATEGORY} {...share} />
         ))}

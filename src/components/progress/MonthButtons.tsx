@@ -19,7 +19,7 @@ export function MonthButtons({ months, onOpen }: Props): ReactElement {
   return (
     <View className="-m-[2px] flex-row flex-wrap">
       {months.map(({ month, kept, letGo, decided }) => (
-        <View key={month} className="min-w-[33.3%] max-w-full p-[2px]">
+        <View key={month} className="min-w-[33.3%] max-w-full grow p-[2px]">
           <Touchable
             testID="month-row"
             aria-label={t('progress.monthSpoken', {

@@ -28,8 +28,8 @@ export function ProgressTotal(): ReactElement {
         <OtherCurrencies amounts={kept} />
       </View>
       {decided > 0 && (
-        <View accessible className="gap-sm">
-          <Meter percent={(100 * beaten) / decided} />
+        // Ruled off, so that the bar does not read as progress towards a sum.
+        <View accessible className="gap-sm border-t border-raised pt-md">
           <View className="flex-row flex-wrap justify-between gap-x-md">
             <Text tabular testID="urges-beaten">
               {t('progress.letGo', {
@@ -42,6 +42,7 @@ export function ProgressTotal(): ReactElement {
               {formats.percent(beaten / decided)}
             </Text>
           </View>
+          <Meter percent={(100 * beaten) / decided} />
         </View>
       )}
     </Card>
