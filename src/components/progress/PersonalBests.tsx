@@ -32,8 +32,8 @@ function BestTile({ label, value, holder, testID, onPress }: TileProps): ReactEl
       <Text variant="title" tabular testID={testID}>
         {value}
       </Text>
-      {/* No width of its own, so that a long name does not push the other tile off the row. */}
-      <Text variant="caption" numberOfLines={2} className="w-0 min-w-full">
+      {/* A set width, so that a long name does not push the other tile off the row. */}
+      <Text variant="caption" numberOfLines={2} className="w-[7rem] web:min-w-full">
         {holder}
       </Text>
     </Touchable>
