@@ -68,12 +68,16 @@ export function DeleteAccountRow(): ReactElement {
 
   return (
     <>
-      <Row
-        tone="danger"
-        label={t('backup.deleteAccount')}
-        help={email === undefined ? t('backup.deleteAccountSignedOut') : undefined}
-        onPress={() => void ask()}
-      />
+      {email === undefined ? (
+        <Button
+          kind="quietLink"
+          label={t('backup.deleteAccount')}
+          accessibilityHint={t('backup.deleteAccountSignedOut')}
+          onPress={() => void ask()}
+        />
+      ) : (
+        <Row tone="danger" label={t('backup.deleteAccount')} onPress={() => void ask()} />
+      )}
       {isAsking && email !== undefined && (
         <DeleteAccountDialog email={email} onClose={() => setIsAsking(false)} />
       )}
