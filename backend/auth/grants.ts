@@ -183,20 +183,19 @@ export function createGrants(db: Database, clock: Clock): Grants {
     },
 
     async devicesOf({ id, generation }) {
-      await renewals.save();
       const rows = await db
         .selectFrom('grants')
         .select(['hash', 'device', 'issued_at', 'expires_at'])
         .where((eb) => eb.and({ account_id: id, generation, kind: 'token' }))
         .where('expires_at', '>', clock())
-        .orderBy('expires_at', 'desc')
         .execute();
-      return rows.map((row) => ({
+      const devices = rows.map((row) => ({
         id: row.hash,
         name: row.device,
         signedInAt: row.issued_at,
-        lastSeenAt: row.expires_at - LIFETIMES.token,
+        lastSeenAt: (renewals.unsavedExpiryOf(row.hash) ?? row.expires_at) - LIFETIMES.token,
       }));
+      return devices.sort((one, other) => other.lastSeenAt - one.lastSeenAt);
     },
 
     async signOut(account, deviceId) {

@@ -10,6 +10,7 @@ const RENEWAL_INTERVAL = millisecondsInHour;
 /** Collects the tokens that are due a renewal, because writing each would turn a pull into a write. */
 export interface Renewals {
   note(hash: string, expiry: { stored: number; renewed: number }): void;
+  unsavedExpiryOf(hash: string): number | undefined;
   save(): Promise<void>;
 }
 
@@ -19,6 +20,8 @@ export function createRenewals(db: Database): Renewals {
     note(hash, { stored, renewed }) {
       if (renewed - stored >= RENEWAL_INTERVAL) expiries.set(hash, renewed);
     },
+
+    unsavedExpiryOf: (hash) => expiries.get(hash),
 
     async save() {
       const due = [...expiries];
