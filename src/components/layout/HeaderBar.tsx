@@ -9,9 +9,6 @@ import { IconButton } from '../ui/IconButton';
 import { BackIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
 
-/** As in the system's own bars, text grows only so far, or the title would have no room. */
-const TEXT_LIMIT = { maxFontSizeMultiplier: 1.5 };
-
 /** Close enough that the title does not jump when the buttons have been measured. */
 const USUAL_WIDTH = { word: 68, arrow: 48 };
 
@@ -37,7 +34,7 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
     <View className="flex-row items-center px-md py-sm">
       <View onLayout={({ nativeEvent }) => setCloseWidth(nativeEvent.layout.width)}>
         {closeLabel ? (
-          <Button kind="link" {...TEXT_LIMIT} label={closeLabel} onPress={close} />
+          <Button kind="link" labelVariant="barButton" label={closeLabel} onPress={close} />
         ) : (
           <IconButton
             glyph={BackIcon}
@@ -50,9 +47,8 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
       </View>
       <Balance width={-difference} />
       <Text
-        variant="heading"
+        variant="barTitle"
         level={1}
-        {...TEXT_LIMIT}
         numberOfLines={2}
         className="mx-xs min-w-0 shrink grow text-center">
         {title}
@@ -61,7 +57,7 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
       {onEdit && (
         <Button
           kind="link"
-          {...TEXT_LIMIT}
+          labelVariant="barButton"
           label={t('common.edit')}
           onLayout={({ nativeEvent }) => setEditWidth(nativeEvent.layout.width)}
           onPress={onEdit}

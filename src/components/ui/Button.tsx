@@ -24,7 +24,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   kind?: keyof typeof KINDS;
   glyph?: Glyph;
   busy?: boolean;
-  maxFontSizeMultiplier?: number;
+  labelVariant?: 'strong' | 'barButton';
 }
 
 export function Button({
@@ -33,7 +33,7 @@ export function Button({
   kind = 'primary',
   glyph,
   busy,
-  maxFontSizeMultiplier,
+  labelVariant = 'strong',
   className = '',
   onPress,
   ...props
@@ -51,9 +51,9 @@ export function Button({
       {busy && <Spinner tone={tone} aria-hidden />}
       {glyph && !busy && <Icon glyph={glyph} tone={tone} />}
       <Text
-        variant="strong"
+        variant={labelVariant}
         tone={tone}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
+
         className="shrink text-center">
         {label}
       </Text>

@@ -33,7 +33,7 @@ export function Dialog({ title, body, footer, onClose, children }: Props): React
                   onStartShouldSetResponder={() => true}
                   onResponderRelease={(event) => guard.admits(event) && onClose()}
                 />
-                <View className="w-full max-w-dialog shrink overflow-hidden rounded-card border border-raised bg-card">
+                <View className="w-full max-w-dialog shrink rounded-card border border-raised bg-card">
                   <ScrollView
                     keyboardShouldPersistTaps="handled"
                     contentContainerClassName="gap-sm p-lg">

@@ -6,6 +6,9 @@ const VARIANTS = {
   display: 'text-display font-bold web:text-[length:min(2rem,42px)] web:leading-tight',
   title: 'text-title font-bold web:text-[length:min(1.5rem,36px)] web:leading-[1.333]',
   heading: 'text-heading font-semibold web:text-[length:min(1.25rem,32px)] web:leading-[1.4]',
+  // As in the system's own bars, so that a title has room beside its buttons.
+  barTitle: 'text-heading font-semibold web:text-[length:min(1.25rem,30px)] web:leading-[1.4]',
+  barButton: 'text-body font-semibold web:text-[length:min(1rem,24px)] web:leading-normal',
   strong: 'text-body font-semibold',
   body: 'text-body',
   label: 'text-caption font-semibold',
@@ -18,6 +21,8 @@ const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
   display: 1.3,
   title: 1.5,
   heading: 1.6,
+  barTitle: 1.5,
+  barButton: 1.5,
 };
 
 const TONES = {
