@@ -14,7 +14,7 @@
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
   </head>
   <body>
-    <noscript>{{words.webPages.needsScript}}</noscript>
+    <noscript>{{words.appName}} needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

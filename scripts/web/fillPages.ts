@@ -4,11 +4,10 @@ import path from 'node:path';
 import Handlebars from 'handlebars';
 
 import { paletteFor } from '../../shared/palette';
-import { en } from '../../src/i18n/locales/en';
-import { webPages } from '../../src/i18n/locales/en/webPages';
+import * as en from '../../src/i18n/locales/en';
 
 const VALUES = {
-  words: { ...en, webPages },
+  words: { ...en.app, web: en.pages.web },
   light: paletteFor('lime', 'light'),
   dark: paletteFor('lime', 'dark'),
 };

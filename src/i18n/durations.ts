@@ -9,7 +9,7 @@ export function durationText(milliseconds: number): string {
   if (minutes < minutesInHour) return t('time.minutes', { count: minutes });
   const days = Math.floor(minutes / minutesInDay);
   const hours = Math.floor((minutes % minutesInDay) / minutesInHour);
-  return [days && t('time.days', { count: days }), hours && t('time.hours', { count: hours })]
-    .filter(Boolean)
-    .join(' ');
+  const parts = { days: t('time.days', { count: days }), hours: t('time.hours', { count: hours }) };
+  if (days === 0) return parts.hours;
+  return hours === 0 ? parts.days : t('time.daysAndHours', parts);
 }

@@ -9,7 +9,7 @@ import { GuardedTaps } from '../components/ui/taps/GuardedTaps';
 import { AppContext, type AppHandle } from '../hooks/data/useApp';
 import { useSetting } from '../hooks/data/useAppState';
 import { KeyboardProvider } from '../hooks/platform/keyboard';
-import { t } from '../i18n';
+import { setNumberFormat, t } from '../i18n';
 import { showMode } from '../theme/showMode';
 import { ChosenModeContext, ThemeScope } from '../theme/ThemeScope';
 import { LazyScreensProvider, type LazyScreens } from './LazyScreen';
@@ -37,6 +37,7 @@ export interface RootProps extends AppHandle {
 }
 
 export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
+  setNumberFormat(formats.number);
   const handle = useMemo(() => ({ app, formats }), [app, formats]);
   return (
     <AppContext value={handle}>

@@ -29,17 +29,20 @@ export const CategoryCard = memo(function CategoryCard({
   const keptText = t('categories.kept', { amount: formats.money(amountIn(kept, currency)) });
   const others = inOtherCurrencies(kept, currency).map(formats.money).join(', ');
   const othersText = others && t('categories.keptInOthers', { amounts: others });
-  const spoken = t('categories.spoken', {
-    name: category.name,
-    days: t('time.days', { count: streak.days }),
-    best: t('time.days', { count: streak.bestDays }),
-    kept: `${keptText} ${othersText}`.trim(),
-  });
+  const spoken = [
+    category.name,
+    t('categories.spokenClean', { count: streak.days }),
+    t('categories.spokenBest', { count: streak.bestDays }),
+    keptText,
+    othersText,
+  ];
+  const best = formats.number(streak.bestDays);
+  const [beforeBest, afterBest] = t('categories.best', { count: streak.bestDays }).split(best);
 
   return (
     <Card flush testID="category-row" className="mb-sm">
       <Touchable
-        aria-label={spoken}
+        aria-label={spoken.filter(Boolean).join(', ')}
         className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs rounded-card p-md"
         onPress={() => navigation.navigate('Category', { id: category.id })}>
         <EmojiTile emoji={category.emoji} />
@@ -54,11 +57,11 @@ export const CategoryCard = memo(function CategoryCard({
             </Text>
           )}
           <Text variant="caption" tone="muted">
-            {t('categories.best')}{' '}
+            {beforeBest}
             <Text variant="caption" tone="muted" testID="best-streak">
-              {streak.bestDays}
-            </Text>{' '}
-            {t('categories.dayUnit', { count: streak.bestDays })}
+              {best}
+            </Text>
+            {afterBest}
           </Text>
         </View>
         <View className="ml-auto items-end">

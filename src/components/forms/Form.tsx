@@ -10,8 +10,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { useRunAction, type WordedRefusal } from '../../hooks/data/useRunAction';
-import { t } from '../../i18n';
+import { refusalText, useRunAction, type WordedRefusal } from '../../hooks/data/useRunAction';
 import { FormActionsContext, REFUSED, type FormActions } from './formActions';
 import { FormScreen, type FormScreenOptions } from './FormScreen';
 
@@ -50,7 +49,7 @@ export function Form<Fields extends FieldValues, Values>({
     function showBesideField(reason: WordedRefusal): boolean {
       const field = refusalFields?.[reason];
       if (field)
-        setError(field, { type: REFUSED, message: t(`refusal.${reason}`) }, { shouldFocus: true });
+        setError(field, { type: REFUSED, message: refusalText(reason) }, { shouldFocus: true });
       return field !== undefined;
     }
     void handleSubmit(async (values) => {

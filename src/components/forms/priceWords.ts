@@ -14,7 +14,6 @@ export function priceProblemText(
 ): string {
   return t(`fieldProblem.price.${problem}`, {
     currency,
-    currencyName: t(`currencies.${currency}`),
     example: formats.priceText({ minor: EXAMPLE_MINOR, currency }),
     limit: formats.money({ minor: MAX_PRICE_MAJOR * minorPerMajor(currency), currency }),
   });

@@ -32,11 +32,7 @@ export function ProgressTotal(): ReactElement {
         <View accessible className="gap-sm border-t border-raised pt-md">
           <View className="flex-row flex-wrap justify-between gap-x-md">
             <Text tabular testID="urges-beaten">
-              {t('progress.letGo', {
-                count: decided,
-                letGo: formats.number(beaten),
-                decided: formats.number(decided),
-              })}
+              {t('progress.letGo', { count: decided, letGo: beaten })}
             </Text>
             <Text variant="strong" tabular>
               {formats.percent(beaten / decided)}

@@ -18,7 +18,7 @@ export function YearStepper({ year, kept, earlier, later, showYear }: ShownYear)
     <View className="flex-row flex-wrap items-center justify-between">
       <View accessible aria-live="polite" className="max-w-full">
         <Text variant="label" tone="muted" testID="chart-year">
-          {t('progress.keptInYear', { year })}
+          {t('progress.keptInYear', { year: String(year) })}
         </Text>
         <Text variant="title" tabular testID="year-total">
           {formats.money(kept)}

@@ -12,6 +12,8 @@ import { Dialog } from '../ui/Dialog';
 import { TextField } from '../ui/TextField';
 import { Row } from './Row';
 
+const WORD_IN_ANY_LANGUAGE = 'DELETE';
+
 function whatIsErased({ account, owner }: BackupState): string {
   if (account) return t('deleteAll.bodySignedIn', { email: account.email });
   return owner ? t('deleteAll.bodySignedOut', { email: owner.email }) : t('deleteAll.body');
@@ -26,7 +28,8 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
   const [typed, setTyped] = useState('');
   const [wasTried, setWasTried] = useState(false);
   const [isWorking, setIsWorking] = useState(false);
-  const matches = typed.trim() === t('deleteAll.word');
+  const word = t('deleteAll.word');
+  const matches = [word, WORD_IN_ANY_LANGUAGE].includes(typed.normalize().trim());
 
   async function confirm(): Promise<void> {
     setWasTried(true);
@@ -48,8 +51,8 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
         <Button kind="tinted" label={t('deleteAll.reachCloud')} onPress={() => void reachCloud()} />
       )}
       <TextField
-        label={t('deleteAll.label')}
-        error={wasTried && !matches ? t('deleteAll.mismatch') : undefined}
+        label={t('deleteAll.label', { word })}
+        error={wasTried && !matches ? t('deleteAll.mismatch', { word }) : undefined}
         autoFocus
         autoCapitalize="characters"
         autoCorrect={false}

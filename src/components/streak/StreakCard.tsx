@@ -12,8 +12,6 @@ import { EmojiTile } from '../ui/EmojiTile';
 import { Meter } from '../ui/Meter';
 import { Text } from '../ui/Text';
 
-const daysText = (count: number): string => t('time.days', { count });
-
 export function StreakCard({ emoji, streak }: { emoji: string; streak: Streak }): ReactElement {
   const formats = useFormats();
   const { next } = milestonesAt(streak.days);
@@ -37,7 +35,7 @@ export function StreakCard({ emoji, streak }: { emoji: string; streak: Streak })
       </View>
       <View accessible className="gap-sm">
         <View className="flex-row flex-wrap justify-between gap-x-md">
-          <Text variant="label">{t('category.nextMilestone', { days: daysText(next) })}</Text>
+          <Text variant="label">{t('category.nextMilestone', { count: next })}</Text>
           <Text variant="caption" tone="muted">
             {t('category.toGo', { time: durationText(goal - elapsed) })}
           </Text>

@@ -8,8 +8,8 @@ export const backup = {
       'Every urge, category and setting on this device is erased for good. Pro stays. You are signed out, so the cloud copy in {{email}} and your other devices keep theirs.',
     reachCloud: 'Sign in to delete the cloud copy too',
     word: 'DELETE',
-    label: 'Type DELETE to confirm',
-    mismatch: 'Type DELETE in capital letters.',
+    label: 'Type {{word}} to confirm',
+    mismatch: 'Type {{word}} in capital letters.',
     confirm: 'Delete everything',
   },
   backup: {

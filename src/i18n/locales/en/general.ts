@@ -24,9 +24,12 @@ export const general = {
     hours_other: '{{count}} hours',
     minutes_one: '{{count}} minute',
     minutes_other: '{{count}} minutes',
+    daysAndHours: '{{days}} {{hours}}',
     underAMinute: 'less than a minute',
     left: '{{time}} left',
   },
+  /** Words that people type beside a number, which the field then passes over. */
+  typedWords: { dayCount: 'd day days ago', timeOfDay: 'at h' },
   tabs: { Home: 'Home', Categories: 'Categories', Progress: 'Progress', Settings: 'Settings' },
   unsaved: {
     title: 'Discard what you typed?',
@@ -47,7 +50,7 @@ export const general = {
     undoExpired: 'A decision can be undone for 24 hours, and that time has passed.',
     coolHoursRange: 'Choose a length from 24 hours to 14 days.',
     recordLimit:
-      'The app holds up to 50,000 urges and categories. Delete some old ones in History to add more.',
+      'The app holds up to {{limit}} urges and categories. Delete some old ones in History to add more.',
     duplicateName: 'You already have a category with this name.',
     boughtBeforeParked: 'That is before you parked it. Choose the day you parked it, or later.',
     inFuture: 'That is still to come. Choose now or earlier.',

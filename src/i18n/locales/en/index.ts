@@ -8,7 +8,9 @@ import { progress } from './progress';
 import { settings } from './settings';
 import { storage } from './storage';
 
-export const en = {
+export { pages } from './pages';
+
+export const app = {
   ...backup,
   ...categories,
   ...deciding,

@@ -65,7 +65,7 @@ export const parking = {
       tooLong: 'That is too long for a price. Enter just the amount.',
       grouping: 'The separators are out of place. Write it like {{example}}.',
       tooManyDecimals: 'Use at most 2 decimal places. For thousands, leave the separator out.',
-      noDecimals: 'The {{currencyName}} has no decimals. Enter a whole amount.',
+      noDecimals: 'Prices in {{currency}} have no decimals. Enter a whole amount.',
       whichAmount: 'That could be more than one amount. Which is the price?',
       whichCurrency: 'More than one currency is written that way. Which is it?',
       unknownCurrency:

@@ -22,8 +22,8 @@ export const progress = {
   },
   progress: {
     total: 'Money kept',
-    letGo_one: '{{letGo}} of {{decided}} urge let go',
-    letGo_other: '{{letGo}} of {{decided}} urges let go',
+    letGo_one: '{{letGo}} of {{count}} urge let go',
+    letGo_other: '{{letGo}} of {{count}} urges let go',
     chartCurrency: 'Currency shown below',
     bestStreak: 'Best streak',
     biggest: 'Biggest let go',
