@@ -67,7 +67,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
 
   return (
     <FormScreen
-      title={t(fileName === null ? 'files.pasteList' : 'files.openFile')}
+      title={t('importing.title')}
       saveLabel={label}
       isSaving={isImporting || isDone || percentRead !== null}
       isDirty={!isDone && (pasted.trim() !== '' || Boolean(preview?.answers.prices.size))}

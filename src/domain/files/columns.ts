@@ -36,7 +36,7 @@ export function isAmount(cell: string): boolean {
 const isWrittenAsPrice = (cell: string): boolean =>
   isAmount(cell) && (findSigns(cell).length > 0 || /\d[.,]\d\d$/.test(cell));
 const isAddress = (cell: string): boolean => /^(?:https?:|www\.)/i.test(cell) && !!cleanLink(cell);
-const isWording = (cell: string): boolean => /\p{L}/u.test(cell) && !isAmount(cell);
+const isWording = (cell: string): boolean => /\p{L}{2}/u.test(cell) && !isAmount(cell);
 
 /** The free columns in which most of what is filled in passes `test`. */
 function columnsWhere(rows: Rows, columns: Columns, test: (cell: string) => boolean): number[] {

@@ -40,7 +40,8 @@ export function copyLines(records: readonly object[], isFirst: boolean): string 
 
 /** A list's first line can start with a bracket too, as in `[ ] Lamp`. */
 export function looksLikeJson(text: string): boolean {
-  return /^\s*(?:\[\s*)?\{\s*(?:"|\}|$)/.test(text.slice(0, 200));
+  const start = text.slice(0, 200);
+  return /^\s*(?:\[\s*)?\{\s*(?:"|\}|$)/.test(start) || start.includes(`"${FORMAT}"`);
 }
 
 const markSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });

@@ -21,6 +21,7 @@ test.each([
   ['a photo', 'IMG_1.jpg', () => Buffer.from('ffd8ffe000104a4649460001', 'hex'), 'notText'],
   ['an empty file', 'list.csv', () => ' \n,,\n', 'empty'],
   ['other JSON', 'data.json', () => '[{"name":"Lamp"}]', 'notACopy'],
+  ['a copy with a line above it', 'a.json', async () => `My copy\n${await aCopy()}`, 'brokenCopy'],
   ['a cut-off copy', 'a.json', async () => (await aCopy()).slice(0, -40), 'brokenCopy'],
   ['a copy cut off at its start', 'a.json', async () => (await aCopy()).slice(0, 9), 'brokenCopy'],
   [

@@ -62,6 +62,11 @@ test('one decimal comma settles what the file means by 1.299', async () => {
   expect(things(state).map(([, price]) => price)).toEqual([129900, 1250]);
 });
 
+test('a column of times is not taken for the names', async () => {
+  const state = await open(await launchWith(), 'Price,Currency,endsAt\n20,EUR,2026-12-21T12:00:00Z');
+  expect(state.preview.contents.unreadable).toMatchObject([{ cause: 'noName' }]);
+});
+
 test('a count is not taken for the price', async () => {
   const { preview } = await open(await launchWith(), 'Item,Qty,Notes\nLamp,2,\nMug,4,');
   expect(preview.plan.withoutPrice.map(({ name }) => name)).toEqual(['Lamp', 'Mug']);
