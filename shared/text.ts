@@ -3,7 +3,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import type { TextLimit } from './limits';
 
 export function utf8Length(text: string): number {
-  return new TextEncoder().encode(text).length;
+  return /[^\0-\x7f]/.test(text) ? new TextEncoder().encode(text).length : text.length;
 }
 
 export function visibleLength(text: string): number {

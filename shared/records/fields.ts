@@ -33,6 +33,7 @@ export const coolHoursSchema = z
   .refine(isCoolHours, `must be a whole number from ${MIN_COOL_HOURS} to ${MAX_COOL_HOURS}`);
 
 function unknownFieldsFit(record: object, known: z.ZodRawShape): boolean {
+  if (Object.keys(record).every((name) => Object.hasOwn(known, name))) return true;
   const unknown = Object.entries(record).filter(([name]) => !Object.hasOwn(known, name));
   try {
     return utf8Length(JSON.stringify(Object.fromEntries(unknown))) <= MAX_UNKNOWN_FIELD_BYTES;

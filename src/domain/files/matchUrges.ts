@@ -1,5 +1,5 @@
 import type { Urge } from '../../../shared/records';
-import type { Money } from '../money/amounts';
+import { priceOf, type Money } from '../money/amounts';
 
 interface Identified {
   id?: string;
@@ -38,15 +38,9 @@ function keyFor({ id, price }: Sought): Key {
   return id === undefined ? byPrice : byDecision;
 }
 
-export function soughtAs({ id, originalId, name, link, decidedAt, ...urge }: Urge): Sought {
-  return {
-    id,
-    originalId,
-    name,
-    link,
-    decidedAt,
-    price: { minor: urge.priceMinor, currency: urge.currency },
-  };
+export function soughtAs(urge: Urge): Sought {
+  const { id, originalId, name, link, decidedAt } = urge;
+  return { id, originalId, name, link, decidedAt, price: priceOf(urge) };
 }
 
 export interface Match {
@@ -70,6 +64,7 @@ export function matchUrges(
   const taken = new Set(matches.map((match) => match?.urge));
 
   for (const key of [byDecision, byPrice, byThing]) {
+    if (held.every((urge) => taken.has(urge))) break;
     const open = [...sought.entries()].filter(([at, one]) => !matches[at] && keyFor(one) === key);
     if (open.length === 0) continue;
     const free = new Map<string, Urge[]>();
@@ -77,7 +72,6 @@ export function matchUrges(
       const alike = key(soughtAs(urge));
       if (!free.get(alike)?.push(urge)) free.set(alike, [urge]);
     }
-    if (free.size === 0) break;
     for (const [at, one] of open) {
       const urge = free.get(key(one))?.pop();
       matches[at] = urge && { urge, isSameRecord: false };

@@ -81,12 +81,14 @@ export interface Sign {
 }
 
 export function findSigns(text: string): Sign[] {
-  return [...text.matchAll(SIGN)].map(({ 0: written, index: start }) => ({
-    written,
-    start,
-    end: start + written.length,
-    currencies: MEANINGS.get(keyOf(written)) ?? [],
-  }));
+  const signs: Sign[] = [];
+  // Not `matchAll`, which copies this long pattern on every call.
+  for (let match = SIGN.exec(text); match; match = SIGN.exec(text)) {
+    const { 0: written, index: start } = match;
+    const currencies = MEANINGS.get(keyOf(written)) ?? [];
+    signs.push({ written, start, end: start + written.length, currencies });
+  }
+  return signs;
 }
 
 /** The sign for hundredths that `text` starts with, as in `99p`. */

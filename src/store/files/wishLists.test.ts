@@ -63,7 +63,10 @@ test('one decimal comma settles what the file means by 1.299', async () => {
 });
 
 test('a column of times is not taken for the names', async () => {
-  const state = await open(await launchWith(), 'Price,Currency,endsAt\n20,EUR,2026-12-21T12:00:00Z');
+  const state = await open(
+    await launchWith(),
+    'Price,Currency,endsAt\n20,EUR,2026-12-21T12:00:00Z'
+  );
   expect(state.preview.contents.unreadable).toMatchObject([{ cause: 'noName' }]);
 });
 
