@@ -1,10 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+import { utf8Length } from './bytes';
 import type { TextLimit } from './limits';
-
-export function utf8Length(text: string): number {
-  return /[^\0-\x7f]/.test(text) ? new TextEncoder().encode(text).length : text.length;
-}
 
 export function visibleLength(text: string): number {
   return countGraphemes(text);

@@ -7,7 +7,8 @@ import {
   MIN_COOL_HOURS,
   type TextLimit,
 } from '../limits';
-import { fitsLimit, utf8Length } from '../text';
+import { utf8Length } from '../bytes';
+import { fitsLimit } from '../text';
 import { toIso, toMillis } from '../time';
 
 const CANONICAL_TIME = /^\d{4}-.{14}\.\d{3}Z$/;

@@ -1,5 +1,3 @@
-import BigNumber from 'bignumber.js';
-
 import { CURRENCIES, decimalPlaces, type Currency } from '../../../shared/currencies';
 import type { Urge } from '../../../shared/records';
 
@@ -29,7 +27,8 @@ export function inOtherCurrencies(amounts: Amounts, main: Currency): Money[] {
 /** The amount in major units with a dot and no grouping, such as `1234.50`. */
 export function toMajorText({ minor, currency }: Money): string {
   const places = decimalPlaces(currency);
-  return new BigNumber(minor).shiftedBy(-places).toFixed(places);
+  const digits = String(minor).padStart(places + 1, '0');
+  return places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
 }
 
 /** Each currency that has an amount. */

@@ -1,4 +1,4 @@
-import { utf8Length } from '../../../shared/text';
+import { utf8Length } from '../../../shared/bytes';
 import type { Buckets } from './buckets';
 import { idOf, type Changes, type StoredEntry } from './entries';
 import { bucketName, copyAt, type Root } from './layout';

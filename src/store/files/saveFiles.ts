@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { utf8Length } from '../../../shared/text';
+import { utf8Length } from '../../../shared/bytes';
 import { copyFrame, copyLines } from '../../domain/files/copyFormat';
 import { CSV_HEADER, csvLines } from '../../domain/files/csvFormat';
 import { MAX_FILE_BYTES } from '../../domain/files/fileProblem';

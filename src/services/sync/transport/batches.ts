@@ -1,6 +1,6 @@
 import type { Changes } from '../../../../shared/api/wire';
 import { MAX_PUSH_BYTES, MAX_RECORDS_PER_PUSH } from '../../../../shared/limits';
-import { utf8Length } from '../../../../shared/text';
+import { utf8Length } from '../../../../shared/bytes';
 import type { Entry } from '../../storage/entries';
 import { isTombstone } from '../marks';
 import { REQUEST_TIMEOUT_MS } from './syncApi';
