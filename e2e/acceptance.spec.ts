@@ -74,13 +74,13 @@ test('7. Pro cooling length', async ({ app, page }) => {
   await app.open({ isPro: true }, '/park');
   await app.field('Name').fill('Sofa');
   await app.field('Price').fill('900');
-  await page.getByLabel('Days').selectOption('0 days');
+  await page.getByLabel('Days', { exact: true }).selectOption('0 days');
   await page.getByLabel('Hours').selectOption('20 hours');
   await app.tap('Save');
   await expect(app.text('Choose a length from 24 hours to 14 days.')).toBeVisible();
   expect(await storedUrges(page)).toEqual([]);
 
-  await page.getByLabel('Days').selectOption('14 days');
+  await page.getByLabel('Days', { exact: true }).selectOption('14 days');
   await page.getByLabel('Hours').selectOption('0 hours');
   await app.tap('Save');
   await expect(app.id('countdown')).toHaveText(/^(336:00:00|335:59:\d\d)$/);
@@ -93,7 +93,7 @@ test('8. Pro unlock', async ({ app, page }) => {
   await app.tap('Get Pro', 'Buy');
   await app.radio('Violet').click();
   await app.tab('Home');
-  await expect(app.button('Park an urge')).toHaveCSS('background-color', 'rgb(109, 40, 217)');
+  await expect(app.button('Park an urge')).toHaveCSS('background-color', 'rgb(196, 181, 253)');
 
   await page.goto('/health');
   await page.evaluate(
@@ -161,7 +161,7 @@ test('11. Delete all data', async ({ app, otherDevice, page, request }) => {
   await otherDevice.syncNow();
   await otherDevice.tab('Home');
   await expect(otherDevice.text(EMPTY_HOME)).toBeVisible();
-  await expect(otherDevice.text(/was used on another device/)).toBeVisible();
+  await expect(otherDevice.text(/was used on your account/)).toBeVisible();
 });
 
 test('12. Notification denied', async ({ app, page, context }) => {
