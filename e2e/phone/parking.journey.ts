@@ -101,6 +101,8 @@ test('a ready urge opens its shop, and a decided one is parked again', async ({ 
   await phone.tap('Open at shop.example', 'Coat', 'Buy it');
   expect(openedLinks(phone)).toEqual([LINK]);
   await phone.look('Bought, with a shop');
+  await phone.tap('History', 'Coat');
+  await phone.look('A bought urge');
   await phone.tap('Park again');
   expect(phone.textInField('Link')).toBe(LINK);
 });

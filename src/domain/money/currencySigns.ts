@@ -54,21 +54,16 @@ for (const currency of CURRENCIES) {
   }
 }
 
-function patternOf(key: string): string {
-  const lettersEnd = (end: RegExp, guard: string): string => (end.test(key) ? guard : '');
-  return (
-    lettersEnd(/^[^$€£₤]/, String.raw`(?<!\p{L})`) +
-    key.replace(/(?<=\p{L})(?=[$€£])|(?<=[$€£])(?=\p{L})/gu, '[ \u00a0]?').replace(/\$/g, '\\$') +
-    lettersEnd(/[^$€£₤]$/, String.raw`(?!\p{L})`)
-  );
-}
+/** A space may part a symbol from its letters: `US $`. */
+const patternOf = (key: string): string =>
+  key.replace(/(?<=.)(?=[$€£])|(?<=[$€£])(?=.)/g, '[ \u00a0]?').replace(/\$/g, '\\$');
 
 const longestFirst = [...MEANINGS.keys()].sort((left, right) => right.length - left.length);
 // The last two find the signs that have no entry, such as `R$` and `¥`.
+const SPELLINGS = [...longestFirst.map(patternOf), String.raw`[a-z]{1,2}\$`, String.raw`\p{Sc}`];
+// A symbol may touch a word, and letters may not. Said once, as each `\p{L}` is slow to compile.
 const SIGN = new RegExp(
-  [...longestFirst.map(patternOf), String.raw`(?<!\p{L})[a-z]{1,2}\$`, String.raw`\p{Sc}`].join(
-    '|'
-  ),
+  String.raw`(?:(?=\p{Sc})|(?<!\p{L}))(?:${SPELLINGS.join('|')})(?:(?<=\p{Sc})|(?!\p{L}))`,
   'giu'
 );
 
