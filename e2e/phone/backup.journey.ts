@@ -32,10 +32,10 @@ test('a change that lost, and a wipe on another phone', async ({ phone, newPhone
 
   await setOnline(phone, false);
   await phone.tap(HOME, 'Let it go, Sneakers');
-  await other.sleep(2);
+  await other.sleep(2 * DAY);
   await other.tap(HOME, 'Buy it, Sneakers');
   await other.advance(SYNC_MS);
-  await phone.sleep(2);
+  await phone.sleep(2 * DAY);
   await phone.reach(/^1 change has been waiting/);
   await phone.look('Home, changes overdue');
   await phone.tap(SETTINGS, 'Sign out');
@@ -47,8 +47,8 @@ test('a change that lost, and a wipe on another phone', async ({ phone, newPhone
 
   await setOnline(phone, false);
   await phone.tap('Put it back, Sneakers');
-  await other.sleep(1);
-  await phone.sleep(1);
+  await other.sleep(DAY);
+  await phone.sleep(DAY);
   await deleteAllData(other);
   await setOnline(phone, true);
   await phone.reach('Erase it too');

@@ -309,6 +309,16 @@ describe('a device that hears of a wipe with unsent records', () => {
     expect([a.urgeNames, cloudNames()]).toEqual([[], []]);
   });
 
+  test('asks although its clock has been set back since', async () => {
+    const { a, b } = await twoDevicesWithData();
+    await b.park({ name: 'Offline' });
+    home.pass(HOUR);
+    b.now -= DAY;
+    await a.app.deleteAllData();
+    await home.sync(a, b);
+    expect([b.backup.unsentAtWipe, cloudNames()]).toEqual([1, []]);
+  });
+
   test.each([
     ['erase', ['Newer']],
     ['keep', ['Newer', 'Offline', 'Sneakers']],

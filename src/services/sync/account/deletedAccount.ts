@@ -26,8 +26,7 @@ async function applyLastWipe(
 ): Promise<void> {
   const { records, firstSettings } = run;
   const draft = new Draft(records);
-  const earliest = contact ? onDeviceClock(wipedAt, contact) : -Infinity;
-  hearOfWipe(draft, { earliest, latest: Infinity }, firstSettings);
+  hearOfWipe(draft, contact ? onDeviceClock(wipedAt, contact) : -Infinity, firstSettings);
   const hasSyncedSince = !contact || contact.serverNow > wipedAt;
   const wipedIds = new Set<string>();
   for (const entry of records.all().filter(isContent)) {

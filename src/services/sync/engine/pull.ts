@@ -1,14 +1,17 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { PageEnvelope } from '../../../../shared/api/wire';
 import { UNTOUCHED } from '../../../../shared/records';
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
-import { isContent } from '../marks';
+import { isContent, queuedEntries, withMarks } from '../marks';
 import { withNotice } from '../notices';
 import {
   isNewWipe,
   onDeviceClock,
   withWipeKnown,
+  type Contact,
   type SavedBackupState,
   type StoredNotice,
 } from '../savedBackupState';
@@ -32,6 +35,10 @@ function wipesAnythingHere({ deletions }: Download, records: Records): boolean {
     ([id, { wipedAt }]) =>
       wipedAt && isContent(records.get(id)) && !records.get(id)?.sync?.broughtBack
   );
+}
+
+function wasClockSetBack(earlier: Contact | null, { serverNow, deviceNow }: Contact): boolean {
+  return earlier !== null && onDeviceClock(serverNow, earlier) - deviceNow > millisecondsInMinute;
 }
 
 function unreadableNotice({ notices }: SavedBackupState, { unreadable }: Download): StoredNotice[] {
@@ -67,14 +74,12 @@ async function takePage(
   }
 
   const draft = new Draft(records);
-  if (isNewWipe(saved, wipedAt)) {
-    // They differ if the clock has been changed since the last sync.
-    const times = [
-      onDeviceClock(wipedAt, contact),
-      onDeviceClock(wipedAt, saved.contact ?? contact),
-    ];
-    hearOfWipe(draft, { earliest: Math.min(...times), latest: Math.max(...times) }, firstSettings);
+  if (wasClockSetBack(saved.contact, contact)) {
+    // Their ages would now pass them off as newer than a wipe.
+    for (const entry of queuedEntries(records))
+      draft.set(withMarks(entry, { waitingSince: undefined }));
   }
+  if (isNewWipe(saved, wipedAt)) hearOfWipe(draft, onDeviceClock(wipedAt, contact), firstSettings);
   const { deviceId } = saved;
   mergeDownload(draft, download, { deviceId, now: clock.now(), contact });
   const changes = draft.changes();

@@ -9,6 +9,7 @@ import {
   withMarks,
 } from '../marks';
 import { withNotice, withoutNotice } from '../notices';
+import { onDeviceClock } from '../savedBackupState';
 import {
   batchFrom,
   changesIn,
@@ -41,14 +42,18 @@ async function readyToSend(records: Records): Promise<Entry[] | null> {
 
 /** A record that changed on its way stays queued. Resolves to how many the server refused. */
 async function takeAnswer(run: SyncRun, batch: Entry[], answer: PushResult): Promise<number> {
-  const { records, backupStorage, clock } = run;
+  const { records, backupStorage } = run;
   const { rejected, cursor, serverNow, checkpoint = null } = answer;
   const rejectedIds = new Set(rejected.map(({ id }) => id));
   const accepted = batch.filter((entry) => !rejectedIds.has(idOf(entry)));
   const unchanged = accepted.filter((entry) => isSameEntry(records.get(idOf(entry)), entry));
   // The checkpoint goes first: a record must not count as delivered to a server that forgets it.
-  const contact = serverNow && { serverNow, deviceNow: clock.now() };
-  await backupStorage.revise(() => ({ checkpoint, ...(contact && { contact }) }));
+  await backupStorage.revise(({ contact }) => ({
+    checkpoint,
+    // Only a pull compares the two clocks, since it is the one that acts on a change.
+    contact:
+      contact && serverNow ? { serverNow, deviceNow: onDeviceClock(serverNow, contact) } : contact,
+  }));
   await saveOrFail(records, unchanged.map(asDelivered));
   if (cursor) await backupStorage.revise(() => ({ cursor }));
   return batch.length - accepted.length;

@@ -18,19 +18,14 @@ function settingsAfterWipe(held: Entry, wipedAt: number, firstSettings: Settings
 
 /**
  * What a wipe made elsewhere does beyond the ids that the server lists. The server cannot know of
- * unsent records, so the user is asked about them. Of the times that this device's clock may have
- * shown at the wipe, each choice takes the one that erases less unasked.
+ * unsent records, so the user is asked about them. `wipedAt` is by this device's clock.
  */
-export function hearOfWipe(
-  draft: Draft,
-  { earliest, latest }: { earliest: number; latest: number },
-  firstSettings: Settings
-): void {
+export function hearOfWipe(draft: Draft, wipedAt: number, firstSettings: Settings): void {
   for (const held of draft.all()) {
     const { lost, waitingSince = -Infinity } = held.sync ?? {};
-    let entry = lost && lost.at <= earliest ? withMarks(held, { lost: undefined }) : held;
-    if (entry.kind === 'settings') entry = settingsAfterWipe(entry, earliest, firstSettings);
-    if (isContent(entry) && entry.queued && waitingSince <= latest) {
+    let entry = lost && lost.at <= wipedAt ? withMarks(held, { lost: undefined }) : held;
+    if (entry.kind === 'settings') entry = settingsAfterWipe(entry, wipedAt, firstSettings);
+    if (isContent(entry) && entry.queued && waitingSince <= wipedAt) {
       entry = withMarks(entry, { awaitsAnswer: true });
     }
     if (entry !== held) draft.set(entry);

@@ -86,7 +86,7 @@ const USING_THE_APP: Move[] = [
   },
   {
     name: 'open a copy from another device',
-    weight: 1,
+    weight: 3,
     tap({ app }, { dice, players }) {
       const items = dice.pick(players)!.app.records.all().filter(isContent) as Content[];
       return app.records.apply(() => bringBack(app.records, items, app.clock.now()));

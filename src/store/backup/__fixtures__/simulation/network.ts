@@ -65,6 +65,11 @@ export class Network {
     if (this.dice.chance(0.5)) this.forget(request);
   }
 
+  /** When the oldest request that `sender` still waits for was sent, or else the present. */
+  waitingSince(sender: object) {
+    return this.requests.find((each) => each.sender === sender && each.reply)?.sentAt ?? this.now();
+  }
+
   timeOut() {
     for (const request of this.requests) {
       if (this.now() - request.sentAt >= REQUEST_TIMEOUT_MS) this.giveUp(request);

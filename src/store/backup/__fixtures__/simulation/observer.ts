@@ -4,7 +4,7 @@ import { idOf, type Entry } from '../../../../services/storage/entries';
 import { isContent, isTombstone } from '../../../../services/sync/marks';
 import type { BackupState, LostChangeNotice } from '../../types';
 import { valueOf, type Change } from './changeLog';
-import type { Referee } from './referee';
+import type { Referee, Version } from './referee';
 
 const WIPE_NOTICES = ['wipedElsewhere', 'accountWipedAndDeleted'];
 
@@ -38,6 +38,8 @@ export class Observer {
   private standing = new Map<string, Change>();
   private unsaved: Change[] = [];
   private records = new Map<string, Entry>();
+  /** When the user last brought each record in, by Undo, a put-back, a file or a change of account. */
+  private broughtInAt = new Map<string, number>();
   private announced = new Set<string>();
   /** Values of other users that count as this one's, because both made the same decision. */
   private shared = new Set<string>();
@@ -52,8 +54,13 @@ export class Observer {
     this.unsaved.push(...changes.filter(({ value }) => value !== null));
   }
 
+  sawBroughtIn(versions: Version[], at: number) {
+    for (const each of versions) this.broughtInAt.set(this.referee.log.originOf(each), at);
+  }
+
   sawAllErased() {
     this.records.clear();
+    this.broughtInAt.clear();
     this.standing.clear();
     this.unsaved = [];
   }
@@ -99,9 +106,12 @@ export class Observer {
     const origins = new Set(live.map((entry) => this.originOf(entry)));
     for (const [id, entry] of this.records) {
       if (origins.has(this.originOf(entry)) || ownDeletions.has(id)) continue;
-      const isExplained = (userId: string) =>
-        this.referee.of(userId).deleted.has(id) ||
-        (isToldOfWipe && this.referee.mayBeWiped(userId, id));
+      const oldUpTo = this.broughtInAt.get(this.originOf(entry)) ?? 0;
+      const isExplained = (userId: string) => {
+        const { deleted, removedAt } = this.referee.of(userId);
+        if ((removedAt.get(id) ?? Infinity) < oldUpTo) return false;
+        return deleted.has(id) || (isToldOfWipe && this.referee.mayBeWiped(userId, id));
+      };
       if (!userIds.some(isExplained)) this.referee.call('a record was lost untold', entry);
     }
     this.records = new Map(live.map((entry) => [idOf(entry), entry]));

@@ -43,6 +43,7 @@ export class Player extends TestDevice {
   /** What to tell the referee once it is clear whether the last tap took effect. */
   private afterTap: ((wasErased: boolean) => void) | undefined;
   private triedToDelete = new Set<string>();
+  private madeSinceErased = new Set<string>();
   private ownersSinceCheck: string[] = [];
   /** While changes are unsaved, a restart can bring back any of these. */
   private heldSinceSaved: Version[] = [];
@@ -204,6 +205,7 @@ export class Player extends TestDevice {
     if (this.app.records.readDocument(NOT_ERASED)) return false;
     await this.markNotErased();
     this.observer.sawAllErased();
+    this.madeSinceErased.clear();
     this.deletedIds.clear();
     this.triedToDelete.clear();
     return true;
@@ -234,6 +236,7 @@ export class Player extends TestDevice {
     if (now) this.ownersSinceCheck.push(now.userId);
     if (before?.userId === now?.userId) return;
     this.owner = now;
+    this.observer.sawBroughtIn(this.content, this.world.now);
     this.deletedIds.clear();
     for (const owed of this.owedWipes) owed.stayed = false;
     if (!before || !now || before.email === now.email) return;
@@ -251,6 +254,13 @@ export class Player extends TestDevice {
       if (this.owner && isTombstone(records.get(id))) this.deletedIds.add(id);
     }
     this.triedToDelete.clear();
+    const isWipeOnItsWay = this.owedWipes.at(-1)?.stayed && !this.owedWipes.at(-1)?.wipe.wasSent;
+    for (const version of isWipeOnItsWay && this.backup.queuedWipe === 'thisAccount'
+      ? this.content
+      : []) {
+      const isNew = this.madeSinceErased.has(this.world.referee.log.originOf(version));
+      if (!isNew) this.world.referee.call('something deleted came back', version);
+    }
     for (const id of this.deletedIds) {
       if (isContent(records.get(id))) this.world.referee.call('something deleted came back', id);
     }
@@ -265,7 +275,12 @@ export class Player extends TestDevice {
         for (const next of made as readonly Entry[]) {
           const held = records.get(idOf(next));
           this.observer.sawChanges(logChange(referee, this, next, held));
-          if (isContent(next) && !isContent(held)) this.wants([versionOf(next)], !!next.sync);
+          if (isContent(next) && !isContent(held)) {
+            // A deletion that an answer on its way cannot tell of is not an old one.
+            this.observer.sawBroughtIn([versionOf(next)], this.world.network.waitingSince(this));
+            this.wants([versionOf(next)], !!next.sync);
+            this.madeSinceErased.add(referee.log.originOf(versionOf(next)));
+          }
           if (next.sync?.untracked)
             referee.sourceUnknown.add(referee.log.originOf(versionOf(next)));
           if (!isTombstone(next) || isTombstone(held)) continue;

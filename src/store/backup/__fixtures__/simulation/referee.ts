@@ -32,6 +32,8 @@ class AccountHistory {
   mayTakeNewId = new Set<string>();
   deleted = new Set<string>();
   received = new Map<string, number>();
+  /** When the server, as it is now, removed each id. */
+  removedAt = new Map<string, number>();
   wipes: Wipe[] = [];
   wasRestored = false;
 }
@@ -75,6 +77,19 @@ export class Referee {
     return wipe;
   }
 
+  sawWipeArrive(userId: string, before: number) {
+    const { wipes, received, removedAt, wasRestored } = this.of(userId);
+    for (const wipe of wipes) wipe.wasSent ||= wipe.at >= before;
+    // After a restore it is not known here which of them the server still had.
+    for (const [id, at] of wasRestored ? [] : received) {
+      if (at <= before && !removedAt.has(id)) removedAt.set(id, this.now());
+    }
+  }
+
+  sawRestore(userId: string) {
+    Object.assign(this.of(userId), { wasRestored: true, removedAt: new Map() });
+  }
+
   mayBeWiped(userId: string, id: string) {
     return this.of(userId).wipes.some(({ held, received }) => held.has(id) || received.has(id));
   }
@@ -87,12 +102,13 @@ export class Referee {
   }
 
   sawPush(userId: string, versions: Version[], wipedAt: number, isPlain: boolean) {
-    const { wantedAt, mayTakeNewId, deleted, received } = this.of(userId);
+    const { wantedAt, mayTakeNewId, deleted, received, removedAt } = this.of(userId);
     for (const version of versions) {
       const origin = this.log.originOf(version);
       const wanted = wantedAt.get(origin);
       if (isPlain) this.sourceUnknown.add(origin);
       if (version.deleted) {
+        if (!removedAt.has(version.id)) removedAt.set(version.id, this.now());
         const isAllowed = deleted.has(version.id) || this.mayBeWiped(userId, version.id);
         if (!isAllowed) this.call('something is in the wrong account', version);
       } else if (wanted === undefined) {

@@ -65,8 +65,15 @@ function rewritePages(
   };
 }
 
-/** Each rule, what the simulation must report without it, and how it is taken out. */
-export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
+const IN_STEP = ['sync to the end', 'sign in'];
+const RESTORING = [...IN_STEP, 'the server is copied', 'the copy is put back'];
+const WIPING = ['delete all data', 'start a sync', 'park'];
+
+/**
+ * Each rule, what the simulation must report without it, how it is taken out, and the moves that
+ * come more often so that it is missed sooner.
+ */
+export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage, favours?: string[]][] = [
   [
     'changes are merged by field',
     'a change was lost untold',
@@ -89,6 +96,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
           api.push({ ...changes, since: changes.since && '9999-01-01T00:00:00.000Z' }, caller),
       }),
     },
+    ['start a sync', 'a packet moves'],
   ],
   [
     'a change that loses is told',
@@ -108,6 +116,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
         JSON.stringify(urges, (key, value) => (key === 'seen' ? undefined : value))
       ),
     })),
+    [...IN_STEP, 'edit'],
   ],
   [
     'a deletion says what its author had seen',
@@ -117,11 +126,25 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
         Object.entries(deletions).map(([id, { wipedAt }]) => [id, { wipedAt }])
       ),
     })),
+    [...IN_STEP, 'edit', 'delete'],
   ],
   [
     'records that are brought in outlive an old deletion',
     'a record was lost untold',
-    withoutMark('broughtBack', ({ kind }) => kind !== 'settings'),
+    {
+      records(records, player) {
+        const isRecord = ({ kind }: Entry) => kind !== 'settings';
+        withoutMark('broughtBack', isRecord).records?.(records, player);
+        const apply = records.apply.bind(records);
+        records.apply = (rule) =>
+          apply(() => {
+            const made = rule();
+            for (const { sync } of made as readonly Entry[]) delete sync?.broughtBack;
+            return made;
+          });
+      },
+    },
+    ['sign in', 'delete all data', 'delete', 'open a copy from another device'],
   ],
   [
     'settings given up for a backup’s are told',
@@ -170,6 +193,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     'an old copy is noticed by its checkpoint',
     'devices disagree',
     rewriteSavedState(() => ({ checkpoint: null })),
+    ['sync to the end', 'the server is copied', 'the copy is put back'],
   ],
   [
     'a sign-in refills the backup',
@@ -180,6 +204,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     'forgotten deletions are sent again',
     'devices disagree',
     rewriteEntries((entry) => (isTombstone(entry) ? asDelivered(entry) : entry)),
+    [...RESTORING, 'delete'],
   ],
   [
     'a forgotten wipe is sent again',
@@ -191,6 +216,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
       }),
       ...rewriteSavedState(() => ({ justWiped: false })),
     },
+    [...RESTORING, 'delete all data'],
   ],
   [
     'the cursor is the server’s',
@@ -208,6 +234,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
         records.write = (entries, options) => write(entries, options).then(() => true);
       },
     },
+    ['storage fills', 'storage will fail', 'crash', 'sync to the end'],
   ],
   [
     'a record that changed on its way up stays queued',
@@ -223,6 +250,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
         },
       }),
     },
+    ['start a sync', 'a packet moves', 'edit'],
   ],
   [
     'an edit outranks its source',
@@ -255,8 +283,9 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
   ],
   [
     'an answer from before a wipe or account change is dropped',
-    'devices disagree',
+    'something deleted came back',
     rewriteSavedState(() => ({ generation: 0 })),
+    [...WIPING, 'a packet moves'],
   ],
   [
     'a wipe removes nothing newer than the tap',
@@ -266,6 +295,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
         deleteAll: async (_, caller) => api.deleteAll(await api.serverNow(), caller),
       }),
     },
+    ['delete all data', 'park'],
   ],
   [
     'a wipe also deletes by id',
@@ -273,6 +303,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     rewriteSavedState(({ wipes }) => ({
       wipes: wipes.map((wipe) => ({ ...wipe, recentIds: [] })),
     })),
+    [...WIPING, 'a packet is lost'],
   ],
   [
     'a queued wipe outlives a sign-out or account change',
@@ -280,6 +311,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage][] = [
     rewriteSavedState(({ wipes, account }) => ({
       wipes: wipes.filter(({ userId }) => userId === account?.userId),
     })),
+    ['delete all data', 'sign out'],
   ],
   ['a new wipe resets older settings', 'devices disagree', rewritePages(() => ({ wipedAt: null }))],
 ];

@@ -71,7 +71,7 @@ export class Server {
       await db.insertInto('accounts').values(account).execute();
       if (records.length > 0) await db.insertInto('records').values(records).execute();
       if (grants.length > 0 && !isNoticed) await db.insertInto('grants').values(grants).execute();
-      this.referee.of(account.id).wasRestored = true;
+      this.referee.sawRestore(account.id);
     }
     if (accounts.length === 0) return;
     this.restores += 1;
@@ -149,10 +149,9 @@ export class Server {
   }
 
   private sawWipe(player: Player, userId: string, before: number) {
-    const { wipes } = this.referee.of(userId);
     const finders = player.owedTo(userId).filter(({ isFinders }) => isFinders);
     if (finders.length > 0) this.referee.call('a backup was wiped unasked', userId);
-    for (const wipe of wipes) wipe.wasSent ||= wipe.at >= before;
+    this.referee.sawWipeArrive(userId, before);
   }
 
   private async readTables() {

@@ -44,11 +44,15 @@ export class World {
 
   count = (event: string) => void this.events.set(event, (this.events.get(event) ?? 0) + 1);
 
-  async play() {
+  async play(favoured: string[] = []) {
+    const moves = MOVES.map((move) => ({
+      ...move,
+      weight: move.weight * (favoured.includes(move.name) ? 4 : 1),
+    }));
     await this.setUp();
     for (let turn = 0; turn < MOVES_PER_RUN; turn += 1) {
       const player = this.dice.pick(this.players)!;
-      const move = this.dice.weighted(MOVES);
+      const move = this.dice.weighted(moves);
       this.log.push(`device ${this.players.indexOf(player)}: ${move.name}`);
       await move.happen?.(player, this);
       await this.tap(move.tap?.(player, this));
