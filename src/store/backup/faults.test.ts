@@ -34,6 +34,15 @@ describe('a long history', () => {
     ]);
   });
 
+  test('is written only once more by its first backup', async () => {
+    const device = await home.proDevice();
+    await device.giveHistory(2_000);
+    device.disk.log = [];
+    await device.signIn();
+    const written = device.disk.log.reduce((sum, { bytes }) => sum + bytes, 0);
+    expect(written).toBeLessThan(1.5 * device.disk.usedBytes);
+  });
+
   test('is not read again by a sync with one change or none', async () => {
     const device = await home.proDevice();
     await device.giveHistory(500);

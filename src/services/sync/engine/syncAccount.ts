@@ -38,7 +38,7 @@ export async function syncAccount(run: SyncRun): Promise<void> {
     }
     await deliverWipe(run, caller, userId);
     if (!isBackingUp(backupStorage.read()) || !mayBackUp()) return;
-    await beginRepairIfDue(run);
+    await beginRepairIfDue(run, caller);
     if ((await pullThenPush(run, caller)) === 'held') return;
     await step(() => backupStorage.revise(() => ({ lastSyncAt: toIso(clock.now()) })));
   });

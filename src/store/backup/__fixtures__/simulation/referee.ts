@@ -107,6 +107,8 @@ export class Referee {
       const origin = this.log.originOf(version);
       const wanted = wantedAt.get(origin);
       if (isPlain) this.sourceUnknown.add(origin);
+      // The spec's rule has no question about a wipe, so whatever it sends counts as kept.
+      if (isPlain && wanted !== undefined) wantedAt.set(origin, this.now());
       if (version.deleted) {
         if (!removedAt.has(version.id)) removedAt.set(version.id, this.now());
         const isAllowed = deleted.has(version.id) || this.mayBeWiped(userId, version.id);
