@@ -129,6 +129,16 @@ describe('currencies', () => {
     expect(screen.getByText(/in other currencies/i)).toBeOnTheScreen();
   });
 
+  test('a purchase made outside the app has its own', async () => {
+    const device = await openAppWith({ categories: [aCategory('Coffee', START - DAY)] });
+    await tap('Categories', 'tab');
+    await tap(/^Coffee/);
+    await tap('I bought something');
+    await type('Price', '4,50 €');
+    await tap('Save');
+    expect(urgesOn(device)).toMatchObject([{ status: 'bought', priceMinor: 450, currency: 'EUR' }]);
+  });
+
   test('a range or a shared sign is a question, answered in one tap', async () => {
     await openPark();
     await type('Price', '£5 – £9');
