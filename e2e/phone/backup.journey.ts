@@ -36,7 +36,7 @@ test('a change that lost, and a wipe on another phone', async ({ phone, newPhone
   await other.tap(HOME, 'Buy it, Sneakers');
   await other.advance(SYNC_MS);
   await phone.sleep(2 * DAY);
-  await phone.reach(/^1 change has been waiting/);
+  await phone.reach('Try again');
   await phone.look('Home, changes overdue');
   await phone.tap(SETTINGS, 'Sign out');
   await phone.look('Sign out with changes waiting');

@@ -4,7 +4,7 @@ import { administer } from '../../backend/__fixtures__/database';
 import { createStorage, startProcess, type Storage } from '../../backend/__fixtures__/process';
 import { WEB_DIR } from '../../scripts/paths';
 import type { Contents } from '../../src/__fixtures__/records';
-import { newEmail, test as base, type AppPage } from './app';
+import { expect, newEmail, test as base, type AppPage } from './app';
 
 interface Server {
   url: string;
@@ -56,6 +56,9 @@ export async function shareAccount(a: AppPage, b: AppPage, contents: Contents) {
   await a.startBackingUp(email, 'Create account');
   await b.open({ isPro: true });
   await b.startBackingUp(email, 'Sign in');
+  await b.tab('Home');
+  await expect(b.id('urge-row')).toHaveCount(contents.urges?.length ?? 0);
+  await b.tab('Settings');
   return email;
 }
 
