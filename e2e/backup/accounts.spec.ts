@@ -89,7 +89,7 @@ test('a free user gets the Pro screen for backup, but can delete an account', as
   await otherDevice.tap('Delete');
   await expect(otherDevice.text('Your account and its cloud copy are gone.')).toBeVisible();
 
-  await app.tap('Sync now');
+  await app.page.reload();
   await expect(notice(app, 'Your backup account has been deleted')).toBeVisible();
   await app.tab('Home');
   await expect(app.id('urge-row')).toHaveCount(1);

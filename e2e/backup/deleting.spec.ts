@@ -99,7 +99,7 @@ test('Delete account says what it knows when no answer comes, and a new one gets
   await expect(a.text('Your account and its cloud copy are gone.')).toBeVisible();
 
   await a.startBackingUp(email, 'Create account');
-  await b.tap('Sync now');
+  await b.page.reload();
   await expect(notice(b, 'Your backup account has been deleted')).toBeVisible();
   await b.startBackingUp(email, 'Sign in');
   await b.tab('Home');
