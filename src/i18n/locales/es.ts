@@ -715,7 +715,7 @@ export const app = {
   history: {
     title: 'Historial',
     search: 'Buscar',
-    searchPlaceholder: 'Busca nombres, notas o precios',
+    searchPlaceholder: 'Nombre, nota o precio',
     filter: 'Mostrar',
     all: 'Todo',
     kept: 'Ahorrado',

@@ -630,7 +630,7 @@ export const app = {
     title: 'Mettre en pause',
     editTitle: 'Modifier l’envie',
     name: 'Nom',
-    namePlaceholder: 'Écris, ou colle depuis un site',
+    namePlaceholder: 'Écris-le, ou colle un lien',
     price: 'Prix',
     understood: 'Prix retenu : {{amount}}',
     currency: 'Devise : {{name}}',
