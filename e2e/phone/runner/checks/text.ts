@@ -16,11 +16,14 @@ import { TOLERANCE } from './controls';
 /** An email, a web address or a run of over 20 characters has to break somewhere. */
 const MAY_SPLIT = /@|\w\.[a-z]{2}|.{21}/u;
 
+/** The least room that a title needs between itself and a button. */
+const TITLE_GAP = 4;
+
 /** How far a centred heading is from the middle, unless a button leaves it no room there. */
 function distanceOffCentre(heading: View, phone: Phone): number {
   const rect = rectInWindow(heading);
   const distance = centreOf(safeAreaOf(phone.screen)).x - centreOf(rect).x;
-  const centred = { ...rect, x: rect.x + distance };
+  const centred = { ...rect, x: rect.x + distance - TITLE_GAP, width: rect.width + 2 * TITLE_GAP };
   const isBlocked = controlsInFront(phone.app.views.root).some(
     (control) =>
       scrollersAround(control)[0] === scrollersAround(heading)[0] &&
