@@ -148,7 +148,9 @@ test('deleting an account leaves none of its rows', async () => {
   const rows = await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute()));
   await close();
   expect([deleted.statusCode, afterwards.statusCode]).toEqual([204, 401]);
-  expect(rows).toEqual([[], [], [], [expect.objectContaining({ email_hash: null })]]);
+  // The network's counts of tries and of sign-ups belong to no account.
+  const ofTheNetwork = expect.objectContaining({ email_hash: null });
+  expect(rows).toEqual([[], [], [], [ofTheNetwork, ofTheNetwork]]);
 });
 
 test('health gives the server’s time', async () => {
