@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { description, name as slug, version } from './package.json';
 import { LINK_SCHEME } from './shared/api/oauth';
 import { paletteFor } from './shared/palette';
+import { LANGUAGE_CODES } from './src/i18n/languages';
 import { general } from './src/i18n/locales/en/general';
 
 const APP_ID = 'app.impulsespendingpause';
@@ -47,7 +48,7 @@ const config: ExpoConfig = {
     // The dev client's own link scheme would stay in release builds. It answers to the app's too.
     ['expo-dev-client', { addGeneratedScheme: false }],
     // No language of the app is written right to left, so a phone in Arabic must not mirror it.
-    ['expo-localization', { supportsRTL: false }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: LANGUAGE_CODES }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: light.accent }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [

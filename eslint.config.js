@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
 const prettier = require('eslint-config-prettier/flat');
 
 /** Each may import only those after it. */
@@ -36,12 +37,21 @@ const oneWayImports = [
   { target: inSrc('components/ui'), from: inSrc('components'), except: ['./ui'] },
   { target: LEAVES.map(inSrc), from: inSrc('domain') },
   { target: inSrc('domain'), from: [...LEAVES, 'navigation'].map(inSrc) },
-  { target: './backend', from: ['./src', './scripts', './bench', './e2e'] },
+  { target: './backend', from: ['./scripts', './bench', './e2e'] },
+  // A language's file also holds the wording of the hosted pages.
+  { target: './backend', from: './src', except: ['./i18n/languages.ts', './i18n/locales'] },
   { target: './shared', from: ['./src', './backend', './scripts', './bench', './e2e'] },
 ];
 
 const PURE = 'The rules know nothing of React, storage, the network or the clock.';
 const PURE_LIBRARIES = 'bignumber\\.js|date-fns|papaparse|unicode-segmenter|zod';
+
+/** Props whose value is never shown or spoken. Text in any other must come from `t`. */
+const UNWORDED_PROPS = [
+  '(.*C|c)lassName|style|key|(.*T|t)estID|role|kind|(.*V|v)ariant|tone|size|look|mark|mode',
+  'name|next|on[A-Z].*|subject|decision|purpose|unit|dateStyle|textAlignVertical',
+  'inputMode|auto[A-Z].*|keyboard[A-Z].*|enterKeyHint|aria-live|pointerEvents|animationType',
+].map((names) => `(${names})`);
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'ios', 'android', '.expo', 'coverage', 'test-results']),
@@ -87,6 +97,25 @@ module.exports = defineConfig([
           selector:
             'NewExpression[callee.name="Date"][arguments.length=0]:not([property.name="getTimezoneOffset"] > *)',
           message: PURE,
+        },
+      ],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          message: 'Wording belongs in src/i18n/locales',
+          'jsx-attributes': { exclude: UNWORDED_PROPS },
+          words: { exclude: [/^\P{L}*$/u] },
+          callees: { exclude: ['t', 'formats.time', 'explain', 'decidedAtFor', 'lazyScreens'] },
+          'object-properties': { exclude: ['role', 'to'] },
+          'should-validate-template': true,
         },
       ],
     },

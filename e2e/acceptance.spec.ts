@@ -16,7 +16,7 @@ for (const [locale, total] of [
     test.use({ locale, colorScheme: 'dark' });
 
     test('1. Empty start', async ({ app }) => {
-      await app.open();
+      await app.open(undefined, '/?lang=en');
       await expect(app.text(EMPTY_HOME)).toBeVisible();
       await expect(app.id('kept-total')).toHaveText(total);
       await expect(app.button('Park an urge')).toHaveCSS('background-color', LIME);

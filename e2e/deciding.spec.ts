@@ -49,7 +49,7 @@ test.describe('on a German device', () => {
     app,
     page,
   }) => {
-    await app.open(undefined, '/park');
+    await app.open(undefined, '/park?lang=en');
     await app.field('Name').fill('Sofa');
     await app.field('Price').fill('1.234,567');
     await app.tap('Save');

@@ -126,7 +126,7 @@ test('an update leaves an open form alone, and arrives with the next reload', as
   context,
   site,
 }) => {
-  const oldScripts = await glob('_expo/**/*.js', { cwd: site.webDir });
+  const oldScripts = await glob('_expo/**/{index*,lazyModules,en}-*.js', { cwd: site.webDir });
   await firstVisit(page);
   await park(page, 'Sneakers');
   await fillParkForm(page, 'Lamp');

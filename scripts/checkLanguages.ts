@@ -9,8 +9,10 @@ import { runCommand } from './runCommand';
 
 const LOCALES = path.join(ROOT, 'src', 'i18n', 'locales');
 
+const present = readdirSync(LOCALES).flatMap((file) => /^(.+)\.ts$/.exec(file)?.[1] ?? []);
+
 async function problemsIn(language: string): Promise<string[]> {
-  const file = path.join(LOCALES, language === 'en' ? 'en/index.ts' : `${language}.ts`);
+  const file = path.join(LOCALES, `${language}.ts`);
   const { app = {}, pages = {} } = await import(pathToFileURL(file).href);
   return translationProblems({ app: english.app, pages: english.pages }, { app, pages }, language);
 }
@@ -18,7 +20,6 @@ async function problemsIn(language: string): Promise<string[]> {
 // Checks the languages named, or else all of them.
 runCommand(async () => {
   const named = process.argv.slice(2);
-  const present = readdirSync(LOCALES).map((file) => path.basename(file, '.ts'));
   const languages = named.length > 0 ? named : present;
   const problems: string[] = [];
   for (const language of languages) {

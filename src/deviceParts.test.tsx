@@ -39,12 +39,13 @@ async function launch() {
 }
 
 test('built from a phone’s own parts, the app keeps an urge in AsyncStorage across a restart', async () => {
+  await AsyncStorage.setItem('language', 'en');
   await launch();
   await parkThroughForm('Żółta kurtka', '249,99 zł');
   await screen.unmountAsync();
 
-  const { formats } = await launch();
-  expect(formats.weekStartsOn).toBe(1);
+  const { app } = await launch();
+  expect(app.locale.store.getState().formats.weekStartsOn).toBe(1);
   await tap(/^Żółta kurtka/);
   await tap('Let it go now');
   expect(byId('kept-total')).toHaveTextContent('249,99 zł');

@@ -1,4 +1,3 @@
-import { createFormats } from './domain/formats';
 import { currencyOfRegion } from './domain/money/regionCurrency';
 import type { RootProps } from './navigation/Root';
 import { onAppResume } from './services/device/appResume';
@@ -7,6 +6,9 @@ import { systemClock } from './services/device/clock';
 import { deviceHaptics } from './services/device/deviceHaptics';
 import { readDeviceLocale } from './services/device/deviceLocale';
 import { deviceSecrets } from './services/device/deviceSecrets';
+import { announceLanguage } from './services/device/language/announceLanguage';
+import { deviceLanguageChoice } from './services/device/language/deviceLanguageChoice';
+import { onLocaleChange } from './services/device/localeChanges';
 import { deviceFiles } from './services/files/deviceFiles';
 import { createDeviceInstallation } from './services/files/deviceInstallation';
 import { newId } from './services/device/newId';
@@ -16,29 +18,36 @@ import { createDeviceStorage } from './services/storage/deviceStorage';
 import { openAccountPage } from './services/sync/account/openAccountPage';
 import { openSignInPopup } from './services/sync/account/openSignInPopup';
 import { createApp } from './store/createApp';
+import { createLocale } from './store/locale';
 
 const loadLazyModules = (): Promise<typeof import('./lazyModules')> => import('./lazyModules');
 
 /** The app, built from the parts of the phone or browser that it is running on. */
 export function assembleForDevice(): RootProps {
   const storage = createDeviceStorage();
-  const locale = readDeviceLocale();
-  const formats = createFormats(locale);
+  const device = readDeviceLocale();
+  const locale = createLocale({
+    device,
+    onDeviceChange: onLocaleChange,
+    choice: deviceLanguageChoice,
+    announce: announceLanguage,
+  });
+  const words = reminderWords({ money: (price) => locale.store.getState().formats.money(price) });
   return {
-    formats,
     loadScreens: async () => (await loadLazyModules()).screens,
     app: createApp({
+      locale,
       storage,
       secrets: deviceSecrets,
       billing: createLocalBilling(storage, deviceSecrets),
-      notifier: createDeviceNotifier(reminderWords(formats)),
+      notifier: createDeviceNotifier(words),
       files: deviceFiles,
       installation: createDeviceInstallation(),
       loadFileTasks: async () => (await loadLazyModules()).fileTasks,
       haptics: deviceHaptics,
       clock: systemClock,
       onResume: onAppResume,
-      regionCurrency: currencyOfRegion(locale.region),
+      regionCurrency: currencyOfRegion(device.region),
       newId,
       openSignInPopup,
       openAccountPage,

@@ -4,9 +4,10 @@ import * as z from 'zod';
 
 import { visibleLength } from '../../shared/text';
 import { newSecret } from './secrets';
+import type { FormError } from './submission';
 
 export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 256;
+export const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
 
 const EMAIL = /^[^@\p{C}]+@[^@\p{C}.]+(\.[^@\p{C}.]+)+$/u;
@@ -31,30 +32,30 @@ export function emailKey(email: string): string {
   return email.toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
 }
 
-function requiredText(error: string, normalize: (typed: string) => string): z.ZodString {
+function requiredText(error: FormError, normalize: (typed: string) => string): z.ZodString {
   return z.string({ error }).overwrite(normalize).min(1, { error, abort: true });
 }
 
 // Keyboards differ in how they spell an accented letter.
 const normalizePassword = (typed: string): string => typed.normalize('NFKC');
 
-export const emailField = requiredText('Enter your email.', normalizeEmail).refine(
+export const emailField = requiredText('emailRequired', normalizeEmail).refine(
   (email) => email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email),
-  'Enter an email like name@example.com.'
+  'notAnEmail' satisfies FormError
 );
 
-export const passwordField = requiredText('Enter your password.', normalizePassword);
+export const passwordField = requiredText('passwordRequired', normalizePassword);
 
-export const newPasswordField = requiredText('Choose a password.', normalizePassword)
+export const newPasswordField = requiredText('newPasswordRequired', normalizePassword)
   .refine(
     (password) => visibleLength(password) >= MIN_PASSWORD_LENGTH,
-    `Use at least ${MIN_PASSWORD_LENGTH} characters.`
+    'passwordTooShort' satisfies FormError
   )
   .refine(
     (password) => visibleLength(password) <= MAX_PASSWORD_LENGTH,
-    `Use at most ${MAX_PASSWORD_LENGTH} characters.`
+    'passwordTooLong' satisfies FormError
   );
 
-export const recoveryCodeField = requiredText('Enter your recovery code.', (code) => code.trim());
+export const recoveryCodeField = requiredText('codeRequired', (code) => code.trim());
 
 export const seedField = z.base64url().length(newSecret().length).catch(newSecret);

@@ -1,4 +1,4 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInSecond } from 'date-fns/constants';
 import * as z from 'zod';
 
 import type { Account } from './accounts';
@@ -12,12 +12,12 @@ import {
 } from './fields';
 import { recoveryCodeFrom } from './secrets';
 import { FormProblem, NO_INTENT, readForm } from './submission';
-import type { FormErrors, Outcome, Submission } from './submission';
+import type { FormError, FormErrors, Outcome, Submission } from './submission';
 
-const WRONG_PASSWORD = { password: 'That email and password don’t match an account.' };
-const EMAIL_TAKEN = { email: 'This email already has an account. Choose Sign in instead.' };
-const WRONG_CODE = { recoveryCode: 'That email and recovery code don’t match an account.' };
-const SIGN_UP_CLOSED = { form: 'This server takes no new accounts.' };
+const WRONG_PASSWORD: FormErrors = { password: 'wrongPassword' };
+const EMAIL_TAKEN: FormErrors = { email: 'emailTaken' };
+const WRONG_CODE: FormErrors = { recoveryCode: 'wrongCode' };
+const SIGN_UP_CLOSED: FormErrors = { form: 'signUpClosed' };
 
 const credentialsSchema = z.object({ email: emailField, password: passwordField });
 
@@ -42,11 +42,8 @@ const recoverySchema = z.object({
   seed: seedField,
 });
 
-function refuseFor(wait: number, reason: string): void {
-  if (wait === 0) return;
-  const minutes = Math.ceil(wait / millisecondsInMinute);
-  const form = `${reason} Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;
-  throw new FormProblem({ form }, 429, Math.ceil(wait / millisecondsInSecond));
+function refuseFor(wait: number, form: FormError): void {
+  if (wait > 0) throw new FormProblem({ form }, 429, Math.ceil(wait / millisecondsInSecond));
 }
 
 async function withinAttemptLimits(
@@ -55,7 +52,7 @@ async function withinAttemptLimits(
   errors: FormErrors,
   checkSecret: () => Promise<Account | null>
 ): Promise<Account> {
-  refuseFor(await attempts.admit({ ...target, ip }), 'Too many tries.');
+  refuseFor(await attempts.admit({ ...target, ip }), 'tooManyTries');
   const account = await checkSecret();
   if (!account) throw new FormProblem(errors);
   await attempts.forgive({ ...target, ip });
@@ -83,10 +80,7 @@ export async function submitSignIn(submission: Submission): Promise<Outcome> {
   const target = { secret: 'password', email } as const;
   const account = await withinAttemptLimits(submission, target, EMAIL_TAKEN, async () => {
     if (await accounts.exists(email)) return accounts.verify(email, password, recoveryCode);
-    refuseFor(
-      await attempts.admitSignUp(ip, signUpsPerHour),
-      'Too many accounts have been created from this network.'
-    );
+    refuseFor(await attempts.admitSignUp(ip, signUpsPerHour), 'tooManySignUps');
     return (
       (await accounts.create(email, password, recoveryCode)) ??
       accounts.verify(email, password, recoveryCode)

@@ -18,7 +18,7 @@ const manageSchema = z.discriminatedUnion(
 
 function unlessOvertaken(account: Account | null): Account {
   if (account) return account;
-  throw new FormProblem({ form: 'The account was changed elsewhere just now. Try again.' });
+  throw new FormProblem({ form: 'overtaken' });
 }
 
 /** For someone who has just entered their password. */

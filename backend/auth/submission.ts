@@ -1,11 +1,17 @@
+import type { ParseKeys } from 'i18next';
 import type * as z from 'zod';
 
 import type { Account, Accounts } from './accounts';
 import type { Attempts } from './attempts';
 import type { Grants } from './grants';
 
-/** Messages by field name. `form` is for one that belongs to no field. */
-export type FormErrors = Record<string, string>;
+type Under<Key, Section extends string> = Key extends `${Section}.${infer Name}` ? Name : never;
+
+/** Names a message in the pages' wording. */
+export type FormError = Under<ParseKeys<'pages'>, 'formProblem'>;
+
+/** By field name. `form` is for one that belongs to no field. */
+export type FormErrors = Record<string, FormError>;
 
 /** The form is to be shown again, with these errors. */
 export class FormProblem extends Error {
@@ -37,14 +43,13 @@ export interface Submission {
   signUpsPerHour: number;
 }
 
-export const NO_INTENT = { error: 'Choose one of the buttons below.' };
+export const NO_INTENT = { error: 'noIntent' } as const;
 
 export function readForm<Fields>(schema: z.ZodType<Fields>, body: unknown): Fields {
   const { data, error } = schema.safeParse(body);
   if (!error) return data;
-  const entries = error.issues.map(({ path: [name], message }) => [
-    name === undefined || name === 'intent' ? 'form' : name,
-    message,
-  ]);
+  const entries = error.issues.map(({ path: [name], message }) =>
+    name === undefined || name === 'intent' ? ['form', NO_INTENT.error] : [name, message]
+  );
   throw new FormProblem(Object.fromEntries(entries));
 }

@@ -2,13 +2,18 @@ import Handlebars from 'handlebars';
 
 import { SCRIPT } from './script';
 import { STYLES } from './styles';
+import type { Wording } from './wording';
 
 const handlebars = Handlebars.create();
+
+handlebars.registerHelper('t', (key: string, { data, hash }: Handlebars.HelperOptions) =>
+  data.t(key, hash)
+);
 
 // Partials are not indented, which would change the hashes that the page's policy allows.
 handlebars.registerPartial({
   page: `<!doctype html>
-<html lang="en">
+<html lang="{{@language}}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -53,13 +58,17 @@ handlebars.registerPartial({
   {{/if}}
 </div>`,
 
-  email: `{{> field name="email" label="Email" type="email" autocomplete="username"}}`,
+  email: `{{> field name="email" label=(t "fields.email") type="email" autocomplete="username"}}`,
 
-  password: `{{> field name="password" label="Password" type="password"
+  password: `{{> field name="password" label=(t "fields.password") type="password"
     autocomplete="current-password"}}`,
 });
 
+/** Gives the HTML in a language. */
+export type Page = (wording: Wording) => string;
+
 /** Every value is escaped, so what a person typed stays text. */
-export function compilePage<View>(template: string): (view: View) => string {
-  return handlebars.compile<View>(template, { preventIndent: true });
+export function compilePage<View>(template: string): (view: View) => Page {
+  const draw = handlebars.compile<View>(template, { preventIndent: true });
+  return (view) => (wording) => draw(view, { data: { ...wording } });
 }

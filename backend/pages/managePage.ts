@@ -1,10 +1,12 @@
 import { intlFormatDistance } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { readDeviceName } from '../auth/deviceName';
 import type { Device } from '../auth/grants';
 import { NEW_PASSWORD, type FormView } from './formPages';
 import { compilePage } from './layout';
 import { PATHS } from './paths';
+import type { Wording } from './wording';
 
 interface DeviceView {
   id: string;
@@ -20,26 +22,32 @@ export interface ManageView extends FormView {
   hasSignedOutDevice?: boolean;
 }
 
+function nameOf({ name }: Device, { t }: Wording): string {
+  const parts = name && readDeviceName(name);
+  if (!parts) return name ?? t('manage.unnamedDevice');
+  const { browser, system } = parts;
+  return browser ? t('manage.browserOn', { browser, system }) : t('manage.appOn', { system });
+}
+
 // Distances, because the server does not know the reader's time zone.
-export function viewOfDevice(
-  { id, name, lastSeenAt, signedInAt }: Device,
-  now: number
-): DeviceView {
-  const ago = (time: number): string =>
-    now - time < millisecondsInHour
-      ? 'within the last hour'
-      : intlFormatDistance(time, now, { locale: 'en', numeric: 'always' });
+export function viewOfDevice(device: Device, now: number, wording: Wording): DeviceView {
+  const { language, t } = wording;
+  function when(event: 'lastSeen' | 'signedIn', time: number): string {
+    if (now - time < millisecondsInHour) return t(`manage.${event}Lately`);
+    const ago = intlFormatDistance(time, now, { locale: language, numeric: 'always' });
+    return t(`manage.${event}`, { ago });
+  }
   return {
-    id,
-    name: name ?? 'Unnamed device',
-    lastSeen: ago(lastSeenAt),
-    signedIn: signedInAt === null ? null : ago(signedInAt),
+    id: device.id,
+    name: nameOf(device, wording),
+    lastSeen: when('lastSeen', device.lastSeenAt),
+    signedIn: device.signedInAt === null ? null : when('signedIn', device.signedInAt),
   };
 }
 
 // Each action has a form of its own, so that Enter in a field sends the one that it belongs to.
 // Only a page that the app opened knows which device is this one, and can sign it in again.
-export const managePage = compilePage<ManageView>(`{{#> page title="Your account"}}
+export const managePage = compilePage<ManageView>(`{{#> page title=(t "manage.title")}}
 {{#*inline "action"}}
   {{#> form action="${PATHS.manage}"}}
     <input type="hidden" name="session" value="{{session}}">
@@ -49,11 +57,13 @@ export const managePage = compilePage<ManageView>(`{{#> page title="Your account
 {{/inline}}
 <p><strong>{{email}}</strong></p>
 {{> formError}}
-{{#if hasSignedOutDevice}}<p class="card notice" role="status">That device is signed out.</p>{{/if}}
+{{#if hasSignedOutDevice}}
+  <p class="card notice" role="status">{{t "manage.deviceSignedOut"}}</p>
+{{/if}}
 <section class="card stack">
   <div class="heading">
-    <h2>Devices</h2>
-    <p class="small">A signed-out device keeps its own data, but cannot reach your backup.</p>
+    <h2>{{t "manage.devices"}}</h2>
+    <p class="small">{{t "manage.devicesHelp"}}</p>
   </div>
   {{#if devices}}
     {{#> action intent="sign-out-device"}}
@@ -62,44 +72,46 @@ export const managePage = compilePage<ManageView>(`{{#> page title="Your account
           <li>
             <div id="device-{{@index}}">
               <strong>{{name}}</strong>
-              <p class="small">Last seen {{lastSeen}}</p>
-              {{#if signedIn}}<p class="small">Signed in {{signedIn}}</p>{{/if}}
+              <p class="small">{{lastSeen}}</p>
+              {{#if signedIn}}<p class="small">{{signedIn}}</p>{{/if}}
             </div>
             <button name="device" value="{{id}}" class="quiet" id="sign-out-{{@index}}"
-              aria-labelledby="sign-out-{{@index}} device-{{@index}}">Sign out</button>
+              aria-labelledby="sign-out-{{@index}} device-{{@index}}">{{t "manage.signOut"}}</button>
           </li>
         {{/each}}
       </ul>
     {{/action}}
     {{#> action intent="sign-out"}}
-      <button class="quiet">Sign out {{#if query}}other{{else}}all{{/if}} devices</button>
+      <button class="quiet">
+        {{~#if isFromApp}}{{t "manage.signOutOthers"}}{{else}}{{t "manage.signOutAll"}}{{/if~}}
+      </button>
     {{/action}}
   {{else}}
-    <p>No device is signed in.</p>
+    <p>{{t "manage.noDevices"}}</p>
   {{/if}}
 </section>
 <section class="card stack">
   <div class="heading">
-    <h2>Password</h2>
-    <p class="small">Your devices will ask for the new one.</p>
+    <h2>{{t "fields.password"}}</h2>
+    <p class="small">{{t "manage.passwordHelp"}}</p>
   </div>
   {{#> action intent="change-password"}}
     {{! Tells a password manager which login to update. }}
     <input hidden autocomplete="username" value="{{email}}">
     ${NEW_PASSWORD}
-    <button class="quiet">Change password</button>
+    <button class="quiet">{{t "manage.changePassword"}}</button>
   {{/action}}
 </section>
 <section class="card stack">
   <div class="heading">
-    <h2>Recovery code</h2>
-    <p class="small">A new code replaces the one you have.</p>
+    <h2>{{t "fields.recoveryCode"}}</h2>
+    <p class="small">{{t "manage.recoveryCodeHelp"}}</p>
   </div>
   {{#> action intent="replace-code"}}
-    <button class="quiet">Get a new recovery code</button>
+    <button class="quiet">{{t "manage.replaceCode"}}</button>
   {{/action}}
 </section>
-{{#if query}}
-  {{#> action intent="continue"}}<button>Continue to the app</button>{{/action}}
+{{#if isFromApp}}
+  {{#> action intent="continue"}}<button>{{t "manage.continue"}}</button>{{/action}}
 {{/if}}
 {{/page}}`);

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { SCRIPT } from './script';
 import { STYLES } from './styles';
 
-function hashSource(content: string): string {
+export function hashSource(content: string): string {
   return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
 }
 

@@ -4,7 +4,9 @@ import * as z from 'zod';
 import type { Account } from '../auth/accounts';
 import { submitCredentials } from '../auth/forms';
 import { submitManagement } from '../auth/manageForm';
+import { FormProblem } from '../auth/submission';
 import { accountPage, type FormView } from '../pages/formPages';
+import type { Page } from '../pages/layout';
 import { managePage, viewOfDevice } from '../pages/managePage';
 import { PATHS } from '../pages/paths';
 import type { Services } from '../services';
@@ -12,7 +14,7 @@ import { formView, handleForm, queryOf, sendOutcome, sendPage } from './pageRepl
 
 const sessionSchema = z.object({ session: z.string() }).catch({ session: '' });
 
-const SESSION_ENDED = { form: 'That page had expired. Enter your password to open it again.' };
+const SESSION_ENDED = new FormProblem({ form: 'sessionEnded' });
 
 /** The password first, then the devices and what can be changed. */
 export async function accountPageRoutes(app: FastifyInstance, services: Services): Promise<void> {
@@ -23,9 +25,12 @@ export async function accountPageRoutes(app: FastifyInstance, services: Services
     view: FormView & { hasSignedOutDevice?: boolean },
     account: Account,
     session: string
-  ): Promise<string> {
-    const devices = (await grants.devicesOf(account)).map((each) => viewOfDevice(each, clock()));
-    return managePage({ ...view, email: account.email, session, devices });
+  ): Promise<Page> {
+    const signedIn = await grants.devicesOf(account);
+    return (wording) => {
+      const devices = signedIn.map((device) => viewOfDevice(device, clock(), wording));
+      return managePage({ ...view, email: account.email, session, devices })(wording);
+    };
   }
 
   app.get(PATHS.account, (_request, reply) => sendPage(reply, accountPage(formView(reply))));
@@ -45,7 +50,7 @@ export async function accountPageRoutes(app: FastifyInstance, services: Services
     const grant = await grants.find('session', session);
     if (!grant) return sendPage(reply.code(400), accountPage(formView(reply, SESSION_ENDED)));
 
-    const page = (view: FormView): Promise<string> => drawAccount(view, grant.account, session);
+    const page = (view: FormView): Promise<Page> => drawAccount(view, grant.account, session);
     return handleForm(reply, services, page, async (submission) => {
       const outcome = await submitManagement(submission, grant.account);
       if (outcome !== 'deviceSignedOut') return sendOutcome(reply, services, outcome);

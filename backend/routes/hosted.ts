@@ -1,19 +1,29 @@
+import accepts from '@fastify/accepts';
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formbody from '@fastify/formbody';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
+import { languageFor } from '../../src/i18n/languages';
 import { submitRecovery, submitSignIn } from '../auth/forms';
 import { recoveryPage, signInPage, type FormView } from '../pages/formPages';
 import { PATHS } from '../pages/paths';
-import { PROBLEM_WORDING, problemPage } from '../pages/resultPages';
+import { loadWordings } from '../pages/wording';
 import { describeIssues, parseOrRefuse } from '../refusal';
 import type { Services } from '../services';
 import { usesHttps } from '../settings';
 import { accountPageRoutes } from './accountPages';
 import { explain } from './failures';
-import { formView, handleForm, queryOf, sendOutcome, sendPage } from './pageReplies';
+import {
+  formView,
+  handleForm,
+  languageInAddress,
+  queryOf,
+  sendOutcome,
+  sendPage,
+  sendProblemPage,
+} from './pageReplies';
 
 /** These also work when no app has asked to be signed in. */
 const STANDALONE_PATHS: unknown[] = [PATHS.recovery, PATHS.account, PATHS.manage];
@@ -29,11 +39,8 @@ function sendProblem(error: FastifyError, request: FastifyRequest, reply: Fastif
   const { status, description } = explain(error, request);
   const { url } = request.routeOptions;
   const retryUrl = `${STANDALONE_PATHS.includes(url) ? url : PATHS.signIn}${queryOf(request)}`;
-  const wording =
-    status === 403
-      ? PROBLEM_WORDING.expiredForm
-      : { ...PROBLEM_WORDING.other, detail: description };
-  sendPage(reply.code(status), problemPage({ ...wording, retryUrl }));
+  if (status === 403) sendProblemPage(reply.code(status), 'expiredForm', { retryUrl });
+  else sendProblemPage(reply.code(status), 'other', { retryUrl, detail: description });
 }
 
 /** The pages that a person meets in the browser that the app opens. */
@@ -41,6 +48,9 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
   const { grants, oauth, settings } = services;
   const secure = usesHttps(settings);
 
+  const wordingIn = await loadWordings();
+
+  await app.register(accepts);
   await app.register(formbody);
   await app.register(cookie);
   await app.register(csrfProtection, {
@@ -51,6 +61,12 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
   });
   app.setErrorHandler(sendProblem);
 
+  // Worked out when asked for, as a request can be refused before any hook here has run.
+  app.decorateRequest('wording', {
+    getter(this: FastifyRequest) {
+      return wordingIn(languageInAddress(this) ?? languageFor(this.languages()));
+    },
+  });
   app.decorateRequest('authorization', null);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
@@ -63,7 +79,7 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
     if (!error) return request.setDecorator('authorization', data);
     // Never a redirect: the address that it would go to is not to be trusted.
     const detail = describeIssues(error);
-    return sendPage(reply.code(400), problemPage({ ...PROBLEM_WORDING.badLink, detail }));
+    return sendProblemPage(reply.code(400), 'badLink', { detail });
   });
 
   await app.register(accountPageRoutes, services);
@@ -95,6 +111,6 @@ export async function hostedRoutes(app: FastifyInstance, services: Services): Pr
     if (grant && (await grants.revoke('ticket', ticket)))
       return sendOutcome(reply, services, grant);
     const retryUrl = `${PATHS.signIn}${queryOf(request)}`;
-    return sendPage(reply.code(400), problemPage({ ...PROBLEM_WORDING.expiredTicket, retryUrl }));
+    return sendProblemPage(reply.code(400), 'expiredTicket', { retryUrl });
   });
 }

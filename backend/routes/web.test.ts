@@ -32,7 +32,7 @@ test.each([
   const { statusCode, body, headers } = await get(url);
   expect([statusCode, body]).toEqual([200, `content of ${file}`]);
   expect(headers['cache-control']).toBe('no-cache');
-  expect(headers['content-security-policy']).toContain("script-src 'self';");
+  expect(headers['content-security-policy']).toMatch(/script-src 'self' 'sha256-[^' ]+';/);
   expect(headers).not.toHaveProperty('cross-origin-opener-policy');
   expect(headers).not.toHaveProperty('etag');
 });

@@ -1,10 +1,13 @@
+import { PRELOAD_LANGUAGE } from '../../shared/preloadLanguage';
+import { hashSource } from '../pages/policy';
+
 // react-native-web adds an empty <style> element and fills it through the CSSOM.
-const EMPTY_STRING_HASH = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
+const EMPTY_STRING_HASH = hashSource('');
 
 /** The web app loads its own files and talks to its own server, and nothing else. */
 export const WEB_APP_POLICY = [
   "default-src 'self'",
-  "script-src 'self'",
+  `script-src 'self' ${hashSource(PRELOAD_LANGUAGE)}`,
   `style-src 'self' ${EMPTY_STRING_HASH}`,
   "img-src 'self' data:",
   "object-src 'none'",

@@ -1,5 +1,5 @@
 import { aCategory, aDecidedUrge, anUrge, type Contents } from '../../src/__fixtures__/records';
-import { en } from '../../src/i18n/locales/en';
+import { app as en } from '../../src/i18n/locales/en';
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;

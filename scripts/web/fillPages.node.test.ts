@@ -16,7 +16,7 @@ test('the page and its manifest get their wording and colours from the app', asy
   cpSync(path.join(ROOT, 'public'), folder, { recursive: true });
   await fillPages(folder);
   expect(read(folder, 'index.html')).toContain(`content="${paletteFor('lime', 'light').page}"`);
-  expect(read(folder, 'auth-callback.html')).toContain('<h1>Back to the app</h1>');
+  expect(read(folder, 'auth-callback.html')).toContain('<h1 id="heading">Back to the app</h1>');
   expect(JSON.parse(read(folder, 'manifest.webmanifest'))).toMatchObject({
     name: 'Impulse Spending Pause',
     theme_color: paletteFor('lime', 'dark').page,

@@ -4,33 +4,39 @@ import path from 'node:path';
 import Handlebars from 'handlebars';
 
 import { paletteFor } from '../../shared/palette';
-import * as en from '../../src/i18n/locales/en';
+import { LANGUAGE_CODES, type Language } from '../../src/i18n/languages';
+import { manifestFile } from '../../src/services/device/language/manifestFile';
+import { wordingIn } from './languageFiles';
 
-const VALUES = {
-  words: { ...en.app, web: en.pages.web },
-  light: paletteFor('lime', 'light'),
-  dark: paletteFor('lime', 'dark'),
-};
+async function valuesIn(language: Language): Promise<object> {
+  const { app, pages } = await wordingIn(language);
+  return {
+    language,
+    words: { ...app, web: pages.web },
+    light: paletteFor('lime', 'light'),
+    dark: paletteFor('lime', 'dark'),
+  };
+}
 
-const fillHtml = (html: string): string => Handlebars.compile(html, { strict: true })(VALUES);
-
-const fillJson = (json: string): string =>
+const fillJson = (json: string, values: object): string =>
   JSON.stringify(JSON.parse(json), (_key, value: unknown) =>
     typeof value === 'string'
-      ? Handlebars.compile(value, { strict: true, noEscape: true })(VALUES)
+      ? Handlebars.compile(value, { strict: true, noEscape: true })(values)
       : value
   );
 
-const FILES = {
-  'index.html': fillHtml,
-  'auth-callback.html': fillHtml,
-  'manifest.webmanifest': fillJson,
-};
-
 /** Puts the app's wording and colours into the files that came from public/. */
 export async function fillPages(webDir: string): Promise<void> {
-  for (const [name, fill] of Object.entries(FILES)) {
-    const file = path.join(webDir, name);
-    await writeFile(file, fill(await readFile(file, 'utf8')));
+  const read = (name: string): Promise<string> => readFile(path.join(webDir, name), 'utf8');
+  const write = (name: string, text: string): Promise<void> =>
+    writeFile(path.join(webDir, name), text);
+
+  // Their scripts change the language once they run.
+  for (const page of ['index.html', 'auth-callback.html']) {
+    await write(page, Handlebars.compile(await read(page), { strict: true })(await valuesIn('en')));
+  }
+  const manifest = await read(manifestFile('en'));
+  for (const language of LANGUAGE_CODES) {
+    await write(manifestFile(language), fillJson(manifest, await valuesIn(language)));
   }
 }

@@ -4,8 +4,10 @@ import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
+import { manifestFile } from '../../src/services/device/language/manifestFile';
 import { WORKER_FILE } from '../../src/services/device/offline/workerFile';
 import { ROOT } from '../paths';
+import { byLanguage, scriptOf, wordingIn } from './languageFiles';
 
 const FOR_BROWSERS = {
   absWorkingDir: ROOT,
@@ -17,14 +19,18 @@ const FOR_BROWSERS = {
 
 /** The script of public/auth-callback.html, where the sign-in popup lands. */
 export async function writeSignInScript(webDir: string): Promise<void> {
+  const words = await byLanguage(
+    async (language) => (await wordingIn(language)).pages.web.returning
+  );
   await build({
     ...FOR_BROWSERS,
     entryPoints: ['src/services/sync/account/completeSignIn.web.ts'],
     outfile: path.join(webDir, 'auth-callback.js'),
+    define: { PAGE_WORDS: JSON.stringify(words) },
   });
 }
 
-/** Lists every file now in the folder for the worker to cache. */
+/** Lists every file now in the folder for the worker to cache, with each language's apart. */
 export async function writeServiceWorker(webDir: string): Promise<void> {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: webDir,
@@ -35,12 +41,23 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
-  const files = JSON.stringify(manifestEntries);
-  const buildId = createHash('sha256').update(files).digest('hex').slice(0, 16);
+  const languageFiles = await byLanguage(async (language) => {
+    const names = [await scriptOf(language, webDir), manifestFile(language)];
+    return manifestEntries.filter(({ url }) => names.includes(url));
+  });
+  const ofAnyLanguage = new Set(Object.values(languageFiles).flat());
+  const buildId = createHash('sha256')
+    .update(JSON.stringify(manifestEntries))
+    .digest('hex')
+    .slice(0, 16);
   await build({
     ...FOR_BROWSERS,
     entryPoints: ['src/services/device/offline/serviceWorker.ts'],
     outfile: path.join(webDir, WORKER_FILE),
-    define: { BUILD_FILES: files, BUILD_ID: JSON.stringify(buildId) },
+    define: {
+      BUILD_FILES: JSON.stringify(manifestEntries.filter((entry) => !ofAnyLanguage.has(entry))),
+      LANGUAGE_FILES: JSON.stringify(languageFiles),
+      BUILD_ID: JSON.stringify(buildId),
+    },
   });
 }

@@ -1,6 +1,7 @@
 import type { Reminder } from '../domain/urges/reminders';
 import type { NotificationPermission, Notifier, ReminderTap } from '../services/reminders/notifier';
 import type { FileAccess, OutgoingFile } from '../services/files/fileAccess';
+import type { LanguageChoice } from '../services/device/language/languageChoice';
 import type { Secrets } from '../services/device/secrets';
 
 const IOS_PENDING_LIMIT = 64;
@@ -19,6 +20,15 @@ export function memorySecrets(
   };
 }
 
+export function memoryLanguageChoice(stored: string | null = null): LanguageChoice {
+  return {
+    read: async () => stored,
+    write: async (language) => void (stored = language),
+    takeAsked: async () => null,
+    onAsked: () => () => undefined,
+  };
+}
+
 export class FakeNotifier implements Notifier {
   current: NotificationPermission = 'undecided';
   /** What the user answers when prompted. */
@@ -31,6 +41,7 @@ export class FakeNotifier implements Notifier {
   tapListeners = new Set<(tap: ReminderTap) => void>();
 
   permission = async () => this.current;
+  reword = async () => undefined;
   scheduled = async () => [...this.pending.values()];
   shown = async () => [...this.showing.values()];
   dismiss = async (id: string) => void this.showing.delete(id);

@@ -2,6 +2,9 @@ import { removeWhatHermesLacks } from '../../e2e/phone/runner/engine/hermes';
 
 removeWhatHermesLacks(globalThis, process.env.EXPO_OS as 'ios' | 'android');
 
+// For tests of a part that has words, without the app that would load them.
+beforeAll(() => jest.requireActual('../i18n').loadLanguage('en'));
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default

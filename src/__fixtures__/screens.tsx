@@ -1,12 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createFormats } from '../domain/formats';
 import * as screens from '../navigation/lazyScreens';
 import { Root } from '../navigation/Root';
 import { diskWith, type Contents } from './records';
 import { TestDevice } from './testDevice';
 
-const formats = createFormats({ languageTag: 'en-US', decimalMark: '.', weekStartsOn: 0 });
 const loadScreens = async () => screens;
 
 /** Lets timers and storage run: long enough for a tap to be a new gesture and the shared clock to tick. */
@@ -22,7 +20,7 @@ export function onFakeTimers() {
 export async function openApp<Device extends TestDevice>(device: Device) {
   device.kill();
   device.app = device.build();
-  render(<Root app={device.app} formats={formats} loadScreens={loadScreens} />);
+  render(<Root app={device.app} loadScreens={loadScreens} />);
   await pause(0);
   await pause();
   return device;

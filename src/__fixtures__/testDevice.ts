@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createLocalBilling } from '../services/billing/localBilling';
 import { createDeviceInstallation } from '../services/files/deviceInstallation';
 import { createApp, type App, type AppParts } from '../store/createApp';
-import { FakeFiles, FakeNotifier, memorySecrets } from './fakeParts';
+import { createLocale } from '../store/locale';
+import { FakeFiles, FakeNotifier, memoryLanguageChoice, memorySecrets } from './fakeParts';
 import { MemoryDisk } from './memoryStorage';
 
 export const HOUR = 3_600_000;
@@ -15,6 +16,7 @@ export class TestDevice {
   now = START;
   disk = new MemoryDisk();
   secrets = memorySecrets();
+  languageChoice = memoryLanguageChoice();
   notifier = new FakeNotifier();
   files = new FakeFiles();
   haptics: string[] = [];
@@ -30,6 +32,12 @@ export class TestDevice {
     const storage = this.disk.connect();
     this.billing = createLocalBilling(storage, this.secrets);
     return createApp({
+      locale: createLocale({
+        device: { languageTag: 'en-US', decimalMark: '.', weekStartsOn: 0 },
+        onDeviceChange: () => () => undefined,
+        choice: this.languageChoice,
+        announce: () => undefined,
+      }),
       storage,
       secrets: this.secrets,
       billing: this.billing,

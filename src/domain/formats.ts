@@ -1,20 +1,25 @@
 import { decimalPlaces, type Currency } from '../../shared/currencies';
+import { languageOf } from '../../shared/languageTags';
 import { toMajorText, type Money } from './money/amounts';
 
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 export interface DeviceLocale {
   languageTag: string;
+  /** The others that the user reads, best first. */
+  otherLanguages?: readonly string[];
+  region?: string | null;
   decimalMark: string;
   /** 0 is Sunday. */
   weekStartsOn: Weekday;
-  /** A phone's own setting. Left out, the language tag decides. */
+  /** The device's own clock style. Left out, the language tag decides. */
   hourCycle?: 'h12' | 'h23';
 }
 
+const isAmerican = (region?: string | null): boolean => region === 'US' || region === 'CA';
+
 /** For a device that does not say. */
-export const usualWeekStart = (region: string | null): Weekday =>
-  region === 'US' || region === 'CA' ? 0 : 1;
+export const usualWeekStart = (region: string | null): Weekday => (isAmerican(region) ? 0 : 1);
 
 const DATE_STYLES = {
   moment: { weekday: 'short', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
@@ -35,6 +40,8 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export interface Formats extends DeviceLocale {
+  /** The app's language, which the words in a date are in. */
+  language: string;
   money(amount: Money): string;
   /** The amount as the price field would have it typed. */
   priceText(amount: Money): string;
@@ -71,13 +78,22 @@ function currencyOptions(currency: Currency): Intl.NumberFormatOptions {
 const inGregorianCalendar = (languageTag: string): string =>
   languageTag.replace(/-u(?=-)(-ca(-\w{3,})+)?|$/, '-u-ca-gregory');
 
-export function createFormats(locale: DeviceLocale): Formats {
+/** The app's language, as near to the device's way of writing dates as it comes. */
+function tagForDates({ languageTag, region }: DeviceLocale, language: string): string {
+  if (languageOf(languageTag) === language) return languageTag;
+  // English for a region that has no rules of its own would put the month first.
+  if (language === 'en' && !isAmerican(region)) return 'en-GB';
+  return region ? `${language}-${region}` : language;
+}
+
+export function createFormats(locale: DeviceLocale, language = 'en'): Formats {
   const { languageTag, decimalMark, hourCycle } = locale;
-  const dateTag = inGregorianCalendar(languageTag);
+  const dateTag = inGregorianCalendar(tagForDates(locale, language));
   const numbers = cached<Intl.NumberFormat>();
   const dates = cached<Intl.DateTimeFormat>();
   return {
     ...locale,
+    language,
     // Hermes formats only numbers. No total has over 15 digits, so each one converts exactly.
     money: (amount) =>
       numbers(

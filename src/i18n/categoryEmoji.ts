@@ -25,7 +25,11 @@ const BY_SUBJECT = {
 
 export const COMMON_EMOJI: readonly string[] = [GENERAL_EMOJI, ...Object.values(BY_SUBJECT)];
 
-const wordsOf = (text: string): string[] => text.toLowerCase().split(/[\s,.&/+-]+/);
+const wordsOf = (text: string): string[] =>
+  text
+    .normalize()
+    .toLowerCase()
+    .split(/[\s,.&/+'’-]+/);
 
 /** The emoji for the last word of the name that has one: "Coffee table books" are books. */
 export function emojiForName(name: string): string {

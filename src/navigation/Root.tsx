@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { StorageGate } from '../components/layout/StorageGate';
 import { TroubleScreen } from '../components/layout/TroubleScreen';
@@ -9,7 +10,7 @@ import { GuardedTaps } from '../components/ui/taps/GuardedTaps';
 import { AppContext, type AppHandle } from '../hooks/data/useApp';
 import { useSetting } from '../hooks/data/useAppState';
 import { KeyboardProvider } from '../hooks/platform/keyboard';
-import { setNumberFormat, t } from '../i18n';
+import { t } from '../i18n';
 import { showMode } from '../theme/showMode';
 import { ChosenModeContext, ThemeScope } from '../theme/ThemeScope';
 import { LazyScreensProvider, type LazyScreens } from './LazyScreen';
@@ -32,12 +33,12 @@ function AppCrash({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-export interface RootProps extends AppHandle {
+export interface RootProps extends Pick<AppHandle, 'app'> {
   loadScreens(): Promise<LazyScreens>;
 }
 
-export function Root({ app, formats, loadScreens }: RootProps): ReactElement {
-  setNumberFormat(formats.number);
+export function Root({ app, loadScreens }: RootProps): ReactElement {
+  const formats = useStore(app.locale.store, (state) => state.formats);
   const handle = useMemo(() => ({ app, formats }), [app, formats]);
   return (
     <AppContext value={handle}>

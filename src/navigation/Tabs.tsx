@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement, ReactNode } from 'react';
 
 import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { useLanguage } from '../hooks/data/useApp';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LazyTab } from './LazyScreen';
@@ -16,6 +17,7 @@ const frame = ({ children }: { children: ReactNode }): ReactElement => (
 );
 
 export function Tabs(): ReactElement {
+  useLanguage();
   return (
     <Tab.Navigator
       tabBar={tabBar}

@@ -2,12 +2,11 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { getLinkingURL } from 'expo-linking';
 import * as QuickActions from 'expo-quick-actions';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { LINK_SCHEME } from '../../shared/api/oauth';
 import { MAX_SHARED_LENGTH } from '../../shared/limits';
 import { PARK_LINK } from '../../shared/parkLink';
-import { t } from '../i18n';
 import type { StackRoutes } from './routes';
 
 /** What expo-sharing opens the app with, once it has stored what was shared. */
@@ -43,9 +42,6 @@ export const incomingLinks: Pick<LinkingOptions<StackRoutes>, 'getInitialURL' | 
   },
 
   subscribe(open) {
-    const icon = Platform.select({ ios: 'add', android: 'ic_launcher' });
-    // Android refuses while the app is in the background. The last launch's shortcut then stays.
-    QuickActions.setItems([{ id: PARK_LINK, title: t('park.title'), icon }]).catch(() => undefined);
     const subscriptions = [
       Linking.addEventListener('url', ({ url }) => open(withShare(url))),
       QuickActions.addListener(({ id }) => open(id)),

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
 import type { Urge } from '../../shared/records';
@@ -14,14 +14,15 @@ import { xpForKeeping } from '../domain/progress/levels';
 import { decidedAtFor } from '../domain/urges/purchases';
 import { useApp, useFormats } from '../hooks/data/useApp';
 import { useUrge } from '../hooks/data/useAppState';
+import { useTypedWords } from '../hooks/data/useTypedWords';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
-
-const schema = z.object(dayFieldSchemas);
 
 function BoughtForm({ opened }: { opened: Urge }): ReactElement {
   const { urges, clock } = useApp();
   const formats = useFormats();
+  const words = useTypedWords();
+  const schema = useMemo(() => z.object({ ...dayFieldSchemas(words) }), [words]);
   const wasKept = opened.status === 'kept';
   return (
     <Form

@@ -18,12 +18,14 @@ import { useApp, useFormats } from '../hooks/data/useApp';
 import { useCategory } from '../hooks/data/useAppState';
 import { useCategoryUrges } from '../hooks/data/useCategoryUrges';
 import { useRunAction } from '../hooks/data/useRunAction';
+import { useTypedWords } from '../hooks/data/useTypedWords';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 
 function EditForm({ category }: { category: CategoryGroup }): ReactElement {
   const { categories, clock } = useApp();
   const formats = useFormats();
+  const words = useTypedWords();
   const runAction = useRunAction();
   const { purchaseTimes } = useCategoryUrges(category);
   const [isAsking, setIsAsking] = useState(false);
@@ -44,7 +46,8 @@ function EditForm({ category }: { category: CategoryGroup }): ReactElement {
       count: days,
     });
     const storesBest =
-      movesPastPurchase(history, cleanSince) && readDays(fields.bestStreakDays) === bestStreakDays;
+      movesPastPurchase(history, cleanSince) &&
+      readDays(fields.bestStreakDays, words.dayCount) === bestStreakDays;
     return storesBest
       ? `${starts} ${t('categoryForm.bestIsStored', { count: start.bestStreakDays })}`
       : starts;

@@ -14,6 +14,7 @@ import { CoolingCard } from '../components/urge/CoolingCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/undoBar/UndoBar';
 import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
+import { useLanguage } from '../hooks/data/useApp';
 import { useRecords } from '../hooks/data/useAppState';
 import { useWaitingUrges } from '../hooks/data/useWaitingUrges';
 import { t } from '../i18n';
@@ -82,6 +83,7 @@ function WaitingList(): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
+  useLanguage();
   return (
     <Screen
       footer={

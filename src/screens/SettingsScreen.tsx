@@ -8,6 +8,7 @@ import { ColorModeRow } from '../components/settings/ColorModeRow';
 import { CurrencyRow } from '../components/settings/CurrencyRow';
 import { DataSection } from '../components/settings/DataSection';
 import { DefaultLengthRow } from '../components/settings/DefaultLengthRow';
+import { LanguageRow } from '../components/settings/LanguageRow';
 import { NotificationBanner } from '../components/settings/NotificationBanner';
 import { ProSection } from '../components/settings/ProSection';
 import { RemindersSection } from '../components/settings/RemindersSection';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         <Section title={t('settings.preferences')}>
           <CurrencyRow />
           <DefaultLengthRow />
+          <LanguageRow />
         </Section>
         <RemindersSection />
         {isPastFirstFrame && (

@@ -25,6 +25,7 @@ import { createLastAction, type LastAction } from './feedback/lastAction';
 import { createFiles, type FileParts, type Files } from './files/createFiles';
 import { createSafekeeping, type Safekeeping } from './files/safekeeping';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
+import type { Locale } from './locale';
 import { createParkDraft, type ParkDraft } from './parkDraft';
 import { createPro, type Pro } from './pro';
 import { createReminders, type Reminders } from './reminders/reminders';
@@ -37,6 +38,7 @@ import { createUrgeActions, type UrgeActions } from './actions/urgeActions';
 
 /** Everything that differs between a phone, a browser and a test. */
 export interface AppParts extends FileParts {
+  locale: Locale;
   storage: KeyValueStore;
   secrets: Secrets;
   billing: Billing;
@@ -53,6 +55,7 @@ export interface AppParts extends FileParts {
 }
 
 export interface App {
+  locale: Locale;
   clock: Clock;
   ticker: Ticker;
   records: Records;
@@ -76,7 +79,7 @@ export interface App {
 }
 
 export function createApp(parts: AppParts): App {
-  const { storage, secrets, notifier, files, haptics, clock, onResume, newId } = parts;
+  const { locale, storage, secrets, notifier, files, haptics, clock, onResume, newId } = parts;
   const firstSettings = untouchedSettings(parts.regionCurrency);
   const records: Records = new StoredRecords(
     storage,
@@ -122,11 +125,15 @@ export function createApp(parts: AppParts): App {
 
   async function start(): Promise<void> {
     stop();
-    await Promise.all([pro.refresh(), records.open()]);
+    await Promise.all([locale.load(), pro.refresh(), records.open()]);
     if (records.status().phase !== 'open' || running.length > 0) return;
     void safekeeping.refresh();
     running = [
       ticker.start(),
+      locale.start(),
+      locale.store.subscribe((now, before) => {
+        if (now.formats !== before.formats) void reminders.reword();
+      }),
       reminders.start(),
       backup.start(),
       retryUnsaved(records, onResume),
@@ -144,6 +151,7 @@ export function createApp(parts: AppParts): App {
   }
 
   return {
+    locale,
     clock,
     ticker,
     records,

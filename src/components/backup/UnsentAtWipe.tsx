@@ -8,6 +8,8 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { BackupBanner } from './BackupBanner';
 
+const ANSWERS = ['keep', 'erase'] as const;
+
 export function UnsentAtWipe({ count }: { count: number }): ReactElement {
   const { backup } = useApp();
   const { number } = useFormats();
@@ -20,7 +22,7 @@ export function UnsentAtWipe({ count }: { count: number }): ReactElement {
           {t('backup.unsentAtWipe.others', { others: number(all - count) })}
         </Text>
       )}
-      {(['keep', 'erase'] as const).map((answer) => (
+      {ANSWERS.map((answer) => (
         <Button
           key={answer}
           kind={answer === 'keep' ? 'secondary' : 'danger'}

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORY_NAME_LIMIT } from '../../../shared/limits';
 import {
-  editedCategorySchema,
-  newCategorySchema,
+  categorySchemas,
   type CategoryFields,
   type CategoryValues,
 } from '../../domain/categories/categoryForm';
+import { useTypedWords } from '../../hooks/data/useTypedWords';
 import { t } from '../../i18n';
 import { DaysField } from '../forms/DaysField';
 import { Form } from '../forms/Form';
@@ -35,9 +35,11 @@ export function CategoryForm({
   children,
   ...form
 }: Props): ReactElement {
+  const words = useTypedWords();
+  const schemas = useMemo(() => categorySchemas(words, opened !== undefined), [words, opened]);
   return (
     <Form
-      schema={opened ? editedCategorySchema : newCategorySchema}
+      schema={schemas.whole}
       initial={{ ...initial, day: '', timeOfDay: '' }}
       refusalFields={REFUSAL_FIELDS}
       {...form}>
@@ -48,7 +50,7 @@ export function CategoryForm({
         placeholder={t('categoryForm.namePlaceholder')}
       />
       <View className="gap-sm">
-        <StartField opened={opened} describeStart={describeStart} />
+        <StartField schema={schemas.start} opened={opened} describeStart={describeStart} />
         <DaysField
           name="bestStreakDays"
           label={t('categoryForm.best')}

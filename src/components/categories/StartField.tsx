@@ -3,10 +3,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import {
-  editedStartSchema,
-  newStartSchema,
   startFor,
   type CategoryFields,
+  type CategorySchemas,
   type OpenedStart,
 } from '../../domain/categories/categoryForm';
 import { spanBetween } from '../../domain/categories/streaks';
@@ -28,11 +27,15 @@ export interface StartFieldProps {
 }
 
 /** A category's start, as a number of days or as a date on the calendar. */
-export function StartField({ opened, describeStart }: StartFieldProps): ReactElement {
+export function StartField({
+  schema,
+  opened,
+  describeStart,
+}: StartFieldProps & { schema: CategorySchemas['start'] }): ReactElement {
   const { clock } = useApp();
   const { setValue, control } = useFormContext<CategoryFields>();
   const fields = useWatch({ control, compute: (all: CategoryFields) => all });
-  const { data: values } = (opened ? editedStartSchema : newStartSchema).safeParse(fields);
+  const { data: values } = schema.safeParse(fields);
   const isByDate = fields.day !== '';
   const startAt = (now: number): number =>
     values ? startFor(values, now, opened) : (opened?.cleanSince ?? now);

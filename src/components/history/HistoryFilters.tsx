@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Decision } from '../../domain/urges/urges';
+import { useLanguage } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
 import { ChoiceGroup } from '../ui/ChoiceGroup';
 import { Icon } from '../ui/Icon';
@@ -24,6 +25,7 @@ const DecisionFilter = memo(function DecisionFilter({
   only,
   onFilter,
 }: Pick<Props, 'only' | 'onFilter'>): ReactElement {
+  useLanguage();
   return (
     <ChoiceGroup label={t('history.filter')}>
       {FILTERS.map((filter) => (

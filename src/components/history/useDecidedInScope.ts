@@ -19,12 +19,13 @@ export function useDecidedInScope(categoryId: string | undefined): DecidedInScop
   const categories = useRecords((state) => state.categoryByMember);
   const category = useCategory(categoryId);
   const { decided: inCategory } = useCategoryUrges(category);
+  const noCategory = t('progress.noCategory');
   return useMemo(() => {
     if (category) return { decided: inCategory, scopeName: category.name };
     if (categoryId !== NO_CATEGORY) return { decided: all, scopeName: undefined };
     return {
       decided: all.filter((urge) => !categories.has(urge.categoryId ?? '')),
-      scopeName: t('progress.noCategory'),
+      scopeName: noCategory,
     };
-  }, [all, categories, category, categoryId, inCategory]);
+  }, [all, categories, category, categoryId, inCategory, noCategory]);
 }

@@ -36,9 +36,10 @@ export function useHistoryRows(
   const [limit, showMore] = usePages(URGES_PER_PAGE, `${month} ${only} ${search}`);
   const zoneOffset = useZoneOffset();
   useReadyToSearch(decided);
+  const uncategorised = t('common.uncategorised');
   return useMemo(() => {
     const categoryName = (id: string | null): string =>
-      id === null ? '' : (categories.get(id)?.name ?? t('common.uncategorised'));
+      id === null ? '' : (categories.get(id)?.name ?? uncategorised);
     const isSearching = search.trim() !== '';
     const listed =
       month && !isSearching ? decided.slice(0, firstDecidedFrom(decided, endOf(month))) : decided;
@@ -51,5 +52,5 @@ export function useHistoryRows(
       showMore: found.length < limit ? undefined : showMore,
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- months begin at other times in another zone
-  }, [decided, only, search, month, categories, limit, showMore, zoneOffset]);
+  }, [decided, only, search, month, categories, limit, showMore, uncategorised, zoneOffset]);
 }

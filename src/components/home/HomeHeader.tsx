@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLanguage } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { HistoryIcon } from '../ui/icons';
@@ -10,6 +11,7 @@ import { HomeNotices } from './HomeNotices';
 import { KeptTotal } from './KeptTotal';
 
 export function HomeHeader(): ReactElement {
+  useLanguage();
   const navigation = useNavigation();
   return (
     <View>

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useApp } from '../../hooks/data/useApp';
 import { useRecords } from '../../hooks/data/useAppState';
@@ -7,10 +8,11 @@ import { useLeavePageWarning } from '../../hooks/platform/useLeavePageWarning';
 import { t } from '../../i18n';
 import { TroubleScreen } from './TroubleScreen';
 
-/** Shows the app only once its records are open, so empty state is never mistaken for them. */
+/** Shows the app once it has its words and its records, so empty state is never mistaken for them. */
 export function StorageGate({ children }: { children: ReactNode }): ReactElement {
   const app = useApp();
   const phase = useRecords((state) => state.status.phase);
+  const wording = useStore(app.locale.store, (state) => state.phase);
   useLeavePageWarning(useRecords((state) => state.status.unsaved));
 
   useEffect(() => {
@@ -18,14 +20,15 @@ export function StorageGate({ children }: { children: ReactNode }): ReactElement
     return app.stop;
   }, [app]);
 
-  if (phase === 'open' || phase === 'opening') {
-    return <View className="flex-1 bg-page">{phase === 'open' && children}</View>;
+  const retry = (): void => void app.start();
+  if (wording === 'failed') {
+    return (
+      <TroubleScreen title={t('crash.notLoaded')} help={t('crash.notLoadedHelp')} onRetry={retry} />
+    );
   }
+  if (wording === 'loading' || phase === 'opening') return <View className="flex-1 bg-page" />;
+  if (phase === 'open') return <View className="flex-1 bg-page">{children}</View>;
   return (
-    <TroubleScreen
-      title={t(`storage.${phase}`)}
-      help={t(`storage.${phase}Help`)}
-      onRetry={() => void app.start()}
-    />
+    <TroubleScreen title={t(`storage.${phase}`)} help={t(`storage.${phase}Help`)} onRetry={retry} />
   );
 }

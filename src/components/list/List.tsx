@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 
+import { useLanguage } from '../../hooks/data/useApp';
 import { ListCell } from './ListCell';
 import { putRowsInOrder } from './rowOrder';
 
@@ -30,6 +31,7 @@ function VirtualList<Row extends ListRow>(props: FlashListProps<Row>): ReactElem
       CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_ROWS_AT_ONCE}
+      extraData={useLanguage()}
       keyExtractor={idOf}
       getItemType={typeOf}
       contentContainerStyle={GUTTERS}

@@ -10,6 +10,7 @@ import { urgeFormSchema, type UrgeFields, type UrgeValues } from '../../domain/u
 import type { DecidedUrge, UrgeDetails } from '../../domain/urges/urges';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
+import { useTypedWords } from '../../hooks/data/useTypedWords';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
@@ -47,7 +48,8 @@ export function UrgeForm({
   const { categories, recordsStore } = useApp();
   const formats = useFormats();
   const format = usePriceFormat();
-  const schema = useMemo(() => urgeFormSchema(format), [format]);
+  const words = useTypedWords();
+  const schema = useMemo(() => urgeFormSchema(format, words), [format, words]);
   const isNew = parkedAt === undefined;
   // A form that arrives filled needs no keyboard.
   const { name, price } = form.initial;

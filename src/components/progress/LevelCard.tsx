@@ -10,6 +10,8 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { LevelMeter } from './LevelMeter';
 
+const FIGURES = ['level', 'xp'] as const;
+
 export function LevelCard(): ReactElement {
   const formats = useFormats();
   const xp = useRecords((state) => state.totals.xp);
@@ -19,7 +21,7 @@ export function LevelCard(): ReactElement {
       <SectionTitle title={t('progress.levelTitle')} />
       <Card className="gap-md">
         <View className="flex-row flex-wrap gap-x-xl">
-          {(['level', 'xp'] as const).map((name) => (
+          {FIGURES.map((name) => (
             <View key={name} accessible className="gap-xs">
               <Text variant="caption" tone="muted">
                 {t(`progress.${name}`)}

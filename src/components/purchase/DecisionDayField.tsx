@@ -12,6 +12,7 @@ import { firstParkedAt, type Decision } from '../../domain/urges/urges';
 import { useFormats } from '../../hooks/data/useApp';
 import { useCategory } from '../../hooks/data/useAppState';
 import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
+import { useTypedWords } from '../../hooks/data/useTypedWords';
 import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { DayField } from '../days/DayField';
@@ -38,7 +39,7 @@ export function DecisionDayField({ urge, decision, categoryId }: Props): ReactEl
   const [day, timeOfDay] = useWatch<DayFields, ['day', 'timeOfDay']>({
     name: ['day', 'timeOfDay'],
   });
-  const picked = pickedDayIn({ day, timeOfDay });
+  const picked = pickedDayIn({ day, timeOfDay }, useTypedWords());
   const category = useCategory(decision === 'bought' ? categoryId : null);
   const { purchaseTimes } = useCategoryUrges(category);
   const moved =

@@ -15,6 +15,7 @@ import { decidedAtFor } from '../../domain/urges/purchases';
 import { useApp } from '../../hooks/data/useApp';
 import { useCategoryUrges } from '../../hooks/data/useCategoryUrges';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
+import { useTypedWords } from '../../hooks/data/useTypedWords';
 import { t } from '../../i18n';
 import { Form } from '../forms/Form';
 import { DAY_REFUSALS, DecisionDayField } from './DecisionDayField';
@@ -36,7 +37,8 @@ export function PurchaseForm({ category, day }: Props): ReactElement {
   const { urges, clock } = useApp();
   const format = usePriceFormat();
   const { waiting } = useCategoryUrges(category);
-  const schema = useMemo(() => purchaseFormSchema(format), [format]);
+  const words = useTypedWords();
+  const schema = useMemo(() => purchaseFormSchema(format, words), [format, words]);
 
   async function record(values: PurchaseValues): Promise<Urge> {
     const boughtAt = (urge?: Urge): number => decidedAtFor(urge, 'bought', values, clock.now());

@@ -1,37 +1,46 @@
 import * as z from 'zod';
 
 import { emojiSchema } from '../../../shared/records/schemas';
-import { dayFieldSchemas } from '../days/dayFields';
-import { firstMomentOf, momentOf } from '../days/days';
+import { dayFieldSchemas, type DayFields } from '../days/dayFields';
+import { firstMomentOf, momentOf, type PickedDay } from '../days/days';
 import { typedCategoryName } from '../typedNames';
+import type { TypedWords } from '../typedWords';
 import type { CategoryDetails } from './categories';
 import { readDays } from './readDays';
 import { daysBefore, spanBetween } from './streaks';
-
-const daysOrBlank = z.string().transform(readDays).pipe(z.number('notDays'));
 
 /** Pictographs, flags and keycaps. The schema has already held it to one visible character. */
 const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u;
 
 /** The start is given as `daysClean` while `day` is blank, and otherwise as that date. */
-export const newStartSchema = z.object({ daysClean: daysOrBlank, ...dayFieldSchemas });
+type StartFields = DayFields & { daysClean: string };
+type StartValues = PickedDay & { daysClean: number };
 
-/** A blank would wipe out the streak, which nobody means by it. */
-export const editedStartSchema = newStartSchema.extend({
-  daysClean: z.string().trim().min(1, 'notDays').pipe(daysOrBlank),
-});
+export type CategoryFields = StartFields & { name: string; emoji: string; bestStreakDays: string };
+export type CategoryValues = StartValues & { name: string; emoji: string; bestStreakDays: number };
 
-const details = {
-  name: typedCategoryName,
-  emoji: emojiSchema.regex(EMOJI, 'required'),
-  bestStreakDays: daysOrBlank,
-};
+export interface CategorySchemas {
+  start: z.ZodType<StartValues, StartFields>;
+  whole: z.ZodType<CategoryValues, CategoryFields>;
+}
 
-export const newCategorySchema = newStartSchema.extend(details);
-export const editedCategorySchema = editedStartSchema.extend(details);
-
-export type CategoryFields = z.input<typeof newCategorySchema>;
-export type CategoryValues = z.output<typeof newCategorySchema>;
+export function categorySchemas(words: TypedWords, isEdit: boolean): CategorySchemas {
+  const daysOrBlank = z
+    .string()
+    .transform((typed) => readDays(typed, words.dayCount))
+    .pipe(z.number('notDays'));
+  const start = z.object({
+    // A blank would wipe out the streak, which nobody means by it.
+    daysClean: isEdit ? z.string().trim().min(1, 'notDays').pipe(daysOrBlank) : daysOrBlank,
+    ...dayFieldSchemas(words),
+  });
+  const whole = start.extend({
+    name: typedCategoryName,
+    emoji: emojiSchema.regex(EMOJI, 'required'),
+    bestStreakDays: daysOrBlank,
+  });
+  return { start, whole };
+}
 
 /** A category's start as it stood when its form was opened. */
 export interface OpenedStart {
@@ -41,7 +50,7 @@ export interface OpenedStart {
 
 /** The start that the form's fields mean. Its preview and Save both ask here. */
 export function startFor(
-  { daysClean, ...picked }: z.output<typeof newStartSchema>,
+  { daysClean, ...picked }: StartValues,
   now: number,
   opened?: OpenedStart
 ): number {

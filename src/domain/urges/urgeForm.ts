@@ -14,6 +14,7 @@ import type { PriceFormat } from '../money/readings';
 import { cleanLink, extractLinks } from '../shops/cleanLink';
 import type { SharedItem } from '../shops/splitShared';
 import { typedUrgeName } from '../typedNames';
+import type { TypedWords } from '../typedWords';
 import type { UrgeDetails } from './urges';
 
 /** What the form holds, right or wrong. A stored draft is checked against it. */
@@ -45,7 +46,10 @@ const linkSchema = z.string().transform((typed, context) => {
   return z.NEVER;
 });
 
-export function urgeFormSchema(format: PriceFormat): z.ZodType<UrgeValues, UrgeFields> {
+export function urgeFormSchema(
+  format: PriceFormat,
+  words: TypedWords
+): z.ZodType<UrgeValues, UrgeFields> {
   return urgeFieldsSchema
     .extend({
       name: typedUrgeName,
@@ -53,7 +57,7 @@ export function urgeFormSchema(format: PriceFormat): z.ZodType<UrgeValues, UrgeF
       link: linkSchema,
       note: noteSchema.transform((note) => note || null),
       coolHours: coolHoursSchema,
-      timeOfDay: dayFieldSchemas.timeOfDay.optional(),
+      timeOfDay: dayFieldSchemas(words).timeOfDay.optional(),
     })
     .transform(({ price, ...rest }) => ({
       ...rest,

@@ -18,3 +18,9 @@ function useAppHandle(): AppHandle {
 
 export const useApp = (): App => useAppHandle().app;
 export const useFormats = (): Formats => useAppHandle().formats;
+
+/**
+ * Redraws the caller when the language changes. Any hook of the app's state does too, so only a
+ * component that React would skip needs it: a screen's root or a memoised part with no such hook.
+ */
+export const useLanguage = (): string => useFormats().language;

@@ -8,10 +8,11 @@ export interface LocaleSettings extends DeviceLocale {
 }
 
 export function readDeviceLocale(): LocaleSettings {
-  const [{ languageTag, decimalSeparator, regionCode }] = getLocales();
+  const [{ languageTag, decimalSeparator, regionCode }, ...others] = getLocales();
   const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
   return {
     languageTag,
+    otherLanguages: others.map((other) => other.languageTag),
     decimalMark: decimalSeparator ?? '.',
     // Phones count from 1 for Sunday.
     weekStartsOn: firstWeekday ? ((firstWeekday - 1) as Weekday) : usualWeekStart(regionCode),

@@ -16,11 +16,14 @@ export function readDeviceLocale(): LocaleSettings {
   // Many browsers send only a language, which stands for its usual region.
   const region = locale.maximize().region ?? null;
   const parts = new Intl.NumberFormat(languageTag).formatToParts(0.5);
+  const clock = new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions();
   return {
     languageTag,
+    otherLanguages: navigator.languages,
+    hourCycle: clock.hour12 ? 'h12' : 'h23',
     decimalMark: parts.find(({ type }) => type === 'decimal')?.value ?? '.',
     weekStartsOn: usualWeekStart(region),
     region,
-    timeZone: new Intl.DateTimeFormat(languageTag).resolvedOptions().timeZone,
+    timeZone: clock.timeZone,
   };
 }

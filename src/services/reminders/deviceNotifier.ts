@@ -115,6 +115,11 @@ export function createDeviceNotifier(words: ReminderWords): Notifier {
     },
     // A phone's settings are another app, so a change there ends in a resume.
     onPermissionChange: () => () => undefined,
+    async reword() {
+      isPrepared = false;
+      // A channel made before the prompt would read as a refusal.
+      if ((await permission()) !== 'undecided') await prepare();
+    },
     scheduled: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(stampOf),
     async schedule({ id, at, isSilent, basis, subject }) {
       await prepare();

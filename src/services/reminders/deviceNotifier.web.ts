@@ -31,6 +31,7 @@ const cannotNotify: Notifier = {
   permission: async () => 'unavailable',
   requestPermission: async () => 'unavailable',
   onPermissionChange: () => nothing,
+  reword: nothing,
   scheduled: async () => [],
   schedule: nothing,
   cancel: nothing,
@@ -113,6 +114,8 @@ export function createDeviceNotifier(words: ReminderWords): Notifier {
       watchPermission(listener, stopping.signal).catch(nothing);
       return () => stopping.abort();
     },
+    // A reminder is worded as it is shown.
+    reword: nothing,
     scheduled: async () => [...pending.values()],
     async schedule(reminder) {
       pending.set(reminder.id, reminder);

@@ -23,6 +23,8 @@ export interface Notifier {
   requestPermission(): Promise<NotificationPermission>;
   /** For a change made without leaving the app. Returns a function that stops it. */
   onPermissionChange(listener: () => void): () => void;
+  /** Renames the buttons and channels that the system holds. */
+  reword(): Promise<void>;
   scheduled(): Promise<ReminderStamp[]>;
   /** Replaces any scheduled reminder with the same id. */
   schedule(reminder: Reminder): Promise<void>;

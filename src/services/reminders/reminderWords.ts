@@ -12,7 +12,7 @@ export interface ReminderWords {
   channel(channel: ReminderChannel): string;
 }
 
-export function reminderWords(formats: Formats): ReminderWords {
+export function reminderWords(formats: Pick<Formats, 'money'>): ReminderWords {
   return {
     message: (subject) =>
       subject.kind === 'urge'

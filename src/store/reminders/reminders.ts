@@ -18,6 +18,8 @@ export interface Reminders {
   store: StoreApi<RemindersState>;
   /** Makes the scheduled and the shown reminders match the urges, touching only what differs. */
   reconcile(): Promise<void>;
+  /** Sets them all again, for a new language or format of prices. */
+  reword(): Promise<void>;
   /** Prompts only if reminders are on and the user has not answered before. */
   askPermission(): Promise<void>;
   /** Follows the records until the returned function is called. */
@@ -71,6 +73,12 @@ export function createReminders(
 
   const reconcile = (): Promise<void> => noteOutcome(oneAtATime.runExclusive(matchUrges));
 
+  async function setAllAgain(): Promise<void> {
+    areTrusted = false;
+    await notifier.reword();
+    await matchUrges();
+  }
+
   async function prompt(): Promise<void> {
     if (!recordsStore.getState().settings.notificationsOn) return;
     if ((await notifier.permission()) === 'undecided') await notifier.requestPermission();
@@ -80,6 +88,7 @@ export function createReminders(
   return {
     store,
     reconcile,
+    reword: () => noteOutcome(oneAtATime.runExclusive(setAllAgain)),
     askPermission: () => noteOutcome(prompt()),
     start() {
       void reconcile();

@@ -3,12 +3,14 @@ import { cacheNames, setCacheNameDetails } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
+import { LANGUAGE_PARAMETER } from '../../../../shared/languageTags';
 import type { ReminderTap } from '../../reminders/notifier';
 import { addressOfTap, type TapMessage } from '../../reminders/webTap';
 
 declare const self: ServiceWorkerGlobalScope;
-// The web build fills in these two.
+// The web build fills in these.
 declare const BUILD_FILES: PrecacheEntry[];
+declare const LANGUAGE_FILES: Record<string, PrecacheEntry[]>;
 declare const BUILD_ID: string;
 
 const CACHE_PREFIX = 'impulse-spending-pause';
@@ -48,7 +50,9 @@ self.addEventListener('fetch', (event) => {
   if (event.request.mode === 'navigate') event.waitUntil(dropOtherBuilds(event));
 });
 
-precacheAndRoute(BUILD_FILES);
+// A worker that was registered with no language is that of an app in English.
+const language = new URLSearchParams(self.location.search).get(LANGUAGE_PARAMETER) ?? 'en';
+precacheAndRoute([...BUILD_FILES, ...(LANGUAGE_FILES[language] ?? [])]);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [SERVER_PATHS] })
 );

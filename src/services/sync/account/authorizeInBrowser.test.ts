@@ -47,6 +47,7 @@ test('opens the hosted page with a PKCE challenge, and returns the code with its
   expect(result).toMatchObject({ code: 'the-code', redirectUri: REDIRECT });
   expect(Object.fromEntries(opened.searchParams)).toEqual({
     client_id: 'impulse-spending-pause',
+    lang: 'en',
     response_type: 'code',
     redirect_uri: REDIRECT,
     code_challenge_method: 'S256',

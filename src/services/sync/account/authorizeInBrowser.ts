@@ -1,6 +1,8 @@
 import { AuthRequest, makeRedirectUri, type AuthSessionResult } from 'expo-auth-session';
 
 import { CALLBACK_PATH, CLIENT_ID, LINK_SCHEME } from '../../../../shared/api/oauth';
+import { LANGUAGE_PARAMETER } from '../../../../shared/languageTags';
+import { languageInUse } from '../../../i18n';
 import type { AuthCode } from '../transport/syncApi';
 import { SIGN_IN_CHANNEL } from './signInChannel';
 import type { SignInPopup } from './signInPopup';
@@ -36,7 +38,12 @@ export async function authorizeInBrowser(
   popup: SignInPopup | null
 ): Promise<AuthCode | null> {
   const redirectUri = makeRedirectUri({ scheme: LINK_SCHEME, path: CALLBACK_PATH });
-  const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri, usePKCE: true });
+  const request = new AuthRequest({
+    clientId: CLIENT_ID,
+    redirectUri,
+    usePKCE: true,
+    extraParams: { [LANGUAGE_PARAMETER]: languageInUse() },
+  });
   const page = { authorizationEndpoint: `${apiUrl}/auth/authorize` };
   const result = popup
     ? await promptInPopup(popup, request, await request.makeAuthUrlAsync(page))
