@@ -8,7 +8,14 @@ interface LanguageFile {
 
 /** Each under its own name, in the order that Settings lists them. */
 export const LANGUAGES = {
+  de: { name: 'Deutsch', load: () => import('./locales/de') },
   en: { name: 'English', load: () => import('./locales/en') },
+  es: { name: 'Español', load: () => import('./locales/es') },
+  fr: { name: 'Français', load: () => import('./locales/fr') },
+  it: { name: 'Italiano', load: () => import('./locales/it') },
+  nl: { name: 'Nederlands', load: () => import('./locales/nl') },
+  pl: { name: 'Polski', load: () => import('./locales/pl') },
+  sv: { name: 'Svenska', load: () => import('./locales/sv') },
 } satisfies Record<string, { name: string; load(): Promise<LanguageFile> }>;
 
 export type Language = keyof typeof LANGUAGES;
