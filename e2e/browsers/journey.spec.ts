@@ -21,6 +21,7 @@ test('start, park, decide, reload and sign in', async ({ user, realBrowser }) =>
   await popup.tap('Create account');
   await popup.sees('Save your recovery code');
   await popup.tap('Continue');
-  await user.sees(/^Backed up/, 'sync-status');
+  // First, because WebKitGTK can crash if its driver runs a script while the popup is closing.
   await expect.poll(realBrowser.popups).toHaveLength(0);
+  await user.sees(/^Backed up/, 'sync-status');
 });
