@@ -146,7 +146,7 @@ export const app = {
       more_one:
         '{{count}} weitere Änderung wurde ersetzt. Sie erscheint, sobald du diese erledigt hast.',
       more_other:
-        '{{count}} weitere Änderungen wurden ersetzt. Sie erscheinen, während du diese erledigst.',
+        '{{count}} weitere Änderungen wurden ersetzt. Sie erscheinen nach und nach, wenn du diese erledigst.',
     },
     notice: {
       wipedElsewhere:
@@ -156,7 +156,7 @@ export const app = {
       accountDeleted:
         'Dein Backup-Konto wurde gelöscht, daher ist dieses Gerät abgemeldet. Seine Daten sind noch hier.',
       accountWipedAndDeleted:
-        'Auf einem anderen Gerät wurden alle Daten und danach das Konto gelöscht. Dieses Gerät hat nachgezogen und ist abgemeldet.',
+        'Auf einem anderen Gerät wurden alle Daten und danach das Konto gelöscht. Auch hier sind die Daten nun gelöscht, und dieses Gerät ist abgemeldet.',
       rejected_one:
         'Das Backup hat {{count}} Eintrag nicht angenommen. Er ist auf diesem Gerät sicher.',
       rejected_other:
@@ -172,12 +172,12 @@ export const app = {
     addShort: 'Neu',
     overFreeLimit: 'Diese laufen alle weiter. Für eine weitere brauchst du Pro.',
     empty: 'Füge hinzu, wovon du eine Pause machst, etwa Kaffee oder Kleidung.',
-    suggestions: 'Mit einem Tippen hinzufügen',
+    suggestions: 'Zum Hinzufügen antippen',
     addSuggestion: '{{name}} hinzufügen',
     suggested: {
       coffee: 'Kaffee',
       clothes: 'Kleidung',
-      takeaway: 'Lieferessen',
+      takeaway: 'Lieferdienst',
       gadgets: 'Technik',
       beauty: 'Kosmetik',
       books: 'Bücher',
@@ -218,11 +218,11 @@ export const app = {
     delete: 'Kategorie löschen',
     deleteTitle: 'Kategorie „{{name}}“ löschen?',
     deleteBody:
-      'Ihre Serie entfällt. Ihre Wünsche und das gesparte Geld bleiben, unter „Ohne Kategorie“.',
+      'Die Serie entfällt. Die Wünsche und das gesparte Geld bleiben erhalten, unter „Ohne Kategorie“.',
     deleteBestBody_one:
-      'Ihre Serie entfällt, daher ändert sich deine beste Serie unter „Fortschritt“ von {{from}} auf {{count}} Tag. Ihre Wünsche und das gesparte Geld bleiben, unter „Ohne Kategorie“.',
+      'Die Serie entfällt, daher ändert sich deine beste Serie unter „Fortschritt“ von {{from}} auf {{count}} Tag. Die Wünsche und das gesparte Geld bleiben erhalten, unter „Ohne Kategorie“.',
     deleteBestBody_other:
-      'Ihre Serie entfällt, daher ändert sich deine beste Serie unter „Fortschritt“ von {{from}} auf {{count}} Tage. Ihre Wünsche und das gesparte Geld bleiben, unter „Ohne Kategorie“.',
+      'Die Serie entfällt, daher ändert sich deine beste Serie unter „Fortschritt“ von {{from}} auf {{count}} Tage. Die Wünsche und das gesparte Geld bleiben erhalten, unter „Ohne Kategorie“.',
   },
   emojiWords: {
     coffee: 'kaffee kaffees coffee latte cappuccino tee cafe café cafes cafés',
@@ -250,8 +250,8 @@ export const app = {
     since: 'Seit {{date}}',
     bestStreak: 'Beste Serie',
     kept: 'Gespart',
-    nextMilestone_one: 'Nächste Etappe: {{count}} Tag',
-    nextMilestone_other: 'Nächste Etappe: {{count}} Tage',
+    nextMilestone_one: 'Nächstes Ziel: {{count}} Tag',
+    nextMilestone_other: 'Nächstes Ziel: {{count}} Tage',
     toGo: 'Noch {{time}}',
     bought: 'Ich habe etwas gekauft',
     earlierRuns: 'Frühere Serien',
@@ -325,7 +325,7 @@ export const app = {
     decidedOn: { kept: 'Gespart · {{date}}', bought: 'Gekauft · {{date}}' },
     yourNote: 'Deine Notiz',
     waited: 'Du hast {{time}} gewartet',
-    neverParked: 'Ohne Parken gekauft',
+    neverParked: 'Ohne Bedenkzeit gekauft',
     parked: 'Geparkt',
     ends: 'Bedenkzeit endet',
     ended: 'Bedenkzeit endete',
@@ -339,10 +339,10 @@ export const app = {
     letGo: 'Loslassen',
     letGoNow: 'Jetzt loslassen',
     buy: 'Kaufen',
-    waitAgain: 'Noch warten',
+    waitAgain: 'Weiter warten',
     undo: 'Rückgängig',
-    keeps: '{{amount}} sparen',
-    keepsWithXp: '{{amount}} sparen und {{xp}} XP sammeln',
+    keeps: 'Du sparst {{amount}}',
+    keepsWithXp: 'Du sparst {{amount}} und bekommst {{xp}} XP',
     restartsStreak: 'Deine Serie „{{category}}“ beginnt neu',
     restartsStreakOf_one: 'Deine Serie „{{category}}“ beginnt nach {{count}} Tag neu',
     restartsStreakOf_other: 'Deine Serie „{{category}}“ beginnt nach {{count}} Tagen neu',
@@ -547,7 +547,7 @@ export const app = {
   tabs: { Home: 'Start', Categories: 'Kategorien', Progress: 'Fortschritt', Settings: 'Optionen' },
   unsaved: {
     title: 'Eingaben verwerfen?',
-    body: 'Sie sind nicht gespeichert.',
+    body: 'Noch ist nichts davon gespeichert.',
     keep: 'Weiter bearbeiten',
     discard: 'Verwerfen',
   },
@@ -570,7 +570,7 @@ export const app = {
     duplicateName: 'Du hast schon eine Kategorie mit diesem Namen.',
     boughtBeforeParked:
       'Da war es noch nicht geparkt. Wähle den Tag des Parkens oder einen späteren.',
-    inFuture: 'Das liegt in der Zukunft. Wähle jetzt oder früher.',
+    inFuture: 'Das liegt in der Zukunft. Wähle einen früheren Zeitpunkt.',
     unexpected: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
   },
   park: {
@@ -592,9 +592,9 @@ export const app = {
     draftKept: 'Dein Entwurf ist noch da.',
     startOver: 'Neu beginnen',
     earlier: {
-      waiting: 'Geparkt {{day}} · {{price}}',
-      kept: 'Losgelassen {{day}} · {{price}}',
-      bought: 'Gekauft {{day}} · {{price}}',
+      waiting: 'Geparkt am {{day}} · {{price}}',
+      kept: 'Losgelassen am {{day}} · {{price}}',
+      bought: 'Gekauft am {{day}} · {{price}}',
       fill: '„{{name}}“ übernehmen. {{what}}',
     },
     replace: {
@@ -678,7 +678,7 @@ export const app = {
     showLater: 'Neueste anzeigen',
     showEveryCategory: 'Nur {{name}}. Alle Kategorien anzeigen',
     empty: 'Noch nichts entschieden',
-    emptyHelp: 'Wünsche, die du loslässt oder kaufst, erscheinen hier.',
+    emptyHelp: 'Was du loslässt oder kaufst, erscheint hier.',
     noMatches: 'Keine Treffer',
     noMatchesHelp: 'Versuch ein anderes Wort oder zeig alle an.',
   },
@@ -688,10 +688,10 @@ export const app = {
     letGo_other: '{{letGo}} von {{count}} Wünschen losgelassen',
     chartCurrency: 'Unten gezeigte Währung',
     bestStreak: 'Beste Serie',
-    biggest: 'Größter Betrag',
+    biggest: 'Größte Ersparnis',
     bestSpoken: '{{label}}: {{value}}, {{holder}}',
     byMonth: 'Gespart nach Monat',
-    keptInYear: '{{year}} gespart',
+    keptInYear: 'Gespart im Jahr {{year}}',
     earlierYear: 'Früheres Jahr',
     laterYear: 'Späteres Jahr',
     mostKept: 'Am meisten im {{month}}: {{amount}}',
@@ -778,7 +778,7 @@ export const app = {
     cameFor: {
       categories:
         'Deine fünf kostenlosen Kategorien sind belegt. Mit Pro legst du so viele an, wie du magst.',
-      themes: 'Limette ist kostenlos. Pro bringt neun weitere Farben.',
+      themes: 'Die Farbe Limette ist kostenlos. Pro bringt neun weitere Farben.',
       backup:
         'Ein Backup in deinem eigenen Konto und dieselben Wünsche und Serien auf jedem Gerät.',
       lengths:
@@ -812,11 +812,11 @@ export const app = {
   reminder: {
     channels: { sounding: 'Bedenkzeit vorbei', silent: 'Bedenkzeit vorbei, lautlos' },
     title: 'Bereit zum Entscheiden',
-    body: 'Die Bedenkzeit für „{{name}}“ ({{price}}) ist vorbei. Entscheide, wann du magst.',
-    buttons: { letGo: 'Loslassen', waitAgain: 'Noch warten' },
+    body: 'Die Bedenkzeit für „{{name}}“ ({{price}}) ist vorbei. Entscheide ganz in Ruhe.',
+    buttons: { letGo: 'Loslassen', waitAgain: 'Weiter warten' },
     weeklyTitle_one: '{{count}} Wunsch ist bereit',
     weeklyTitle_other: '{{count}} Wünsche sind bereit',
-    weeklyBody: 'Entscheide, wann du magst.',
+    weeklyBody: 'Entscheide ganz in Ruhe.',
   },
   storage: {
     unsaved:
@@ -825,7 +825,7 @@ export const app = {
       'Einige gespeicherte Daten waren beschädigt oder fehlten. Alles, was lesbar war, ist hier.',
     lost: {
       urge: 'Es können Wünsche fehlen, daher stimmen deine gesparte Summe und deine Serien vielleicht nicht.',
-      category: 'Es können Kategorien fehlen. Ihre Wünsche stehen unter „Ohne Kategorie“.',
+      category: 'Es können Kategorien fehlen. Deren Wünsche stehen unter „Ohne Kategorie“.',
       settings:
         'Deine Einstellungen wurden vielleicht zurückgesetzt. Prüfe deine Währung unter „Optionen“.',
       document:
@@ -890,7 +890,7 @@ export const pages = {
   },
   account: {
     title: 'Konto verwalten',
-    intro: 'Sieh deine Geräte, melde eines ab oder ändere Passwort oder Notfallcode.',
+    intro: 'Sieh dir deine Geräte an, melde eines ab oder ändere Passwort oder Notfallcode.',
   },
   manage: {
     title: 'Dein Konto',

@@ -75,9 +75,11 @@ export const app = {
     attention: {
       restoreUnfinished:
         'Tu copia de seguridad no ha terminado de restaurarse, así que pueden faltar antojos y los totales pueden quedarse cortos.',
-      overdue_one: '{{count}} cambio espera a copiarse en la nube desde el {{date}}.',
-      overdue_many: '{{count}} cambios esperan a copiarse en la nube, algunos desde el {{date}}.',
-      overdue_other: '{{count}} cambios esperan a copiarse en la nube, algunos desde el {{date}}.',
+      overdue_one: '{{count}} cambio está pendiente de copiarse en la nube desde el {{date}}.',
+      overdue_many:
+        '{{count}} cambios están pendientes de copiarse en la nube, algunos desde el {{date}}.',
+      overdue_other:
+        '{{count}} cambios están pendientes de copiarse en la nube, algunos desde el {{date}}.',
       tryAgain: 'Reintentar',
     },
     queuedWipe: {
@@ -88,7 +90,7 @@ export const app = {
       needsSignIn:
         '«Borrar todos los datos» aún no se ha aplicado a tu copia en la nube. Vuelve a iniciar sesión para terminar.',
       confirm:
-        'El {{date}} se usó «Borrar todos los datos» en este dispositivo, en una sesión anterior. ¿Borrar también tu copia de seguridad y tus otros dispositivos? Lo que hay ahora en este dispositivo se queda.',
+        'El {{date}} se usó «Borrar todos los datos» en este dispositivo, en una sesión anterior. ¿Borrar también los datos de la app en tu copia de seguridad y en tus otros dispositivos? Lo que hay ahora en este dispositivo se queda.',
       erase: 'Borrar también la copia en la nube',
       keep: 'Conservar la copia en la nube',
     },
@@ -113,7 +115,7 @@ export const app = {
     deleteAccountSignedOut: '¿Tienes una cuenta de copia de seguridad? Puedes eliminarla sin Pro.',
     deleteAccountTitle: '¿Eliminar tu cuenta?',
     deleteAccountBody:
-      'La cuenta {{email}} y su copia en la nube se eliminan para siempre. Se cierra la sesión en este dispositivo y en los demás, que conservan sus datos.',
+      'La cuenta {{email}} y su copia en la nube se eliminan para siempre. Se cierra la sesión en todos tus dispositivos, pero cada uno conserva sus datos.',
     deletion: {
       deleted: 'Tu cuenta y su copia en la nube se han eliminado.',
       stillThere: 'No se pudo completar, y tu cuenta sigue ahí. Puedes volver a intentarlo.',
@@ -164,7 +166,7 @@ export const app = {
       accountDeleted:
         'Tu cuenta de copia de seguridad se ha eliminado, así que se cerró la sesión en este dispositivo. Sus datos siguen aquí.',
       accountWipedAndDeleted:
-        'En otro dispositivo se borraron todos los datos, y después la cuenta. Este dispositivo ha hecho lo mismo y ha cerrado la sesión.',
+        'En otro dispositivo se borraron todos los datos, y después la cuenta. Aquí también se han borrado los datos y se ha cerrado la sesión.',
       rejected_one:
         'La copia de seguridad no aceptó {{count}} registro. Está a salvo en este dispositivo.',
       rejected_many:
@@ -293,11 +295,11 @@ export const app = {
     boughtCount_one: '{{count}} compra',
     boughtCount_many: '{{count}} compras',
     boughtCount_other: '{{count}} compras',
-    cleanCount_one: '{{count}} fecha sin compras',
-    cleanCount_many: '{{count}} fechas sin compras',
-    cleanCount_other: '{{count}} fechas sin compras',
+    cleanCount_one: '{{count}} día del mes sin compras',
+    cleanCount_many: '{{count}} días del mes sin compras',
+    cleanCount_other: '{{count}} días del mes sin compras',
     cleanDay: 'Ninguna compra este día.',
-    beforeStart: 'Esto es antes de empezar la categoría.',
+    beforeStart: 'Este día es anterior al inicio de la categoría.',
     recordPurchase: 'Anotar una compra',
   },
   day: {
@@ -313,7 +315,7 @@ export const app = {
     title: 'He comprado algo',
     defaultName: 'Compra ({{category}})',
     beforeParking: 'Lo pausaste el {{date}}. Elige ese día o uno posterior.',
-    what: '¿Qué fue?',
+    what: '¿Qué compraste?',
     somethingElse: 'Otra cosa',
     when: '¿Cuándo lo compraste?',
     whenLetGo: '¿Cuándo lo dejaste pasar?',
@@ -322,7 +324,7 @@ export const app = {
     movesRun_many: 'Así, «{{category}}» queda en {{count}} días sin comprar.',
     movesRun_other: 'Así, «{{category}}» queda en {{count}} días sin comprar.',
     inEarlierRun: 'Eso cae en una racha anterior de «{{category}}». La actual continúa.',
-    beforeStart: 'Eso es antes de empezar «{{category}}», así que su racha continúa.',
+    beforeStart: 'Es anterior al inicio de «{{category}}», así que su racha continúa.',
     bestChanges_one: 'Tu récord pasa de {{from}} a {{count}} día.',
     bestChanges_many: 'Tu récord pasa de {{from}} a {{count}} días.',
     bestChanges_other: 'Tu récord pasa de {{from}} a {{count}} días.',
@@ -356,36 +358,36 @@ export const app = {
     decidedOn: { kept: 'Ahorrado · {{date}}', bought: 'Comprado · {{date}}' },
     yourNote: 'Tu nota',
     waited: 'Has esperado {{time}}',
-    neverParked: 'Comprado sin pausa',
+    neverParked: 'Comprado sin esperar',
     parked: 'Pausado',
     ends: 'La espera termina',
     ended: 'La espera terminó',
     waitedAgain: 'De nuevo en espera desde',
     decided: { kept: 'Lo dejaste pasar el', bought: 'Comprado el' },
-    comesOffTotal: 'Tu total ahorrado baja {{amount}}, y con él {{xp}} XP.',
+    comesOffTotal: 'Tu total ahorrado se reduce en {{amount}}, y tus XP en {{xp}}.',
     gone: 'Este antojo ya no está',
     goneHelp: 'Puede que se haya eliminado en este dispositivo o en otro.',
   },
   decide: {
     letGo: 'Dejarlo pasar',
-    letGoNow: 'Dejarlo pasar ya',
+    letGoNow: 'Dejarlo pasar ahora',
     buy: 'Comprarlo',
     waitAgain: 'Esperar más',
     undo: 'Deshacer',
     keeps: 'Ahorras {{amount}}',
     keepsWithXp: 'Ahorras {{amount}} y ganas {{xp}} XP',
-    restartsStreak: 'Reinicia tu racha en «{{category}}»',
-    restartsStreakOf_one: 'Reinicia tu racha de {{count}} día en «{{category}}»',
-    restartsStreakOf_many: 'Reinicia tu racha de {{count}} días en «{{category}}»',
-    restartsStreakOf_other: 'Reinicia tu racha de {{count}} días en «{{category}}»',
+    restartsStreak: 'Tu racha en «{{category}}» vuelve a empezar',
+    restartsStreakOf_one: 'Tu racha de {{count}} día en «{{category}}» vuelve a empezar',
+    restartsStreakOf_many: 'Tu racha de {{count}} días en «{{category}}» vuelve a empezar',
+    restartsStreakOf_other: 'Tu racha de {{count}} días en «{{category}}» vuelve a empezar',
     waitsFor: '{{time}} más',
     resumes: 'Sigue hasta el {{time}}',
     alreadyBought: 'Ya lo compré',
     boughtAfterAll: 'Al final lo compré',
     notBought: 'No lo compré',
     waitsUntil: 'De nuevo en pausa hasta el {{time}}',
-    undoReopens: 'Vuelve a quedar por decidir',
-    undoRemoves: 'Quita esta compra',
+    undoReopens: 'Podrás decidir de nuevo',
+    undoRemoves: 'Se quita esta compra',
   },
   outcome: {
     kept: 'Has ahorrado {{amount}}',
@@ -489,7 +491,7 @@ export const app = {
       first: 'Elige primero qué día es {{date}}.',
     },
     wait: {
-      question: '¿Ya has esperado por estas cosas?',
+      question: '¿Estas cosas ya han pasado su espera?',
       start: 'No, empezar la espera',
       waited: 'Sí, ya puedo decidir',
       startHelp_one: 'Cada una espera {{count}} hora desde ahora.',
@@ -506,7 +508,7 @@ export const app = {
       quotes:
         'Fila {{row}}: hay unas comillas sin cerrar en «{{text}}», y las filas siguientes pueden haber quedado dentro.',
       tooManyCells:
-        'Fila {{row}}: «{{text}}» tiene más celdas que columnas hay. Pon entre comillas rectas las celdas que contengan un separador.',
+        'Fila {{row}}: «{{text}}» tiene más celdas que columnas. Pon entre comillas rectas las celdas que contengan un separador.',
       lineTooLong: 'Fila {{row}}: «{{text}}» es demasiado largo para ser una sola cosa.',
       noName: 'Fila {{row}}: «{{text}}» no tiene nombre.',
       currency: 'Fila {{row}}: la app no tiene la moneda de «{{text}}».',
@@ -615,8 +617,8 @@ export const app = {
       'La app admite hasta {{limit}} antojos y categorías. Elimina algunos antiguos en el Historial para añadir más.',
     duplicateName: 'Ya tienes una categoría con este nombre.',
     boughtBeforeParked:
-      'Eso es antes de pausarlo. Elige el día en que lo pausaste o uno posterior.',
-    inFuture: 'Ese momento aún no ha llegado. Elige ahora o antes.',
+      'Entonces aún no lo habías pausado. Elige el día en que lo pausaste o uno posterior.',
+    inFuture: 'Ese momento aún no ha llegado. Elige uno anterior.',
     unexpected: 'No se pudo completar. Vuelve a intentarlo.',
   },
   park: {
@@ -827,7 +829,7 @@ export const app = {
     },
     cameFor: {
       categories: 'Ya usas tus cinco categorías gratuitas. Con Pro, añade todas las que quieras.',
-      themes: 'Lima es gratis. Pro añade nueve colores más.',
+      themes: 'El tema Lima es gratis. Pro añade nueve colores más.',
       backup:
         'Guarda una copia en tu propia cuenta, y ten los mismos antojos y rachas en cada dispositivo.',
       lengths:

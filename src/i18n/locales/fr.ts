@@ -9,6 +9,7 @@
  * ready to decide: à décider
  * let it go: laisser passer (afterwards, une envie passée)
  * kept: économisé
+ * undo: défaire (annuler is cancel)
  * buy: acheter
  * category: catégorie
  * streak / run: série
@@ -89,7 +90,7 @@ export const app = {
       needsSignIn:
         '« Supprimer toutes les données » n’a pas encore été appliqué à ta sauvegarde. Reconnecte-toi pour terminer.',
       confirm:
-        '« Supprimer toutes les données » a été utilisé sur cet appareil le {{date}}, lors d’une connexion précédente. Effacer aussi ta sauvegarde et tes autres appareils ? Ce qui se trouve maintenant sur cet appareil reste.',
+        '« Supprimer toutes les données » a été utilisé sur cet appareil le {{date}}, lors d’une connexion précédente. Effacer aussi les données de l’appli dans ta sauvegarde et sur tes autres appareils ? Ce qui se trouve maintenant sur cet appareil reste.',
       erase: 'Effacer aussi la sauvegarde',
       keep: 'Garder la sauvegarde',
     },
@@ -114,7 +115,7 @@ export const app = {
     deleteAccountSignedOut: 'Tu as un compte de sauvegarde ? Tu peux le supprimer sans Pro.',
     deleteAccountTitle: 'Supprimer ton compte ?',
     deleteAccountBody:
-      'Le compte {{email}} et sa sauvegarde seront supprimés pour de bon. Cet appareil et les autres seront déconnectés et garderont leurs données.',
+      'Le compte {{email}} et sa sauvegarde seront supprimés pour de bon. Tous tes appareils seront déconnectés, mais garderont leurs données.',
     deletion: {
       deleted: 'Ton compte et sa sauvegarde sont supprimés.',
       stillThere: 'Cela n’a pas abouti, et ton compte existe toujours. Tu peux réessayer.',
@@ -168,7 +169,7 @@ export const app = {
       accountDeleted:
         'Ton compte de sauvegarde a été supprimé, et cet appareil est donc déconnecté. Ses données sont toujours là.',
       accountWipedAndDeleted:
-        'Toutes les données ont été supprimées sur un autre appareil, puis le compte. Cet appareil a fait de même et est déconnecté.',
+        'Toutes les données ont été supprimées sur un autre appareil, puis le compte. Les données sont donc effacées ici aussi, et cet appareil est déconnecté.',
       rejected_one:
         'La sauvegarde n’a pas accepté {{count}} élément. Il est en sécurité sur cet appareil.',
       rejected_many:
@@ -219,7 +220,7 @@ export const app = {
     namePlaceholder: 'Café, vêtements…',
     emoji: 'Emoji',
     ownEmoji: 'Ou l’emoji de ton choix',
-    daysClean: 'Jours déjà sans achat',
+    daysClean: 'Jours déjà passés sans achat',
     startedDaysAgo: 'Jours depuis le début',
     startsNow: 'Ta série commence maintenant',
     startsOn: 'Sans achat depuis le {{date}}',
@@ -296,9 +297,9 @@ export const app = {
     boughtCount_one: '{{count}} achat',
     boughtCount_many: '{{count}} achats',
     boughtCount_other: '{{count}} achats',
-    cleanCount_one: '{{count}} date sans achat',
-    cleanCount_many: '{{count}} dates sans achat',
-    cleanCount_other: '{{count}} dates sans achat',
+    cleanCount_one: '{{count}} journée sans achat',
+    cleanCount_many: '{{count}} journées sans achat',
+    cleanCount_other: '{{count}} journées sans achat',
     cleanDay: 'Aucun achat ce jour-là.',
     beforeStart: 'C’est avant le début de la catégorie.',
     recordPurchase: 'Noter un achat',
@@ -315,7 +316,8 @@ export const app = {
   purchase: {
     title: 'J’ai fait un achat',
     defaultName: 'Achat ({{category}})',
-    beforeParking: 'Tu as mis cette envie en pause le {{date}}. Choisis ce jour-là ou un suivant.',
+    beforeParking:
+      'Tu as mis cette envie en pause le {{date}}. Choisis ce jour-là ou une date plus récente.',
     what: 'C’était quoi ?',
     somethingElse: 'Autre chose',
     when: 'Quand as-tu fait cet achat ?',
@@ -350,7 +352,7 @@ export const app = {
     park: 'Mettre une envie en pause',
     empty: 'Rien en pause. Note ici ta prochaine envie.',
     howItWorks:
-      'Une envie ? Mets-la en pause, attends un peu, puis laisse-la passer ou achète. Les deux sont très bien.',
+      'Une envie ? Mets-la en pause, attends un peu, puis laisse-la passer ou achète. Il n’y a pas de mauvais choix.',
     restoreFirst: 'Restaurer Pro et ta sauvegarde',
     signInToRestore: 'Se connecter pour retrouver ta sauvegarde',
   },
@@ -360,7 +362,7 @@ export const app = {
     decidedOn: { kept: 'Économisé · {{date}}', bought: 'Acheté · {{date}}' },
     yourNote: 'Ta note',
     waited: 'Tu as attendu {{time}}',
-    neverParked: 'Acheté sans pause',
+    neverParked: 'Acheté sans attendre',
     parked: 'Mise en pause',
     ends: 'Fin du délai',
     ended: 'Délai écoulé',
@@ -375,7 +377,7 @@ export const app = {
     letGoNow: 'Laisser passer maintenant',
     buy: 'Acheter',
     waitAgain: 'Prolonger',
-    undo: 'Annuler',
+    undo: 'Défaire',
     keeps: 'Tu économises {{amount}}',
     keepsWithXp: 'Tu économises {{amount}} et gagnes {{xp}} XP',
     restartsStreak: 'Ta série « {{category}} » repart de zéro',
@@ -389,7 +391,7 @@ export const app = {
     notBought: 'Je ne l’ai pas acheté',
     waitsUntil: 'De nouveau en pause jusqu’au {{time}}',
     undoReopens: 'L’envie sera de nouveau à décider',
-    undoRemoves: 'Retire cet achat',
+    undoRemoves: 'Cet achat sera retiré',
   },
   outcome: {
     kept: '{{amount}} d’économies',
@@ -622,8 +624,8 @@ export const app = {
       'L’appli contient jusqu’à {{limit}} envies et catégories. Supprimes-en d’anciennes dans l’Historique pour en ajouter.',
     duplicateName: 'Tu as déjà une catégorie de ce nom.',
     boughtBeforeParked:
-      'C’est avant la mise en pause. Choisis le jour de la mise en pause ou un suivant.',
-    inFuture: 'Ce moment n’est pas encore arrivé. Choisis maintenant ou plus tôt.',
+      'C’est avant le jour de la mise en pause. Choisis ce jour-là ou une date plus récente.',
+    inFuture: 'Ce moment n’est pas encore arrivé. Choisis un moment déjà passé.',
     unexpected: 'Cela n’a pas abouti. Tu peux réessayer.',
   },
   park: {
@@ -677,7 +679,7 @@ export const app = {
   fieldProblem: {
     nameRequired: 'Indique un nom.',
     tooLong: 'Utilise au plus {{limit}} caractères.',
-    emoji: 'Choisis un emoji, ou bien saisis-en ou colles-en un seul.',
+    emoji: 'Choisis un emoji, ou saisis-en un seul.',
     tooLongBy: 'Utilise au plus {{limit}} caractères. Il y en a {{length}}.',
     notDays: 'Saisis un nombre entier de jours, jusqu’à {{limit}}.',
     notALink: 'Saisis une adresse web, comme https://shop.example/lampe.',
@@ -685,7 +687,7 @@ export const app = {
       pickOrType: 'Choisis le prix, ou saisis-le.',
       required: 'Saisis un prix.',
       notANumber: 'Saisis le prix en chiffres, comme {{example}}.',
-      exponent: 'Écris le prix en entier, sans exposant.',
+      exponent: 'Écris le prix avec tous ses chiffres, sans exposant.',
       negative: 'Un prix ne peut pas être négatif.',
       zero: 'Le prix doit être supérieur à zéro.',
       tooLarge: 'Tu peux saisir au plus {{limit}}.',
@@ -738,9 +740,9 @@ export const app = {
   },
   progress: {
     total: 'Argent économisé',
-    letGo_one: 'Envies passées : {{letGo}} sur {{count}}',
-    letGo_many: 'Envies passées : {{letGo}} sur {{count}}',
-    letGo_other: 'Envies passées : {{letGo}} sur {{count}}',
+    letGo_one: 'Sur {{count}} envie, tu en as laissé passer {{letGo}}',
+    letGo_many: 'Sur {{count}} envies, tu en as laissé passer {{letGo}}',
+    letGo_other: 'Sur {{count}} envies, tu en as laissé passer {{letGo}}',
     chartCurrency: 'Devise affichée ci-dessous',
     bestStreak: 'Meilleure série',
     biggest: 'Économie record',
@@ -750,11 +752,12 @@ export const app = {
     earlierYear: 'Année précédente',
     laterYear: 'Année suivante',
     mostKept: 'Maximum en {{month}} : {{amount}}',
-    monthSpoken_one: '{{month}} : {{amount}} d’économies, envies passées : {{letGo}} sur {{count}}',
+    monthSpoken_one:
+      '{{month}} : {{amount}} d’économies. Sur {{count}} envie, tu en as laissé passer {{letGo}}',
     monthSpoken_many:
-      '{{month}} : {{amount}} d’économies, envies passées : {{letGo}} sur {{count}}',
+      '{{month}} : {{amount}} d’économies. Sur {{count}} envies, tu en as laissé passer {{letGo}}',
     monthSpoken_other:
-      '{{month}} : {{amount}} d’économies, envies passées : {{letGo}} sur {{count}}',
+      '{{month}} : {{amount}} d’économies. Sur {{count}} envies, tu en as laissé passer {{letGo}}',
     byCategory: 'Économies par catégorie',
     allTime: 'Depuis le début',
     noCategory: 'Sans catégorie',
@@ -817,7 +820,7 @@ export const app = {
       'Tes données ne sont que dans ce navigateur : effacer les données du site les supprime.',
     livesInCloud: 'Tes données sont sur cet appareil, ainsi que dans ton compte de sauvegarde.',
     export: 'Exporter en CSV',
-    exporting: 'Préparation de urges.csv…',
+    exporting: 'Préparation du fichier urges.csv…',
     deleteAll: 'Supprimer toutes les données',
   },
   pro: {
@@ -834,7 +837,7 @@ export const app = {
     cameFor: {
       categories:
         'Tes cinq catégories gratuites sont utilisées. Avec Pro, ajoutes-en autant que tu veux.',
-      themes: 'Citron vert est gratuit. Pro ajoute neuf autres couleurs.',
+      themes: 'Le thème Citron vert est gratuit. Pro ajoute neuf autres couleurs.',
       backup:
         'Garde une sauvegarde dans ton propre compte, et les mêmes envies et séries sur chaque appareil.',
       lengths:
@@ -961,7 +964,7 @@ export const pages = {
     signOut: 'Déconnecter',
     signOutOthers: 'Déconnecter les autres appareils',
     signOutAll: 'Déconnecter tous les appareils',
-    deviceSignedOut: 'Cet appareil est déconnecté.',
+    deviceSignedOut: 'L’appareil choisi est déconnecté.',
     passwordHelp: 'Tes appareils demanderont le nouveau.',
     changePassword: 'Changer le mot de passe',
     recoveryCodeHelp: 'Un nouveau code remplace celui que tu as.',

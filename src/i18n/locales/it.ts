@@ -9,6 +9,7 @@
  * ready to decide: da decidere
  * let it go: lasciare andare
  * kept: risparmiato
+ * undo: ci ripenso (annulla is cancel)
  * buy: comprare
  * category: categoria
  * streak / run: serie
@@ -21,11 +22,11 @@
 export const app = {
   deleteAll: {
     title: 'Eliminare tutti i dati?',
-    body: 'Tutti i desideri, le categorie e le opzioni su questo dispositivo vengono cancellati per sempre. Pro resta.',
+    body: 'Tutti i desideri, le categorie e le impostazioni su questo dispositivo vengono cancellati per sempre. Pro resta.',
     bodySignedIn:
-      'Tutti i desideri, le categorie e le opzioni vengono cancellati per sempre: qui, nel backup di {{email}} e sugli altri suoi dispositivi alla prossima sincronizzazione. Un dispositivo con modifiche mai arrivate nel backup chiede prima conferma. Pro resta.',
+      'Tutti i desideri, le categorie e le impostazioni vengono cancellati per sempre: qui, nel backup di {{email}} e sugli altri suoi dispositivi alla prossima sincronizzazione. Un dispositivo con modifiche mai arrivate nel backup chiede prima conferma. Pro resta.',
     bodySignedOut:
-      'Tutti i desideri, le categorie e le opzioni su questo dispositivo vengono cancellati per sempre. Pro resta. Non hai effettuato l’accesso, quindi il backup di {{email}} e gli altri tuoi dispositivi tengono i loro dati.',
+      'Tutti i desideri, le categorie e le impostazioni su questo dispositivo vengono cancellati per sempre. Pro resta. Non hai effettuato l’accesso, quindi il backup di {{email}} e gli altri tuoi dispositivi tengono i loro dati.',
     reachCloud: 'Accedi per eliminare anche il backup',
     word: 'ELIMINA',
     label: 'Scrivi {{word}} per confermare',
@@ -49,7 +50,7 @@ export const app = {
     },
     signOut: 'Esci',
     signOutHelp: 'I tuoi dati restano su questo dispositivo.',
-    signOutTitle: 'Uscire ora?',
+    signOutTitle: 'Uscire dall’account ora?',
     signOutWaiting_one:
       '{{count}} modifica non è ancora nel backup. Resta su questo dispositivo, e arriverà al backup e agli altri tuoi dispositivi solo quando accederai di nuovo qui.',
     signOutWaiting_many:
@@ -88,7 +89,7 @@ export const app = {
       needsSignIn:
         '«Elimina tutti i dati» non è ancora stato applicato al tuo backup. Accedi di nuovo per finire.',
       confirm:
-        '«Elimina tutti i dati» è stato usato su questo dispositivo in data {{date}}, durante un accesso precedente. Cancellare anche il backup e gli altri tuoi dispositivi? Ciò che ora è su questo dispositivo resta.',
+        '«Elimina tutti i dati» è stato usato su questo dispositivo in data {{date}}, durante un accesso precedente. Cancellare i dati dell’app anche dal backup e dagli altri tuoi dispositivi? Ciò che ora è su questo dispositivo resta.',
       erase: 'Cancella anche il backup',
       keep: 'Tieni il backup',
     },
@@ -112,10 +113,10 @@ export const app = {
     deleteAccountSignedOut: 'Hai un account di backup? Puoi eliminarlo anche senza Pro.',
     deleteAccountTitle: 'Eliminare il tuo account?',
     deleteAccountBody:
-      'L’account {{email}} e il suo backup vengono eliminati per sempre. Questo dispositivo e gli altri vengono disconnessi, e tengono i dati che hanno.',
+      'L’account {{email}} e il suo backup vengono eliminati per sempre. Tutti i tuoi dispositivi vengono disconnessi, ma conservano i loro dati.',
     deletion: {
       deleted: 'Il tuo account e il suo backup sono stati eliminati.',
-      stillThere: 'Non è andata a buon fine, e il tuo account c’è ancora. Puoi riprovare.',
+      stillThere: 'L’operazione non è riuscita e il tuo account c’è ancora. Puoi riprovare.',
       unknown:
         'Il server non ha risposto, quindi non si sa se l’account è stato eliminato. Puoi riprovare senza rischi.',
       needsSignIn:
@@ -140,7 +141,7 @@ export const app = {
         'Qui hai comprato «{{name}}», ma ha prevalso una modifica più recente su un altro dispositivo.',
       changed:
         'Qui hai modificato «{{name}}», ma ha prevalso una modifica più recente su un altro dispositivo.',
-      settings: 'Alcune opzioni scelte qui sono state sostituite da quelle del backup.',
+      settings: 'Alcune impostazioni scelte qui sono state sostituite da quelle del backup.',
       keptThenDeleted:
         'Qui hai lasciato andare «{{name}}», ma la voce è stata eliminata su un altro dispositivo.',
       boughtThenDeleted:
@@ -153,7 +154,7 @@ export const app = {
       currency: 'La tua valuta: {{value}}',
       putBack: 'Recupera',
       more_one:
-        'È stata sostituita ancora {{count}} modifica. Comparirà quando avrai sistemato queste.',
+        'C’è ancora {{count}} modifica sostituita. Comparirà quando avrai sistemato queste.',
       more_many:
         'Sono state sostituite altre {{count}} modifiche. Compariranno man mano che sistemi queste.',
       more_other:
@@ -167,7 +168,7 @@ export const app = {
       accountDeleted:
         'Il tuo account di backup è stato eliminato, quindi questo dispositivo è disconnesso. I suoi dati sono ancora qui.',
       accountWipedAndDeleted:
-        'Su un altro dispositivo sono stati eliminati tutti i dati, e poi l’account. Questo dispositivo ha fatto lo stesso ed è disconnesso.',
+        'Su un altro dispositivo sono stati eliminati tutti i dati, e poi l’account. I dati sono stati cancellati anche qui, e questo dispositivo è disconnesso.',
       rejected_one: 'Il backup non ha accettato {{count}} voce. È al sicuro su questo dispositivo.',
       rejected_many:
         'Il backup non ha accettato {{count}} voci. Sono al sicuro su questo dispositivo.',
@@ -215,7 +216,7 @@ export const app = {
     namePlaceholder: 'Caffè, vestiti, libri…',
     emoji: 'Emoji',
     ownEmoji: 'Oppure usa l’emoji che vuoi',
-    daysClean: 'Giorni già senza acquisti',
+    daysClean: 'Giorni già passati senza acquisti',
     startedDaysAgo: 'Giorni da quando hai iniziato',
     startsNow: 'La tua serie inizia ora',
     startsOn: 'Senza acquisti dal giorno {{date}}',
@@ -291,9 +292,9 @@ export const app = {
     boughtCount_one: '{{count}} acquisto',
     boughtCount_many: '{{count}} acquisti',
     boughtCount_other: '{{count}} acquisti',
-    cleanCount_one: '{{count}} data senza acquisti',
-    cleanCount_many: '{{count}} date senza acquisti',
-    cleanCount_other: '{{count}} date senza acquisti',
+    cleanCount_one: '{{count}} giornata senza acquisti',
+    cleanCount_many: '{{count}} giornate senza acquisti',
+    cleanCount_other: '{{count}} giornate senza acquisti',
     cleanDay: 'Nessun acquisto in questo giorno.',
     beforeStart: 'È prima dell’inizio della categoria.',
     recordPurchase: 'Segna un acquisto',
@@ -354,7 +355,7 @@ export const app = {
     decidedOn: { kept: 'Risparmiato · {{date}}', bought: 'Comprato · {{date}}' },
     yourNote: 'La tua nota',
     waited: 'Hai aspettato {{time}}',
-    neverParked: 'Comprato senza pausa',
+    neverParked: 'Comprato senza aspettare',
     parked: 'Messo in pausa',
     ends: 'Fine dell’attesa',
     ended: 'Attesa finita',
@@ -369,7 +370,7 @@ export const app = {
     letGoNow: 'Lascia andare ora',
     buy: 'Compra',
     waitAgain: 'Aspetta ancora',
-    undo: 'Annulla',
+    undo: 'Ci ripenso',
     keeps: 'Risparmi {{amount}}',
     keepsWithXp: 'Risparmi {{amount}} e ottieni {{xp}} XP',
     restartsStreak: 'La tua serie «{{category}}» ricomincia',
@@ -382,7 +383,7 @@ export const app = {
     boughtAfterAll: 'Poi l’ho comprato',
     notBought: 'Non l’ho comprato',
     waitsUntil: 'Di nuovo in pausa fino a {{time}}',
-    undoReopens: 'Torna da decidere',
+    undoReopens: 'Potrai decidere di nuovo',
     undoRemoves: 'Rimuove questo acquisto',
   },
   outcome: {
@@ -471,7 +472,7 @@ export const app = {
       unreadable_one: '{{count}} è illeggibile e resta fuori',
       unreadable_many: '{{count}} sono illeggibili e restano fuori',
       unreadable_other: '{{count}} sono illeggibili e restano fuori',
-      settings: 'Le opzioni della copia sostituiscono quelle di questo dispositivo.',
+      settings: 'Le impostazioni della copia sostituiscono quelle di questo dispositivo.',
       uncategorised_one:
         '{{count}} desiderio va in «Senza categoria», perché le categorie gratuite sono {{limit}}.',
       uncategorised_many:
@@ -540,7 +541,7 @@ export const app = {
       tooLarge: 'Supera {{megabytes}} MB, il massimo che l’app può aprire.',
       tooManyRecords: 'Ha più di {{limit}} righe, il massimo che l’app può contenere.',
       workbook:
-        'È una cartella di fogli di calcolo. Salvala come «CSV UTF-8» e apri quel file, oppure copia le celle e usa «Incolla una lista».',
+        'È un foglio di calcolo. Salvalo come «CSV UTF-8» e apri quel file, oppure copia le celle e usa «Incolla una lista».',
       notText:
         'Non è un file di testo: forse è una foto o un documento. Scegli una copia salvata o un file CSV.',
       notUtf8:
@@ -606,12 +607,12 @@ export const app = {
     undoExpired: 'Una decisione si può annullare per 24 ore, e quel tempo è passato.',
     coolHoursRange: 'Scegli una durata tra 24 ore e 14 giorni.',
     recordLimit:
-      'L’app contiene fino a {{limit}} tra desideri e categorie. Eliminane qualcuno vecchio nella Cronologia per aggiungerne altri.',
+      'L’app contiene fino a {{limit}} tra desideri e categorie. Per aggiungerne altri, elimina qualche vecchia voce dalla Cronologia.',
     duplicateName: 'Hai già una categoria con questo nome.',
     boughtBeforeParked:
       'È prima dell’inizio della pausa. Scegli il giorno in cui l’hai messo in pausa o uno successivo.',
-    inFuture: 'Quel momento deve ancora arrivare. Scegli adesso o prima.',
-    unexpected: 'Non è andata a buon fine. Riprova.',
+    inFuture: 'Quel momento deve ancora arrivare. Scegline uno già passato.',
+    unexpected: 'L’operazione non è riuscita. Riprova.',
   },
   park: {
     title: 'Metti in pausa',
@@ -704,7 +705,7 @@ export const app = {
   },
   level: {
     name: 'Livello {{level}}',
-    toNext: '{{xp}} XP al livello {{level}}',
+    toNext: '{{xp}} XP per il livello {{level}}',
   },
   history: {
     title: 'Cronologia',
@@ -822,7 +823,7 @@ export const app = {
     cameFor: {
       categories:
         'Stai usando tutte e cinque le categorie gratuite. Con Pro ne aggiungi quante vuoi.',
-      themes: 'Lime è gratis. Pro aggiunge altri nove colori.',
+      themes: 'Il tema Lime è gratis. Pro aggiunge altri nove colori.',
       backup:
         'Tieni un backup nel tuo account, e ritrova gli stessi desideri e le stesse serie su ogni dispositivo.',
       lengths:
@@ -836,7 +837,7 @@ export const app = {
     restore: 'Ripristina',
     outcome: {
       cancelled: 'Nessun acquisto effettuato.',
-      failed: 'Non è andata a buon fine, e non ti è stato addebitato nulla. Puoi riprovare.',
+      failed: 'L’acquisto non è riuscito e non ti è stato addebitato nulla. Puoi riprovare.',
       nothingToRestore: 'Niente da ripristinare',
     },
   },
@@ -871,7 +872,8 @@ export const app = {
       urge: 'Potrebbero mancare dei desideri, quindi il totale risparmiato e le serie potrebbero non essere esatti.',
       category:
         'Potrebbero mancare delle categorie. I loro desideri compaiono in «Senza categoria».',
-      settings: 'Le tue opzioni potrebbero essere state azzerate. Controlla la valuta in Opzioni.',
+      settings:
+        'Le tue impostazioni potrebbero essere state azzerate. Controlla la valuta in Opzioni.',
       document:
         'Il backup potrebbe essere stato disconnesso, o un modulo non finito potrebbe essere andato perso.',
       other: 'Sembra che non si sia perso nulla, ma controlla le ultime modifiche.',
@@ -997,7 +999,7 @@ export const pages = {
       text: 'Quella pagina era scaduta, ma le tue modifiche sono salvate.',
     },
     other: {
-      title: 'Non è andata a buon fine',
+      title: 'L’operazione non è riuscita',
       text: 'Ciò che è sul tuo dispositivo è al sicuro.',
     },
   },

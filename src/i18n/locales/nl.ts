@@ -7,7 +7,7 @@
  * on ice: in de wacht
  * cooling off / the wait: bedenktijd
  * ready to decide: tijd om te kiezen
- * let it go: laten gaan
+ * let it go: loslaten
  * kept: bespaard
  * buy: kopen
  * category: categorie
@@ -83,7 +83,7 @@ export const app = {
       needsSignIn:
         '‘Alle gegevens wissen’ heeft je back-up nog niet bereikt. Log opnieuw in om het af te ronden.',
       confirm:
-        '‘Alle gegevens wissen’ is op {{date}} op dit apparaat gebruikt, toen je eerder was ingelogd. Ook je back-up en je andere apparaten wissen? Wat nu op dit apparaat staat, blijft.',
+        '‘Alle gegevens wissen’ is op {{date}} op dit apparaat gebruikt, toen je eerder was ingelogd. De gegevens van de app ook uit je back-up en van je andere apparaten wissen? Wat nu op dit apparaat staat, blijft.',
       erase: 'Ook de back-up wissen',
       keep: 'Back-up houden',
     },
@@ -123,14 +123,14 @@ export const app = {
       replaceHelp: 'Vervangen wist alles wat nu op dit apparaat staat.',
     },
     lost: {
-      kept: 'Je hebt ‘{{name}}’ hier laten gaan, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
+      kept: 'Je hebt ‘{{name}}’ hier losgelaten, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
       bought:
         'Je hebt ‘{{name}}’ hier gekocht, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
       changed:
         'Je hebt ‘{{name}}’ hier gewijzigd, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
       settings: 'Instellingen die je hier koos, zijn vervangen door die uit je back-up.',
       keptThenDeleted:
-        'Je hebt ‘{{name}}’ hier laten gaan, maar het is op een ander apparaat verwijderd.',
+        'Je hebt ‘{{name}}’ hier losgelaten, maar het is op een ander apparaat verwijderd.',
       boughtThenDeleted:
         'Je hebt ‘{{name}}’ hier gekocht, maar het is op een ander apparaat verwijderd.',
       changedThenDeleted:
@@ -153,7 +153,7 @@ export const app = {
       accountDeleted:
         'Je back-upaccount is verwijderd, dus dit apparaat is uitgelogd. De gegevens staan er nog op.',
       accountWipedAndDeleted:
-        'Op een ander apparaat zijn alle gegevens gewist en is daarna het account verwijderd. Dit apparaat is gevolgd en is uitgelogd.',
+        'Op een ander apparaat zijn alle gegevens gewist en is daarna het account verwijderd. De gegevens zijn nu ook hier gewist, en dit apparaat is uitgelogd.',
       rejected_one:
         'De back-up heeft {{count}} item niet geaccepteerd. Het staat veilig op dit apparaat.',
       rejected_other:
@@ -165,7 +165,7 @@ export const app = {
   categories: {
     add: 'Categorie toevoegen',
     addShort: 'Nieuw',
-    overFreeLimit: 'Deze blijven allemaal werken. Voor nog een heb je Pro nodig.',
+    overFreeLimit: 'Deze blijven allemaal werken. Voor een extra categorie heb je Pro nodig.',
     empty: 'Voeg toe wat je even niet wilt kopen, zoals koffie of kleding.',
     suggestions: 'Toevoegen met één tik',
     addSuggestion: '{{name}} toevoegen',
@@ -257,8 +257,8 @@ export const app = {
     next: 'Volgende maand',
     today: 'vandaag',
     spokenClean: 'koopvrij',
-    letGoCount_one: '{{count}} wens laten gaan',
-    letGoCount_other: '{{count}} wensen laten gaan',
+    letGoCount_one: '{{count}} wens losgelaten',
+    letGoCount_other: '{{count}} wensen losgelaten',
     boughtCount_one: '{{count}} aankoop',
     boughtCount_other: '{{count}} aankopen',
     cleanCount_one: '{{count}} kalenderdag zonder aankoop',
@@ -283,7 +283,7 @@ export const app = {
     what: 'Wat was het?',
     somethingElse: 'Iets anders',
     when: 'Wanneer heb je het gekocht?',
-    whenLetGo: 'Wanneer heb je het laten gaan?',
+    whenLetGo: 'Wanneer heb je het losgelaten?',
     movesRun_zero: 'Voor ‘{{category}}’ begint een nieuwe reeks, op 0 koopvrije dagen.',
     movesRun_one: 'Daarmee staat ‘{{category}}’ op {{count}} koopvrije dag.',
     movesRun_other: 'Daarmee staat ‘{{category}}’ op {{count}} koopvrije dagen.',
@@ -308,7 +308,7 @@ export const app = {
     park: 'Wens parkeren',
     empty: 'Niets in de wacht. Parkeer je volgende wens.',
     howItWorks:
-      'Wil je iets hebben? Parkeer het, wacht af en laat het dan gaan of koop het. Allebei is prima.',
+      'Wil je iets hebben? Parkeer het, wacht af en laat het dan los of koop het. Allebei is prima.',
     restoreFirst: 'Pro en je back-up herstellen',
     signInToRestore: 'Log in om je back-up op te halen',
   },
@@ -323,24 +323,24 @@ export const app = {
     decidedOn: { kept: 'Bespaard · {{date}}', bought: 'Gekocht · {{date}}' },
     yourNote: 'Je notitie',
     waited: 'Je hebt {{time}} gewacht',
-    neverParked: 'Gekocht zonder parkeren',
+    neverParked: 'Gekocht zonder bedenktijd',
     parked: 'Geparkeerd',
     ends: 'Bedenktijd eindigt',
     ended: 'Bedenktijd eindigde',
     waitedAgain: 'Weer in de wacht sinds',
-    decided: { kept: 'Laten gaan op', bought: 'Gekocht op' },
+    decided: { kept: 'Losgelaten op', bought: 'Gekocht op' },
     comesOffTotal: 'Er gaat {{amount}} van je bespaarde totaal af, en ook {{xp}} XP.',
     gone: 'Deze wens is er niet meer',
     goneHelp: 'Misschien is die op dit of een ander apparaat verwijderd.',
   },
   decide: {
-    letGo: 'Laat gaan',
-    letGoNow: 'Laat nu gaan',
-    buy: 'Koop het',
-    waitAgain: 'Wacht nog',
+    letGo: 'Loslaten',
+    letGoNow: 'Nu loslaten',
+    buy: 'Kopen',
+    waitAgain: 'Langer wachten',
     undo: 'Herstel',
-    keeps: 'Bespaar {{amount}}',
-    keepsWithXp: 'Bespaar {{amount}} en verdien {{xp}} XP',
+    keeps: 'Je bespaart {{amount}}',
+    keepsWithXp: 'Je bespaart {{amount}} en verdient {{xp}} XP',
     restartsStreak: 'Je reeks ‘{{category}}’ begint opnieuw',
     restartsStreakOf_one: 'Je reeks ‘{{category}}’ begint na {{count}} dag opnieuw',
     restartsStreakOf_other: 'Je reeks ‘{{category}}’ begint na {{count}} dagen opnieuw',
@@ -355,7 +355,7 @@ export const app = {
   },
   outcome: {
     kept: '{{amount}} bespaard',
-    letGo: 'Je hebt ‘{{name}}’ laten gaan.',
+    letGo: 'Je hebt ‘{{name}}’ losgelaten.',
     xp: '+{{xp}} XP',
     xpAndLevel: '+{{xp}} XP · Level {{level}} bereikt',
     bought: '‘{{name}}’ gekocht',
@@ -407,7 +407,7 @@ export const app = {
     list: 'Je lijst',
     listHelp:
       'Eén ding per regel, met prijs en link als je die hebt. Cellen uit een spreadsheet werken ook.',
-    preview: 'Voorbeeld',
+    preview: 'Bekijken',
     editList: 'Lijst wijzigen',
     confirm: 'Importeren',
     reading: 'Lezen… {{percent}}%',
@@ -566,7 +566,7 @@ export const app = {
       'In de app passen maximaal {{limit}} wensen en categorieën. Verwijder een paar oude in Historie om er meer toe te voegen.',
     duplicateName: 'Je hebt al een categorie met deze naam.',
     boughtBeforeParked: 'Toen had je het nog niet geparkeerd. Kies de dag van parkeren of later.',
-    inFuture: 'Dat moet nog komen. Kies nu of eerder.',
+    inFuture: 'Dat moet nog komen. Kies een eerder moment.',
     unexpected: 'Dat is niet gelukt. Probeer het opnieuw.',
   },
   park: {
@@ -588,9 +588,9 @@ export const app = {
     draftKept: 'Je concept is bewaard.',
     startOver: 'Opnieuw beginnen',
     earlier: {
-      waiting: 'Geparkeerd {{day}} · {{price}}',
-      kept: 'Laten gaan {{day}} · {{price}}',
-      bought: 'Gekocht {{day}} · {{price}}',
+      waiting: 'Geparkeerd op {{day}} · {{price}}',
+      kept: 'Losgelaten op {{day}} · {{price}}',
+      bought: 'Gekocht op {{day}} · {{price}}',
       fill: '‘{{name}}’ invullen. {{what}}',
     },
     replace: {
@@ -672,25 +672,25 @@ export const app = {
     showLater: 'Nieuwste tonen',
     showEveryCategory: 'Alleen {{name}}. Alle categorieën tonen',
     empty: 'Nog geen keuzes',
-    emptyHelp: 'Wensen die je laat gaan of koopt, komen hier te staan.',
+    emptyHelp: 'Wat je loslaat of koopt, komt hier te staan.',
     noMatches: 'Niets gevonden',
     noMatchesHelp: 'Probeer een ander woord, of toon alles.',
   },
   progress: {
     total: 'Geld bespaard',
-    letGo_one: '{{letGo}} van {{count}} wens laten gaan',
-    letGo_other: '{{letGo}} van {{count}} wensen laten gaan',
+    letGo_one: '{{letGo}} van {{count}} wens losgelaten',
+    letGo_other: '{{letGo}} van {{count}} wensen losgelaten',
     chartCurrency: 'Valuta hieronder',
     bestStreak: 'Beste reeks',
-    biggest: 'Grootste bedrag',
+    biggest: 'Meest bespaard',
     bestSpoken: '{{label}}: {{value}}, {{holder}}',
     byMonth: 'Bespaard per maand',
     keptInYear: 'Bespaard in {{year}}',
     earlierYear: 'Eerder jaar',
     laterYear: 'Later jaar',
     mostKept: 'Het meest in {{month}}: {{amount}}',
-    monthSpoken_one: '{{month}}: {{amount}} bespaard, {{letGo}} van {{count}} wens laten gaan',
-    monthSpoken_other: '{{month}}: {{amount}} bespaard, {{letGo}} van {{count}} wensen laten gaan',
+    monthSpoken_one: '{{month}}: {{amount}} bespaard, {{letGo}} van {{count}} wens losgelaten',
+    monthSpoken_other: '{{month}}: {{amount}} bespaard, {{letGo}} van {{count}} wensen losgelaten',
     byCategory: 'Bespaard per categorie',
     allTime: 'Sinds het begin',
     noCategory: 'Zonder categorie',
@@ -699,12 +699,12 @@ export const app = {
     opensHistory: 'Toont deze keuzes in Historie',
     empty: 'Hier zie je straks je voortgang',
     emptyHelp:
-      'Zodra je een wens laat gaan, zie je wat je per maand en per categorie hebt bespaard, en het duurste dat je liet gaan.',
+      'Zodra je een wens loslaat, zie je wat je per maand en per categorie hebt bespaard, en het duurste dat je hebt losgelaten.',
     levelTitle: 'Je level',
     level: 'Level',
     xp: 'XP',
     xpRule:
-      'Elke wens die je laat gaan geeft 10 XP, plus 1 voor elke hele munteenheid die je bespaart, tot 50.',
+      'Elke wens die je loslaat geeft 10 XP, plus 1 voor elke hele munteenheid die je bespaart, tot 50.',
   },
   settings: {
     preferences: 'Voorkeuren',
@@ -770,7 +770,7 @@ export const app = {
     cameFor: {
       categories:
         'Je vijf gratis categorieën zijn in gebruik. Met Pro voeg je er zoveel toe als je wilt.',
-      themes: 'Limoen is gratis. Met Pro krijg je negen kleuren erbij.',
+      themes: 'Het thema Limoen is gratis. Met Pro krijg je negen kleuren erbij.',
       backup: 'Een back-up in je eigen account, en dezelfde wensen en reeksen op elk apparaat.',
       lengths: 'De gratis bedenktijd is 72 uur. Met Pro kies je die per wens, en ook je standaard.',
       export: 'Alle wensen in één bestand, klaar voor een spreadsheet.',
@@ -801,11 +801,11 @@ export const app = {
   reminder: {
     channels: { sounding: 'Tijd om te kiezen', silent: 'Tijd om te kiezen, stil' },
     title: 'Tijd om te kiezen',
-    body: 'De bedenktijd voor ‘{{name}}’ ({{price}}) is voorbij. Kies wanneer je wilt.',
-    buttons: { letGo: 'Laat gaan', waitAgain: 'Wacht nog' },
+    body: 'De bedenktijd voor ‘{{name}}’ ({{price}}) is voorbij. Kiezen heeft geen haast.',
+    buttons: { letGo: 'Loslaten', waitAgain: 'Langer wachten' },
     weeklyTitle_one: '{{count}} wens wacht op je keuze',
     weeklyTitle_other: '{{count}} wensen wachten op je keuze',
-    weeklyBody: 'Kies wanneer je wilt.',
+    weeklyBody: 'Kiezen heeft geen haast.',
   },
   storage: {
     unsaved:
@@ -835,7 +835,7 @@ export const pages = {
   web: {
     shortName: 'Pauze',
     description:
-      'Parkeer wat je wilt kopen, wacht af en laat het dan gaan of koop het zonder schuldgevoel.',
+      'Parkeer wat je wilt kopen, wacht af en laat het dan los of koop het zonder schuldgevoel.',
     returning: {
       title: 'Inloggen bij Impulse Spending Pause',
       heading: 'Terug naar de app',

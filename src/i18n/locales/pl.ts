@@ -8,7 +8,7 @@
  * cooling off / the wait: czas do namysłu / czekanie
  * ready to decide: do decyzji
  * let it go: odpuścić
- * kept: w kieszeni (money), odpuszczone (an urge)
+ * kept: w kieszeni or oszczędności (money), odpuszczone (an urge)
  * buy: kupić
  * category: kategoria
  * streak / run: seria
@@ -92,7 +92,7 @@ export const app = {
       needsSignIn:
         'Polecenie „Usuń wszystkie dane” nie dotarło jeszcze do kopii w chmurze. Zaloguj się ponownie, aby dokończyć.',
       confirm:
-        'Na tym urządzeniu użyto polecenia „Usuń wszystkie dane” ({{date}}), jeszcze przed obecnym zalogowaniem. Usunąć dane także z kopii zapasowej i innych urządzeń? To, co jest teraz na tym urządzeniu, zostanie.',
+        'Na tym urządzeniu użyto polecenia „Usuń wszystkie dane” ({{date}}), jeszcze przed obecnym zalogowaniem. Usunąć dane aplikacji także z kopii zapasowej i innych urządzeń? To, co jest teraz na tym urządzeniu, zostanie.',
       erase: 'Usuń też kopię zapasową',
       keep: 'Zostaw kopię w chmurze',
     },
@@ -121,7 +121,7 @@ export const app = {
     deleteAccountSignedOut: 'Masz konto kopii zapasowej? Możesz je usunąć bez Pro.',
     deleteAccountTitle: 'Usunąć konto?',
     deleteAccountBody:
-      'Konto {{email}} i jego kopia w chmurze znikną na zawsze. To i pozostałe urządzenia zostaną wylogowane, ale zachowają swoje dane.',
+      'Konto {{email}} i jego kopia w chmurze znikną na zawsze. Wszystkie Twoje urządzenia zostaną wylogowane, ale zachowają swoje dane.',
     deletion: {
       deleted: 'Konto i jego kopia w chmurze zostały usunięte.',
       stillThere: 'Nie udało się, konto nadal istnieje. Możesz spróbować ponownie.',
@@ -245,7 +245,7 @@ export const app = {
     bestIsStored_many: 'Twój dotychczasowy rekord, {{count}} dni, zostaje.',
     bestIsStored_other: 'Twój dotychczasowy rekord, {{count}} dnia, zostaje.',
     best: 'Najlepsza seria do tej pory',
-    bestHelp: 'W dniach, sprzed liczenia w tej aplikacji',
+    bestHelp: 'W dniach, z czasu przed liczeniem w tej aplikacji',
     bestOnRecord_one: 'W dniach, jeśli przebija zapisany tu rekord: {{count}} dzień',
     bestOnRecord_few: 'W dniach, jeśli przebija zapisany tu rekord: {{count}} dni',
     bestOnRecord_many: 'W dniach, jeśli przebija zapisany tu rekord: {{count}} dni',
@@ -253,15 +253,15 @@ export const app = {
     delete: 'Usuń kategorię',
     deleteTitle: 'Usunąć kategorię „{{name}}”?',
     deleteBody:
-      'Jej seria zniknie. Zachcianki i pieniądze w kieszeni zostaną jako „Bez kategorii”.',
+      'Jej seria zniknie. Zachcianki i zaoszczędzone pieniądze zostaną, w grupie „Bez kategorii”.',
     deleteBestBody_one:
-      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dzień. Zachcianki i pieniądze w kieszeni zostaną jako „Bez kategorii”.',
+      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dzień. Zachcianki i zaoszczędzone pieniądze zostaną, w grupie „Bez kategorii”.',
     deleteBestBody_few:
-      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dni. Zachcianki i pieniądze w kieszeni zostaną jako „Bez kategorii”.',
+      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dni. Zachcianki i zaoszczędzone pieniądze zostaną, w grupie „Bez kategorii”.',
     deleteBestBody_many:
-      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dni. Zachcianki i pieniądze w kieszeni zostaną jako „Bez kategorii”.',
+      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dni. Zachcianki i zaoszczędzone pieniądze zostaną, w grupie „Bez kategorii”.',
     deleteBestBody_other:
-      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dnia. Zachcianki i pieniądze w kieszeni zostaną jako „Bez kategorii”.',
+      'Jej seria zniknie, więc najlepsza seria w Postępach zmieni się z {{from}} na {{count}} dnia. Zachcianki i zaoszczędzone pieniądze zostaną, w grupie „Bez kategorii”.',
   },
   emojiWords: {
     coffee: 'kawa kawy kawka latte herbata herbaty kawiarnia kawiarnie',
@@ -385,10 +385,10 @@ export const app = {
     decidedOn: { kept: 'Odpuszczone · {{date}}', bought: 'Kupione · {{date}}' },
     yourNote: 'Twoja notatka',
     waited: 'Czas czekania: {{time}}',
-    neverParked: 'Kupione bez odkładania',
+    neverParked: 'Kupione bez czekania',
     parked: 'Odłożono',
     ends: 'Koniec czekania',
-    ended: 'Czekanie skończone',
+    ended: 'Koniec czekania',
     waitedAgain: 'Ponowne czekanie od',
     decided: { kept: 'Odpuszczono', bought: 'Kupiono' },
     comesOffTotal: 'Suma w kieszeni zmniejszy się o {{amount}}, ubędzie też {{xp}} XP.',
@@ -399,10 +399,10 @@ export const app = {
     letGo: 'Odpuść',
     letGoNow: 'Odpuść już teraz',
     buy: 'Kup',
-    waitAgain: 'Poczekaj',
+    waitAgain: 'Czekaj dalej',
     undo: 'Cofnij',
-    keeps: '{{amount}} w kieszeni',
-    keepsWithXp: '{{amount}} w kieszeni i do tego {{xp}} XP',
+    keeps: 'Oszczędzasz {{amount}}',
+    keepsWithXp: 'Oszczędzasz {{amount}} i zyskujesz {{xp}} XP',
     restartsStreak: 'Seria „{{category}}” zacznie się od nowa',
     restartsStreakOf_one: 'Seria „{{category}}” ({{count}} dzień) zacznie się od nowa',
     restartsStreakOf_few: 'Seria „{{category}}” ({{count}} dni) zacznie się od nowa',
@@ -438,7 +438,7 @@ export const app = {
   },
   deleteUrge: {
     title: 'Usunąć „{{name}}”?',
-    waiting: 'Zniknie też odliczanie i przypomnienie. Twoja suma się nie zmieni.',
+    waiting: 'Znikną też odliczanie i przypomnienie. Twoja suma się nie zmieni.',
     boughtInStreak: 'Seria „{{category}}” zostanie przeliczona bez tego zakupu.',
     bought: 'Twoja suma i serie się nie zmienią.',
   },
@@ -779,8 +779,8 @@ export const app = {
     bestStreak: 'Najlepsza seria',
     biggest: 'Największa kwota',
     bestSpoken: '{{label}}: {{value}}, {{holder}}',
-    byMonth: 'W kieszeni według miesięcy',
-    keptInYear: 'W kieszeni w roku {{year}}',
+    byMonth: 'Oszczędności według miesięcy',
+    keptInYear: 'Oszczędności w {{year}} r.',
     earlierYear: 'Wcześniejszy rok',
     laterYear: 'Późniejszy rok',
     mostKept: 'Najlepszy miesiąc to {{month}}: {{amount}}',
@@ -792,7 +792,7 @@ export const app = {
       '{{month}}: {{amount}} w kieszeni, odpuszczono {{letGo}} z {{count}} zachcianek',
     monthSpoken_other:
       '{{month}}: {{amount}} w kieszeni, odpuszczono {{letGo}} z {{count}} zachcianki',
-    byCategory: 'W kieszeni według kategorii',
+    byCategory: 'Oszczędności według kategorii',
     allTime: 'Od początku',
     noCategory: 'Bez kategorii',
     categorySpoken: '{{name}}: {{amount}} w kieszeni, {{percent}} całości',
@@ -805,7 +805,7 @@ export const app = {
     level: 'Poziom',
     xp: 'XP',
     xpRule:
-      'Każda odpuszczona zachcianka daje 10 XP i po 1 za każdą pełną jednostkę waluty w kieszeni, najwyżej 50.',
+      'Każda odpuszczona zachcianka daje 10 XP i po 1 za każdą zaoszczędzoną pełną jednostkę waluty, najwyżej 50.',
   },
   settings: {
     preferences: 'Preferencje',
@@ -869,8 +869,9 @@ export const app = {
     },
     cameFor: {
       categories: 'Pięć darmowych kategorii jest już w użyciu. Z Pro dodasz ich, ile chcesz.',
-      themes: 'Limonka jest darmowa. Pro dodaje dziewięć kolorów.',
-      backup: 'Miej kopię na własnym koncie oraz te same zachcianki i serie na każdym urządzeniu.',
+      themes: 'Motyw Limonka jest darmowy. Pro dodaje dziewięć kolorów.',
+      backup:
+        'Trzymaj kopię na własnym koncie i miej te same zachcianki i serie na każdym urządzeniu.',
       lengths:
         'W darmowej wersji czeka się 72 godziny. Z Pro wybierzesz czas dla każdej zachcianki i własny domyślny.',
       export: 'Wszystkie zachcianki w jednym pliku, gotowym do otwarcia w arkuszu.',
@@ -902,7 +903,7 @@ export const app = {
     channels: { sounding: 'Zachcianki do decyzji', silent: 'Zachcianki do decyzji, bez dźwięku' },
     title: 'Możesz już zdecydować',
     body: '{{name}} ({{price}}): czekanie dobiegło końca. Zdecyduj, kiedy zechcesz.',
-    buttons: { letGo: 'Odpuść', waitAgain: 'Poczekaj' },
+    buttons: { letGo: 'Odpuść', waitAgain: 'Czekaj dalej' },
     weeklyTitle_one: '{{count}} zachcianka do decyzji',
     weeklyTitle_few: '{{count}} zachcianki do decyzji',
     weeklyTitle_many: '{{count}} zachcianek do decyzji',
@@ -939,7 +940,7 @@ export const pages = {
     returning: {
       title: 'Logowanie do Impulse Spending Pause',
       heading: 'Powrót do aplikacji',
-      help: 'Jeśli to okno się nie zamknie, możesz je zamknąć.',
+      help: 'Jeśli to okno nie zniknie samo, możesz je zamknąć.',
       link: 'Otwórz Impulse Spending Pause',
     },
   },
