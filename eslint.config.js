@@ -39,7 +39,11 @@ const oneWayImports = [
   { target: inSrc('domain'), from: [...LEAVES, 'navigation'].map(inSrc) },
   { target: './backend', from: ['./scripts', './bench', './e2e'] },
   // A language's file also holds the wording of the hosted pages.
-  { target: './backend', from: './src', except: ['./i18n/languages.ts', './i18n/locales'] },
+  {
+    target: './backend',
+    from: './src',
+    except: ['./i18n/languages.ts', './i18n/languageFile.ts', './i18n/locales'],
+  },
   { target: './shared', from: ['./src', './backend', './scripts', './bench', './e2e'] },
 ];
 

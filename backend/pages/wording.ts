@@ -1,6 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
 
-import { LANGUAGE_CODES, LANGUAGES, type Language } from '../../src/i18n/languages';
+import { languageFile } from '../../src/i18n/languageFile';
+import { LANGUAGE_CODES, type Language } from '../../src/i18n/languages';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../auth/fields';
 
 /** The hosted pages' words in one language. */
@@ -26,7 +27,7 @@ export async function loadWordings(): Promise<(language: Language) => Wording> {
     },
   });
   for (const language of LANGUAGE_CODES) {
-    i18n.addResourceBundle(language, 'pages', (await LANGUAGES[language].load()).pages);
+    i18n.addResourceBundle(language, 'pages', languageFile(language).pages);
   }
   return (language) => ({ language, t: i18n.getFixedT(language, 'pages') });
 }

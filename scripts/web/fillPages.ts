@@ -4,12 +4,12 @@ import path from 'node:path';
 import Handlebars from 'handlebars';
 
 import { paletteFor } from '../../shared/palette';
+import { languageFile } from '../../src/i18n/languageFile';
 import { LANGUAGE_CODES, type Language } from '../../src/i18n/languages';
 import { manifestFile } from '../../src/services/device/language/manifestFile';
-import { wordingIn } from './languageFiles';
 
-async function valuesIn(language: Language): Promise<object> {
-  const { app, pages } = await wordingIn(language);
+function valuesIn(language: Language): object {
+  const { app, pages } = languageFile(language);
   return {
     language,
     words: { ...app, web: pages.web },
@@ -33,10 +33,10 @@ export async function fillPages(webDir: string): Promise<void> {
 
   // Their scripts change the language once they run.
   for (const page of ['index.html', 'auth-callback.html']) {
-    await write(page, Handlebars.compile(await read(page), { strict: true })(await valuesIn('en')));
+    await write(page, Handlebars.compile(await read(page), { strict: true })(valuesIn('en')));
   }
   const manifest = await read(manifestFile('en'));
   for (const language of LANGUAGE_CODES) {
-    await write(manifestFile(language), fillJson(manifest, await valuesIn(language)));
+    await write(manifestFile(language), fillJson(manifest, valuesIn(language)));
   }
 }

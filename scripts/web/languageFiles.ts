@@ -4,15 +4,10 @@ import path from 'node:path';
 import { glob } from 'tinyglobby';
 
 import { PRELOAD_LANGUAGE } from '../../shared/preloadLanguage';
-import type * as english from '../../src/i18n/locales/en';
-import { LANGUAGE_CODES, LANGUAGES, type Language } from '../../src/i18n/languages';
-
-/** The same keys in every language, which `npm run check:languages` sees to. */
-export const wordingIn = async (language: Language): Promise<typeof english> =>
-  (await LANGUAGES[language].load()) as unknown as typeof english;
+import { LANGUAGE_CODES, type Language } from '../../src/i18n/languages';
 
 export async function byLanguage<Value>(
-  valueFor: (language: Language) => Promise<Value>
+  valueFor: (language: Language) => Value | Promise<Value>
 ): Promise<Record<string, Value>> {
   const entries = LANGUAGE_CODES.map(async (language) => [language, await valueFor(language)]);
   return Object.fromEntries(await Promise.all(entries));

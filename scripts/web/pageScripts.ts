@@ -4,10 +4,11 @@ import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
+import { languageFile } from '../../src/i18n/languageFile';
 import { manifestFile } from '../../src/services/device/language/manifestFile';
 import { WORKER_FILE } from '../../src/services/device/offline/workerFile';
 import { ROOT } from '../paths';
-import { byLanguage, scriptOf, wordingIn } from './languageFiles';
+import { byLanguage, scriptOf } from './languageFiles';
 
 const FOR_BROWSERS = {
   absWorkingDir: ROOT,
@@ -19,9 +20,7 @@ const FOR_BROWSERS = {
 
 /** The script of public/auth-callback.html, where the sign-in popup lands. */
 export async function writeSignInScript(webDir: string): Promise<void> {
-  const words = await byLanguage(
-    async (language) => (await wordingIn(language)).pages.web.returning
-  );
+  const words = await byLanguage((language) => languageFile(language).pages.web.returning);
   await build({
     ...FOR_BROWSERS,
     entryPoints: ['src/services/sync/account/completeSignIn.web.ts'],

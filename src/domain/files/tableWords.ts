@@ -13,10 +13,12 @@ const HEADINGS = {
     pris kostnad amount value betrag montant importe importo bedrag kwota belopp`,
   category: 'category kategorie categorie categoria kategoria kategori type group',
   status: 'status state statut etat estado stato stan',
-  decidedAt:
-    'decidedat decided datedecided decidedon decisiondate datebought purchasedate boughton',
-  parkedAt: `parkedat parked dateparked parkedon dateadded added addedon created date datum fecha
-    data hinzugefugt`,
+  decidedAt: `decidedat decided datedecided decidedon decisiondate datebought purchasedate boughton
+    entschiedenam datededecision fechadedecision datadelladecisione gekozenop datadecyzji
+    beslutadden`,
+  parkedAt: `parkedat parked dateparked parkedon geparktam datedemiseenpause fechadepausa
+    datadellapausa geparkeerdop dataodlozenia parkeradden dateadded added addedon created date datum
+    fecha data hinzugefugt`,
   coolHours: 'coolhours',
   name: `name item items product products title thing what wish artikel produkt wunsch titel
     bezeichnung nom article produit nombre articulo producto nome articolo prodotto oggetto naam
@@ -31,9 +33,11 @@ export type Field = keyof typeof HEADINGS;
 export const FIELDS = Object.keys(HEADINGS) as Field[];
 
 const STATUSES: Record<UrgeStatus, string> = {
-  cooling: 'cooling waiting parked onice want wanted wish open',
-  ready: 'ready readytodecide',
-  kept: 'kept letgo',
+  cooling: `cooling coolingoff waiting parked onice want wanted wish open bedenkzeit enreflexion
+    enespera inattesa bedenktijd wpoczekalni betanketid`,
+  ready: `ready readytodecide bereit adecider pordecidir dadecidere tijdomtekiezen dodecyzji
+    dagsattvalja`,
+  kept: 'kept letgo gespart economise ahorrado risparmiato bespaard odpuszczone sparat',
   bought: 'bought purchased ordered gekauft achete comprado comprato gekocht kupione kopt',
 };
 
