@@ -7,7 +7,7 @@
  * on ice: en pausa
  * cooling off / the wait: en espera / la espera
  * ready to decide: por decidir
- * let it go: dejarlo pasar
+ * let it go: dejar pasar
  * kept: ahorrado
  * buy: comprar
  * category: categoría
@@ -360,18 +360,18 @@ export const app = {
     waited: 'Has esperado {{time}}',
     neverParked: 'Comprado sin esperar',
     parked: 'Pausado',
-    ends: 'La espera termina',
-    ended: 'La espera terminó',
+    ends: 'Termina',
+    ended: 'Terminó',
     waitedAgain: 'De nuevo en espera desde',
     decided: { kept: 'Lo dejaste pasar el', bought: 'Comprado el' },
-    comesOffTotal: 'Tu total ahorrado se reduce en {{amount}}, y tus XP en {{xp}}.',
+    comesOffTotal: 'Esto resta {{amount}} de tu total ahorrado, y también {{xp}} XP.',
     gone: 'Este antojo ya no está',
     goneHelp: 'Puede que se haya eliminado en este dispositivo o en otro.',
   },
   decide: {
-    letGo: 'Dejarlo pasar',
-    letGoNow: 'Dejarlo pasar ahora',
-    buy: 'Comprarlo',
+    letGo: 'Dejar pasar',
+    letGoNow: 'Dejar pasar ahora',
+    buy: 'Comprar',
     waitAgain: 'Esperar más',
     undo: 'Deshacer',
     keeps: 'Ahorras {{amount}}',
@@ -399,7 +399,7 @@ export const app = {
     newRun: 'Empieza una nueva racha en «{{category}}».',
     parked: 'En pausa: {{name}}',
     waitsAgain: 'De nuevo en espera: {{name}}',
-    onIceUntil: 'En pausa hasta el {{time}}.',
+    onIceUntil: 'Hasta el {{time}}.',
     categoryAdded: 'Categoría añadida: {{name}}',
     setStart: '¿Ya empezaste? Indica cuándo',
     edited: 'Actualizado: {{name}}',
@@ -777,7 +777,7 @@ export const app = {
     colorModes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
     theme: 'Tema',
     locked: 'bloqueado',
-    defaultLength: 'Tiempo de espera habitual',
+    defaultLength: 'Espera habitual',
     defaultLengthHelp: 'Para los antojos que pauses a partir de ahora.',
     reminders: 'Recordatorios',
     notifications: 'Notificaciones',
@@ -788,7 +788,7 @@ export const app = {
     weekly: 'Recordatorio semanal',
     weeklyHelp: 'Los domingos a las {{time}}, si hay algún antojo por decidir.',
     allowNotifications: 'Permitir notificaciones',
-    allowNotificationsHelp: 'Hasta entonces no puede llegar ningún recordatorio.',
+    allowNotificationsHelp: 'Sin tu permiso no llega ningún recordatorio.',
     permission: {
       denied:
         'Las notificaciones están bloqueadas, así que no hay recordatorios. Tus temporizadores siguen en marcha en la app.',
@@ -863,7 +863,7 @@ export const app = {
     channels: { sounding: 'Antojos por decidir', silent: 'Antojos por decidir, sin sonido' },
     title: 'Ya puedes decidir',
     body: 'La espera de «{{name}}» ({{price}}) ha terminado. Decide cuando quieras.',
-    buttons: { letGo: 'Dejarlo pasar', waitAgain: 'Esperar más' },
+    buttons: { letGo: 'Dejar pasar', waitAgain: 'Esperar más' },
     weeklyTitle_one: '{{count}} antojo por decidir',
     weeklyTitle_many: '{{count}} antojos por decidir',
     weeklyTitle_other: '{{count}} antojos por decidir',

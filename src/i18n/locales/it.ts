@@ -13,7 +13,7 @@
  * buy: comprare
  * category: categoria
  * streak / run: serie
- * days clean: giorni senza acquisti (beside a large figure, giorni senza)
+ * days clean: giorni senza acquisti
  * backup: backup
  * copy (file): copia
  * device: dispositivo
@@ -194,9 +194,9 @@ export const app = {
       beauty: 'Bellezza',
       books: 'Libri',
     },
-    daysClean_one: 'giorno senza',
-    daysClean_many: 'giorni senza',
-    daysClean_other: 'giorni senza',
+    daysClean_one: 'giorno senza acquisti',
+    daysClean_many: 'giorni senza acquisti',
+    daysClean_other: 'giorni senza acquisti',
     best_one: 'Record: {{count}} giorno',
     best_many: 'Record: {{count}} giorni',
     best_other: 'Record: {{count}} giorni',
@@ -216,7 +216,7 @@ export const app = {
     namePlaceholder: 'Caffè, vestiti, libri…',
     emoji: 'Emoji',
     ownEmoji: 'Oppure usa l’emoji che vuoi',
-    daysClean: 'Giorni già passati senza acquisti',
+    daysClean: 'Giorni senza acquisti finora',
     startedDaysAgo: 'Giorni da quando hai iniziato',
     startsNow: 'La tua serie inizia ora',
     startsOn: 'Senza acquisti dal giorno {{date}}',
@@ -356,12 +356,12 @@ export const app = {
     yourNote: 'La tua nota',
     waited: 'Hai aspettato {{time}}',
     neverParked: 'Comprato senza aspettare',
-    parked: 'Messo in pausa',
-    ends: 'Fine dell’attesa',
-    ended: 'Attesa finita',
+    parked: 'Inizio',
+    ends: 'Fine',
+    ended: 'Fine',
     waitedAgain: 'Di nuovo in attesa da',
     decided: { kept: 'Lasciato andare', bought: 'Comprato' },
-    comesOffTotal: 'Il totale risparmiato scende di {{amount}}, e gli XP di {{xp}}.',
+    comesOffTotal: 'Questo toglie {{amount}} dal totale risparmiato, e anche {{xp}} XP.',
     gone: 'Questo desiderio non c’è più',
     goneHelp: 'Forse è stato eliminato su questo o su un altro dispositivo.',
   },
@@ -369,7 +369,7 @@ export const app = {
     letGo: 'Lascia andare',
     letGoNow: 'Lascia andare ora',
     buy: 'Compra',
-    waitAgain: 'Aspetta ancora',
+    waitAgain: 'Rimanda',
     undo: 'Ci ripenso',
     keeps: 'Risparmi {{amount}}',
     keepsWithXp: 'Risparmi {{amount}} e ottieni {{xp}} XP',
@@ -396,7 +396,7 @@ export const app = {
     newRun: 'È iniziata una nuova serie «{{category}}».',
     parked: 'In pausa: {{name}}',
     waitsAgain: 'Di nuovo in attesa: {{name}}',
-    onIceUntil: 'In pausa fino a {{time}}.',
+    onIceUntil: 'Fino a {{time}}.',
     categoryAdded: 'Categoria aggiunta: {{name}}',
     setStart: 'Hai già iniziato? Indica quando',
     edited: 'Aggiornato: {{name}}',
@@ -737,7 +737,7 @@ export const app = {
     keptInYear: 'Risparmi nel {{year}}',
     earlierYear: 'Anno precedente',
     laterYear: 'Anno successivo',
-    mostKept: 'Mese migliore, {{month}}: {{amount}}',
+    mostKept: 'Mese migliore: {{month}}, {{amount}}',
     monthSpoken_one:
       '{{month}}: {{amount}} di risparmio, desideri lasciati andare: {{letGo}} su {{count}}',
     monthSpoken_many:
@@ -779,10 +779,10 @@ export const app = {
       'Un solo promemoria quando un’attesa finisce, senza suono dalle {{from}} alle {{until}}.',
     notificationsHelpWeb:
       'Un solo promemoria quando un’attesa finisce, senza suono dalle {{from}} alle {{until}}. In un browser, i promemoria arrivano solo mentre l’app è aperta.',
-    weekly: 'Promemoria settimanale',
+    weekly: 'Avviso settimanale',
     weeklyHelp: 'La domenica alle {{time}}, se c’è qualcosa da decidere.',
     allowNotifications: 'Consenti le notifiche',
-    allowNotificationsHelp: 'Fino ad allora non può arrivare nessun promemoria.',
+    allowNotificationsHelp: 'Altrimenti non arriva nessun promemoria.',
     permission: {
       denied:
         'Le notifiche sono bloccate, quindi non ci sono promemoria. I tuoi timer vanno avanti nell’app.',
@@ -857,7 +857,7 @@ export const app = {
     channels: { sounding: 'Desideri da decidere', silent: 'Desideri da decidere, senza suono' },
     title: 'Ora puoi decidere',
     body: 'L’attesa per «{{name}}» ({{price}}) è finita. Decidi quando vuoi.',
-    buttons: { letGo: 'Lascia andare', waitAgain: 'Aspetta ancora' },
+    buttons: { letGo: 'Lascia andare', waitAgain: 'Rimanda' },
     weeklyTitle_one: '{{count}} desiderio da decidere',
     weeklyTitle_many: '{{count}} desideri da decidere',
     weeklyTitle_other: '{{count}} desideri da decidere',
