@@ -31,7 +31,7 @@ test('paying on the way to an export makes the file', async () => {
   await tap('Settings', 'tab');
   await tap(/^Export CSV/);
   await tap('Buy');
-  expect(device.files.csv).toContain(',Sneakers,89.99,');
+  expect(device.files.shared.text).toContain(',Sneakers,89.99,');
 });
 
 test('what the user walked away from is not done when they pay later', async () => {
