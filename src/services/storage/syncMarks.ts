@@ -25,6 +25,8 @@ export interface SyncMarks {
 
   /** When it first had an unsent change, by this device's clock. */
   waitingSince?: number;
+  /** It was made or brought in here at `waitingSince`, and the backup has never had it. */
+  isNew?: true;
   /** It has no unsent change, and is queued in case the backup lacks it. */
   rechecks?: true;
   /** If its id proves removed, it takes a new one. Settings give way to the backup's. */

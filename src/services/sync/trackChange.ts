@@ -37,7 +37,7 @@ export function lostApartFrom(entry: Entry, settled: readonly string[]): LostCha
 export function trackChange(next: Entry, held: Entry | undefined, author: Author): Entry {
   if (next.record === held?.record) return next;
   if (!held || isTombstone(held)) {
-    return author.deviceId ? withMarks(next, { waitingSince: author.now }) : next;
+    return author.deviceId ? withMarks(next, { waitingSince: author.now, isNew: true }) : next;
   }
 
   const waitingSince = isUnsent(held) ? held.sync?.waitingSince : author.now;

@@ -386,3 +386,24 @@ test('a server put back from before a wipe and a deletion is told of both again'
     expect(b.state.settings.currency).toBe('USD');
   }
 });
+
+test('an edit since the wipe does not take an older urge, unasked, to a server that forgot it', async () => {
+  const [a, b] = [await home.signedInDevice(), await home.signedInDevice()];
+  const restore = home.annas.takeCopy();
+  const urge = await b.park({ name: 'Older' });
+  await home.sync(b);
+  restore();
+  await a.signIn();
+  await a.app.deleteAllData();
+  await home.sync(a);
+  home.pass(HOUR);
+  await b.app.urges.decide(urge, 'kept');
+  await b.park({ name: 'Newer' });
+
+  await b.signIn();
+  expect([b.backup.unsentAtWipe, cloudNames()]).toEqual([1, []]);
+
+  await b.app.backup.answerAboutUnsent('erase');
+  await home.sync(b, a);
+  expect([a.urgeNames, b.urgeNames]).toEqual([['Newer'], ['Newer']]);
+});

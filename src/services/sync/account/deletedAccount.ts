@@ -26,7 +26,8 @@ async function applyLastWipe(
 ): Promise<void> {
   const { records, firstSettings } = run;
   const draft = new Draft(records);
-  hearOfWipe(draft, contact ? onDeviceClock(wipedAt, contact) : -Infinity, firstSettings);
+  const onDevice = contact ? onDeviceClock(wipedAt, contact) : -Infinity;
+  hearOfWipe(draft, { wipedAt: onDevice, mayHaveForgotten: true }, firstSettings);
   const hasSyncedSince = !contact || contact.serverNow > wipedAt;
   const wipedIds = new Set<string>();
   for (const entry of records.all().filter(isContent)) {

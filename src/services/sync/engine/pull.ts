@@ -79,7 +79,13 @@ async function takePage(
     for (const entry of queuedEntries(records))
       draft.set(withMarks(entry, { waitingSince: undefined }));
   }
-  if (isNewWipe(saved, wipedAt)) hearOfWipe(draft, onDeviceClock(wipedAt, contact), firstSettings);
+  if (isNewWipe(saved, wipedAt)) {
+    const wipe = {
+      wipedAt: onDeviceClock(wipedAt, contact),
+      mayHaveForgotten: saved.repair !== null,
+    };
+    hearOfWipe(draft, wipe, firstSettings);
+  }
   const { deviceId } = saved;
   mergeDownload(draft, download, { deviceId, now: clock.now(), contact });
   const changes = draft.changes();

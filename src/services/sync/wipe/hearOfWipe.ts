@@ -19,13 +19,19 @@ function settingsAfterWipe(held: Entry, wipedAt: number, firstSettings: Settings
 /**
  * What a wipe made elsewhere does beyond the ids that the server lists. The server cannot know of
  * unsent records, so the user is asked about them. `wipedAt` is by this device's clock.
+ * A backup that `mayHaveForgotten` records cannot list those either, however lately they changed.
  */
-export function hearOfWipe(draft: Draft, wipedAt: number, firstSettings: Settings): void {
+export function hearOfWipe(
+  draft: Draft,
+  { wipedAt, mayHaveForgotten }: { wipedAt: number; mayHaveForgotten: boolean },
+  firstSettings: Settings
+): void {
   for (const held of draft.all()) {
-    const { lost, waitingSince = -Infinity } = held.sync ?? {};
+    const { lost, isNew, waitingSince = -Infinity } = held.sync ?? {};
     let entry = lost && lost.at <= wipedAt ? withMarks(held, { lost: undefined }) : held;
     if (entry.kind === 'settings') entry = settingsAfterWipe(entry, wipedAt, firstSettings);
-    if (isContent(entry) && entry.queued && waitingSince <= wipedAt) {
+    const mayBeOlder = waitingSince <= wipedAt || (mayHaveForgotten && !isNew);
+    if (isContent(entry) && entry.queued && mayBeOlder) {
       entry = withMarks(entry, { awaitsAnswer: true });
     }
     if (entry !== held) draft.set(entry);
