@@ -54,7 +54,6 @@ export function backupStateOf(
   // Settings that the user never changed are not a change of theirs.
   const notChanges = marks.rechecks.size + Number(hasUntouchedSettingsUnsent(records));
   return {
-    ...activity,
     account,
     owner,
     syncState: backsUp && mayBackUp ? phase : 'off',
@@ -68,5 +67,6 @@ export function backupStateOf(
     // Those of version 1.0 are shown once the engine has upgraded them.
     notices: saved.deviceId ? saved.notices : [],
     lostChanges: [...marks.lost].flatMap((id) => lostChangeOf(records, id)),
+    ...activity,
   };
 }

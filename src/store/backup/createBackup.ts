@@ -12,7 +12,7 @@ import { indexMarks } from './markIndex';
 import type { Backup, BackupNeeds, BackupState, SignInOutcome, SignInPurpose } from './types';
 
 const isSameJson = (left: unknown, right: unknown): boolean =>
-  JSON.stringify(left) === JSON.stringify(right);
+  left === right || JSON.stringify(left) === JSON.stringify(right);
 
 /** The part of backup that every launch loads. Whatever needs the network is in the engine. */
 export function createBackup(needs: BackupNeeds): Backup {

@@ -1,4 +1,5 @@
 import { fieldsIn, type Fields, type RecordKind } from '../../../../../shared/records/fieldGroups';
+import { idOf, type Entry } from '../../../../services/storage/entries';
 
 /** What one user did to one group of fields. Records go by the id that they were made with. */
 export interface Change {
@@ -26,9 +27,18 @@ export class ChangeLog {
     return this.origins.get(id) ?? id;
   }
 
+  originOfEntry(entry: Entry) {
+    return this.originOf({ id: idOf(entry), originalId: (entry.record as Fields).originalId });
+  }
+
   add(change: Change) {
     this.changes.set(change.origin + change.group, [...this.to(change), change]);
     return change;
+  }
+
+  withdraw(change: Change) {
+    const others = this.to(change).filter((each) => each !== change);
+    this.changes.set(change.origin + change.group, others);
   }
 
   to({ origin, group }: Pick<Change, 'origin' | 'group'>) {

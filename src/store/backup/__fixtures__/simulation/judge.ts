@@ -18,7 +18,7 @@ function fingerprintOf(versions: Iterable<Version>) {
 function mustBeGone({ userId, wipe, stayed }: OwedWipe, player: Player, referee: Referee) {
   const { wasRestored, wantedAt } = referee.of(userId);
   const isTold = stayed && player.wasToldOfSpared;
-  const wasNotKept = (id: string) => wantedAt.get(referee.log.originOf({ id }))! <= wipe.at;
+  const wasNotKept = (id: string) => wantedAt.get(referee.log.originOf({ id }))! < wipe.at;
   // A restored server has only the device to remind it of the wipe.
   if (wasRestored && (isTold || !stayed)) return [];
   const held = [...wipe.held].filter((id) => !wasRestored || wasNotKept(id));

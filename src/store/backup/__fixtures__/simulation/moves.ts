@@ -1,12 +1,15 @@
 import { THEME_IDS, type Urge } from '../../../../../shared/records';
 import { DAY, HOUR } from '../../../../__fixtures__/testDevice';
+import { revise } from '../../../../domain/revisions';
 import { bringBack, type Content } from '../../../../services/sync/bringBack';
 import { isContent } from '../../../../services/sync/marks';
+import { UNKNOWN_FIELD } from './observer';
 import type { Player } from './player';
 import type { World } from './world';
 
 interface Move {
   name: string;
+  /** With 0, it comes only in a run that favours it. */
   weight: number;
   /** What the user does. The simulation does not wait for it, and the app may refuse it. */
   tap?(player: Player, world: World): Promise<unknown> | undefined;
@@ -52,6 +55,14 @@ const USING_THE_APP: Move[] = [
         ])!
       )
     ),
+  },
+  {
+    name: 'a newer app sets a field',
+    weight: 3,
+    tap: onAnUrge(({ app }, urge, { dice }) => {
+      const record = revise(urge, { [UNKNOWN_FIELD]: dice.uuid() }, app.clock.now());
+      return app.records.apply(() => [{ kind: 'urge', record, queued: true }]);
+    }),
   },
   { name: 'undo', weight: 5, tap: onAnUrge(({ app }, urge) => app.urges.undo(urge)) },
   {
@@ -209,6 +220,17 @@ const TROUBLE: Move[] = [
         owedWipes.some((owed) => owed.isFinders)
       );
       return server.putCopyBack(hasLostPhone || dice.chance(0.5));
+    },
+  },
+  {
+    name: 'the server forgets a wipe at once',
+    weight: 0,
+    async happen(player, world) {
+      await world.syncFully(player);
+      await world.server.takeCopy();
+      await world.tap(player.deleteAllData());
+      while (player.backup.queuedWipe && (await world.hop(player)));
+      await world.server.putCopyBack(true);
     },
   },
 ];

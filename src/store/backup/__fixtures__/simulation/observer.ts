@@ -8,13 +8,19 @@ import type { Referee, Version } from './referee';
 
 const WIPE_NOTICES = ['wipedElsewhere', 'accountWipedAndDeleted'];
 
+/** No schema of this build lists it. */
+export const UNKNOWN_FIELD: string = 'giftFor';
+
+/** A deletion takes these too, also where the copy that was deleted had no value for them. */
+const OPTIONAL_FIELDS = { note: 'any', link: 'any', categoryId: 'any', [UNKNOWN_FIELD]: 'any' };
+
 /** Logs what a user's action changes, whoever makes it. */
 export function logChange(referee: Referee, maker: object, next: Entry, held: Entry | undefined) {
   if (!held || isTombstone(held) || held.record === next.record) return [];
   const { kind } = held;
-  const origin = referee.log.originOf({ ...held.record, id: idOf(held) });
+  const origin = referee.log.originOfEntry(held);
   const groups = isTombstone(next)
-    ? groupsThatDiffer(kind, held.record, { note: 'any', link: 'any', categoryId: 'any' })
+    ? groupsThatDiffer(kind, held.record, OPTIONAL_FIELDS)
     : groupsThatDiffer(kind, held.record, next.record);
   return groups.map((group) =>
     referee.log.add({
@@ -37,9 +43,14 @@ export class Observer {
   /** The saved changes of this user that the screen still shows. */
   private standing = new Map<string, Change>();
   private unsaved: Change[] = [];
+  /** Made by the present tap, so nobody else can have seen them yet. */
+  private justMade: Change[] = [];
   private records = new Map<string, Entry>();
   /** When the user last brought each record in, by Undo, a put-back, a file or a change of account. */
   private broughtInAt = new Map<string, number>();
+  private unsavedBringingIn: [Version, at: number][] = [];
+  /** Every notice since the last check. One can come and go while storage refuses writes. */
+  private shownNotices = new Set<LostChangeNotice>();
   private announced = new Set<string>();
   /** Values of other users that count as this one's, because both made the same decision. */
   private shared = new Set<string>();
@@ -51,16 +62,24 @@ export class Observer {
   ) {}
 
   sawChanges(changes: Change[]) {
+    this.justMade.push(...changes);
     this.unsaved.push(...changes.filter(({ value }) => value !== null));
   }
 
   sawBroughtIn(versions: Version[], at: number) {
-    for (const each of versions) this.broughtInAt.set(this.referee.log.originOf(each), at);
+    for (const each of versions) this.unsavedBringingIn.push([each, at]);
+  }
+
+  /** Call after each event, saved or not. */
+  look({ lostChanges }: BackupState) {
+    this.justMade = [];
+    for (const notice of lostChanges) this.shownNotices.add(notice);
   }
 
   sawAllErased() {
     this.records.clear();
     this.broughtInAt.clear();
+    this.unsavedBringingIn = [];
     this.standing.clear();
     this.unsaved = [];
   }
@@ -75,9 +94,17 @@ export class Observer {
 
   /** A crash loses what was not saved yet, which the app has warned of. */
   sawRestart(entries: Entry[]) {
+    for (const change of this.justMade) {
+      const values = this.valuesOf(change, entries);
+      const isUndone = values.includes(change.shown) && !values.includes(change.value!);
+      if (isUndone) this.referee.log.withdraw(change);
+    }
     this.unsaved = this.unsaved.filter((change) =>
       this.valuesOf(change, entries).includes(change.value!)
     );
+    const ids = new Set(entries.map(idOf));
+    this.unsavedBringingIn = this.unsavedBringingIn.filter(([{ id }]) => ids.has(id));
+    this.shownNotices.clear();
   }
 
   /** Call while everything is saved. `userIds` are the accounts that it had since the last call. */
@@ -85,22 +112,21 @@ export class Observer {
     const isToldOfWipe = state.notices.some(({ kind }) => WIPE_NOTICES.includes(kind));
     for (const change of this.unsaved.splice(0))
       this.standing.set(change.origin + change.group, change);
-    for (const notice of state.lostChanges) this.checkNotice(notice, entries, userIds);
+    for (const [version, at] of this.unsavedBringingIn.splice(0))
+      this.broughtInAt.set(this.referee.log.originOf(version), at);
 
     for (const [key, change] of this.standing) {
       const wipedAfter = this.maker.hasChangedClock ? -Infinity : change.at;
       const isWiped =
         isToldOfWipe && userIds.some((id) => this.referee.wasWipedAfter(id, wipedAfter));
-      if (!isWiped && this.stillStands(key, change, entries)) continue;
+      if (!isWiped && this.isAmong(key, change, this.valuesOf(change, entries))) continue;
+      const isAnnounced = this.isAmong(key, change, this.announcedValuesOf(change));
       this.standing.delete(key);
-      if (
-        isWiped ||
-        this.isAnnounced(change, state) ||
-        this.referee.log.wasReplacedKnowingly(change)
-      )
-        continue;
+      if (isWiped || isAnnounced || this.referee.log.wasReplacedKnowingly(change)) continue;
       this.referee.call('a change was lost untold', { ...change, maker: undefined });
     }
+    this.shownNotices.clear();
+    for (const notice of state.lostChanges) this.checkNotice(notice, entries, userIds);
 
     const live = entries.filter(isContent);
     const origins = new Set(live.map((entry) => this.originOf(entry)));
@@ -118,7 +144,7 @@ export class Observer {
   }
 
   private originOf(entry: Entry) {
-    return this.referee.log.originOf({ ...entry.record, id: idOf(entry) });
+    return this.referee.log.originOfEntry(entry);
   }
 
   private valuesOf(
@@ -130,8 +156,8 @@ export class Observer {
       .map(({ record }) => valueOf(kind, record, group));
   }
 
-  private stillStands(key: string, change: Change, entries: Entry[]) {
-    const values = this.valuesOf(change, entries);
+  /** True if `values` has the change, or the same decision by another user, which takes its place. */
+  private isAmong(key: string, change: Change, values: string[]) {
     if (values.includes(change.value!)) return true;
     const decisionIn = (value: string) => /^\["(kept|bought)"/.exec(value)?.[1];
     const decision = change.group === 'status' && decisionIn(change.value!);
@@ -145,13 +171,11 @@ export class Observer {
     return true;
   }
 
-  private isAnnounced({ kind, origin, group, value }: Change, { lostChanges }: BackupState) {
-    return lostChanges.some(
-      (notice) =>
-        this.referee.log.originOf(notice) === origin &&
-        notice.groups.includes(group) &&
-        valueOf(kind, notice.values, group) === value
-    );
+  private announcedValuesOf({ kind, origin, group }: Change) {
+    return [...this.shownNotices]
+      .filter((notice) => this.referee.log.originOf(notice) === origin)
+      .filter(({ groups }) => groups.includes(group))
+      .map(({ values }) => valueOf(kind, values, group));
   }
 
   private checkNotice(notice: LostChangeNotice, entries: Entry[], userIds: string[]) {

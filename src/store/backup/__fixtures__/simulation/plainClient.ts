@@ -1,7 +1,8 @@
 import type { Tombstone, Urge } from '../../../../../shared/records';
+import { groupsThatDiffer } from '../../../../../shared/records/fieldGroups';
 import { supersedes } from '../../../../../shared/records/merge';
 import { revise, tombstoneOf } from '../../../../domain/revisions';
-import { logChange } from './observer';
+import { logChange, UNKNOWN_FIELD } from './observer';
 import type { World } from './world';
 
 /** An urge's fields in the spec. */
@@ -61,8 +62,7 @@ export class PlainClient {
       this.queued = new Set(this.urges.keys());
     }
     const urges = [...this.queued].map((id) => this.urges.get(id)!);
-    if (urges.length > 0) this.world.count('plain pushes');
-    await server.push(this.userId, { urges, categories: [], settings: null }, true);
+    await this.push(urges);
     for (const { id, deleted } of urges) if (deleted) this.urges.delete(id);
     this.queued.clear();
 
@@ -74,6 +74,21 @@ export class PlainClient {
       }
       for (const id of page.removed) this.urges.delete(id);
       ({ more, cursor: this.cursor } = page);
+    }
+  }
+
+  private async push(urges: (Urge | Tombstone)[]) {
+    const { server, referee, sabotage, count } = this.world;
+    if (urges.length === 0) return;
+    count('plain pushes');
+    const before = await server.contentOf(this.userId);
+    const sent = urges.map((urge) => ({ ...urge, ...sabotage.inPlainPushes }));
+    await server.push(this.userId, { urges: sent, categories: [], settings: null }, true);
+    for (const [id, after] of await server.contentOf(this.userId)) {
+      const changed = groupsThatDiffer('urge', { ...(before.get(id) ?? after) }, { ...after });
+      if (changed.includes('link') || changed.includes(UNKNOWN_FIELD)) {
+        referee.call('a change was lost untold', { leftOutOf: after });
+      }
     }
   }
 }

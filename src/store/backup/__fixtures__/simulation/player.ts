@@ -2,6 +2,7 @@ import { SETTINGS_ID } from '../../../../../shared/records';
 import { TestDevice } from '../../../../__fixtures__/testDevice';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 import type { Records } from '../../../../services/storage/records';
+import type { Counts } from '../../../../services/sync/backupLink';
 import { readSavedState } from '../../../../services/sync/backupStorage';
 import { startEngine } from '../../../../services/sync/engine/engine';
 import { isContent, isTombstone } from '../../../../services/sync/marks';
@@ -14,7 +15,7 @@ import type { World } from './world';
 /** A document that only erasing everything removes, which shows whether that outlived a crash. */
 const NOT_ERASED = 'simulation';
 
-export const versionOf = (entry: Entry): Version => ({ ...entry.record, id: idOf(entry) });
+export const versionOf = (entry: Entry): Version => ({ id: idOf(entry), ...entry.record });
 
 /** A wipe that this device's user is owed. */
 export interface OwedWipe {
@@ -35,8 +36,11 @@ export class Player extends TestDevice {
   owedWipes: OwedWipe[] = [];
   /** Deleted here and saved, under the present owner. */
   deletedIds = new Set<string>();
+  /** What the backup held at each count that this device asked for. */
+  trueCounts = new Set<number>();
 
   private readonly observer: Observer;
+  private readonly questions = new WeakSet<Counts>();
   private chosenAccount = '';
   private isDead = false;
   private agreedToMove = false;
@@ -191,6 +195,8 @@ export class Player extends TestDevice {
     // Until its first pull, a device that joins knows of no wipe to be asked about.
     if (this.saved.knownWipe === null) this.wants(this.heldSinceSaved, true);
     this.wasToldOfSpared ||= this.backup.notices.some(({ kind }) => kind === 'sparedByWipe');
+    this.observer.look(this.backup);
+    this.checkQuestions();
     if (!unsaved) this.checkScreen();
   }
 
@@ -246,6 +252,16 @@ export class Player extends TestDevice {
     }
   }
 
+  private checkQuestions() {
+    for (const question of [this.backup.accountQuestion, this.backup.wipeQuestion]) {
+      if (!question || this.questions.has(question)) continue;
+      this.questions.add(question);
+      const isTrue =
+        question.onDevice === this.content.length && this.trueCounts.has(question.inBackup);
+      if (!isTrue) this.world.referee.call('a notice is false', question);
+    }
+  }
+
   private checkScreen() {
     const { records } = this.app;
     this.observer.check(records.all(), this.backup, this.ownersSinceCheck, this.triedToDelete);
@@ -279,10 +295,9 @@ export class Player extends TestDevice {
             // A deletion that an answer on its way cannot tell of is not an old one.
             this.observer.sawBroughtIn([versionOf(next)], this.world.network.waitingSince(this));
             this.wants([versionOf(next)], !!next.sync);
-            this.madeSinceErased.add(referee.log.originOf(versionOf(next)));
+            this.madeSinceErased.add(referee.log.originOfEntry(next));
           }
-          if (next.sync?.untracked)
-            referee.sourceUnknown.add(referee.log.originOf(versionOf(next)));
+          if (next.sync?.untracked) referee.sourceUnknown.add(referee.log.originOfEntry(next));
           if (!isTombstone(next) || isTombstone(held)) continue;
           this.triedToDelete.add(idOf(next));
           if (this.owner) referee.of(this.owner.userId).deleted.add(idOf(next));

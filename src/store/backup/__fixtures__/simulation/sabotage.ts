@@ -10,6 +10,7 @@ import {
   SignInRequired,
   type SyncApi,
 } from '../../../../services/sync/transport/syncApi';
+import { UNKNOWN_FIELD } from './observer';
 import type { Player } from './player';
 import type { Foul } from './referee';
 import { versionsIn } from './server';
@@ -18,6 +19,8 @@ import { versionsIn } from './server';
 export interface Sabotage {
   api?(api: SyncApi, player: Player): Partial<SyncApi>;
   records?(records: Records, player: Player): void;
+  /** Added to each record that the plain client sends. */
+  inPlainPushes?: object;
 }
 
 function rewriteSavedState(
@@ -129,6 +132,20 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage, favours?:
     [...IN_STEP, 'edit', 'delete'],
   ],
   [
+    'fields that a build does not know survive it',
+    'a change was lost untold',
+    rewritePages(({ urges }) => ({
+      urges: urges.map((urge) => ({ ...Object(urge), [UNKNOWN_FIELD]: undefined })),
+    })),
+    [...IN_STEP, 'a newer app sets a field'],
+  ],
+  [
+    'a field that a push leaves out keeps its value',
+    'a change was lost untold',
+    { inPlainPushes: { link: null, [UNKNOWN_FIELD]: null } },
+    [...IN_STEP, 'edit', 'the plain client changes an urge', 'the plain client syncs'],
+  ],
+  [
     'records that are brought in outlive an old deletion',
     'a record was lost untold',
     {
@@ -190,6 +207,12 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage, favours?:
     },
   ],
   [
+    'a question that can erase data gives the true counts',
+    'a notice is false',
+    { api: (api) => ({ countRecords: (caller) => api.countRecords(caller).then(() => 0) }) },
+    IN_STEP,
+  ],
+  [
     'an old copy is noticed by its checkpoint',
     'devices disagree',
     rewriteSavedState(() => ({ checkpoint: null })),
@@ -216,7 +239,7 @@ export const SABOTAGES: [rule: string, foul: Foul, sabotage: Sabotage, favours?:
       }),
       ...rewriteSavedState(() => ({ justWiped: false })),
     },
-    [...RESTORING, 'delete all data'],
+    ['sign in', 'the server forgets a wipe at once'],
   ],
   [
     'the cursor is the server’s',

@@ -133,7 +133,12 @@ export class Server {
           this.sawWipe(player, userId, toMillis(before));
           return backups.wipe(userId, before);
         }),
-      countRecords: (caller) => signedIn(caller, backups.count),
+      countRecords: (caller) =>
+        signedIn(caller, async (userId) => {
+          const ids = [...(await this.contentOf(userId)).keys()];
+          player.trueCounts.add(ids.filter((id) => id !== SETTINGS_ID).length);
+          return backups.count(userId);
+        }),
       deleteAccount: (caller) =>
         signedIn(caller, async (userId) => {
           this.count('deleted accounts');

@@ -47,7 +47,7 @@ export class World {
   async play(favoured: string[] = []) {
     const moves = MOVES.map((move) => ({
       ...move,
-      weight: move.weight * (favoured.includes(move.name) ? 4 : 1),
+      weight: favoured.includes(move.name) ? 4 * Math.max(1, move.weight) : move.weight,
     }));
     await this.setUp();
     for (let turn = 0; turn < MOVES_PER_RUN; turn += 1) {
