@@ -1,5 +1,6 @@
+import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../storage/entries';
-import { isTombstone } from '../marks';
+import { isTombstone, onlyFor, withMarks } from '../marks';
 import type { Download } from './download';
 import type { Draft } from './draft';
 import { lostWith, mergeCopies, withLostChange } from './mergeCopies';
@@ -7,7 +8,11 @@ import { mergeDeletions, type DeletionTerms } from './mergeDeletions';
 
 /** A device that joins a backup takes its settings, and says so if the user had chosen others. */
 function joinSettings(held: Entry, incoming: Entry, now: number): Entry {
-  return withLostChange(incoming, lostWith(held, Object.keys(held.sync?.own ?? {}), now));
+  const chosen = Object.keys(held.sync?.own ?? {});
+  const differing = groupsThatDiffer('settings', held.record, incoming.record);
+  const agreed = chosen.filter((group) => !differing.includes(group));
+  const joined = withMarks(incoming, { own: onlyFor(agreed, held.sync?.own) });
+  return withLostChange(joined, lostWith(held, chosen, now));
 }
 
 function mergeLive(held: Entry | undefined, incoming: Entry, terms: DeletionTerms): Entry {
