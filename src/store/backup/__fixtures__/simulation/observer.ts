@@ -119,7 +119,9 @@ export class Observer {
       const wipedAfter = this.maker.hasChangedClock ? -Infinity : change.at;
       const isWiped =
         isToldOfWipe && userIds.some((id) => this.referee.wasWipedAfter(id, wipedAfter));
-      if (!isWiped && this.isAmong(key, change, this.valuesOf(change, entries))) continue;
+      // A wipe resets the settings, perhaps to the very value that was chosen.
+      const isReset = isWiped && change.kind === 'settings';
+      if (!isReset && this.isAmong(key, change, this.valuesOf(change, entries))) continue;
       const isAnnounced = this.isAmong(key, change, this.announcedValuesOf(change));
       this.standing.delete(key);
       if (isWiped || isAnnounced || this.referee.log.wasReplacedKnowingly(change)) continue;
