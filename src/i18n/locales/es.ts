@@ -233,9 +233,9 @@ export const app = {
     bestIsStored_other: 'Tu récord hasta ahora, {{count}} días, se conserva.',
     best: 'Mejor racha hasta ahora',
     bestHelp: 'En días, de antes de empezar a contar aquí',
-    bestOnRecord_one: 'En días, si supera tu récord de {{count}} día aquí',
-    bestOnRecord_many: 'En días, si supera tu récord de {{count}} días aquí',
-    bestOnRecord_other: 'En días, si supera tu récord de {{count}} días aquí',
+    bestOnRecord_one: 'En días, si supera tu récord actual de {{count}} día',
+    bestOnRecord_many: 'En días, si supera tu récord actual de {{count}} días',
+    bestOnRecord_other: 'En días, si supera tu récord actual de {{count}} días',
     delete: 'Eliminar categoría',
     deleteTitle: '¿Eliminar la categoría «{{name}}»?',
     deleteBody:

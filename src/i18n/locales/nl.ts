@@ -208,8 +208,8 @@ export const app = {
     bestIsStored_other: 'Je record tot nu toe, {{count}} dagen, blijft staan.',
     best: 'Beste reeks tot nu toe',
     bestHelp: 'In dagen, van voordat je hier begon te tellen',
-    bestOnRecord_one: 'In dagen, als het meer is dan je record hier van {{count}} dag',
-    bestOnRecord_other: 'In dagen, als het meer is dan je record hier van {{count}} dagen',
+    bestOnRecord_one: 'In dagen, als die langer is dan je record hier ({{count}} dag)',
+    bestOnRecord_other: 'In dagen, als die langer is dan je record hier ({{count}} dagen)',
     delete: 'Categorie verwijderen',
     deleteTitle: 'Categorie ‘{{name}}’ verwijderen?',
     deleteBody:

@@ -205,8 +205,8 @@ export const app = {
     bestIsStored_other: 'Ditt rekord hittills, {{count}} dagar, finns kvar.',
     best: 'Bästa svit hittills',
     bestHelp: 'I dagar, från innan du började räkna här',
-    bestOnRecord_one: 'I dagar, om den slår rekordet här på {{count}} dag',
-    bestOnRecord_other: 'I dagar, om den slår rekordet här på {{count}} dagar',
+    bestOnRecord_one: 'I dagar, om den slår ditt nuvarande rekord på {{count}} dag',
+    bestOnRecord_other: 'I dagar, om den slår ditt nuvarande rekord på {{count}} dagar',
     delete: 'Radera kategori',
     deleteTitle: 'Radera kategorin ”{{name}}”?',
     deleteBody:
