@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isSelected}
               testID={`tab-${name.toLowerCase()}`}
-              className="flex-1 items-center gap-[2px] py-sm web:-outline-offset-2"
+              className="flex-1 items-center gap-[2px] py-sm web:min-w-min web:-outline-offset-2"
               onPress={() => navigation.navigate(name)}>
               <View className={`rounded-pill px-md py-xs ${isSelected ? 'bg-wash' : ''}`}>
                 <Icon glyph={GLYPHS[name]} tone={isSelected ? 'accent' : 'muted'} size={22} />

@@ -16,10 +16,20 @@ const PRICE_LOOKS = {
   bought: { variant: 'strong', tone: 'muted' },
 } as const;
 
-/** The room that a name asks for, so that the price drops below it before a word is split. */
-function roomFor(name: string): string {
-  const letters = Math.max(name.length / 2, ...name.split(' ').map((word) => word.length));
-  if (letters <= 8) return letters <= 6 ? 'basis-[4rem]' : 'basis-[5rem]';
+/** A caption's letter is this much of the width of a name's. */
+const CAPTION_SCALE = 0.8;
+
+const longestWord = (text: string): number =>
+  Math.max(...text.split(' ').map((word) => word.length));
+
+/** The room that the words ask for, so that the price drops below them before one is split. */
+function roomFor(name: string, caption = ''): string {
+  const letters = Math.max(
+    name.length / 2,
+    longestWord(name),
+    longestWord(caption) * CAPTION_SCALE
+  );
+  if (letters <= 8) return letters <= 6 ? 'basis-[4rem]' : 'basis-[5.5rem]';
   return letters <= 11 ? 'basis-[7rem]' : 'basis-[9rem]';
 }
 
@@ -39,7 +49,7 @@ export function UrgeSummary({ urge, caption }: Props): ReactElement {
     <View className="flex-row flex-wrap items-center gap-x-[12px] gap-y-xs">
       <EmojiTile emoji={category?.emoji} />
       <View className="max-w-full grow basis-[9rem] flex-row flex-wrap items-center gap-x-[12px]">
-        <View className={`max-w-full grow ${roomFor(urge.name)}`}>
+        <View className={`max-w-full grow ${roomFor(urge.name, below)}`}>
           <Text variant="strong" numberOfLines={2}>
             {urge.name}
           </Text>
