@@ -5,8 +5,14 @@ import { defineConfig } from '@playwright/test';
 import { ROOT } from '../../scripts/paths';
 import { DEVICES, type DeviceName } from './runner/devices';
 
-/** A journey tagged `@behaviour` is not about layout, so one phone of each system runs it. */
-const FOR_BEHAVIOUR: string[] = ['ios-large', 'android-small'] satisfies DeviceName[];
+/** A journey with one of these tags in its title runs only on those phones. */
+const PHONES_BY_TAG: Record<string, string[]> = {
+  // Not about layout, so one phone of each system is enough.
+  '@behaviour': ['ios-large', 'android-small'],
+  // Run once for each language.
+  '@small': ['ios-small', 'android-small'],
+  '@narrowest': ['ios-small'],
+} satisfies Record<string, DeviceName[]>;
 
 // Playwright only runs the tests here. No browser is started.
 export default defineConfig({
@@ -21,7 +27,9 @@ export default defineConfig({
     ...Object.keys(DEVICES).map((name) => ({
       name,
       testMatch: '*.journey.ts',
-      grepInvert: FOR_BEHAVIOUR.includes(name) ? undefined : /@behaviour/,
+      grepInvert: Object.entries(PHONES_BY_TAG).flatMap(([tag, phones]) =>
+        phones.includes(name) ? [] : new RegExp(tag)
+      ),
     })),
   ],
 });

@@ -7,6 +7,7 @@ import { globSync } from 'tinyglobby';
 
 import { dependencies, devDependencies } from '../../package.json';
 import { LINK_SCHEME } from '../../shared/api/oauth';
+import { LANGUAGE_CODES } from '../../src/i18n/languages';
 import { tempFolder } from '../__fixtures__/tempFolder';
 import { ROOT } from '../paths';
 import { generateNativeProjects } from './nativeProjects';
@@ -151,6 +152,12 @@ describe('Android', () => {
     expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
       /name="ExpoLocalization_supportsRTL"[^>]*>false</
     );
+  });
+
+  it('declares the app’s languages, as the iOS project does', () => {
+    const declared = read('android/app/src/main/res/xml/locales_config.xml');
+    expect(matches(declared, /<locale android:name="(\w+)"/g)).toEqual(LANGUAGE_CODES);
+    expect(iosFile('Info.plist').CFBundleLocalizations).toEqual(LANGUAGE_CODES);
   });
 
   it('has room for 200 MB of records', () => {
