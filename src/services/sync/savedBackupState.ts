@@ -87,6 +87,15 @@ export const BLANK_STATE: SavedBackupState = {
   notices: [],
 };
 
+/**
+ * A wipe lets a record's `updatedAt` start again. Under the same name, a later edit with an earlier
+ * time would count as seen by whoever had seen one from before the wipe.
+ */
+export function nameAfterWipe({ deviceId }: SavedBackupState): string | null {
+  const [name, wipes = 0] = deviceId?.split('-') ?? [];
+  return name ? `${name}-${Number(wipes) + 1}` : null;
+}
+
 /** The next generation, with nothing of the account that the records belonged to. */
 export function withoutOwner(saved: SavedBackupState): SavedBackupState {
   const { generation, deviceId, account, purpose, wipes } = saved;

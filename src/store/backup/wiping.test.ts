@@ -407,3 +407,28 @@ test('an edit since the wipe does not take an older urge, unasked, to a server t
   await home.sync(b, a);
   expect([a.urgeNames, b.urgeNames]).toEqual([['Newer'], ['Newer']]);
 });
+
+test.each(['sent', 'heard of'])(
+  'a theme chosen after a wipe that the device %s does not pass for the one chosen before',
+  async (role) => {
+    const [a, b, c] = [
+      await home.signedInDevice(),
+      await home.signedInDevice(),
+      await home.signedInDevice(),
+    ];
+    a.now += DAY;
+    await a.app.changeSettings({ themeId: 'teal' });
+    a.now -= DAY;
+    await home.sync(a, b, c);
+    const wiper = role === 'sent' ? a : c;
+    await wiper.app.deleteAllData();
+    await home.sync(wiper, a);
+    await a.app.changeSettings({ themeId: 'rose' });
+    await b.app.changeSettings({ themeId: 'sky' });
+
+    await home.sync(b, a);
+
+    expect(a.state.settings.themeId).toBe('sky');
+    expect(a.backup.lostChanges).toMatchObject([{ values: { themeId: 'rose' } }]);
+  }
+);

@@ -9,6 +9,7 @@ import { isContent, queuedEntries, withMarks } from '../marks';
 import { withNotice } from '../notices';
 import {
   isNewWipe,
+  nameAfterWipe,
   onDeviceClock,
   withWipeKnown,
   type Contact,
@@ -47,10 +48,6 @@ function unreadableNotice({ notices }: SavedBackupState, { unreadable }: Downloa
   return unreadable.length > 0 ? [{ kind: 'unreadable', count }] : [];
 }
 
-async function tell({ backupStorage }: SyncRun, notice: StoredNotice): Promise<void> {
-  await backupStorage.revise(({ notices }) => ({ notices: withNotice(notices, notice) }));
-}
-
 /** Resolves to how many records it changed. */
 async function takePage(
   run: SyncRun,
@@ -64,10 +61,15 @@ async function takePage(
 
   // Before the records, so that a stop in between cannot leave the user untold.
   if (isNewWipe(saved, wipedAt) || wipesAnythingHere(download, records)) {
-    await tell(run, { kind: 'wipedElsewhere' });
+    await backupStorage.revise((latest) => ({
+      notices: withNotice(latest.notices, { kind: 'wipedElsewhere' }),
+      deviceId: nameAfterWipe(latest),
+    }));
   }
   if (saved.justWiped && download.entries.some((entry) => isNewHere(entry, records))) {
-    await tell(run, { kind: 'sparedByWipe' });
+    await backupStorage.revise(({ notices }) => ({
+      notices: withNotice(notices, { kind: 'sparedByWipe' }),
+    }));
   }
   for (const [index, raw] of download.unreadable.entries()) {
     await records.keepUnreadable(`${page.cursor}/${index}`, JSON.stringify(raw));

@@ -5,6 +5,7 @@ import type { BackupStorage } from '../backupStorage';
 import { isContent, queuedEntries } from '../marks';
 import {
   isOwner,
+  nameAfterWipe,
   wipeFor,
   wipesApartFrom,
   withoutOwner,
@@ -23,7 +24,7 @@ function afterErasing(
   records: Records,
   tappedAt: number
 ): SavedBackupState {
-  const erased = withoutOwner(saved);
+  const erased = { ...withoutOwner(saved), deviceId: nameAfterWipe(saved) };
   if (!saved.account) return erased;
 
   const { userId } = saved.account;
