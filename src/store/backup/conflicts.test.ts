@@ -193,20 +193,24 @@ test('a theme that gives way to the backup’s at the first sign-in can be put b
   expect(fresh.state.settings.themeId).toBe('rose');
 });
 
-test('a theme that the backup also had at the first sign-in is announced when it loses', async () => {
-  const { a, b } = await twoDevices();
-  await a.app.changeSettings({ themeId: 'rose' });
-  await home.sync(a);
-  const fresh = await home.proDevice();
-  await fresh.app.changeSettings({ themeId: 'rose' });
-  await fresh.signIn();
-  expect(lostOn(fresh)).toEqual([]);
+test.each(['never had', 'had already left'])(
+  'a theme that the backup shared at the first sign-in is announced when it loses to a device that %s it',
+  async (history) => {
+    const { a, b } = await twoDevices();
+    await a.app.changeSettings({ themeId: 'rose' });
+    await home.sync(a);
+    const other = history === 'never had' ? b : a;
+    await other.app.changeSettings({ themeId: 'teal' });
+    const fresh = await home.proDevice();
+    await fresh.app.changeSettings({ themeId: 'rose' });
+    await fresh.signIn();
+    expect(lostOn(fresh)).toEqual([]);
 
-  await b.app.changeSettings({ themeId: 'teal' });
-  await home.sync(b, fresh);
+    await home.sync(other, fresh);
 
-  expect(lostOn(fresh)).toMatchObject([{ id: 'settings', values: { themeId: 'rose' } }]);
-});
+    expect(lostOn(fresh)).toMatchObject([{ id: 'settings', values: { themeId: 'rose' } }]);
+  }
+);
 
 describe('records that are brought back stay', () => {
   const isFiled = (device: CloudDevice) =>

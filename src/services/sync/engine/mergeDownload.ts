@@ -1,18 +1,28 @@
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
+import { revise } from '../../../domain/revisions';
 import { idOf, type Entry } from '../../storage/entries';
-import { isTombstone, onlyFor, withMarks } from '../marks';
+import { isTombstone } from '../marks';
+import { withOwnEdits, type Author } from '../trackChange';
 import type { Download } from './download';
 import type { Draft } from './draft';
 import { lostWith, mergeCopies, withLostChange } from './mergeCopies';
 import { mergeDeletions, type DeletionTerms } from './mergeDeletions';
 
-/** A device that joins a backup takes its settings, and says so if the user had chosen others. */
-function joinSettings(held: Entry, incoming: Entry, now: number): Entry {
+/**
+ * A device that joins a backup takes its settings, and says so if the user had chosen others. A
+ * choice that the backup shares is made again on top of it, so that a merge can tell who has seen it.
+ */
+function joinSettings(held: Entry, incoming: Entry, author: Author): Entry {
   const chosen = Object.keys(held.sync?.own ?? {});
   const differing = groupsThatDiffer('settings', held.record, incoming.record);
-  const agreed = chosen.filter((group) => !differing.includes(group));
-  const joined = withMarks(incoming, { own: onlyFor(agreed, held.sync?.own) });
-  return withLostChange(joined, lostWith(held, chosen, now));
+  const shared = chosen.filter((group) => !differing.includes(group));
+  // Barely newer, so that it outranks no change that another device has yet to send.
+  const record = revise(incoming.record, {}, 0);
+  const madeAgain = withOwnEdits({ ...incoming, record, queued: true } as Entry, shared, author);
+  return withLostChange(
+    shared.length > 0 ? madeAgain : incoming,
+    lostWith(held, chosen, author.now)
+  );
 }
 
 function mergeLive(held: Entry | undefined, incoming: Entry, terms: DeletionTerms): Entry {
@@ -20,7 +30,7 @@ function mergeLive(held: Entry | undefined, incoming: Entry, terms: DeletionTerm
   // The backup has not had this deletion yet, or has forgotten it.
   if (isTombstone(held)) return { ...held, queued: true };
   if (held.kind === 'settings' && held.sync?.broughtBack)
-    return joinSettings(held, incoming, terms.now);
+    return joinSettings(held, incoming, terms);
   return mergeCopies(held, incoming, terms.now);
 }
 
