@@ -416,9 +416,11 @@ test.each(['sent', 'heard of'])(
       await home.signedInDevice(),
       await home.signedInDevice(),
     ];
-    a.now += DAY;
+    // Its clock takes the settings' time, and so the next edit's, a day ahead.
+    c.now += DAY;
+    await c.app.changeSettings({ currency: 'GBP' });
+    await home.sync(c, a);
     await a.app.changeSettings({ themeId: 'teal' });
-    a.now -= DAY;
     await home.sync(a, b, c);
     const wiper = role === 'sent' ? a : c;
     await wiper.app.deleteAllData();
