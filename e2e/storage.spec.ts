@@ -96,7 +96,8 @@ test('signed out, a tour of the app asks for nothing but its own files', async (
   await page.clock.runFor(120_000);
   await app.deleteAllData();
 
-  const ownFile = /^GET \/(|[\w./@-]+\.(js|css|html|png|svg|webmanifest))(\?__WB_REVISION__=\w+)?$/;
+  const ownFile =
+    /^GET \/(|[\w./@-]+\.(js|css|html|png|svg|webmanifest))(\?(__WB_REVISION__=\w+|lang=en))?$/;
   expect(requests.length).toBeGreaterThan(2);
   expect(requests.filter((request) => !ownFile.test(request))).toEqual([]);
 });
