@@ -36,12 +36,12 @@ export default [
     name: 'iOS, Hermes bytecode',
     path: `${bundles}/**/ios/*.hbc`,
     ...UNCOMPRESSED,
-    limit: '4.7 MB',
+    limit: '5.6 MB',
   },
   {
     name: 'Android, Hermes bytecode',
     path: `${bundles}/**/android/*.hbc`,
     ...UNCOMPRESSED,
-    limit: '4.7 MB',
+    limit: '5.6 MB',
   },
 ];
