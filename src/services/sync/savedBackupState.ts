@@ -107,6 +107,13 @@ export function onDeviceClock(time: IsoTime, { deviceNow, serverNow }: Contact):
   return toMillis(time) + deviceNow - toMillis(serverNow);
 }
 
+/** The last contact moved on to `serverNow`, without comparing the two clocks again. */
+export function contactAt(serverNow: IsoTime | undefined, earlier: Contact | null): Contact | null {
+  return earlier && serverNow
+    ? { serverNow, deviceNow: onDeviceClock(serverNow, earlier) }
+    : earlier;
+}
+
 export function isBackingUp({ account, purpose }: SavedBackupState): boolean {
   return account !== null && purpose === 'backUp';
 }

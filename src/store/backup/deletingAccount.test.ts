@@ -49,6 +49,28 @@ test('a wipe just before it empties the other device, which asks about what it n
   for (const { disk } of [a, b]) expect([...disk.values.values()].join()).not.toContain(ANNA);
 });
 
+test('an earlier wipe does not erase a newer urge that came in a pull which was cut short', async () => {
+  const { a, b } = await twoDevices();
+  await a.app.deleteAllData();
+  await home.sync(a);
+  await a.park({ name: 'Newer' });
+  await home.sync(a);
+  let hasSavedUrge = false;
+  b.disk.fault = (operation, key) => {
+    if (operation !== 'write') return;
+    if (hasSavedUrge && key.includes('backup')) throw new Error('Disk full');
+    hasSavedUrge ||= key.includes('/urge/');
+  };
+  await home.sync(b);
+  b.disk.fault = () => undefined;
+  expect([b.backup.syncState, b.urgeNames]).toEqual(['error', ['Newer']]);
+
+  await a.app.backup.deleteAccount();
+  await home.sync(b);
+
+  expect([b.backup.account, b.urgeNames]).toEqual([null, ['Newer']]);
+});
+
 test('a wipe for an account that is gone leaves nothing waiting', async () => {
   const { a, b } = await twoDevices();
   await a.app.backup.deleteAccount();

@@ -8,6 +8,7 @@ import type { Records } from '../../storage/records';
 import { isContent, queuedEntries, withMarks } from '../marks';
 import { withNotice } from '../notices';
 import {
+  contactAt,
   isNewWipe,
   nameAfterWipe,
   onDeviceClock,
@@ -64,6 +65,8 @@ async function takePage(
     await backupStorage.revise((latest) => ({
       notices: withNotice(latest.notices, { kind: 'wipedElsewhere' }),
       deviceId: nameAfterWipe(latest),
+      // Nor can this page's records then pass for older than the wipe.
+      contact: contactAt(page.serverNow, latest.contact),
     }));
   }
   if (saved.justWiped && download.entries.some((entry) => isNewHere(entry, records))) {

@@ -9,7 +9,7 @@ import {
   withMarks,
 } from '../marks';
 import { withNotice, withoutNotice } from '../notices';
-import { onDeviceClock } from '../savedBackupState';
+import { contactAt } from '../savedBackupState';
 import {
   batchFrom,
   changesIn,
@@ -51,8 +51,7 @@ async function takeAnswer(run: SyncRun, batch: Entry[], answer: PushResult): Pro
   await backupStorage.revise(({ contact }) => ({
     checkpoint,
     // Only a pull compares the two clocks, since it is the one that acts on a change.
-    contact:
-      contact && serverNow ? { serverNow, deviceNow: onDeviceClock(serverNow, contact) } : contact,
+    contact: contactAt(serverNow, contact),
   }));
   await saveOrFail(records, unchanged.map(asDelivered));
   if (cursor) await backupStorage.revise(() => ({ cursor }));
