@@ -132,8 +132,10 @@ export class Observer {
 
     const live = entries.filter(isContent);
     const origins = new Set(live.map((entry) => this.originOf(entry)));
+    // Since the last check, a record may have been put back under a new id and deleted there.
+    const deletedHere = new Set([...ownDeletions].map((id) => this.referee.log.originOf({ id })));
     for (const [id, entry] of this.records) {
-      if (origins.has(this.originOf(entry)) || ownDeletions.has(id)) continue;
+      if (origins.has(this.originOf(entry)) || deletedHere.has(this.originOf(entry))) continue;
       const oldUpTo = this.broughtInAt.get(this.originOf(entry)) ?? 0;
       const isExplained = (userId: string) => {
         const { deleted, removedAt } = this.referee.of(userId);
