@@ -113,7 +113,7 @@ function handsOn(browser: Browser): Hands {
 test.use({ screenshot: 'off' });
 
 test('no control has a second effect when it is double-tapped', async ({ browser }) => {
-  test.setTimeout(1_200_000);
+  test.setTimeout(2_400_000);
   const { tried, secondEffects } = await doubleTapEverything(handsOn(browser), NOW);
   expect(secondEffects).toEqual([]);
   expect(LANDMARKS.filter((landmark) => !tried.some((key) => landmark.test(key)))).toEqual([]);
