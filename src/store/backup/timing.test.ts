@@ -106,6 +106,25 @@ describe('when the server fails', () => {
     expect(home.annas.urges).toHaveLength(1);
   });
 
+  test('Sync now tries at once, and leaves the retry due when it was unless it succeeds', async () => {
+    const device = await quietDevice();
+    device.goOffline();
+    await device.sync();
+    await wait(30 * SECOND + MINUTE);
+    device.api.calls = [];
+
+    await device.sync();
+    await wait(MINUTE - 1);
+    expect(device.api.calls).toHaveLength(1);
+    await wait(1);
+    expect(device.api.calls).toHaveLength(2);
+
+    device.api.failure = null;
+    await device.sync();
+    await wait(30 * MINUTE);
+    expect([device.api.calls.length, device.backup.syncState]).toEqual([3, 'idle']);
+  });
+
   test('the pause is counted from the timeout, not from the request', async () => {
     const device = await quietDevice();
     device.api.delayMs = 20 * SECOND;

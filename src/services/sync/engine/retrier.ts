@@ -5,7 +5,7 @@ const LATER_RETRIES_MS = 600_000;
 const queryKey = ['sync'];
 
 export interface Retrier {
-  /** Resolves after an attempt that began after the call. Never rejects. */
+  /** Resolves after an attempt that began after the call, and never rejects. A retry stays due. */
   run(): Promise<void>;
   isBackingOff(): boolean;
   /** Aborts the attempt under way and any retry. */
@@ -18,21 +18,44 @@ export function createRetrier(task: (signal: AbortSignal) => Promise<void>): Ret
   // Otherwise react-query holds retries back in a hidden tab.
   focusManager.setFocused(true);
   const client = new QueryClient();
-  let attempt: Promise<unknown> | undefined;
+  let attempt: Promise<boolean> | undefined;
   let nextRun: Promise<void> | undefined;
+  /** Set from a failure until a success. */
+  let retrying: AbortSignal | undefined;
   let isStopped = false;
 
-  function queryFn({ signal }: { signal: AbortSignal }): Promise<null> {
-    const result = task(signal).finally(() => (attempt = undefined));
-    attempt = result.catch(() => undefined);
-    return result.then(() => null);
+  function abandon(): void {
+    retrying = undefined;
+    client.clear();
+  }
+
+  async function tryOnce(signal: AbortSignal): Promise<boolean> {
+    try {
+      await task(signal);
+      return true;
+    } catch {
+      if (!signal.aborted) retrying = signal;
+      return false;
+    } finally {
+      attempt = undefined;
+    }
+  }
+
+  async function queryFn({ signal }: { signal: AbortSignal }): Promise<null> {
+    if (!(await (attempt ??= tryOnce(signal)))) throw new Error('The attempt failed');
+    retrying = undefined;
+    return null;
   }
 
   async function runAfterAttempt(): Promise<void> {
     await attempt;
     nextRun = undefined;
     if (isStopped) return;
-    client.clear();
+    if (retrying) {
+      if (await (attempt ??= tryOnce(retrying))) abandon();
+      return;
+    }
+    abandon();
     client
       .fetchQuery({
         queryKey,
@@ -50,11 +73,11 @@ export function createRetrier(task: (signal: AbortSignal) => Promise<void>): Ret
 
   return {
     run: () => (nextRun ??= runAfterAttempt()),
-    isBackingOff: () => !attempt && client.isFetching() > 0,
-    abandon: () => client.clear(),
+    isBackingOff: () => !attempt && retrying !== undefined,
+    abandon,
     stop() {
       isStopped = true;
-      client.clear();
+      abandon();
     },
   };
 }
