@@ -152,7 +152,11 @@ export const app = {
       wipedElsewhere:
         'In deinem Konto wurde „Alle Daten löschen“ benutzt. Was im Backup war, ist daher auch hier gelöscht.',
       sparedByWipe:
-        'Ein anderes Gerät hat nach „Alle Daten löschen“ noch Daten gesichert, daher sind diese noch hier. Wähle erneut „Alle Daten löschen“, um sie zu entfernen.',
+        'Ein anderes Gerät hat Daten gesichert, die „Alle Daten löschen“ nicht erfasst hat, daher sind sie nicht gelöscht. Melde dich bei diesem Konto an, falls nötig, und wähle erneut „Alle Daten löschen“, um sie zu entfernen.',
+      serverRestored:
+        'Der Backup-Server wurde auf eine frühere Kopie zurückgesetzt ({{date}}). Jedes deiner Geräte sendet nach der Anmeldung, was fehlt. Änderungen, die kein Gerät mehr hat, können rückgängig gemacht sein, auch Löschungen.',
+      oldAppSeen:
+        'Auch eine alte Version der App nutzt dieses Backup. Änderungen dort können ohne Hinweis ersetzt werden, und sie kann Daten von vor „Alle Daten löschen“ senden. Aktualisiere die App auf dem anderen Gerät.',
       accountDeleted:
         'Dein Backup-Konto wurde gelöscht, daher ist dieses Gerät abgemeldet. Seine Daten sind noch hier.',
       accountWipedAndDeleted:

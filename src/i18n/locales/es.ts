@@ -162,7 +162,11 @@ export const app = {
       wipedElsewhere:
         'Se usó «Borrar todos los datos» en tu cuenta, así que lo que había en la copia de seguridad se ha borrado también aquí.',
       sparedByWipe:
-        'Otro dispositivo copió datos en la nube después del borrado, y por eso siguen aquí. Para borrarlos, usa otra vez «Borrar todos los datos».',
+        'Otro dispositivo copió en la nube datos que el borrado no incluyó, y por eso no se han borrado. Para borrarlos, usa otra vez «Borrar todos los datos» con la sesión iniciada en esa cuenta.',
+      serverRestored:
+        'El servidor de copias de seguridad se restauró desde una copia anterior ({{date}}). Cada uno de tus dispositivos envía lo que falta al iniciar sesión. Los cambios que ya no estén en ningún dispositivo pueden haberse deshecho, también los borrados.',
+      oldAppSeen:
+        'Una versión antigua de la app también usa esta copia de seguridad. Los cambios hechos allí pueden sustituirse sin aviso, y puede enviar datos anteriores a «Borrar todos los datos». Actualiza la app en ese dispositivo.',
       accountDeleted:
         'Tu cuenta de copia de seguridad se ha eliminado, así que se cerró la sesión en este dispositivo. Sus datos siguen aquí.',
       accountWipedAndDeleted:

@@ -165,7 +165,11 @@ export const app = {
       wipedElsewhere:
         '« Supprimer toutes les données » a été utilisé sur ton compte : ce que contenait la sauvegarde est donc effacé ici aussi.',
       sparedByWipe:
-        'Un autre appareil a sauvegardé des données après la suppression : elles sont donc toujours là. Pour les effacer, utilise à nouveau « Supprimer toutes les données ».',
+        'Un autre appareil a sauvegardé des données que la suppression ne couvrait pas : elles n’ont donc pas été effacées. Pour les effacer, utilise à nouveau « Supprimer toutes les données » depuis ce compte.',
+      serverRestored:
+        'Le serveur de sauvegarde a été restauré à partir d’une copie antérieure ({{date}}). Chacun de tes appareils envoie ce qui manque dès qu’il se connecte. Les modifications qu’aucun appareil n’a plus peuvent être annulées, y compris les suppressions.',
+      oldAppSeen:
+        'Une ancienne version de l’appli utilise aussi cette sauvegarde. Ses modifications peuvent être remplacées sans avertissement, et elle peut envoyer des données antérieures à « Supprimer toutes les données ». Mets l’appli à jour sur l’autre appareil.',
       accountDeleted:
         'Ton compte de sauvegarde a été supprimé, et cet appareil est donc déconnecté. Ses données sont toujours là.',
       accountWipedAndDeleted:

@@ -164,7 +164,11 @@ export const app = {
       wipedElsewhere:
         'Sul tuo account è stato usato «Elimina tutti i dati», quindi ciò che era nel backup è stato cancellato anche qui.',
       sparedByWipe:
-        'Un altro dispositivo ha salvato dei dati nel backup dopo l’eliminazione, quindi sono ancora qui. Per cancellarli, usa di nuovo «Elimina tutti i dati».',
+        'Un altro dispositivo ha salvato nel backup dei dati che l’eliminazione non comprendeva, quindi non sono stati cancellati. Per cancellarli, usa di nuovo «Elimina tutti i dati» dopo l’accesso a quell’account.',
+      serverRestored:
+        'Il server di backup è stato ripristinato da una copia precedente ({{date}}). Ogni tuo dispositivo invia ciò che manca dopo l’accesso. Le modifiche che nessun dispositivo ha più potrebbero essere annullate, comprese le eliminazioni.',
+      oldAppSeen:
+        'Anche una vecchia versione dell’app usa questo backup. Le modifiche fatte lì possono essere sostituite senza avviso, e può inviare dati precedenti a «Elimina tutti i dati». Aggiorna l’app su quel dispositivo.',
       accountDeleted:
         'Il tuo account di backup è stato eliminato, quindi questo dispositivo è disconnesso. I suoi dati sono ancora qui.',
       accountWipedAndDeleted:

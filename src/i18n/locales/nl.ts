@@ -149,7 +149,11 @@ export const app = {
       wipedElsewhere:
         '‘Alle gegevens wissen’ is gebruikt in je account, dus wat in de back-up stond is ook hier gewist.',
       sparedByWipe:
-        'Een ander apparaat heeft na ‘Alle gegevens wissen’ nog gegevens in de back-up gezet, dus die staan er nog. Gebruik ‘Alle gegevens wissen’ opnieuw om ze te wissen.',
+        'Een ander apparaat heeft gegevens in de back-up gezet die buiten ‘Alle gegevens wissen’ vielen, dus die zijn niet gewist. Gebruik ‘Alle gegevens wissen’ opnieuw terwijl je bij dat account bent ingelogd om ze te wissen.',
+      serverRestored:
+        'De back-upserver is teruggezet vanaf een eerdere kopie ({{date}}). Elk van je apparaten stuurt na het inloggen wat er ontbreekt. Wijzigingen die geen enkel apparaat meer heeft, kunnen ongedaan zijn gemaakt, ook verwijderingen.',
+      oldAppSeen:
+        'Een oude versie van de app gebruikt deze back-up ook. Wijzigingen daar kunnen zonder melding worden vervangen, en die versie kan gegevens van vóór ‘Alle gegevens wissen’ sturen. Werk de app op dat apparaat bij.',
       accountDeleted:
         'Je back-upaccount is verwijderd, dus dit apparaat is uitgelogd. De gegevens staan er nog op.',
       accountWipedAndDeleted:

@@ -166,7 +166,11 @@ export const app = {
       wipedElsewhere:
         'Na Twoim koncie użyto polecenia „Usuń wszystkie dane”, więc to, co było w kopii zapasowej, usunięto także tutaj.',
       sparedByWipe:
-        'Inne urządzenie zapisało dane w kopii już po poleceniu „Usuń wszystkie dane”, więc nadal tu są. Aby je usunąć, ponownie wybierz „Usuń wszystkie dane”.',
+        'Inne urządzenie zapisało w kopii dane, których nie objęło polecenie „Usuń wszystkie dane”, więc nie zostały usunięte. Aby je usunąć, po zalogowaniu na to konto ponownie wybierz „Usuń wszystkie dane”.',
+      serverRestored:
+        'Serwer kopii zapasowych przywrócono z wcześniejszej kopii ({{date}}). Każde Twoje urządzenie po zalogowaniu wyśle to, czego brakuje. Zmiany, których nie ma już na żadnym urządzeniu, mogły zostać cofnięte, także usunięcia.',
+      oldAppSeen:
+        'Z tej kopii zapasowej korzysta też stara wersja aplikacji. Wprowadzone w niej zmiany mogą zostać zastąpione bez powiadomienia, a ona sama może wysłać dane sprzed polecenia „Usuń wszystkie dane”. Zaktualizuj aplikację na tamtym urządzeniu.',
       accountDeleted:
         'Konto kopii zapasowej zostało usunięte, więc to urządzenie jest wylogowane. Jego dane nadal tu są.',
       accountWipedAndDeleted:

@@ -144,7 +144,11 @@ export const app = {
       wipedElsewhere:
         '”Radera alla data” användes på ditt konto, så det som fanns i säkerhetskopian är raderat även här.',
       sparedByWipe:
-        'En annan enhet säkerhetskopierade data efter att ”Radera alla data” användes, så de finns kvar här. Använd ”Radera alla data” igen för att radera dem.',
+        'En annan enhet säkerhetskopierade data som ”Radera alla data” inte omfattade, så de har inte raderats. Använd ”Radera alla data” igen när du är inloggad på det kontot för att radera dem.',
+      serverRestored:
+        'Servern för säkerhetskopior återställdes från en tidigare kopia ({{date}}). Var och en av dina enheter skickar det som saknas när den loggar in. Ändringar som ingen enhet har kvar kan ha ångrats, även raderingar.',
+      oldAppSeen:
+        'En gammal version av appen använder också den här säkerhetskopian. Ändringar där kan ersättas utan förvarning, och den kan skicka data från före ”Radera alla data”. Uppdatera appen på den enheten.',
       accountDeleted:
         'Ditt konto har raderats, så den här enheten är utloggad. Dess data finns kvar här.',
       accountWipedAndDeleted:

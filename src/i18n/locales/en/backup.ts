@@ -120,7 +120,11 @@ export const backup = {
       wipedElsewhere:
         '“Delete all data” was used on your account, so what was in the backup is erased here too.',
       sparedByWipe:
-        'Another device backed up some data after “Delete all data” was used, so that data is still here. To erase it, use “Delete all data” again.',
+        'Another device backed up some data that “Delete all data” did not cover, so it has not been erased. To erase it, use “Delete all data” again while signed in to that account.',
+      serverRestored:
+        'On {{date}} the backup server was put back from an earlier copy. Each of your devices sends what is missing once it signs in. Changes that no device has any more may be undone, deletions too.',
+      oldAppSeen:
+        'An old version of the app also uses this backup. Changes made there can be replaced without notice, and it can send data from before “Delete all data”. Update the app on that device.',
       accountDeleted:
         'Your backup account has been deleted, so this device is signed out. Its data is still here.',
       accountWipedAndDeleted:
