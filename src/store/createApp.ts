@@ -158,7 +158,7 @@ export function createApp(parts: AppParts): App {
     recordsStore,
     pro,
     urges,
-    parkDraft: createParkDraft(records),
+    parkDraft: createParkDraft(records, clock),
     lastAction,
     categories: createCategoryActions(context),
     changeSettings: createChangeSettings(context),

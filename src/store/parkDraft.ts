@@ -1,6 +1,6 @@
+import type { Clock } from '../services/device/clock';
 import type { Records } from '../services/storage/records';
-
-const DOCUMENT = 'parkDraft';
+import { readDraft, writeDraft } from '../services/storage/storedDraft';
 
 /** The unsaved Park form. It stays on this device, and goes with "Delete all data". */
 export interface ParkDraft {
@@ -10,7 +10,7 @@ export interface ParkDraft {
   keep(fields: object | null): void;
 }
 
-export function createParkDraft(records: Records): ParkDraft {
+export function createParkDraft(records: Records, clock: Clock): ParkDraft {
   /** The newest fields, for as long as they are not stored. */
   let latest: { fields: object | null } | undefined;
 
@@ -19,12 +19,12 @@ export function createParkDraft(records: Records): ParkDraft {
     while (latest) {
       const written = latest;
       // The form still holds the text, and a full device is reported when it is saved.
-      await records.updateDocument(DOCUMENT, () => written.fields).catch(() => undefined);
+      await writeDraft(records, written.fields, clock.now()).catch(() => undefined);
       if (latest === written) latest = undefined;
     }
   }
 
-  const read = (): unknown => (latest ? latest.fields : (records.readDocument(DOCUMENT) ?? null));
+  const read = (): unknown => (latest ? latest.fields : readDraft(records));
 
   return {
     read,

@@ -1,5 +1,6 @@
 import type { IsoTime } from '../../../../shared/records';
 import { idOf } from '../../storage/entries';
+import { eraseDraftUpTo } from '../../storage/storedDraft';
 import type { DeleteAccountOutcome } from '../backupLink';
 import { Draft } from '../engine/draft';
 import { callerFor, saveOrFail, type RunSync, type SyncRun } from '../engine/syncRun';
@@ -25,8 +26,9 @@ async function applyLastWipe(
   wipedAt: IsoTime
 ): Promise<void> {
   const { records, firstSettings } = run;
-  const draft = new Draft(records);
   const onDevice = contact ? onDeviceClock(wipedAt, contact) : -Infinity;
+  await eraseDraftUpTo(records, onDevice);
+  const draft = new Draft(records);
   hearOfWipe(draft, { wipedAt: onDevice, mayHaveForgotten: true }, firstSettings);
   const hasSyncedSince = !contact || contact.serverNow > wipedAt;
   const wipedIds = new Set<string>();

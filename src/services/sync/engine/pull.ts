@@ -5,6 +5,7 @@ import { UNTOUCHED } from '../../../../shared/records';
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
+import { eraseDraftUpTo } from '../../storage/storedDraft';
 import { isContent, queuedEntries, withMarks } from '../marks';
 import { withNotice } from '../notices';
 import {
@@ -77,6 +78,8 @@ async function takePage(
   for (const [index, raw] of download.unreadable.entries()) {
     await records.keepUnreadable(`${page.cursor}/${index}`, JSON.stringify(raw));
   }
+
+  if (isNewWipe(saved, wipedAt)) await eraseDraftUpTo(records, onDeviceClock(wipedAt, contact));
 
   const draft = new Draft(records);
   if (wasClockSetBack(saved.contact, contact)) {
