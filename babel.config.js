@@ -10,12 +10,26 @@ const withoutPageWording = () => ({
   },
 });
 
-module.exports = (api) => ({
+/** On phones, a language's file brings its own rules for the polyfill in `pluralRules.ts`. */
+const withPluralRules = ({ template }) => ({
+  visitor: {
+    Program(program, { filename }) {
+      const [, code] = /[\\/]src[\\/]i18n[\\/]locales[\\/](\w+)\.ts$/.exec(filename) ?? [];
+      if (!code) return;
+      const rules = `@formatjs/intl-pluralrules/locale-data/${code}.js`;
+      program.unshiftContainer('body', template.statement.ast(`import '${rules}';`));
+    },
+  },
+});
+
+module.exports = (api) => {
+  const isPhone = api.caller((caller) => ['ios', 'android'].includes(caller?.platform));
+  const forPhones = isPhone ? [withPluralRules] : [];
   // nativewind gives no styles under Jest, and Jest cannot run a real `import()`.
-  ...(api.env('test')
-    ? { presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'] }
+  return api.env('test')
+    ? { presets: ['babel-preset-expo'], plugins: ['dynamic-import-node', ...forPhones] }
     : {
         presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-        plugins: [withoutPageWording],
-      }),
-});
+        plugins: [withoutPageWording, ...forPhones],
+      };
+};

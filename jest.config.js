@@ -1,7 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 // Packages that ship only ES modules, or whose React Native entry is one.
-const ES_MODULES = 'uuid|lucide-react-native|react-error-boundary|@shopify|env-paths|nativewind';
+const ES_MODULES =
+  'uuid|lucide-react-native|react-error-boundary|@shopify|env-paths|nativewind|@formatjs';
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', `(?!(${ES_MODULES}|`)
 );
