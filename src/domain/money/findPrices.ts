@@ -9,6 +9,7 @@ import {
   precedesWord,
   type Figure,
 } from './figures';
+import { phraseOf } from './offerWords';
 import { toPlainText } from './plainText';
 import { candidateOf, choicesOf, currenciesOf, readCandidates, type PriceFormat } from './readings';
 import { toMinor, type WrittenNumber } from './toMinor';
@@ -18,7 +19,7 @@ export interface FoundPrices {
   price: Money | null;
   /** Otherwise, what the price could be. */
   choices: Money[];
-  /** The parts of the text that are surely amounts. */
+  /** The parts of the text that are surely amounts, with the words that belong to them. */
   spans: { start: number; end: number }[];
 }
 
@@ -73,7 +74,7 @@ function couldBePrice(figure: Figure, previous?: Figure, next?: Figure): boolean
   );
 }
 
-/** Finds the price among other words. Only an amount with a sign is taken without asking. */
+/** Finds the price among other words. It asks about an amount with no sign, or one in an offer. */
 export function findPrices(original: string, format: PriceFormat): FoundPrices {
   const own = format.currency;
   const { text, origins } = toPlainText(original);
@@ -97,13 +98,15 @@ export function findPrices(original: string, format: PriceFormat): FoundPrices {
     }),
     format
   );
-  const price = 'minor' in reading && marked.length > 0 ? reading : null;
+  const isStated = marked.some((figure) => !phraseOf(figure).isOffer);
+  const price = 'minor' in reading && isStated ? reading : null;
   return {
     price,
     choices: price ? [] : choicesOf(reading),
     spans: figures
       .filter((figure) => isMarked(figure) || figure.before === '-' || figure.after === '-')
       .filter((figure) => partsOf(figure).length === 0 && currenciesOf(figure, own)?.length !== 0)
+      .map(phraseOf)
       .map(({ start, end }) => ({ start: origins[start] ?? 0, end: origins[end] ?? 0 })),
   };
 }

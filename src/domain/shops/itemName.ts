@@ -91,6 +91,9 @@ function namesShop(text: string, link: string | null): boolean {
   );
 }
 
+/** Shops' apps lead in with this and no colon. "Check out these:" still names nothing. */
+const CHECK_OUT = /^Check out (?:this |these |the )?(?=.*[^:!]$)/;
+
 /** "Look at this: Lamp" starts with a sentence, where "Zelda: Tears of the Kingdom" does not. */
 function withoutLeadIn(line: string, link: string | null): string {
   const [, head = '', rest = ''] = /^([^:!]{1,60})[:!] (.+)$/.exec(line) ?? [];
@@ -102,7 +105,9 @@ function withoutLeadIn(line: string, link: string | null): string {
     /^\p{Ll}/u.test(lastWord) &&
     !/^\p{Ll}+$/u.test(rest.split(' ')[0] ?? '');
   const isInPath = link !== null && lettersOf(nameInPath(link)).includes(lettersOf(head));
-  return (isSentence && !isInPath) || namesShop(lastWord, link) ? rest : line;
+  return (isSentence && !isInPath) || namesShop(lastWord, link)
+    ? rest
+    : line.replace(CHECK_OUT, '');
 }
 
 /** A page's title ends with the shop: "Lamp | Shop". */

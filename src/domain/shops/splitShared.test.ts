@@ -63,7 +63,7 @@ test.each<[Currency, string | SharedText, string, string]>([
   [
     'USD',
     'Check out what I found on Crafty! Linen apron for $42 https://crafty.example/l/1',
-    'Linen apron for',
+    'Linen apron',
     '42.00 USD',
   ],
   ['USD', 'Trail runner 90 $89 https://run.example/x', 'Trail runner 90', '89.00 USD'],
@@ -147,8 +147,32 @@ test.each<[Currency, string | SharedText, string, string]>([
   ['EUR', 'Ich habe das hier bei Basar gefunden: 12,34€ | USB-Hub', 'USB-Hub', '12.34 EUR'],
   ['USD', 'Check this out! $12 https://a.example/p/blue-mug', 'Blue mug', '12.00 USD'],
   ['EUR', 'Phone 15 - 799 €', 'Phone 15', '799.00 EUR'],
+  ['USD', 'Check out this Merino cardigan - $128', 'Merino cardigan', '128.00 USD'],
+  ['USD', 'Only $12.99! Blue mug', 'Blue mug', '12.99 USD'],
+  ['PLN', 'Kurtka za 199 zł na Aukcjach', 'Kurtka', '199.00 PLN'],
+  ['USD', 'Apocalypse Now $12', 'Apocalypse Now', '12.00 USD'],
+  ['USD', 'Special Delivery $9', 'Special Delivery', '9.00 USD'],
+  ['USD', 'Spare tyre $80 free shipping', 'Spare tyre', '80.00 USD'],
+  ['USD', '$300 Off-White hoodie', 'Off-White hoodie', '300.00 USD'],
+  ['USD', 'Lamp $30\nDelivery in two days', 'Lamp', '30.00 USD'],
+  ['USD', 'Lamp\nFree delivery\n$30', 'Lamp', '30.00 USD'],
 ])('%s, text %#', (currency, shared, name, price) => {
   expect(split(shared, currency)).toMatchObject({ name, price });
+});
+
+test.each<[Currency, string, string, string[]]>([
+  ['USD', 'Save $20 on the Compact Air Fryer', 'Compact Air Fryer', ['20.00 USD']],
+  ['USD', 'Save up to $20! https://shop.example/p/air-fryer', 'Air fryer', ['20.00 USD']],
+  ['USD', 'Get $15 off Wool runners', 'Wool runners', ['15.00 USD']],
+  ['USD', '$20 off! Air fryer now $79.99', 'Air fryer', ['20.00 USD', '79.99 USD']],
+  ['USD', 'Wool runners - free shipping over $50', 'Wool runners', ['50.00 USD']],
+  ['USD', 'Phone 17 from $33.29/mo', 'Phone 17', ['33.29 USD']],
+  ['EUR', 'Bis zu 20 € Rabatt auf Kopfhörer', 'Kopfhörer', ['20.00 EUR']],
+  ['EUR', 'Casque, livraison offerte dès 49 €', 'Casque', ['49.00 EUR']],
+  ['PLN', 'Oszczędź 50 zł na Ekspres do kawy', 'Ekspres do kawy', ['50.00 PLN']],
+  ['PLN', 'Kurtka zimowa 50 zł taniej', 'Kurtka zimowa', ['50.00 PLN']],
+])('in %s, the offer in %j is neither the price nor the name', (currency, text, name, price) => {
+  expect(split(text, currency)).toMatchObject({ name, price });
 });
 
 test.each([
