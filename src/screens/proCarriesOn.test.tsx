@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { aCategory, anUrge } from '../__fixtures__/records';
 import { control, onFakeTimers, openAppWith, tap, type } from '../__fixtures__/screens';
 import { START } from '../__fixtures__/testDevice';
+import { MemoryCloud } from '../services/sync/__fixtures__/memoryCloud';
+import { CloudDevice } from '../store/backup/__fixtures__/cloudDevice';
 
 onFakeTimers();
 
@@ -32,6 +34,14 @@ test('paying on the way to an export makes the file', async () => {
   await tap(/^Export CSV/);
   await tap('Buy');
   expect(device.files.shared.text).toContain(',Sneakers,89.99,');
+});
+
+test('paying on the way to backup signs in', async () => {
+  await openAppWith(undefined, new CloudDevice(new MemoryCloud(() => START)));
+  await tap('Settings', 'tab');
+  await tap(/^Sign in/);
+  await tap('Buy');
+  expect(screen.getByTestId('sync-status')).toHaveTextContent(/^Backed up/);
 });
 
 test('what the user walked away from is not done when they pay later', async () => {
