@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AlreadyWaiting } from '../components/park/AlreadyWaiting';
 import { ArrivalNotice } from '../components/park/ArrivalNotice';
 import { DraftNotice } from '../components/park/DraftNotice';
 import { UrgeForm } from '../components/park/UrgeForm';
@@ -56,6 +57,7 @@ export function ParkScreen({ route }: ScreenProps<'Park'>): ReactElement {
       }}>
       <ArrivalNotice arrival={arrival} />
       <DraftNotice blank={blank} draftName={draft?.name} />
+      <AlreadyWaiting />
     </UrgeForm>
   );
 }

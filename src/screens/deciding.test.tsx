@@ -79,6 +79,18 @@ describe('Home', () => {
     expect(control('Categories', 'tab')).toBeSelected();
   });
 
+  test('after a long absence, one note has every milestone, the longest first', async () => {
+    const categories = Object.entries({ Tea: 15, Books: 61, Shoes: 40 }).map(([name, days]) =>
+      aCategory(name, START - days * DAY)
+    );
+    const boots = aDecidedUrge('bought', START - 2 * DAY, { categoryId: categories[2].id });
+    const device = await openAppWith({ categories, urges: [boots] });
+    expect(byId('milestone')).toHaveTextContent(/^Books reached 60 days clean/);
+    shows('Also: Tea (14 days), Shoes (1 day)');
+    await reopenApp(device);
+    expect(screen.queryByTestId('milestone')).toBeNull();
+  });
+
   test('marks each milestone once, and none from before the category was added', async () => {
     const books = aCategory('Books', START - 115 * DAY, {
       createdAt: new Date(START).toISOString(),

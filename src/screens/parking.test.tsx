@@ -43,6 +43,18 @@ async function openPark(contents?) {
   return device;
 }
 
+test('a page that is shared again says that it is on ice, until it has been decided', async () => {
+  const device = await openAppWith({ urges: [kept({ link: LINK })] });
+  await openLink({ text: MESSAGE });
+  expect(screen.queryByText(/^Already on ice/)).toBeNull();
+  await tap('Save');
+  await openLink({ url: `${LINK}&utm_source=mail` });
+  expect(screen.getByText(`Already on ice: ${FILLED[0]} ($79.00).`)).toBeOnTheScreen();
+  await type('Price', '79');
+  await tap('Save');
+  expect(urgesOn(device)).toHaveLength(3);
+});
+
 describe('pasting into Name', () => {
   test('fills the form, and only Save parks it', async () => {
     const device = await openPark();

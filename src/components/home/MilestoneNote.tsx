@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { CategoryGroup } from '../../domain/categories/categories';
-import { latestMilestone } from '../../domain/categories/milestones';
+import { unseenMilestones } from '../../domain/categories/milestones';
 import { useApp } from '../../hooks/data/useApp';
-import { useStreak } from '../../hooks/data/useStreak';
+import { useStandings } from '../../hooks/data/useStandings';
+import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -20,18 +20,20 @@ const momentIn = (stored: unknown): number => (typeof stored === 'number' ? stor
 /** A row is drawn before it scrolls into view, and a milestone must not count as seen by then. */
 export const StreaksInView = createContext(false);
 
-/** Marks a milestone once: it stays until it is dismissed or the user leaves Home. */
-export function MilestoneNote({ category }: { category: CategoryGroup }): ReactElement | null {
+/** Marks new milestones once, in one note. It stays until it is dismissed or the user leaves Home. */
+export function MilestoneNote(): ReactElement | null {
   const { records } = useApp();
-  const streak = useStreak(category);
+  const standings = useStandings();
   const isInFront = useIsFocused();
   const isInView = useContext(StreaksInView);
   const stored = momentIn(records.readDocument(DOCUMENT));
   const [seenUntil, setSeenUntil] = useState(stored);
   if (!isInFront && seenUntil < stored) setSeenUntil(stored);
 
-  const milestone = streak && latestMilestone(category, streak);
-  const dueAt = isInFront && milestone && milestone.at > seenUntil ? milestone.at : null;
+  const latestAt = useNow((now) =>
+    Math.max(0, ...unseenMilestones(standings, seenUntil, now).map(({ at }) => at))
+  );
+  const dueAt = isInFront && latestAt > 0 ? latestAt : null;
   useEffect(() => {
     if (dueAt === null || !isInView) return;
     // If this cannot be saved, the worst is that the milestone is marked twice.
@@ -40,15 +42,26 @@ export function MilestoneNote({ category }: { category: CategoryGroup }): ReactE
       .catch(() => undefined);
   }, [records, dueAt, isInView]);
 
-  if (!milestone || dueAt === null) return null;
+  const [longest, ...others] = dueAt === null ? [] : unseenMilestones(standings, seenUntil, dueAt);
+  if (!longest) return null;
+  const list = others
+    .map(({ category, days }) => `${category} (${t('time.days', { count: days })})`)
+    .join(', ');
   return (
     <View
       testID="milestone"
       className="mb-sm flex-row items-center gap-[12px] rounded-card bg-wash pl-md">
       <Icon glyph={SparklesIcon} tone="accent" />
-      <Text variant="label" className="flex-1 py-sm">
-        {t('home.milestone', { category: category.name, count: milestone.days })}
-      </Text>
+      <View className="flex-1 py-sm">
+        <Text variant="label">
+          {t('home.milestone', { category: longest.category, count: longest.days })}
+        </Text>
+        {others.length > 0 && (
+          <Text variant="caption" tone="muted" numberOfLines={3}>
+            {t('home.otherMilestones', { list })}
+          </Text>
+        )}
+      </View>
       <IconButton
         glyph={CloseIcon}
         label={t('common.dismiss')}

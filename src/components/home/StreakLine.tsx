@@ -60,9 +60,7 @@ export const StreakLine = memo(function StreakLine(): ReactElement {
   return (
     <View className="pb-sm">
       <SectionTitle title={t('home.streaks')} />
-      {categories.map((category) => (
-        <MilestoneNote key={category.id} category={category} />
-      ))}
+      <MilestoneNote />
       <Card flush className="flex-row flex-wrap">
         {shown.map((category) => (
           <RunningStreak

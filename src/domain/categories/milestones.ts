@@ -1,20 +1,30 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { toMillis } from '../../../shared/time';
-import type { CategoryGroup } from './categories';
-import { milestonesAt, type Streak } from './streaks';
+import type { CategoryStanding } from '../progress/bestStreak';
+import { milestonesAt, streakAt } from './streaks';
 
 export interface ReachedMilestone {
+  category: string;
   days: number;
   at: number;
 }
 
-/** The running streak's latest milestone, unless it came before the category was even added. */
-export function latestMilestone(
-  { createdAt }: CategoryGroup,
-  streak: Streak
-): ReachedMilestone | null {
-  const days = milestonesAt(streak.days).latest;
-  const at = streak.since + days * millisecondsInDay;
-  return days > 0 && at > toMillis(createdAt) ? { days, at } : null;
+/**
+ * Each running streak's latest milestone, the longest first. It leaves out those up to `seenUntil`,
+ * and those from before their category was added.
+ */
+export function unseenMilestones(
+  standings: readonly CategoryStanding[],
+  seenUntil: number,
+  now: number
+): ReachedMilestone[] {
+  return standings
+    .flatMap(({ category, standing }) => {
+      const days = milestonesAt(streakAt(standing, now).days).latest;
+      const at = standing.since + days * millisecondsInDay;
+      const isNews = days > 0 && at > Math.max(seenUntil, toMillis(category.createdAt));
+      return isNews ? [{ category: category.name, days, at }] : [];
+    })
+    .sort((one, other) => other.days - one.days);
 }

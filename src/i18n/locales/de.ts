@@ -316,6 +316,7 @@ export const app = {
     moreStreaksSpoken_other: '{{count}} weitere Kategorien',
     milestone_one: '{{category}}: der erste Tag ohne Kauf ist geschafft',
     milestone_other: '{{category}}: {{count}} Tage ohne Kauf geschafft',
+    otherMilestones: 'Außerdem: {{list}}',
     park: 'Wunsch parken',
     empty: 'Nichts liegt auf Eis. Parke deinen nächsten Wunsch.',
     howItWorks:
@@ -593,6 +594,7 @@ export const app = {
     linkPlaceholder: 'Wo du es gesehen hast',
     openAt: 'Bei {{shop}} öffnen',
     again: 'Erneut parken',
+    alreadyWaiting: 'Liegt schon auf Eis: {{name}} ({{price}}).',
     draftKept: 'Dein Entwurf ist noch da.',
     startOver: 'Neu beginnen',
     earlier: {

@@ -349,6 +349,7 @@ export const app = {
     milestone_one: '{{category}}: primer día sin comprar',
     milestone_many: '{{category}}: ya son {{count}} días sin comprar',
     milestone_other: '{{category}}: ya son {{count}} días sin comprar',
+    otherMilestones: 'También: {{list}}',
     park: 'Pausar un antojo',
     empty: 'Nada en pausa. Deja aquí tu próximo antojo.',
     howItWorks:
@@ -641,6 +642,7 @@ export const app = {
     linkPlaceholder: 'La página donde lo viste',
     openAt: 'Abrir en {{shop}}',
     again: 'Volver a pausar',
+    alreadyWaiting: 'Ya está en pausa: {{name}} ({{price}}).',
     draftKept: 'Tu borrador se ha conservado.',
     startOver: 'Empezar de nuevo',
     earlier: {

@@ -353,6 +353,7 @@ export const app = {
     milestone_one: '{{category}} : premier jour sans achat',
     milestone_many: '{{category}} : déjà {{count}} jours sans achat',
     milestone_other: '{{category}} : déjà {{count}} jours sans achat',
+    otherMilestones: 'Et aussi : {{list}}',
     park: 'Mettre une envie en pause',
     empty: 'Rien en pause. Note ici ta prochaine envie.',
     howItWorks:
@@ -648,6 +649,7 @@ export const app = {
     linkPlaceholder: 'La page de l’article',
     openAt: 'Ouvrir sur {{shop}}',
     again: 'Remettre en pause',
+    alreadyWaiting: 'Déjà en pause : {{name}} ({{price}}).',
     draftKept: 'Ton brouillon a été conservé.',
     startOver: 'Recommencer',
     earlier: {

@@ -346,6 +346,7 @@ export const app = {
     milestone_one: '{{category}}: primo giorno senza acquisti',
     milestone_many: '{{category}}: già {{count}} giorni senza acquisti',
     milestone_other: '{{category}}: già {{count}} giorni senza acquisti',
+    otherMilestones: 'Inoltre: {{list}}',
     park: 'Metti in pausa un desiderio',
     empty: 'Niente in pausa. Lascia qui il tuo prossimo desiderio.',
     howItWorks:
@@ -634,6 +635,7 @@ export const app = {
     linkPlaceholder: 'La pagina del prodotto',
     openAt: 'Apri su {{shop}}',
     again: 'Rimetti in pausa',
+    alreadyWaiting: 'È già in pausa: {{name}} ({{price}}).',
     draftKept: 'La tua bozza è stata conservata.',
     startOver: 'Ricomincia',
     earlier: {

@@ -309,6 +309,7 @@ export const app = {
     moreStreaksSpoken_other: 'Nog {{count}} categorieën',
     milestone_one: '{{category}}: de eerste koopvrije dag is binnen',
     milestone_other: '{{category}}: {{count}} koopvrije dagen gehaald',
+    otherMilestones: 'Ook: {{list}}',
     park: 'Wens parkeren',
     empty: 'Niets in de wacht. Parkeer je volgende wens.',
     howItWorks:
@@ -589,6 +590,7 @@ export const app = {
     linkPlaceholder: 'De pagina waar je het zag',
     openAt: 'Openen bij {{shop}}',
     again: 'Opnieuw parkeren',
+    alreadyWaiting: 'Al geparkeerd: {{name}} ({{price}}).',
     draftKept: 'Je concept is bewaard.',
     startOver: 'Opnieuw beginnen',
     earlier: {

@@ -371,6 +371,7 @@ export const app = {
     milestone_few: '{{category}}: już {{count}} dni bez zakupu',
     milestone_many: '{{category}}: już {{count}} dni bez zakupu',
     milestone_other: '{{category}}: już {{count}} dnia bez zakupu',
+    otherMilestones: 'A także: {{list}}',
     park: 'Odłóż zachciankę',
     empty: 'Poczekalnia jest pusta. Odłóż tu następną zachciankę.',
     howItWorks:
@@ -682,6 +683,7 @@ export const app = {
     linkPlaceholder: 'Strona z tą rzeczą',
     openAt: 'Otwórz w {{shop}}',
     again: 'Odłóż ponownie',
+    alreadyWaiting: 'To już jest w poczekalni: {{name}} ({{price}}).',
     draftKept: 'Twój szkic został zachowany.',
     startOver: 'Zacznij od nowa',
     earlier: {

@@ -307,6 +307,7 @@ export const app = {
     moreStreaksSpoken_other: '{{count}} kategorier till',
     milestone_one: '{{category}}: första köpfria dagen avklarad',
     milestone_other: '{{category}}: {{count}} köpfria dagar avklarade',
+    otherMilestones: 'Dessutom: {{list}}',
     park: 'Parkera en köpimpuls',
     empty: 'Inget ligger på is. Parkera din nästa köpimpuls.',
     howItWorks:
@@ -581,6 +582,7 @@ export const app = {
     linkPlaceholder: 'Sidan där du såg det',
     openAt: 'Öppna hos {{shop}}',
     again: 'Parkera igen',
+    alreadyWaiting: 'Redan parkerad: {{name}} ({{price}}).',
     draftKept: 'Ditt utkast finns kvar.',
     startOver: 'Börja om',
     earlier: {

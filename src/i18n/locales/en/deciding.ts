@@ -12,6 +12,7 @@ export const deciding = {
     moreStreaksSpoken_other: '{{count}} more categories',
     milestone_one: '{{category}} reached its first day clean',
     milestone_other: '{{category}} reached {{count}} days clean',
+    otherMilestones: 'Also: {{list}}',
     park: 'Park an urge',
     empty: 'Nothing on ice. Park your next urge.',
     howItWorks: 'Want something? Park it, wait it out, then let it go or buy it. Either is fine.',

@@ -15,6 +15,7 @@ export const parking = {
     linkPlaceholder: 'The page where you saw it',
     openAt: 'Open at {{shop}}',
     again: 'Park again',
+    alreadyWaiting: 'Already on ice: {{name}} ({{price}}).',
     draftKept: 'Your draft was kept.',
     startOver: 'Start over',
     earlier: {
