@@ -15,7 +15,7 @@ export function MonthHeading({ month, kept }: { month: Month; kept: Amounts }): 
   return (
     <View className="flex-row flex-wrap items-end justify-between gap-x-md">
       <SectionTitle title={formats.time(startOf(month), 'month')} />
-      <View className="max-w-full items-end py-[12px]">
+      <View className="ml-auto max-w-full items-end py-[12px]">
         {amounts.map((amount) => (
           <Text key={amount.currency} variant="label" tone="accent" tabular testID="month-total">
             {t('history.monthKept', { amount: formats.money(amount) })}
