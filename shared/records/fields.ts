@@ -11,13 +11,14 @@ import { utf8Length } from '../bytes';
 import { fitsLimit } from '../text';
 import { toIso, toMillis } from '../time';
 
-const CANONICAL_TIME = /^\d{4}-.{14}\.\d{3}Z$/;
+const CANONICAL_LENGTH = 'YYYY-MM-DDTHH:MM:SS.sssZ'.length;
+const isCanonical = (iso: string): boolean => iso.length === CANONICAL_LENGTH && iso.endsWith('Z');
 
 /** Any ISO time with a zone, brought to the one spelling that sorts as text. */
 export const timeSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((time) => (CANONICAL_TIME.test(time) ? time : toIso(toMillis(time))))
-  .regex(CANONICAL_TIME);
+  .overwrite((time) => (isCanonical(time) ? time : toIso(toMillis(time))))
+  .refine(isCanonical, 'must have a year of four digits in UTC');
 
 export const idSchema = z.guid().toLowerCase();
 

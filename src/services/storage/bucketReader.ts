@@ -47,10 +47,13 @@ export class BucketReader {
   refreshFor(changes: Changes): Promise<void> {
     const { keyOf, needingRewrite } = this.buckets;
     const keys = [...needingRewrite].map(({ key }) => key);
-    for (const [id, entry] of changes) {
-      const group = entry ? groupOf(entry) : '';
-      const last = this.live.get(bucketName(group, (this.root.counts[group] ?? 0) - 1));
-      keys.push(keyOf.get(id) ?? UNPLACED, last ?? UNPLACED);
+    const groups = new Set<string>();
+    changes.forEach((entry, id) => {
+      keys.push(keyOf.get(id) ?? UNPLACED);
+      if (entry) groups.add(groupOf(entry));
+    });
+    for (const group of groups) {
+      keys.push(this.live.get(bucketName(group, (this.root.counts[group] ?? 0) - 1)) ?? UNPLACED);
     }
     return this.refresh(this.buckets.at(keys).map(({ key }) => key));
   }

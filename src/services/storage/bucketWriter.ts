@@ -1,6 +1,6 @@
 import type { BucketReader } from './bucketReader';
 import { Buckets, summariesOf, type Bucket } from './buckets';
-import { changesOf, isDeletion, isEntry, type Changes } from './entries';
+import { changesOf, isDeletion, isEntry, joinChanges, type Changes } from './entries';
 import { isFormat1Key } from './format1';
 import type { KeyValueStore } from './keyValueStore';
 import {
@@ -16,7 +16,7 @@ import {
 import { placeChanges, type Draft, type Placement } from './placement';
 import { packBucket, stampOf } from './rows';
 import { withoutDeleted } from './setAside';
-import { sumOf, type Summarize } from './summary';
+import { sumOf, type Summarize, type Summary } from './summary';
 
 /**
  * Stores changes wholly or not at all. One bucket is overwritten where it is. Several are written
@@ -39,7 +39,7 @@ export class BucketWriter {
       ...broken.flatMap(({ entries }) => entries),
       ...withoutDeleted([...buckets.setAside.values()], isDeleted),
     ]);
-    const placement = placeChanges(new Map([...upkeep, ...changes]), this.reader);
+    const placement = placeChanges(joinChanges(upkeep, changes), this.reader);
     const replaced = [...placement.drafts.keys()].flatMap((name) => live.get(name) ?? []);
 
     const [key] = replaced;
@@ -47,8 +47,8 @@ export class BucketWriter {
     const isSummaryWrong = unread.size === 0 && Object.keys(this.reader.unreadSummary()).length > 0;
     if (!another && broken.length === 0 && !isSummaryWrong) {
       if (!draft) return;
-      if (key && !isSummarized(key) && !this.canSummarize(key, draft, placement)) {
-        return buckets.replace([], [await this.writeBucket(key, draft)]);
+      if (key && !isSummarized(key) && !this.summaryOf(key, draft, placement)) {
+        return buckets.replace([], [await this.writeBucket(key, draft, null)]);
       }
     }
     await this.commit(placement, [...replaced, ...broken.map((bucket) => bucket.key)]);
@@ -93,8 +93,9 @@ export class BucketWriter {
       const isNewDevice = !reader.rootText && buckets.byKey.size === 0;
       if (isNewDevice || reader.root.isGuess) await storage.write(ROOT_KEY, packRoot(reader.root));
       for (const [name, draft] of placement.drafts) {
-        const summarized = this.canSummarize(bucketKey(name, root.commit), draft, placement);
-        added.push(await this.writeBucket(bucketKey(name, root.commit, summarized), draft));
+        const summary = this.summaryOf(bucketKey(name, root.commit), draft, placement);
+        const key = bucketKey(name, root.commit, summary !== null);
+        added.push(await this.writeBucket(key, draft, summary));
       }
       const before = reader.unread.size > 0 ? reader.root.summary : buckets.summary;
       root.summary = sumOf([before, ...summariesOf(added)], summariesOf(buckets.at(goneKeys)));
@@ -113,19 +114,18 @@ export class BucketWriter {
   }
 
   /** A bucket that is still filling stays out of the summary, to keep its changes to one write. */
-  private canSummarize(key: string, draft: Draft, { counts }: Placement): boolean {
+  private summaryOf(key: string, draft: Draft, { counts }: Placement): Summary | null {
     const { group, index } = copyAt(key);
     const entries = [...draft.rows.values()].map(({ entry }) => entry);
     const isFilling = !draft.isFull && index + 1 === counts[group];
-    return !isFilling && entries.every(isEntry) && this.summarize(entries) !== null;
+    return !isFilling && entries.every(isEntry) ? this.summarize(entries) : null;
   }
 
-  private async writeBucket(key: string, draft: Draft): Promise<Bucket> {
+  private async writeBucket(key: string, draft: Draft, summary: Summary | null): Promise<Bucket> {
     const rows = [...draft.rows.values()];
     const text = packBucket(rows.map(({ json }) => json));
     await this.storage.write(key, text);
     const entries = rows.map(({ entry }) => entry);
-    const summary = isSummarized(key) ? this.summarize(entries) : null;
     return { key, entries, summary, stamp: stampOf(text) };
   }
 }

@@ -45,7 +45,7 @@ export class Buckets {
     }
     for (const bucket of added) {
       bucket.entries = bucket.entries.map((entry) => this.index(entry, bucket.key));
-      for (const entry of bucket.entries) left.delete(idOf(entry));
+      if (left.size > 0) for (const entry of bucket.entries) left.delete(idOf(entry));
       this.byKey.set(bucket.key, bucket);
       if (bucket.needsRewrite) this.needingRewrite.add(bucket);
     }

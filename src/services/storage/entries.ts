@@ -57,9 +57,16 @@ export function idOf(entry: StoredEntry): string {
 export type Changes = ReadonlyMap<string, StoredEntry | null>;
 
 export function changesOf(items: readonly (StoredEntry | Removal)[]): Changes {
-  return new Map(
-    items.map((item) => ('removedId' in item ? [item.removedId, null] : [idOf(item), item]))
-  );
+  const changes = new Map<string, StoredEntry | null>();
+  for (const item of items) {
+    if ('removedId' in item) changes.set(item.removedId, null);
+    else changes.set(idOf(item), item);
+  }
+  return changes;
+}
+
+export function joinChanges(earlier: Changes, later: Changes): Changes {
+  return earlier.size === 0 ? later : new Map([...earlier, ...later]);
 }
 
 export function documentEntry(id: string, value: unknown): DocumentEntry {

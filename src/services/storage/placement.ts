@@ -43,6 +43,8 @@ export function placeChanges(
 ): Placement {
   const drafts = new Map<string, Draft>();
   const counts = { ...root.counts };
+  /** The last bucket of each group, once something has been added to it. */
+  const filling = new Map<string, Draft>();
 
   function draftOf(name: string): Draft | undefined {
     const key = live.get(name);
@@ -50,27 +52,35 @@ export function placeChanges(
     return drafts.get(name) ?? (stored && new Draft(stored.entries));
   }
 
-  function append(id: string, entry: StoredEntry): void {
-    const group = groupOf(entry);
+  function draftWithRoom(group: string): Draft {
+    const current = filling.get(group);
+    if (current && !current.isFull) return current;
     const count = counts[group] ?? 0;
     const last = draftOf(bucketName(group, count - 1));
     const draft = last && !last.isFull ? last : new Draft();
     counts[group] = draft === last ? count : count + 1;
     drafts.set(bucketName(group, counts[group] - 1), draft);
-    draft.set(id, entry);
+    filling.set(group, draft);
+    return draft;
   }
 
-  for (const [id, entry] of changes) {
-    const { name, group } = copyAt(buckets.keyOf.get(id) ?? '');
+  /** False, and the old entry is taken out, if the new one cannot stay in that bucket. */
+  function changeInPlace(key: string, id: string, entry: StoredEntry | null): boolean {
+    const { name, group } = copyAt(key);
     const home = draftOf(name);
-    if (home) {
-      const room = home.rows.size > 1 ? Math.max(home.bytes, MAX_BYTES) : Infinity;
-      drafts.set(name, home);
-      home.set(id, entry);
-      if (!entry || (groupOf(entry) === group && home.bytes <= room)) continue;
-      home.set(id, null);
-    }
-    if (entry) append(id, entry);
+    if (!home) return false;
+    const room = home.rows.size > 1 ? Math.max(home.bytes, MAX_BYTES) : Infinity;
+    drafts.set(name, home);
+    home.set(id, entry);
+    const stays = !entry || (groupOf(entry) === group && home.bytes <= room);
+    if (!stays) home.set(id, null);
+    return stays;
   }
+
+  changes.forEach((entry, id) => {
+    const key = buckets.keyOf.get(id);
+    const isPlaced = key !== undefined && changeInPlace(key, id, entry);
+    if (entry && !isPlaced) draftWithRoom(groupOf(entry)).set(id, entry);
+  });
   return { drafts, counts };
 }

@@ -10,8 +10,8 @@ type Listener = (changedIds: readonly string[]) => void;
 export class RecordsInMemory {
   protected state: RecordsStatus = { phase: 'opening', unread: null, unsaved: false, damage: [] };
   protected readonly pending = new Map<string, StoredEntry | null>();
-  /** The stored entry that each pending change was made from. */
-  private readonly bases = new Map<string, StoredEntry | undefined>();
+  /** The stored entry that each pending change was made from. A new record has none. */
+  private readonly bases = new Map<string, StoredEntry>();
   private readonly queued = new Set<string>();
   private readonly listeners = new Set<Listener>();
 
@@ -45,37 +45,41 @@ export class RecordsInMemory {
   }
 
   protected entry(id: string): StoredEntry | undefined {
-    return (this.pending.has(id) ? this.pending : this.reader.buckets.entries).get(id) ?? undefined;
+    const unsaved = this.pending.get(id);
+    return unsaved === undefined ? this.reader.buckets.entries.get(id) : (unsaved ?? undefined);
   }
 
   protected hold(changes: Changes): void {
-    for (const [id, next] of changes) {
-      if (!this.pending.has(id)) this.bases.set(id, this.entry(id));
+    changes.forEach((next, id) => {
+      const stored = this.reader.buckets.entries.get(id);
+      if (stored && !this.pending.has(id)) this.bases.set(id, stored);
       this.pending.set(id, next);
-    }
+    });
   }
 
   /** Leaves out the changes that lose to what another tab has stored since they were made. */
   protected stillApplying(changes: Changes): Changes {
-    const applying = [...changes].filter(([id, next]) => {
+    const lost = new Set<string>();
+    changes.forEach((next, id) => {
       const stored = this.reader.buckets.entries.get(id);
-      if (!isEntry(next) || isSameEntry(stored, this.bases.get(id))) return true;
-      return isEntry(stored) && supersedes(next.record, stored.record);
+      if (!isEntry(next) || isSameEntry(stored, this.bases.get(id))) return;
+      if (!isEntry(stored) || !supersedes(next.record, stored.record)) lost.add(id);
     });
-    return new Map(applying);
+    return lost.size === 0 ? changes : new Map([...changes].filter(([id]) => !lost.has(id)));
   }
 
   /** Storage has answered. A change made to the same record meanwhile stays pending. */
   protected settle(changes: Changes, { unsaved }: Pick<RecordsStatus, 'unsaved'>): void {
     const { entries, changedIds } = this.reader.buckets;
     this.state = { ...this.state, unsaved };
-    for (const [id, next] of changes) {
+    changes.forEach((next, id) => {
       changedIds.add(id);
-      if (unsaved) continue;
+      if (unsaved) return;
       if (this.pending.get(id) === next) this.pending.delete(id);
-      if (this.pending.has(id)) this.bases.set(id, entries.get(id));
+      const base = this.pending.has(id) && entries.get(id);
+      if (base) this.bases.set(id, base);
       else this.bases.delete(id);
-    }
+    });
   }
 
   protected publish(phase = this.state.phase): void {

@@ -2,6 +2,14 @@ import { anUrge } from '../../__fixtures__/records';
 import { START } from '../../__fixtures__/testDevice';
 import { fromLine, toLine } from './rows';
 
+test('a line has the same checksum after a longer one', () => {
+  const line = toLine('{"name":"Żó"}');
+  const long = { name: '€'.repeat(50_000) };
+  expect(fromLine(toLine(JSON.stringify(long)))).toEqual(long);
+  expect(fromLine(toLine(JSON.stringify(long)).replace('€"', '₤"'))).toBeUndefined();
+  expect(toLine('{"name":"Żó"}')).toBe(line);
+});
+
 test.each(['Ż', 'Żó', 'Żó👍', 'Żó👍a'])(
   'a changed, lost or swapped character is noticed anywhere in a line (%s)',
   (name) => {

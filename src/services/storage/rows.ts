@@ -3,13 +3,24 @@ import type { StoredEntry } from './entries';
 const CHECKSUM_LENGTH = 8;
 
 const encoder = new TextEncoder();
+// Used again for every line, as making a buffer takes longer than summing it.
+let bytes = new Uint8Array(0);
+let words = new Int32Array(0);
+
+/** Leaves the text's UTF-8 in `bytes` and `words`, and returns how many bytes it took. */
+function encode(text: string): number {
+  if (text.length > words.length) {
+    words = new Int32Array(text.length);
+    bytes = new Uint8Array(words.buffer);
+  }
+  return encoder.encodeInto(text, bytes).written;
+}
 
 /** Takes four bytes a step. CRC libraries take one, and without a JIT triple the load time. */
 function checksumOf(json: string): string {
-  const { buffer, byteOffset, length } = encoder.encode(`${json}   `);
-  const words = new Int32Array(buffer, byteOffset, length >> 2);
+  const length = encode(`${json}   `);
   let sum = length;
-  for (let index = 0; index < words.length; index += 1) {
+  for (let index = 0; index < length >> 2; index += 1) {
     sum = Math.imul(sum ^ (sum >>> 15) ^ words[index]!, 0x9e3779b1);
   }
   return (sum >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');

@@ -1,6 +1,6 @@
 import { BucketReader } from './bucketReader';
 import { BucketWriter } from './bucketWriter';
-import { changesOf, documentEntry, idOf, isDeletion, isSameEntry } from './entries';
+import { changesOf, documentEntry, idOf, isDeletion, isSameEntry, joinChanges } from './entries';
 import type { Changes, Entry, Removal, TrackChange } from './entries';
 import type { KeyValueStore } from './keyValueStore';
 import { isSummarized, NewerFormatError, ROOT_KEY } from './layout';
@@ -124,12 +124,13 @@ export class StoredRecords extends RecordsInMemory implements Records {
 
   /** Saves `action` with what is pending, unless one of its records turns out to have changed. */
   private async savePending(action = NO_CHANGES): Promise<'saved' | 'unsaved' | 'overtaken'> {
-    const changes = new Map([...this.pending, ...action]);
+    const changes = joinChanges(this.pending, action);
     if (changes.size === 0) return 'saved';
-    const madeFrom = [...action.keys()].map((id) => [id, this.entry(id)] as const);
+    const ids = [...action.keys()];
+    const madeFrom = ids.map((id) => this.entry(id));
     const refreshed = this.reader.refreshFor(changes);
     await refreshed.catch(() => undefined);
-    if (madeFrom.some(([id, entry]) => !isSameEntry(this.entry(id), entry))) return 'overtaken';
+    if (ids.some((id, index) => !isSameEntry(this.entry(id), madeFrom[index]))) return 'overtaken';
     this.hold(action);
     try {
       await refreshed;
