@@ -105,7 +105,7 @@ export function checkRecord({ kind, raw, row }: UncheckedRecord): CheckedRecord 
 export function copyOf(checked: readonly CheckedRecord[]): Copy {
   return {
     settings: checked.find((one) => one.kind === 'settings')?.record,
-    categories: checked.flatMap(({ kind, record }) => (kind === 'category' ? [record] : [])),
-    urges: checked.flatMap(({ kind, record }) => (kind === 'urge' ? [record] : [])),
+    categories: checked.filter((one) => one.kind === 'category').map(({ record }) => record),
+    urges: checked.filter((one) => one.kind === 'urge').map(({ record }) => record),
   };
 }

@@ -1,3 +1,4 @@
+import { MAX_RECORDS } from '../../../shared/limits';
 import type { Category, Settings, Urge } from '../../../shared/records';
 import type { Item } from './item';
 
@@ -43,6 +44,22 @@ export function emptyPlan(): ImportPlan {
 
 export const countOf = ({ urges, categories }: Pick<Held, 'urges' | 'categories'>): number =>
   urges.length + categories.length;
+
+export function fitsBeside(held: Held, { added }: ImportPlan): boolean {
+  return countOf(held) + countOf(added) <= MAX_RECORDS;
+}
+
+/** A record is replaced whenever it changes, so the same objects mean that nothing has. */
+export function isSameHeld(left: Held, right: Held): boolean {
+  const isSameList = (one: readonly object[], other: readonly object[]): boolean =>
+    one.length === other.length && one.every((record, index) => record === other[index]);
+  return (
+    left.isPro === right.isPro &&
+    left.settings === right.settings &&
+    isSameList(left.categories, right.categories) &&
+    isSameList(left.urges, right.urges)
+  );
+}
 
 export function changesNothing({ added, updated, settings }: ImportPlan): boolean {
   return countOf(added) + countOf(updated) === 0 && settings === undefined;

@@ -49,13 +49,16 @@ export interface Match {
 }
 
 /**
- * The held urge that each sought one is: by id, or else by name, price, currency and link. Each
+ * The held urge that each row is: by id, or else by name, price, currency and link. Each
  * held urge answers for one only, so a thing that is listed twice arrives twice, and only once.
  */
-export function matchUrges(
-  sought: readonly Sought[],
+export function matchUrges<Row>(
+  rows: readonly Row[],
+  toSought: (row: Row) => Sought,
   held: readonly Urge[]
 ): (Match | undefined)[] {
+  if (held.length === 0) return [];
+  const sought = rows.map(toSought);
   const findById = finderById(held);
   const matches = sought.map((one): Match | undefined => {
     const urge = findById(one);

@@ -53,7 +53,7 @@ export function planCopy(copy: Copy, held: Held): ImportPlan {
   }
 
   const urges = withoutRepeats(copy.urges);
-  const matches = matchUrges(urges.map(soughtAs), held.urges);
+  const matches = matchUrges(urges, soughtAs, held.urges);
   urges.forEach((copied, index) => {
     const categoryId = idsHere.get(copied.categoryId) ?? copied.categoryId;
     const urge = categoryId === copied.categoryId ? copied : { ...copied, categoryId };

@@ -28,22 +28,20 @@ function urgeWithHistory(details: NewUrge, history: ItemHistory, now: number): U
   if (status === 'kept' || status === 'bought') {
     const decidedAt = history.decidedAt ?? history.parkedAt ?? now;
     const parkedAt = history.parkedAt ?? decidedAt;
-    return {
-      ...park(details, parkedAt),
-      ...decisionFields(status, decidedAt, decidedAt),
+    return Object.assign(park(details, parkedAt), decisionFields(status, decidedAt, decidedAt), {
       neverParked: status === 'bought' && parkedAt === decidedAt,
       // Not now, so that a backup's later copy of this urge still wins.
       updatedAt: toIso(decidedAt),
-    };
+    });
   }
   const waited = status === 'ready' ? details.coolHours * millisecondsInHour : 0;
   const urge = park(details, history.parkedAt ?? now - waited);
   return status === 'ready' && hasTimeLeft(urge, now) ? { ...urge, status } : urge;
 }
 
-function sought({ history, ...item }: Item): Sought {
+function sought({ id, name, link, price, history }: Item): Sought {
   const time = history?.decidedAt;
-  return { ...item, decidedAt: time === undefined ? null : toIso(time) };
+  return { id, name, link, price, decidedAt: time === undefined ? null : toIso(time) };
 }
 
 /** A table or a list only adds. */
@@ -78,13 +76,14 @@ export function planItems(
   }
 
   const items = withoutRepeats(rows);
-  const matches = matchUrges(items.map(sought), held.urges);
+  const matches = matchUrges(items, sought, held.urges);
   const fresh = items.filter((_, index) => !matches[index]);
   plan.alreadyHere = items.length - fresh.length;
   plan.withoutPrice = fresh.filter(({ price }) => price === null);
 
   const noHistory: ItemHistory = { status: hasWaited ? 'ready' : 'cooling' };
-  for (const { row, id, name, link, note, category, history, ...item } of fresh) {
+  for (const item of fresh) {
+    const { row, id, name, link, note, category, history } = item;
     const price = item.price ?? prices.get(row);
     if (!price) continue;
     const details: NewUrge = {

@@ -2,6 +2,8 @@ import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
 import { endOfDay } from 'date-fns/endOfDay';
 import { isExists } from 'date-fns/isExists';
 
+import { timeSchema } from '../../../shared/records/schemas';
+import { toMillis } from '../../../shared/time';
 import { fold } from '../fold';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -87,6 +89,9 @@ export function readDate(
   format: DateFormat,
   moment: 'first' | 'last'
 ): number | undefined {
+  // A time as our export writes it needs none of the guesses below.
+  if (cell.endsWith('Z') && cell >= '1970' && timeSchema.safeParse(cell).success)
+    return toMillis(cell);
   const folded = fold(cell.slice(0, 80)).trim();
   const [, days, fraction] = SERIAL.exec(folded) ?? [];
   const text = days ? fromSerial(days, fraction) : folded;

@@ -1,3 +1,4 @@
+import BigNumber from 'bignumber.js';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Currency } from '../../../shared/currencies';
@@ -63,6 +64,13 @@ function readHistory(cell: Cell, { format, now }: RowContext): ItemHistory | und
   };
 }
 
+/** Spreadsheets write 1,250,000 as `1.25E+06`. What comes to no whole cents is left as it is. */
+function withoutExponent(cell: string): string {
+  if (!/^\d+(?:[.,]\d+)?e[+-]?\d\d?$/i.test(cell)) return cell;
+  const amount = new BigNumber(cell.replace(',', '.'));
+  return amount.shiftedBy(2).isInteger() ? amount.toFixed() : cell;
+}
+
 function readRowPrice(
   cell: Cell,
   { format, device }: RowContext
@@ -73,7 +81,8 @@ function readRowPrice(
   const possible: readonly Currency[] = stated.includes(device.currency)
     ? [device.currency]
     : stated;
-  const readings = possible.map((currency) => readPrice(priceText, currency, format.decimalMark));
+  const amount = withoutExponent(priceText);
+  const readings = possible.map((currency) => readPrice(amount, currency, format.decimalMark));
   const choices = [
     ...new Map(
       readings.flatMap(choicesOf).map((one) => [`${one.minor} ${one.currency}`, one])
@@ -131,7 +140,7 @@ function readCells({ row, cells, hasBadQuotes }: TableRow, context: RowContext):
   const named = isOurs
     ? { name: cell('name'), link }
     : readName(cell('name'), link, context.device);
-  check(typedUrgeName.safeParse(named.name).success, 'noName', firstText);
+  check(isOurs || typedUrgeName.safeParse(named.name).success, 'noName', firstText);
   check(fitsLimit(note, NOTE_LIMIT), 'note', note);
   const category = cell('category');
   check(fitsLimit(category, CATEGORY_NAME_LIMIT), 'category', category);

@@ -256,3 +256,20 @@ test.each([
 ])('region %s starts with %s', (region, currency) => {
   expect(currencyOfRegion(region)).toBe(currency);
 });
+
+test('a bare number is read as it is with its currency beside it', () => {
+  const numbers = fc.stringMatching(/^[0-9]{1,9}([.,][0-9]{1,3})?$/);
+  fc.assert(
+    fc.property(
+      numbers,
+      fc.constantFrom(...CURRENCIES),
+      fc.constantFrom('.', ','),
+      (number, currency, mark) => {
+        expect(readPrice(number, currency, mark)).toEqual(
+          readPrice(`${number} ${currency}`, currency, mark)
+        );
+      }
+    ),
+    { seed: 1, numRuns: 1_000 }
+  );
+});

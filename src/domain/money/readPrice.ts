@@ -19,10 +19,11 @@ import {
   type Candidate,
   type PriceReading,
 } from './readings';
-import type { WrittenNumber } from './toMinor';
+import { toMinor, type WrittenNumber } from './toMinor';
 
 export const MAX_PRICE_TEXT_LENGTH = 200;
 
+const BARE_NUMBER = /^\d{1,8}(?:[.,]\d\d?)?$/;
 const ONE_WORD = /^\s?\p{L}+\.?\s?$/u;
 
 /** Tells a count, a size or a footnote beside an amount from what could be another amount. */
@@ -85,6 +86,11 @@ function currenciesIn(text: string, figure: Figure, own: Currency): readonly Cur
  */
 export function readPrice(typed: string, currency: Currency, decimalMark: string): PriceReading {
   const trimmed = typed.trim();
+  // Most cells of a long table are this, with no signs or words to weigh.
+  if (BARE_NUMBER.test(trimmed)) {
+    const minor = toMinor({ digits: trimmed }, currency, decimalMark);
+    if (typeof minor === 'number') return { minor, currency };
+  }
   // A page's indentation comes along when its price is copied.
   if (trimmed.length > MAX_PRICE_TEXT_LENGTH * 10) return { problem: 'tooLong' };
   const text = toPlainText(trimmed).text.trim();

@@ -38,12 +38,12 @@ function timer(
 
 export function park(urge: NewUrge, now: number): Urge {
   return {
+    deleted: false,
     ...urge,
     ...timer(now, urge.coolHours),
     status: 'cooling',
     decidedAt: null,
     updatedAt: toIso(now),
-    deleted: false,
   };
 }
 

@@ -36,9 +36,10 @@ export function underId<Moved extends Urge | Category>(record: Moved, id: string
  * The result starts with one entry for each of `items`. A record that is here already is unchanged.
  */
 export function bringBack(records: Records, items: readonly Content[], now: number): Entry[] {
-  const idFor = (id: string): string => (hasUsedBackup(records) ? usableId(records, id) : id);
+  const mayBeRemoved = hasUsedBackup(records);
+  const idFor = (id: string): string => (mayBeRemoved ? usableId(records, id) : id);
   const categoryIds = new Set(
-    items.flatMap(({ kind, record }) => (kind === 'category' ? idFor(record.id) : []))
+    items.filter(({ kind }) => kind === 'category').map(({ record }) => idFor(record.id))
   );
 
   function inCategory(urge: Urge): Urge {

@@ -1,5 +1,4 @@
-import { MAX_RECORDS } from '../../../shared/limits';
-import { countOf, type Held, type ImportPlan } from '../../domain/files/importPlan';
+import type { ImportPlan } from '../../domain/files/importPlan';
 import { ensure } from '../../domain/refusal';
 import { isSameContent, revertTo, tombstoneOf } from '../../domain/revisions';
 import { idOf, liveUrge, type Entry, type Removal } from '../../services/storage/entries';
@@ -7,7 +6,6 @@ import type { Records } from '../../services/storage/records';
 import { bringBack, type Content } from '../../services/sync/bringBack';
 import { isTombstone } from '../../services/sync/marks';
 import type { ActionContext } from '../actions/actionContext';
-import { heldRecords } from './heldRecords';
 
 export interface ImportContext extends ActionContext {
   isSignedIn(): boolean;
@@ -17,10 +15,6 @@ interface Written {
   entry: Entry;
   /** Undefined for a record that the import added. */
   replaced: Entry | undefined;
-}
-
-export function fitsBeside(held: Held, { added }: ImportPlan): boolean {
-  return countOf(held) + countOf(added) <= MAX_RECORDS;
 }
 
 function contentsOf({ categories, urges }: ImportPlan['added']): Content[] {
@@ -73,18 +67,17 @@ function reversalOf(
   });
 }
 
-/** Plans again from the records as they are now, and writes all of it or none. */
+/** Writes all of the plan or none. `planAt` is called under the storage lock. */
 export function applyImport(
   context: ImportContext,
-  planFor: (held: Held, now: number) => ImportPlan
+  planAt: (now: number) => { plan: ImportPlan; fits: boolean }
 ): Promise<void> {
   const { records, lastAction, act } = context;
   return act(async (now) => {
     let written: Written[] = [];
     await records.apply(() => {
-      const held = heldRecords(context);
-      const plan = planFor(held, now);
-      ensure(fitsBeside(held, plan), 'recordLimit');
+      const { plan, fits } = planAt(now);
+      ensure(fits, 'recordLimit');
       const entries = entriesFor(records, plan, now);
       written = entries.map((entry) => {
         const before = records.get(idOf(entry));

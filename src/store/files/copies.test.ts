@@ -173,6 +173,17 @@ test('a copy updates only older records, and Undo puts them back', async () => {
   expect(notes()).toEqual([null, 'newer here']);
 });
 
+test('Import goes by the records as they are then, not as the preview found them', async () => {
+  const urge = anUrge(START - 4 * DAY);
+  const renamed = { ...urge, name: 'Boots', updatedAt: new Date(START - DAY).toISOString() };
+  const device = await launchWith({ urges: [urge] });
+  const { preview } = await open(device, await copyOf(await launchWith({ urges: [renamed] })));
+  expect(preview.plan.updated.urges).toHaveLength(1);
+  await device.app.urges.decide(urgesOn(device)[0], 'kept');
+  await confirm(device);
+  expect(urgesOn(device)).toMatchObject([{ name: 'Sneakers', status: 'kept' }]);
+});
+
 test('past the free limit a copy’s urges arrive uncategorised, unless the device has no category', async () => {
   const history = aHistory({ urges: 200, now: START, categories: 7 });
   const copy = await copyOf(await launchWith(history));

@@ -1,14 +1,15 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { UnusableFile, type FileProblem } from '../../domain/files/fileProblem';
 import { textOf, type PickedFile } from '../../domain/files/fileText';
-import type { Held, ImportPlan } from '../../domain/files/importPlan';
+import { fitsBeside, isSameHeld, type Held, type ImportPlan } from '../../domain/files/importPlan';
 import { planCopy } from '../../domain/files/planCopy';
 import { planItems, type ItemAnswers } from '../../domain/files/planItems';
 import type { Money } from '../../domain/money/amounts';
 import { emojiForName } from '../../i18n/categoryEmoji';
 import type { Clock } from '../../services/device/clock';
-import { applyImport, fitsBeside, type ImportContext } from './applyImport';
+import { applyImport, type ImportContext } from './applyImport';
 import { heldRecords } from './heldRecords';
 import {
   readContents,
@@ -24,6 +25,9 @@ export interface Preview {
   plan: ImportPlan;
   /** False if it would take the device past the record limit. */
   fits: boolean;
+  /** What the plan was made from. */
+  held: Held;
+  plannedAt: number;
 }
 
 export interface ImportState {
@@ -51,6 +55,13 @@ export function openQuestionIn({ contents }: Preview): string | undefined {
   return contents.kind === 'table' && !contents.dateOrder ? contents.ambiguousDate : undefined;
 }
 
+/** A row with no date starts its countdown at Import, and a new category its streak in that minute. */
+function isTimedFor({ contents, plannedAt }: Preview, now: number): boolean {
+  if (contents.kind === 'copy') return true;
+  const isDated = contents.items.every(({ history }) => history?.parkedAt !== undefined);
+  return isDated && Math.abs(now - plannedAt) < millisecondsInMinute;
+}
+
 const NO_ANSWERS: ItemAnswers = { prices: new Map(), hasWaited: false };
 
 export function createImporter(
@@ -62,17 +73,23 @@ export function createImporter(
   let reading = new AbortController();
   let decimalMark = '.';
 
-  const plannerFor =
-    ({ contents, answers }: Pick<Preview, 'contents' | 'answers'>) =>
-    (held: Held, now: number): ImportPlan =>
+  function previewOf(contents: Contents, answers: ItemAnswers, now: number): Preview {
+    const held = heldRecords(context);
+    const plan =
       contents.kind === 'copy'
         ? planCopy(contents.copy, held)
         : planItems(contents.items, answers, held, { now, newId, emojiFor: emojiForName });
+    return { contents, answers, plan, fits: fitsBeside(held, plan), held, plannedAt: now };
+  }
+
+  /** Plans again only if the time matters, or a sync or another tab has changed the records. */
+  function upToDate(preview: Preview, now: number): Preview {
+    const stillHolds = isTimedFor(preview, now) && isSameHeld(preview.held, heldRecords(context));
+    return stillHolds ? preview : previewOf(preview.contents, preview.answers, now);
+  }
 
   function show(contents: Contents, answers: ItemAnswers): void {
-    const held = heldRecords(context);
-    const plan = plannerFor({ contents, answers })(held, clock.now());
-    store.setState({ preview: { contents, answers, plan, fits: fitsBeside(held, plan) } });
+    store.setState({ preview: previewOf(contents, answers, clock.now()) });
   }
 
   function answer(changes: Partial<ItemAnswers>): void {
@@ -129,7 +146,7 @@ export function createImporter(
     setHasWaited: (hasWaited) => answer({ hasWaited }),
     async confirm() {
       const { preview } = store.getState();
-      if (preview) await applyImport(context, plannerFor(preview));
+      if (preview) await applyImport(context, (now) => upToDate(preview, now));
     },
     abandon() {
       reading.abort();

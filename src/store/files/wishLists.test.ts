@@ -62,6 +62,24 @@ test('one decimal comma settles what the file means by 1.299', async () => {
   expect(things(state).map(([, price]) => price)).toEqual([129900, 1250]);
 });
 
+test('a price with an exponent is read as a spreadsheet means it', async () => {
+  const prices = ['1.25E+06', '1,299E+03', '8.999e1', '5E-01', '1.299E+00', '1E+09'];
+  const text = ['Item;Price', ...prices.map((price) => `Lamp;${price}`)].join('\n');
+  const state = await open(await launchWith(), text);
+  expect(things(state).map(([, price]) => price)).toEqual([125_000_000, 129_900, 8999, 50]);
+  expect(state.preview.plan.withoutPrice.map(({ priceText }) => priceText)).toEqual(
+    prices.slice(4)
+  );
+});
+
+test('a wait starts at Import, however long the preview was open', async () => {
+  const device = await launchWith();
+  await open(device, 'Item,Price\nLamp,20');
+  device.now += 20_000;
+  await confirm(device);
+  expect(Date.parse(urgesOn(device)[0].parkedAt)).toBe(device.now);
+});
+
 test('a column of times is not taken for the names', async () => {
   const state = await open(
     await launchWith(),
