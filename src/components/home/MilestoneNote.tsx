@@ -42,7 +42,8 @@ export function MilestoneNote(): ReactElement | null {
       .catch(() => undefined);
   }, [records, dueAt, isInView]);
 
-  const [longest, ...others] = dueAt === null ? [] : unseenMilestones(standings, seenUntil, dueAt);
+  if (dueAt === null) return null;
+  const [longest, ...others] = unseenMilestones(standings, seenUntil, dueAt);
   if (!longest) return null;
   const list = others
     .map(({ category, days }) => `${category} (${t('time.days', { count: days })})`)
