@@ -16,9 +16,9 @@ const scriptOf = (language: string): string => `${web}/_expo/**/${language}-*.js
 
 const UNCOMPRESSED = { gzip: false, brotli: false };
 
-/** size-limit's settings. The first limit is a goal; the others sit just above today's sizes. */
+/** size-limit's settings. The first two add up to a goal of 320 kB; the rest sit just above today's sizes. */
 export default [
-  { name: 'Web, script before first paint', path: firstScripts, gzip: true, limit: '350 kB' },
+  { name: 'Web, script before first paint', path: firstScripts, gzip: true, limit: '306 kB' },
   // One of these is also needed for the first paint, and downloads beside that script.
   ...LANGUAGE_CODES.map((code) => ({
     name: `Web, language ${code}`,
@@ -30,7 +30,7 @@ export default [
     name: 'Web, all other script and style',
     path: [`${web}/**/*.{js,css}`, ...LANGUAGE_CODES.map((code) => `!${scriptOf(code)}`)],
     gzip: true,
-    limit: '600 kB',
+    limit: '560 kB',
   },
   {
     name: 'iOS, Hermes bytecode',
