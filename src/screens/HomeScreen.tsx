@@ -13,7 +13,6 @@ import { StreakLine } from '../components/home/StreakLine';
 import { CoolingCard } from '../components/urge/CoolingCard';
 import { ReadyCard } from '../components/urge/ReadyCard';
 import { UndoBar } from '../components/undoBar/UndoBar';
-import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
 import { useLanguage } from '../hooks/data/useApp';
 import { useRecords } from '../hooks/data/useAppState';
 import { useWaitingUrges } from '../hooks/data/useWaitingUrges';
@@ -50,7 +49,7 @@ function renderRow({ item }: { item: Row }): ReactElement {
 function WaitingList(): ReactElement {
   const { ready, cooling } = useWaitingUrges();
   const hasStreaks = useRecords((state) => state.categories.length > 0);
-  const latestRows = useMemo(
+  const rows = useMemo(
     () => [
       ...section('ready', ready),
       ...(hasStreaks ? [STREAKS] : []),
@@ -59,8 +58,6 @@ function WaitingList(): ReactElement {
     ],
     [ready, cooling, hasStreaks]
   );
-  // A tap is answered first, by its card and the total. Moving the other cards takes longer.
-  const rows = useOneStepBehind(latestRows);
   // By place, not by row: the list says nothing when rows move and the same places stay in view.
   const [lastPlaceInView, setLastPlaceInView] = useState(-1);
   const noteView = useCallback(
