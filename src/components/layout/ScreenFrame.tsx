@@ -38,12 +38,13 @@ export function ScreenFrame({ isStacked, children }: Props): ReactElement {
   useKeyboardFocus(frame, isStacked && isInFront);
   if (!isInFront && text !== null) show(null);
 
-  // The browser skips a covered screen but keeps its layout, so that its list holds its place.
+  // A covered screen keeps its layout, so that its list holds its place. Under `content-visibility`
+  // that list would be slow to measure its rows.
   return (
     <View
       ref={frame}
       tabIndex={-1}
-      className={`flex-1 bg-page ${isInFront ? '' : 'web:[content-visibility:hidden]'}`}>
+      className={`flex-1 bg-page ${isInFront ? '' : 'web:invisible'}`}>
       <ScreenProblemContext value={problem}>
         <ErrorBoundary FallbackComponent={ScreenCrash}>
           {isStacked ? <OwnInsets>{children}</OwnInsets> : children}
