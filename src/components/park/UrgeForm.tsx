@@ -2,23 +2,18 @@ import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { NOTE_LIMIT } from '../../../shared/limits';
-import { MAX_LINK_LENGTH } from '../../../shared/links';
 import { findByName } from '../../domain/categories/categories';
 import type { PickedDay } from '../../domain/days/days';
 import { urgeFormSchema, type UrgeFields, type UrgeValues } from '../../domain/urges/urgeForm';
 import type { DecidedUrge, UrgeDetails } from '../../domain/urges/urges';
-import { useApp, useFormats } from '../../hooks/data/useApp';
+import { useApp } from '../../hooks/data/useApp';
 import { usePriceFormat } from '../../hooks/data/usePriceFormat';
 import { useTypedWords } from '../../hooks/data/useTypedWords';
-import { t } from '../../i18n';
 import { Form } from '../forms/Form';
-import { FormTextField } from '../forms/FormTextField';
-import { LengthField } from '../forms/LengthField';
 import { PriceField } from '../forms/PriceField';
-import { tooLongText } from '../forms/tooLongText';
 import { DAY_REFUSALS, DecisionDayField } from '../purchase/DecisionDayField';
 import { CategoryChoice } from './CategoryChoice';
+import { LowerFields } from './LowerFields';
 import { ReadyTime } from './ReadyTime';
 import { UrgeNameField } from './UrgeNameField';
 
@@ -46,7 +41,6 @@ export function UrgeForm({
   ...form
 }: Props): ReactElement {
   const { categories, recordsStore } = useApp();
-  const formats = useFormats();
   const format = usePriceFormat();
   const words = useTypedWords();
   const schema = useMemo(() => urgeFormSchema(format, words), [format, words]);
@@ -91,36 +85,7 @@ export function UrgeForm({
             )}
           />
         )}
-        {hasLength && (
-          <Controller<UrgeFields, 'coolHours'>
-            name="coolHours"
-            render={({ field }) => <LengthField value={field.value} onChange={field.onChange} />}
-          />
-        )}
-        <FormTextField
-          name="link"
-          label={t('park.link')}
-          optional
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          placeholder={t('park.linkPlaceholder')}
-          explain={(problem) =>
-            problem === 'tooLong'
-              ? t('fieldProblem.tooLong', { limit: formats.number(MAX_LINK_LENGTH) })
-              : t('fieldProblem.notALink')
-          }
-        />
-        <FormTextField
-          name="note"
-          label={t('park.note')}
-          optional
-          multiline
-          textAlignVertical="top"
-          className="min-h-[5rem] text-body"
-          placeholder={t('park.notePlaceholder')}
-          explain={(_problem, typed) => tooLongText(typed, NOTE_LIMIT)}
-        />
+        <LowerFields hasLength={hasLength} />
       </View>
     </Form>
   );
