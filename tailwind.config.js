@@ -37,22 +37,26 @@ const sizesThatFollowText = plugin(({ matchUtilities, theme }) => {
   }
 });
 
-// The page has the app's ground before the app is drawn, so that loading does not flash.
-const pageGround = plugin(({ addBase }) =>
-  addBase({
-    body: { background: light.page },
-    '@media (prefers-color-scheme: dark)': { body: { background: dark.page } },
-  })
+// The page has the app's colours before the app is drawn, so that loading does not flash.
+const beforeTheApp = ({ page, card, raised, accent }) => ({
+  body: { background: page },
+  '#frame': { '--card': card, '--raised': raised, '--accent': accent },
+});
+const pageColors = plugin(({ addBase }) =>
+  addBase({ ...beforeTheApp(light), '@media (prefers-color-scheme: dark)': beforeTheApp(dark) })
 );
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/{components,screens,navigation}/**/*.tsx'],
+  content: [
+    './src/{components,screens,navigation}/**/*.tsx',
+    ...(isForPhones ? [] : ['./public/index.html']),
+  ],
   presets: [require('nativewind/preset')],
   corePlugins: Object.fromEntries(
     [...COSTLY_UTILITIES, ...Object.keys(SIZES)].map((name) => [name, false])
   ),
-  plugins: isForPhones ? [sizesThatFollowText] : [pageGround],
+  plugins: isForPhones ? [sizesThatFollowText] : [pageColors],
   theme: {
     // ThemeScope sets these variables from shared/palette.ts.
     colors: {

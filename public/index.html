@@ -16,5 +16,17 @@
   <body>
     <noscript>{{words.appName}} needs JavaScript.</noscript>
     <div id="root"></div>
+    <!-- Home's outline, seen until the app covers it. It has no words, as the language comes later. -->
+    <div id="frame" aria-hidden="true" class="fixed inset-0 -z-10 flex flex-col">
+      <div class="mx-auto flex w-full max-w-column flex-1 flex-col overflow-hidden px-lg">
+        <div class="my-[12px] h-[40px] w-[40px] shrink-0 text-accent">{{{mark}}}</div>
+        <div class="h-[168px] rounded-card border border-raised bg-card">
+          <!-- Has the browser find the app's fonts while the script downloads. -->
+          <p class="invisible">0 <span class="font-semibold">0</span> <b>0</b> 🧊</p>
+        </div>
+        <div class="mb-sm mt-auto h-touch shrink-0 rounded-button bg-raised"></div>
+      </div>
+      <div class="h-[64px] border-t border-raised bg-card"></div>
+    </div>
   </body>
 </html>

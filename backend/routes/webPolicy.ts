@@ -1,4 +1,4 @@
-import { PRELOAD_LANGUAGE } from '../../shared/preloadLanguage';
+import { EARLY_SCRIPT } from '../../shared/earlyScript';
 import { hashSource } from '../pages/policy';
 
 // react-native-web adds an empty <style> element and fills it through the CSSOM.
@@ -7,7 +7,7 @@ const EMPTY_STRING_HASH = hashSource('');
 /** The web app loads its own files and talks to its own server, and nothing else. */
 export const WEB_APP_POLICY = [
   "default-src 'self'",
-  `script-src 'self' ${hashSource(PRELOAD_LANGUAGE)}`,
+  `script-src 'self' ${hashSource(EARLY_SCRIPT)}`,
   `style-src 'self' ${EMPTY_STRING_HASH}`,
   "img-src 'self' data:",
   "object-src 'none'",

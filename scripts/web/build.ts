@@ -6,8 +6,7 @@ import { ROOT } from '../paths';
 import { addCompileHints } from './compileHints';
 import { fillPages } from './fillPages';
 import { fingerprint } from './fingerprint';
-import { addLanguagePreload } from './languageFiles';
-import { writeServiceWorker, writeSignInScript } from './pageScripts';
+import { addEarlyScript, writeServiceWorker, writeSignInScript } from './pageScripts';
 import { precompress } from './precompress';
 import { refreshFolder } from './refreshFolder';
 
@@ -22,7 +21,7 @@ export async function buildWeb(outDir: string): Promise<void> {
     // It describes phone bundles for Expo's update service.
     await rm(path.join(dir, 'metadata.json'));
     await fillPages(dir);
-    await addLanguagePreload(dir);
+    await addEarlyScript(dir);
     await addCompileHints(dir);
     await writeSignInScript(dir);
     await writeServiceWorker(dir);

@@ -1,7 +1,7 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { glob } from 'tinyglobby';
+import { scriptOf } from './chunks';
 
 const PARTS = 4;
 const ENTRY_TAG = /<script src="([^"]+\/index-\w+\.js)" defer><\/script>/;
@@ -23,7 +23,7 @@ export function splitBundle(bundle: string): string[] {
 }
 
 /** In parts, the first script is compiled by several threads side by side. */
-async function splitEntry(webDir: string): Promise<void> {
+export async function splitEntry(webDir: string): Promise<void> {
   const pageFile = path.join(webDir, 'index.html');
   const page = await readFile(pageFile, 'utf8');
   const [tag, entry] = ENTRY_TAG.exec(page) ?? [];
@@ -46,7 +46,6 @@ async function splitEntry(webDir: string): Promise<void> {
  */
 export async function addCompileHints(webDir: string): Promise<void> {
   await splitEntry(webDir);
-  const [later] = await glob('**/lazyModules-*.js', { cwd: webDir, absolute: true });
-  if (!later) throw new Error('The build has no script for the later screens.');
+  const later = path.join(webDir, await scriptOf('lazyModules', webDir));
   await writeFile(later, COMPILE_WHILE_LOADING + (await readFile(later, 'utf8')));
 }

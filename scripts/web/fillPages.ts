@@ -7,6 +7,7 @@ import { paletteFor } from '../../shared/palette';
 import { languageFile } from '../../src/i18n/languageFile';
 import { LANGUAGE_CODES, type Language } from '../../src/i18n/languages';
 import { manifestFile } from '../../src/services/device/language/manifestFile';
+import { ROOT } from '../paths';
 
 function valuesIn(language: Language): object {
   const { app, pages } = languageFile(language);
@@ -31,9 +32,11 @@ export async function fillPages(webDir: string): Promise<void> {
   const write = (name: string, text: string): Promise<void> =>
     writeFile(path.join(webDir, name), text);
 
+  const mark = await readFile(path.join(ROOT, 'assets', 'mark.svg'), 'utf8');
   // Their scripts change the language once they run.
   for (const page of ['index.html', 'auth-callback.html']) {
-    await write(page, Handlebars.compile(await read(page), { strict: true })(valuesIn('en')));
+    const fill = Handlebars.compile(await read(page), { strict: true });
+    await write(page, fill({ ...valuesIn('en'), mark }));
   }
   const manifest = await read(manifestFile('en'));
   for (const language of LANGUAGE_CODES) {

@@ -1,14 +1,16 @@
 import { createHash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build, type BuildOptions } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
+import { EARLY_SCRIPT } from '../../shared/earlyScript';
 import { languageFile } from '../../src/i18n/languageFile';
 import { manifestFile } from '../../src/services/device/language/manifestFile';
 import { WORKER_FILE } from '../../src/services/device/offline/workerFile';
 import { ROOT } from '../paths';
-import { byLanguage, scriptOf } from './languageFiles';
+import { byLanguage, scriptOf } from './chunks';
 
 const FOR_BROWSERS = {
   absWorkingDir: ROOT,
@@ -17,6 +19,22 @@ const FOR_BROWSERS = {
   target: 'es2020',
   resolveExtensions: ['.web.ts', '.web.js', '.ts', '.js'],
 } satisfies BuildOptions;
+
+/** Ahead of the style sheets, which a script in the page would wait for. */
+export async function addEarlyScript(webDir: string): Promise<void> {
+  const scripts = {
+    ...(await byLanguage((language) => scriptOf(language, webDir))),
+    later: await scriptOf('lazyModules', webDir),
+  };
+  const data = Object.entries(scripts).map(([name, file]) => ` data-${name}="/${file}"`);
+  const tag = `<script${data.join('')}>${EARLY_SCRIPT}</script>`;
+  const file = path.join(webDir, 'index.html');
+  const page = await readFile(file, 'utf8');
+  await writeFile(
+    file,
+    page.replace('</title>', (title) => title + tag)
+  );
+}
 
 /** The script of public/auth-callback.html, where the sign-in popup lands. */
 export async function writeSignInScript(webDir: string): Promise<void> {

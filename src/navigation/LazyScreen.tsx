@@ -12,6 +12,7 @@ import {
 import { Loading } from '../components/ui/Loading';
 import { TroubleScreen } from '../components/layout/TroubleScreen';
 import { useRecords } from '../hooks/data/useAppState';
+import { useOneStepBehind } from '../hooks/time/useOneStepBehind';
 import { t } from '../i18n';
 import type { ScreenProps, StackRoutes, TabRoutes } from './routes';
 
@@ -43,6 +44,10 @@ export function LazyScreensProvider({ load, children }: ProviderProps): ReactEle
   }, [load, loaded]);
   return <LoadedContext value={loaded}>{children}</LoadedContext>;
 }
+
+/** True once the screens that were waiting for their code have been drawn. */
+export const useHaveScreensArrived = (): boolean =>
+  useOneStepBehind(useContext(LoadedContext) !== null);
 
 interface GateProps {
   needsHistory: boolean;

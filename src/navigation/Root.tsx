@@ -40,6 +40,10 @@ export interface RootProps extends Pick<AppHandle, 'app'> {
 export function Root({ app, loadScreens }: RootProps): ReactElement {
   const formats = useStore(app.locale.store, (state) => state.formats);
   const handle = useMemo(() => ({ app, formats }), [app, formats]);
+  useLayoutEffect(() => {
+    void app.start();
+    return app.stop;
+  }, [app]);
   return (
     <AppContext value={handle}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

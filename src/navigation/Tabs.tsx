@@ -1,11 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { useLanguage } from '../hooks/data/useApp';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/HomeScreen';
-import { LazyTab } from './LazyScreen';
+import { LazyTab, useHaveScreensArrived } from './LazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -16,7 +17,7 @@ const frame = ({ children }: { children: ReactNode }): ReactElement => (
   <ScreenFrame isStacked={false}>{children}</ScreenFrame>
 );
 
-export function Tabs(): ReactElement {
+const TabScreens = memo(function TabScreens(): ReactElement {
   useLanguage();
   return (
     <Tab.Navigator
@@ -29,4 +30,11 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Settings" component={LazyTab} />
     </Tab.Navigator>
   );
+});
+
+/** When a link opens the app, its screen is drawn before the tabs that lie under it. */
+export function Tabs(): ReactElement | null {
+  const isInFront = useIsFocused();
+  const [beganInFront] = useState(isInFront);
+  return useHaveScreensArrived() || beganInFront || isInFront ? <TabScreens /> : null;
 }

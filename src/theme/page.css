@@ -16,6 +16,11 @@ html body {
   display: flex;
 }
 
+/* The fonts that react-native-web gives to text. */
+#frame {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
 /* Fields show focus with their own border. */
 :focus-visible:not(input, textarea, select, [tabindex='-1']),
 [role='radio']:focus-visible {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,18 +15,16 @@ export function StorageGate({ children }: { children: ReactNode }): ReactElement
   const wording = useStore(app.locale.store, (state) => state.phase);
   useLeavePageWarning(useRecords((state) => state.status.unsaved));
 
-  useEffect(() => {
-    void app.start();
-    return app.stop;
-  }, [app]);
-
   const retry = (): void => void app.start();
   if (wording === 'failed') {
     return (
       <TroubleScreen title={t('crash.notLoaded')} help={t('crash.notLoadedHelp')} onRetry={retry} />
     );
   }
-  if (wording === 'loading' || phase === 'opening') return <View className="flex-1 bg-page" />;
+  if (wording === 'loading' || phase === 'opening') {
+    // A web page has its frame behind the app.
+    return <View className="flex-1 native:bg-page" />;
+  }
   if (phase === 'open') return <View className="flex-1 bg-page">{children}</View>;
   return (
     <TroubleScreen title={t(`storage.${phase}`)} help={t(`storage.${phase}Help`)} onRetry={retry} />
