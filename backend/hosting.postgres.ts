@@ -6,6 +6,7 @@ import path from 'node:path';
 
 import { Client } from 'pg';
 
+import { addAccount } from './__fixtures__/accounts';
 import { pullFrom, pushTo } from './__fixtures__/client';
 import { startProcess, type ServerProcess } from './__fixtures__/process';
 import {
@@ -19,6 +20,7 @@ import {
 import { anUrge, someUrges } from './__fixtures__/records';
 import { newCredentials } from './__fixtures__/suite';
 import { signInThroughPage } from './__fixtures__/visitor';
+import { endSignInsIfRestored } from './auth/restores';
 import { openDatabase } from './db/open';
 import type { Environment } from './settings';
 
@@ -132,6 +134,21 @@ describe('a dump that is put back by hand', () => {
     await expect(pullFrom(restored.url, device)).rejects.toThrow(/^401/);
     expect(restored.output()).toContain('a copy that was put back');
   });
+});
+
+test('a process notices when its database goes back in time under it, once', async () => {
+  const name = await newDatabase();
+  const db = await openDatabase({ databaseUrl: urlOf(name), dataDir: '' });
+  cleanUps.push(() => db.destroy());
+  await addAccount(db, Date.now);
+  expect([await endSignInsIfRestored(db), await endSignInsIfRestored(db)]).toEqual([false, false]);
+
+  // A snapshot has a marker that fits it, and an earlier count.
+  await query(`update server_state set value = '1' where name = 'renewals'`, name);
+
+  expect(await endSignInsIfRestored(db)).toBe(true);
+  await addAccount(db, Date.now);
+  expect(await endSignInsIfRestored(db)).toBe(false);
 });
 
 describe('a full disk', () => {

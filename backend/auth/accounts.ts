@@ -29,7 +29,7 @@ export interface Accounts {
   changePassword(account: Account, password: string): Promise<Account | null>;
   replaceRecoveryCode(account: Account, code: string): Promise<Account | null>;
   endSignIns(account: Account): Promise<Account | null>;
-  /** Leaves only what tells its devices so. */
+  /** Leaves only its id, and what tells its devices so. */
   remove(accountId: string): Promise<void>;
 }
 

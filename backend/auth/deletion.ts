@@ -28,6 +28,11 @@ export function startDeletion(db: Database, accountId: string): Promise<void> {
       .columns(['hash', 'wiped_at', 'expires_at'])
       .expression(tokensInForce)
       .execute();
+    await trx
+      .insertInto('deleted_accounts')
+      .values({ id: accountId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     await trx.deleteFrom('grants').where('account_id', '=', accountId).execute();
   });
 }

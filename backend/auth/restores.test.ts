@@ -15,6 +15,7 @@ import { loadVersion1 } from '../__fixtures__/version1';
 import { openDatabase, SQLITE_FILE } from '../db/open';
 import { connectSqlite } from '../db/sqlite';
 import type { Database } from '../db/tables';
+import { createBackups } from '../sync/backups';
 import { createAccounts } from './accounts';
 import { createGrants } from './grants';
 import { endSignInsIfRestored } from './restores';
@@ -80,6 +81,9 @@ describe.each(Object.entries(WAYS_BACK))('with a copy put back %s', (_how, putBa
 
     const again = await run((db) => addDevice(db, Date.now, lost));
     expect(await isSignedIn(again.token)).toBe(true);
+    expect(await run((db) => createBackups(db, Date.now).pull(lost.id))).toHaveProperty(
+      'restoredAt'
+    );
   });
 });
 

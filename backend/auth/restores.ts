@@ -1,7 +1,28 @@
-import type { Database } from '../db/tables';
+import { sql, type Kysely } from 'kysely';
+
+import type { Database, Tables } from '../db/tables';
 
 // A copy of the database holds tokens that have been revoked since, and lacks what devices believe
 // that they have backed up. Ending every sign-in mends both: a device that signs in refills it.
+
+/** Ends the sign-ins of one account or all, and notes why for their devices. True if it ended any. */
+export async function markRestored(
+  on: Kysely<Tables>,
+  now: number,
+  accountId?: string
+): Promise<boolean> {
+  await on
+    .updateTable('accounts')
+    // It must rise whatever the clock says, since checkpoints are compared by it.
+    .set({ restored_at: sql`case when restored_at >= ${now} then restored_at + 1 else ${now} end` })
+    .where((eb) => eb.and({ id: accountId }))
+    .execute();
+  const { numDeletedRows } = await on
+    .deleteFrom('grants')
+    .where((eb) => eb.and({ account_id: accountId }))
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
 
 /**
  * Ends every sign-in if the database is a copy that was put back, and makes every copy taken so far
@@ -10,10 +31,8 @@ import type { Database } from '../db/tables';
 export async function endSignInsIfRestored(db: Database): Promise<boolean> {
   const { marker } = db.engine;
   const { endedAny, afterCommit } = await db.transaction().execute(async (trx) => {
-    const ended = (await marker.isCurrent(trx))
-      ? null
-      : await trx.deleteFrom('grants').executeTakeFirstOrThrow();
-    return { endedAny: Boolean(ended?.numDeletedRows), afterCommit: await marker.renew(trx) };
+    const endedAny = !(await marker.isCurrent(trx)) && (await markRestored(trx, Date.now()));
+    return { endedAny, afterCommit: await marker.renew(trx) };
   });
   afterCommit();
   return endedAny;
@@ -28,13 +47,13 @@ export function endSignInsOnce(db: Database, restoreId: string): Promise<boolean
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (firstMeeting) await trx.deleteFrom('grants').execute();
+    if (firstMeeting) await markRestored(trx, Date.now());
     return firstMeeting !== undefined;
   });
 }
 
 /** For when one of the account's devices has shown that the database is an old copy. */
-export async function endSignInsOf(db: Database, accountId: string): Promise<void> {
-  await db.deleteFrom('grants').where('account_id', '=', accountId).execute();
+export async function endSignInsOf(db: Database, accountId: string, now: number): Promise<void> {
+  await db.transaction().execute((trx) => markRestored(trx, now, accountId));
   await endSignInsIfRestored(db);
 }

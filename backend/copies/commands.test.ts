@@ -11,6 +11,7 @@ import { addAccount } from '../__fixtures__/accounts';
 import { createStorage, type Storage } from '../__fixtures__/process';
 import { anUrge, changesOf, someUrges } from '../__fixtures__/records';
 import { loadVersion1 } from '../__fixtures__/version1';
+import { createAccounts } from '../auth/accounts';
 import { createGrants } from '../auth/grants';
 import { connectPostgres } from '../db/postgres';
 import { connectSqlite } from '../db/sqlite';
@@ -66,6 +67,31 @@ test('a restore brings back the copy with no sign-ins, and can itself be undone'
   );
   await restore(storage.location, keptIn(message));
   expect(await urgesOf(id)).toEqual([...urges, newer]);
+});
+
+test('a restore leaves out the accounts and records that were deleted or wiped since the copy', async () => {
+  const [stays, goes] = [anUrge(), anUrge()];
+  const [pruned, wiped] = [await withBackup([stays, goes]), await withBackup()];
+  const gone = await withBackup([anUrge()]);
+  await backUp(storage.location, file);
+  await using(async (db) => {
+    const backups = createBackups(db, Date.now);
+    const urges = [{ id: goes.id, updatedAt: goes.updatedAt, deleted: true } as const];
+    await backups.push(pruned.id, changesOf({ urges }));
+    await backups.wipe(wiped.id);
+    await createAccounts(db).remove(gone.id);
+  });
+
+  expect(await restore(storage.location, file)).toMatch(/^Restored 2 accounts.*\nWhat it replaced/);
+
+  expect([await urgesOf(pruned.id), await urgesOf(wiped.id)]).toEqual([[stays], []]);
+  expect(await using((db) => createBackups(db, Date.now).pull(wiped.id))).toMatchObject({
+    wipedAt: expect.any(String),
+    restoredAt: expect.any(String),
+  });
+  await expect(using((db) => createGrants(db, Date.now).authenticate(gone.token))).rejects.toThrow(
+    'has been deleted'
+  );
 });
 
 test('a copy keeps the file that it replaces, and restores on another machine’s SQLite', async () => {
@@ -175,6 +201,8 @@ describe('on SQLite', () => {
   test('a damaged database is replaced, and kept', async () => {
     await using(() => backUp(local(), file), local());
     writeFileSync(live(), 'Damaged'.repeat(999));
-    expect(readFileSync(keptIn(await restore(local(), file)), 'utf8')).toMatch(/^Damaged/);
+    const message = await restore(local(), file);
+    expect(message).toMatch(/deleted after this copy was made are back/);
+    expect(readFileSync(keptIn(message), 'utf8')).toMatch(/^Damaged/);
   });
 });

@@ -1,8 +1,10 @@
 import { mkdirSync, realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { migrate } from '../db/migrate';
+import { markRestored } from '../auth/restores';
+import { latestMigrationOf, migrate } from '../db/migrate';
 import { describeLocation, messageOf, SQLITE_FILE, type Location } from '../db/open';
+import type { Database } from '../db/tables';
 import {
   copySqlite,
   editDraft,
@@ -13,11 +15,13 @@ import {
   withDraft,
 } from './copyFile';
 import { copyPostgres, replacePostgres, withPostgres } from './postgresCopy';
+import { repeatDeletions } from './repeatDeletions';
 
 interface Result {
   accounts: number;
   /** Where what was there before is now. */
   replaced: string | null;
+  warning?: string;
 }
 
 function liveFileOf({ dataDir }: Location): string {
@@ -48,13 +52,41 @@ async function takeCopy(location: Location, file: string): Promise<Result> {
   });
 }
 
+function deletionsUnknown(reason: string | undefined): string {
+  return `Accounts that were deleted after this copy was made are back, and so are deleted records that no device remembers, because ${reason}`;
+}
+
+async function prepare(copy: Database): Promise<void> {
+  await migrate(copy);
+  await markRestored(copy, Date.now());
+}
+
+/** A database that is missing or damaged is a reason to restore, so it gives a warning and no error. */
+function repeatDeletionsOfFile(live: string, copy: Database): Promise<string | undefined> {
+  return withDraft(path.dirname(live), async (draft) => {
+    try {
+      requireFile(live);
+      copySqlite(live, draft);
+      await editDraft(draft, migrate);
+    } catch (cause) {
+      return deletionsUnknown(`the database in use cannot be read: ${messageOf(cause)}`);
+    }
+    await editDraft(draft, (replaced) => repeatDeletions(replaced, copy));
+    return undefined;
+  });
+}
+
 function restoreSqlite(live: string, file: string): Promise<Result> {
   mkdirSync(path.dirname(live), { recursive: true, mode: 0o700 });
   return withDraft(path.dirname(live), async (draft) => {
     copySqlite(file, draft);
-    const accounts = await editDraft(draft, migrate);
+    let warning: string | undefined;
+    const accounts = await editDraft(draft, async (copy) => {
+      await prepare(copy);
+      warning = await repeatDeletionsOfFile(live, copy);
+    });
     if (isInUse(live)) throw new Error('a server is using the database. Stop it first.');
-    return { accounts, replaced: putInPlace(draft, live) };
+    return { accounts, warning, replaced: putInPlace(draft, live) };
   });
 }
 
@@ -63,19 +95,22 @@ function restorePostgres(url: string, file: string): Promise<Result> {
   const replaced = nameForReplaced(path.join(folder, 'postgres'));
   return withDraft(folder, async (draft) => {
     copySqlite(file, draft);
+    let warning: string | undefined;
     const accounts = await editDraft(draft, async (copy) => {
-      await migrate(copy);
+      await prepare(copy);
       await withPostgres(url, async (db) => {
+        if (!(await latestMigrationOf(db))) warning = deletionsUnknown('the database was empty.');
         await migrate(db);
-        await replacePostgres(db, copy, (trx) =>
-          withDraft(folder, async (kept) => {
+        await replacePostgres(db, copy, async (trx) => {
+          await repeatDeletions(trx, copy);
+          await withDraft(folder, async (kept) => {
             await copyPostgres(trx, kept);
             putInPlace(kept, replaced);
-          })
-        );
+          });
+        });
       });
     });
-    return { accounts, replaced };
+    return { accounts, warning, replaced };
   });
 }
 
@@ -92,11 +127,12 @@ async function report(
   failure: string,
   success: (accounts: string) => string
 ): Promise<string> {
-  const { accounts, replaced } = await work.catch((cause) => {
+  const { accounts, replaced, warning } = await work.catch((cause) => {
     throw new Error(`${failure}: ${messageOf(cause)}`, { cause });
   });
   const done = success(`${accounts} ${accounts === 1 ? 'account' : 'accounts'}`);
-  return replaced ? `${done}\nWhat it replaced is kept as ${replaced}` : done;
+  const kept = replaced && `What it replaced is kept as ${replaced}`;
+  return [done, warning, kept].filter(Boolean).join('\n');
 }
 
 // Each gives what to tell the person, or rejects with a message written for them.

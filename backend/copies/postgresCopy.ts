@@ -1,35 +1,17 @@
 import { sql, type Kysely, type Transaction } from 'kysely';
 
-import { BATCH_SIZE } from '../db/batches';
 import { latestMigrationOf, migrateTo } from '../db/migrate';
 import { connectPostgres } from '../db/postgres';
 import type { Database, Tables } from '../db/tables';
 import { editDraft } from './copyFile';
-
-/** The tables that a copy holds, with their keys. Each comes after the ones that it refers to. */
-const KEYS = {
-  accounts: ['id'],
-  records: ['account_id', 'id'],
-  deleted_account_tokens: ['hash'],
-  restores: ['id'],
-} satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
-
-const COPIED_TABLES = Object.keys(KEYS) as (keyof typeof KEYS)[];
+import { batchesOf, COPIED_TABLES } from './tables';
 
 /** Between two databases with the same schema. `from` must not change meanwhile. */
 async function copyTables(from: Kysely<Tables>, to: Kysely<Tables>): Promise<void> {
   const present = (await to.introspection.getTables()).map(({ name }) => name);
   for (const table of COPIED_TABLES.filter((name) => present.includes(name))) {
-    const key = sql.join(KEYS[table].map((column) => sql.ref(column)));
-    for (let isNext = sql`true`; ;) {
-      const { rows } = await sql<Record<string, unknown>>`
-        select * from ${sql.table(table)} where ${isNext} order by ${key} limit ${BATCH_SIZE}
-      `.execute(from);
-      const last = rows.at(-1);
-      if (!last) break;
+    for await (const rows of batchesOf(from, table))
       await to.insertInto(table).values(rows).execute();
-      isNext = sql`(${key}) > (${sql.join(KEYS[table].map((column) => last[column]))})`;
-    }
   }
 }
 

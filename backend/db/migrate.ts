@@ -2,12 +2,14 @@ import { Migrator, sql, type Kysely, type Migration, type MigrationResultSet } f
 
 import * as initial from './migrations/001-initial';
 import * as safeBackups from './migrations/002-safe-backups';
+import * as toldRestores from './migrations/003-told-restores';
 import type { Database, Tables } from './tables';
 
 /** Run in order of name. A released migration is never edited: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-initial': initial,
   '002-safe-backups': safeBackups,
+  '003-told-restores': toldRestores,
 };
 
 async function run(

@@ -4,7 +4,7 @@ import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClien
 import { DatabaseError, Pool, TypeOverrides, types, type ClientBase } from 'pg';
 
 import type { Engine } from './engine';
-import { postgresMarker } from './postgresMarker';
+import { createPostgresMarker } from './postgresMarker';
 import { keepStatements } from './statements';
 import type { Database, Tables } from './tables';
 
@@ -57,7 +57,7 @@ function adaptPool(pool: Pool): PostgresPool {
 
 function engineOf(db: Kysely<Tables>): Engine {
   return {
-    marker: postgresMarker,
+    marker: createPostgresMarker(),
     tableOf: (items) => sql`jsonb_array_elements(${JSON.stringify(items)})`,
     // One statement is one round trip, where a transaction would be four.
     async updateThen(update, next) {

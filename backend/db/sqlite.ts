@@ -65,7 +65,7 @@ function emptyLog(database: BetterSqlite.Database): void {
 function engineOf(db: Kysely<Tables>, database: BetterSqlite.Database): Engine {
   return {
     marker: database.memory ? NO_MARKER : createSqliteMarker(database.name),
-    tableOf: (items) => sql`json_each(${JSON.stringify(items)})`,
+    tableOf: (items) => sql`jsonb_each(${JSON.stringify(items)})`,
     updateThen: (update, next) =>
       db.transaction().execute(async (trx) => {
         const { rows } = await update.execute(trx);

@@ -29,6 +29,10 @@ export interface AccountsTable {
   wiped_at: number | null;
   /** Set while a wipe is under way: it takes the records received by this time. */
   wipe_cutoff: number | null;
+  /** When it was last found to be a copy that had been put back. */
+  restored_at: number | null;
+  /** When a client that does not merge sent a change. See `sync/plainPushes.ts`. */
+  plain_push_at: number | null;
 }
 
 export type RecordKind = 'urge' | 'category' | 'settings' | 'removed';
@@ -64,14 +68,14 @@ export interface GrantsTable {
   issued_at: number | null;
 }
 
-/** All that is kept of a deleted account, so that its devices can be told. */
+/** Kept so that a deleted account's devices can be told. */
 export interface DeletedAccountTokensTable {
   hash: string;
   wiped_at: number | null;
   expires_at: number;
 }
 
-export type StateName = 'marker' | 'health';
+export type StateName = 'marker' | 'renewals' | 'health';
 
 export interface AttemptsTable {
   hash: string;
@@ -87,6 +91,8 @@ export interface Tables {
   grants: GrantsTable;
   attempts: AttemptsTable;
   deleted_account_tokens: DeletedAccountTokensTable;
+  /** Only their random ids, so that `restore` can leave them out of an older copy. */
+  deleted_accounts: { id: string };
   restores: { id: string };
   server_state: { name: StateName; value: string | null };
 }

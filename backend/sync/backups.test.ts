@@ -40,6 +40,7 @@ describe('merging', () => {
       wipedAt: null,
       more: false,
       checkpoint,
+      plainPushAt: now(),
       serverNow: now(),
     };
     expect(page).toEqual({ ...changes, ...rest, cursor: expect.any(String) });

@@ -6,21 +6,26 @@ import type { IsoTime } from '../../shared/records';
 import { toIso, toMillis } from '../../shared/time';
 import { endSignInsOf } from '../auth/restores';
 import type { Clock } from '../clock';
+import { BATCH_SIZE, letOthersRun } from '../db/batches';
 import type { Database } from '../db/tables';
 import { signInRequired, stalePush } from '../refusal';
 import { readChanges, type Change, type ChangesEnvelope } from './changes';
-import { checkpointOf, hasForgotten, pastStampsAfter } from './checkpoints';
+import { checkpointOf, fateOf, pastStampsAfter, STAMPS_REMEMBERED } from './checkpoints';
 import { readHead, saveWrite, type BackupHead, type RecordRow } from './head';
 import { mergeChanges, type Capacity } from './merge';
 import { readPage } from './page';
+import { notePlainPush } from './plainPushes';
 import { continueWipe, startWipe } from './wipe';
 
 export interface BackupLimits extends Capacity {
   pageSize: number;
+  /** How many writes back a checkpoint can be checked. */
+  stampsRemembered: number;
 }
 
 const DEFAULT_LIMITS: BackupLimits = {
   pageSize: 1_000,
+  stampsRemembered: STAMPS_REMEMBERED,
   maxRecords: MAX_RECORDS,
   maxRemoved: 10 * MAX_RECORDS,
   // About three times what the most records take with notes of an ordinary length.
@@ -51,17 +56,18 @@ export function createBackups(
   clock: Clock,
   limits: Partial<BackupLimits> = {}
 ): Backups {
-  const { pageSize, ...capacity } = { ...DEFAULT_LIMITS, ...limits };
+  const { pageSize, stampsRemembered, ...capacity } = { ...DEFAULT_LIMITS, ...limits };
 
   /** Runs `step` on the backup as it stands, and again each time that it gives null for "overtaken". */
   async function onLatestHead<Result>(
     accountId: string,
     known: { head?: BackupHead; checkpoint?: string },
-    step: (head: BackupHead) => Promise<Result | null>
+    step: (head: BackupHead, mayHaveForgotten: boolean) => Promise<Result | null>
   ): Promise<Result> {
     let head = known.head ?? (await readHead(db, accountId));
-    if (known.checkpoint && hasForgotten(head, known.checkpoint)) {
-      await endSignInsOf(db, accountId);
+    const fate = known.checkpoint && fateOf(known.checkpoint, head, stampsRemembered);
+    if (fate === 'forgotten') {
+      await endSignInsOf(db, accountId, clock());
       throw signInRequired();
     }
     for (; ; head = await readHead(db, accountId)) {
@@ -69,7 +75,7 @@ export function createBackups(
         await continueWipe(db, clock, head);
         continue;
       }
-      const result = await step(head);
+      const result = await step(head, fate === 'unknown');
       if (result !== null) return result;
     }
   }
@@ -89,21 +95,30 @@ export function createBackups(
 
   return {
     pull: (accountId, { since, checkpoint } = {}, known) =>
-      onLatestHead(accountId, { head: known, checkpoint }, (head) =>
-        readPage(db, head, { since: since ? toMillis(since) : 0, pageSize, now: clock() })
-      ),
+      onLatestHead(accountId, { head: known, checkpoint }, async (head, mayHaveForgotten) => {
+        const range = { since: since ? toMillis(since) : 0, pageSize, now: clock() };
+        const page = await readPage(db, head, range);
+        return page && mayHaveForgotten ? { ...page, mayHaveForgotten } : page;
+      }),
 
     async push(accountId, envelope, known) {
+      // Parsing, checking, merging and saving a large push each take many milliseconds.
+      const isLarge = envelope.urges.length + envelope.categories.length > BATCH_SIZE;
+      if (isLarge) await letOthersRun();
       const { changes, rejected } = readChanges(envelope);
+      if (isLarge) await letOthersRun();
       const { checkpoint, since } = envelope;
+      const isPlain = !since && changes.some(({ kind }) => kind !== 'removed');
       return onLatestHead(accountId, { head: known, checkpoint }, async (head) => {
         if (since && head.stamp > toMillis(since)) throw stalePush();
+        if (isPlain) await notePlainPush(db, head, clock());
         const rows = await selectHeld(accountId, changes);
         // A row that is newer than the head would give a checkpoint from before it.
         if (rows.some(({ stamp }) => stamp > head.stamp)) return null;
         const now = clock();
         const merged = mergeChanges({ head, rows }, changes, capacity, now);
         const next = { ...merged.head, past_stamps: pastStampsAfter(head) };
+        if (isLarge) await letOthersRun();
         if (merged.rows.length > 0 && !(await saveWrite(db, head, next, merged.rows))) return null;
         return {
           rejected: [...rejected, ...merged.rejected],

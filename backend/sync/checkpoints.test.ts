@@ -1,3 +1,5 @@
+import type { Page } from '../../shared/api/wire';
+import { toIso } from '../../shared/time';
 import type { TestAccount } from '../__fixtures__/accounts';
 import { anUrge } from '../__fixtures__/records';
 import { suiteServer, syncStatus } from '../__fixtures__/suite';
@@ -24,7 +26,7 @@ async function pull({ headers }: TestAccount, checkpoint?: string) {
     headers,
     query: { ...(checkpoint && { checkpoint }) },
   });
-  return { status: answer.statusCode, checkpoint: answer.json().checkpoint as string };
+  return { status: answer.statusCode, ...answer.json<Page>() };
 }
 
 /** Like a snapshot of the whole machine, which the server cannot notice by itself. */
@@ -56,7 +58,11 @@ test.each([
   expect((await pull(phone, checkpoint)).status).toBe(401);
   expect(await syncStatus(server, tablet.token)).toBe(401);
   expect(await syncStatus(server, stranger.token)).toBe(200);
-  expect((await pull(await server.addDevice(phone))).status).toBe(200);
+  expect(await pull(stranger)).not.toHaveProperty('restoredAt');
+  expect(await pull(await server.addDevice(phone), checkpoint)).toMatchObject({
+    status: 200,
+    restoredAt: toIso(server.time.now),
+  });
 });
 
 test('the loss shows even after another device has written to the old copy', async () => {
@@ -80,6 +86,8 @@ test('every checkpoint that the server gave is accepted, however far behind', as
     given.push(await pull(tablet));
   }
   for (const { checkpoint } of given) expect((await pull(phone, checkpoint)).status).toBe(200);
+  expect((await pull(phone, given[0]?.checkpoint)).mayHaveForgotten).toBe(true);
+  expect(await pull(phone, given.at(-20)?.checkpoint)).not.toHaveProperty('mayHaveForgotten');
 });
 
 test('a mistyped checkpoint, or a `since` in the future, signs nobody out', async () => {

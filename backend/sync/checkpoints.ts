@@ -5,14 +5,12 @@ import type { BackupHead } from './head';
 // state is an old copy, however it was put back.
 
 /** Stamps follow the clock, so after one write an old copy's is ahead again. The list shows the gap. */
-const STAMPS_REMEMBERED = 100;
+export const STAMPS_REMEMBERED = 100;
 const RADIX = 36;
 
-export function checkpointOf({
-  stamp,
-  sign_outs,
-}: Pick<BackupHead, 'stamp' | 'sign_outs'>): string {
-  return `${stamp.toString(RADIX)}.${sign_outs.toString(RADIX)}`;
+export function checkpointOf({ stamp, sign_outs, restored_at }: BackupHead): string {
+  const parts = restored_at ? [stamp, sign_outs, restored_at] : [stamp, sign_outs];
+  return parts.map((part) => part.toString(RADIX)).join('.');
 }
 
 function pastStampsOf({ past_stamps }: BackupHead): string[] {
@@ -24,15 +22,24 @@ export function pastStampsAfter(head: BackupHead): string {
   return [head.stamp.toString(RADIX), ...pastStampsOf(head)].slice(0, STAMPS_REMEMBERED).join(' ');
 }
 
-/** True if the database has lost a write or a sign-out that the checkpoint's holder saw. */
-export function hasForgotten(head: BackupHead, checkpoint: string): boolean {
-  if (!/^[\da-z]+\.[\da-z]+$/.test(checkpoint)) {
+/** Whether the database has every write and sign-out that the checkpoint's holder saw. */
+export function fateOf(
+  checkpoint: string,
+  head: BackupHead,
+  stampsRemembered: number
+): 'kept' | 'forgotten' | 'unknown' {
+  if (!/^[\da-z]+(\.[\da-z]+){1,2}$/.test(checkpoint)) {
     throw new Refusal(400, 'checkpoint: must be one that this server gave');
   }
-  const [stamp = 0, signOuts = 0] = checkpoint.split('.').map((part) => parseInt(part, RADIX));
-  if (signOuts > head.sign_outs) return true;
-  if (stamp === head.stamp) return false;
-  const past = pastStampsOf(head).map((text) => parseInt(text, RADIX));
-  const isTooOldToTell = past.length === STAMPS_REMEMBERED && stamp < Math.min(...past);
-  return !isTooOldToTell && !past.includes(stamp);
+  const parts = checkpoint.split('.').map((part) => parseInt(part, RADIX));
+  const [stamp = 0, signOuts = 0, restoredAt = 0] = parts;
+  // A restore that has been noticed must not end the sign-ins a second time.
+  if (restoredAt < (head.restored_at ?? 0)) return 'unknown';
+  if (restoredAt > (head.restored_at ?? 0) || signOuts > head.sign_outs) return 'forgotten';
+  if (stamp === head.stamp) return 'kept';
+  const past = pastStampsOf(head)
+    .slice(0, stampsRemembered)
+    .map((text) => parseInt(text, RADIX));
+  if (past.includes(stamp)) return 'kept';
+  return past.length === stampsRemembered && stamp < Math.min(...past) ? 'unknown' : 'forgotten';
 }

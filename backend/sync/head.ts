@@ -16,6 +16,8 @@ const HEAD_COLUMN_NAMES = [
   'bytes',
   'wiped_at',
   'wipe_cutoff',
+  'restored_at',
+  'plain_push_at',
 ] as const;
 
 /** Where an account's backup stands. Every write moves `stamp`. */

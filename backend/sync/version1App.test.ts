@@ -1,5 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { InjectOptions } from 'fastify';
 
+import { UNTOUCHED } from '../../shared/records';
+import { toIso } from '../../shared/time';
 import { suiteServer } from '../__fixtures__/suite';
 import recording from '../__fixtures__/version-1/app.json';
 
@@ -31,4 +34,18 @@ test('the version 1 app syncs, and erases none of the fields that it does not kn
     categories: [{ name: 'Espresso', colour: 'teal' }],
     settings: { themeId: 'teal', colorMode: 'dark' },
   });
+});
+
+test('pages say for 30 days that it has pushed, so that newer apps can warn their user', async () => {
+  const { id, headers } = await server.addAccount();
+  const plainPushAt = async () => (await server.backups.pull(id)).plainPushAt;
+  await server.backups.push(id, { ...backup, since: UNTOUCHED });
+  expect(await plainPushAt()).toBeUndefined();
+
+  for (const request of requests)
+    await server.app.inject({ ...(request as InjectOptions), headers });
+  expect(await plainPushAt()).toBe(toIso(server.time.now));
+
+  server.time.now += 30 * millisecondsInDay;
+  expect(await plainPushAt()).toBeUndefined();
 });

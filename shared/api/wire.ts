@@ -25,6 +25,12 @@ export interface Page {
   deletions?: Record<string, Deletion>;
   /** Sent back with the next call, so that the server can tell if it is an old copy of itself. */
   checkpoint?: string;
+  /** The checkpoint that was sent is too old to check, so the client should compare all it has. */
+  mayHaveForgotten?: boolean;
+  /** When the server last found that it had been put back from a copy. */
+  restoredAt?: IsoTime;
+  /** When a client that does not merge by field sent a change, if that was lately. */
+  plainPushAt?: IsoTime;
   wipedAt: IsoTime | null;
   cursor: IsoTime;
   more: boolean;
@@ -72,6 +78,9 @@ export const pageEnvelopeSchema = z.object({
   removed: z.array(z.string()),
   deletions: z.record(z.string(), deletionSchema).optional(),
   checkpoint: z.string().optional(),
+  mayHaveForgotten: z.boolean().optional(),
+  restoredAt: timeSchema.optional(),
+  plainPushAt: timeSchema.optional(),
   wipedAt: timeSchema.nullable(),
   cursor: timeSchema,
   more: z.boolean(),
