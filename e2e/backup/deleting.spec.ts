@@ -126,5 +126,6 @@ test('a server put back by hand is refilled, and what was wiped stays erased', a
     await sync(device);
     await expect(device.id('urge-row')).toContainText(['Lamp']);
     await expect(device.id('urge-row')).toHaveCount(1);
+    await expect(notice(device, 'put back from an earlier copy')).toBeVisible();
   }
 });

@@ -34,8 +34,13 @@ export function hasSeen(later: Edit | undefined, edit: Edit): boolean {
   return latest !== undefined && latest >= edit.at;
 }
 
-export function editOnTopOf(earlier: Edit | undefined, by: string, at: number): Edit {
-  const authors = Object.entries(earlier ? { ...earlier.seen, [earlier.by]: earlier.at } : {})
+export function editOnTopOf(earlier: (Edit | undefined)[], by: string, at: number): Edit {
+  const latest = new Map<string, number>();
+  for (const edit of earlier.filter((each) => each !== undefined)) {
+    for (const [author, time] of Object.entries({ ...edit.seen, [edit.by]: edit.at }))
+      latest.set(author, Math.max(time, latest.get(author) ?? time));
+  }
+  const authors = [...latest]
     .filter(([author]) => author !== by)
     .sort(([, one], [, other]) => other - one)
     .slice(0, MAX_AUTHORS_SEEN);

@@ -4,6 +4,7 @@ import { useApp } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
+import { offersToReplace } from '../../store/backup/prompts';
 import type { AccountAnswer } from '../../store/backup/types';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -31,7 +32,7 @@ export function AccountQuestion(): ReactElement | null {
       )}
       <Button kind="secondary" label={t('common.cancel')} onPress={() => answer('cancel')} />
       <Button label={t('backup.question.add')} onPress={() => answer('add')} />
-      {question.inBackup > 0 && (
+      {offersToReplace(question) && (
         <>
           <Button
             kind="danger"

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useApp } from '../../hooks/data/useApp';
+import { toMillis } from '../../../shared/time';
+import type { Formats } from '../../domain/formats';
+import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
 import { useRunAction } from '../../hooks/data/useRunAction';
 import { t } from '../../i18n';
@@ -12,7 +14,10 @@ import { SignInAgain } from './SignInAgain';
 import { SyncProgress } from './SyncProgress';
 import { UnsentAtWipe } from './UnsentAtWipe';
 
-function wordsFor(notice: StoredNotice): string {
+function wordsFor(notice: StoredNotice, formats: Formats): string {
+  if ('at' in notice) {
+    return t(`backup.notice.${notice.kind}`, { date: formats.time(toMillis(notice.at), 'date') });
+  }
   return 'count' in notice
     ? t(`backup.notice.${notice.kind}`, { count: notice.count })
     : t(`backup.notice.${notice.kind}`);
@@ -21,6 +26,7 @@ function wordsFor(notice: StoredNotice): string {
 /** What backup has to tell or ask, on Home and in Settings. */
 export function BackupNotices(): ReactElement {
   const { backup } = useApp();
+  const formats = useFormats();
   const runAction = useRunAction();
   const notices = useBackup((state) => state.notices);
   const unsentAtWipe = useBackup((state) => state.unsentAtWipe);
@@ -33,7 +39,7 @@ export function BackupNotices(): ReactElement {
       {notices.map((notice) => (
         <BackupBanner
           key={notice.kind}
-          text={wordsFor(notice)}
+          text={wordsFor(notice, formats)}
           onDismiss={() => void runAction(backup.dismissNotice(notice.kind))}
         />
       ))}

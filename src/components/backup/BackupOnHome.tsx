@@ -1,28 +1,27 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
 import { useNow } from '../../hooks/time/useNow';
 import { t } from '../../i18n';
+import { attentionNeeded } from '../../store/backup/prompts';
 import { Button } from '../ui/Button';
 import { BackupBanner } from './BackupBanner';
 import { BackupNotices } from './BackupNotices';
 
-/** Trouble that Settings shows in its status, once it matters to what Home shows or could lose. */
 function StalledBackup(): ReactElement | null {
   const { backup } = useApp();
   const formats = useFormats();
-  const { isRestoring, waitingSince, waitingChanges, syncState, needsSignIn } = useBackup(
-    (state) => state
-  );
-  const isOverdue = useNow((now) => now - (waitingSince ?? now) > millisecondsInDay);
-  if (!isRestoring && !isOverdue) return null;
+  const state = useBackup((all) => all);
+  const attention = useNow((now) => attentionNeeded(state, now));
+  if (!attention) return null;
 
+  const { waitingSince, waitingChanges, syncState, needsSignIn } = state;
   const date = formats.time(waitingSince ?? 0, 'day');
-  const text = isRestoring
-    ? t('backup.attention.restoreUnfinished')
-    : t('backup.attention.overdue', { count: waitingChanges, date });
+  const text =
+    attention === 'restoreUnfinished'
+      ? t('backup.attention.restoreUnfinished')
+      : t('backup.attention.overdue', { count: waitingChanges, date });
   return (
     <BackupBanner text={text}>
       {!needsSignIn && (
@@ -38,7 +37,7 @@ function StalledBackup(): ReactElement | null {
 }
 
 export function BackupOnHome(): ReactElement {
-  const isStalled = useBackup((state) => state.isStalled && state.syncState !== 'off');
+  const isStalled = useBackup((state) => state.isStalled);
   return (
     <>
       {isStalled && <StalledBackup />}

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import type { Edits } from '../../../shared/api/edits';
+import { editsSchema } from '../../../shared/api/wire';
 import type { Category, Settings, Urge } from '../../../shared/records';
 import { categorySchema, settingsSchema, urgeSchema } from '../../../shared/records/schemas';
 import { toIso } from '../../../shared/time';
@@ -18,24 +20,35 @@ export interface Copy {
   settings: Settings | undefined;
   categories: readonly Category[];
   urges: readonly Urge[];
+  /** By id. With them, backup can tell which changes the copy has in it. */
+  edits: ReadonlyMap<string, Edits>;
 }
 
-/** The text of a copy, around its urges. Each record has a line to itself. */
+/** The text of a copy, around its urges and its edits. Each record has a line to itself. */
 export function copyFrame(
-  { settings, categories }: Omit<Copy, 'urges'>,
+  { settings, categories }: Pick<Copy, 'settings' | 'categories'>,
   now: number
-): { start: string; end: string } {
+): { start: string; middle: string; end: string } {
   const head = JSON.stringify({ format: FORMAT, version: VERSION, savedAt: toIso(now), settings });
   return {
     start: `${head.slice(0, -1)},\n"categories":[${copyLines(categories, true)}\n],\n"urges":[`,
-    end: '\n]}\n',
+    middle: '\n],\n"edits":{',
+    end: '\n}}\n',
   };
 }
 
+function asLines(texts: string[], isFirst: boolean): string {
+  return texts.map((text, index) => `${isFirst && index === 0 ? '' : ','}\n${text}`).join('');
+}
+
 export function copyLines(records: readonly object[], isFirst: boolean): string {
-  return records
-    .map((record, index) => `${isFirst && index === 0 ? '' : ','}\n${JSON.stringify(record)}`)
-    .join('');
+  const texts = records.map((record) => JSON.stringify(record));
+  return asLines(texts, isFirst);
+}
+
+export function editLines(edits: readonly [id: string, Edits][], isFirst: boolean): string {
+  const texts = edits.map(([id, made]) => `"${id}":${JSON.stringify(made)}`);
+  return asLines(texts, isFirst);
 }
 
 /** A list's first line can start with a bracket too, as in `[ ] Lamp`. */
@@ -50,11 +63,13 @@ const contentsSchema = z.object({
   settings: z.unknown().optional(),
   categories: z.array(z.unknown()),
   urges: z.array(z.unknown()),
+  edits: z.unknown().optional(),
 });
 
 export interface UncheckedRecord {
   kind: 'settings' | 'category' | 'urge';
   raw: unknown;
+  edits: unknown;
   row: number;
 }
 
@@ -74,13 +89,15 @@ export function recordsInCopy(text: string): UncheckedRecord[] {
   const contents = contentsSchema.safeParse(json).data;
   ensureUsable(contents !== undefined, 'brokenCopy');
   const { settings, categories, urges } = contents;
+  const edits: Record<string, unknown> = Object(contents.edits);
   ensureWithinRecordLimit(categories.length + urges.length);
 
   const from = (
     kind: UncheckedRecord['kind'],
     raws: unknown[],
     firstRow: number
-  ): UncheckedRecord[] => raws.map((raw, index) => ({ kind, raw, row: firstRow + index }));
+  ): UncheckedRecord[] =>
+    raws.map((raw, index) => ({ kind, raw, edits: edits[Object(raw).id], row: firstRow + index }));
   // The lines that `copyFrame` puts them on.
   return [
     ...from('settings', settings ? [settings] : [], 1),
@@ -91,19 +108,29 @@ export function recordsInCopy(text: string): UncheckedRecord[] {
 
 export type CheckedRecord =
   | { kind: 'settings'; record: Settings }
-  | { kind: 'category'; record: Category }
-  | { kind: 'urge'; record: Urge };
+  | { kind: 'category'; record: Category; edits?: Edits }
+  | { kind: 'urge'; record: Urge; edits?: Edits };
 
 const SCHEMAS = { settings: settingsSchema, category: categorySchema, urge: urgeSchema };
 
-export function checkRecord({ kind, raw, row }: UncheckedRecord): CheckedRecord | UnreadableRow {
+export function checkRecord({
+  kind,
+  raw,
+  edits,
+  row,
+}: UncheckedRecord): CheckedRecord | UnreadableRow {
   const { data: record, error } = SCHEMAS[kind].safeParse(raw);
-  if (!error) return { kind, record } as CheckedRecord;
-  return { row, cause: 'record', text: error.issues[0]?.path.join('.') || kind };
+  if (error) return { row, cause: 'record', text: error.issues[0]?.path.join('.') || kind };
+  // A record is whole without its edits, so unreadable ones are only left out.
+  return { kind, record, edits: edits && editsSchema.safeParse(edits).data } as CheckedRecord;
 }
 
 export function copyOf(checked: readonly CheckedRecord[]): Copy {
+  const edits = new Map<string, Edits>();
+  for (const one of checked)
+    if (one.kind !== 'settings' && one.edits) edits.set(one.record.id, one.edits);
   return {
+    edits,
     settings: checked.find((one) => one.kind === 'settings')?.record,
     categories: checked.filter((one) => one.kind === 'category').map(({ record }) => record),
     urges: checked.filter((one) => one.kind === 'urge').map(({ record }) => record),

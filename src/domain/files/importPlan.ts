@@ -1,3 +1,4 @@
+import type { Edits } from '../../../shared/api/edits';
 import { MAX_RECORDS } from '../../../shared/limits';
 import type { Category, Settings, Urge } from '../../../shared/records';
 import type { Item } from './item';
@@ -21,6 +22,8 @@ export interface ImportPlan {
   /** Newer copies of held records, under the ids that those have here. */
   updated: Records;
   settings: Settings | undefined;
+  /** A copy's, by id. */
+  edits?: ReadonlyMap<string, Edits>;
   alreadyHere: number;
   /** New urges whose category is past the free limit. */
   uncategorised: number;

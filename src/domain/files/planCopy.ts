@@ -26,7 +26,7 @@ function settingsFrom(
 }
 
 export function planCopy(copy: Copy, held: Held): ImportPlan {
-  const plan = { ...emptyPlan(), settings: settingsFrom(copy.settings, held) };
+  const plan = { ...emptyPlan(), settings: settingsFrom(copy.settings, held), edits: copy.edits };
 
   const findCategory = finderById(held.categories);
   const names = new Set(held.categories.map(({ name }) => nameKey(name)));

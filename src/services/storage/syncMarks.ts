@@ -2,11 +2,17 @@ import type { Deletion, Edits } from '../../../shared/api/edits';
 import type { IsoTime } from '../../../shared/records';
 import type { Fields } from '../../../shared/records/fieldGroups';
 
+/**
+ * When a change was made: in milliseconds by this device's clock until the server has confirmed it,
+ * and from then on the server's time of that, which no change of the clock can upset.
+ */
+export type MadeAt = number | IsoTime;
+
 export interface LostChange {
   groups: string[];
   /** The values of those groups or, if the record was deleted, all of it. */
   values: Fields;
-  /** When the last of them was set, by this device's clock. */
+  /** By when the last of them was set, on the server's clock. */
   at: number;
 }
 
@@ -16,8 +22,8 @@ export interface SyncMarks {
   edits?: Edits;
   /** Sent with a tombstone. */
   deletion?: Deletion;
-  /** The groups whose values were set on this device, and when, by its clock. */
-  own?: Record<string, number>;
+  /** The groups whose values were set on this device, and when. */
+  own?: Record<string, MadeAt>;
   /** This device's values that lost, until the user puts them back or dismisses the notice. */
   lost?: LostChange;
 

@@ -1,12 +1,12 @@
 import { withGroupsFrom } from '../../../shared/records/fieldGroups';
 import { revise } from '../../domain/revisions';
-import { idOf, type Entry } from '../storage/entries';
+import { idOf, isSameEntry, type Entry } from '../storage/entries';
 import type { Records } from '../storage/records';
 import type { LostChange } from '../storage/syncMarks';
 import type { Answers, EngineNeeds } from './backupLink';
 import { bringBack, usableId, type Content } from './bringBack';
 import { saveOrFail } from './engine/syncRun';
-import { isTombstone, queuedEntries, withMarks } from './marks';
+import { queuedEntries, withMarks } from './marks';
 import { isOwner, wipeFor, wipesApartFrom, withWipeChanged } from './savedBackupState';
 import { withOwnEdits, type Author } from './trackChange';
 
@@ -17,37 +17,47 @@ function madeAgain({ kind, record }: Entry, { groups, values }: LostChange, now:
   return { kind, record: changed, queued: true } as Entry;
 }
 
-function entriesPuttingBack(records: Records, id: string, author: Author): Entry[] {
-  const entry = records.get(id);
-  const lost = entry?.sync?.lost;
+function entriesPuttingBack(records: Records, entry: Entry, author: Author): Entry[] {
+  const lost = entry.sync?.lost;
   if (!lost) return [];
-  if (!isTombstone(entry)) return [madeAgain(entry, lost, author.now)];
+  const held = records.get(usableId(records, idOf(entry)));
+  if (held) return [madeAgain(held, lost, author.now)];
 
-  const returnedAlready = records.get(usableId(records, id));
-  if (returnedAlready) {
-    return [withoutLostChange(entry), madeAgain(returnedAlready, lost, author.now)];
-  }
   const record = revise(lost.values as Content['record'], {}, author.now);
-  const entries = bringBack(records, [{ kind: entry.kind, record } as Content], author.now);
-  return [
-    withoutLostChange(entry),
-    ...entries.map((each, index) => (index === 0 ? withOwnEdits(each, lost.groups, author) : each)),
-  ];
+  const entries = bringBack(records, [{ ...entry, record } as Content], author.now);
+  return entries.map((each, index) =>
+    index === 0 ? withOwnEdits(each, lost.groups, author) : each
+  );
 }
 
 export function createAnswers({ records, backupStorage, act }: EngineNeeds): Answers {
-  async function apply(rule: (now: number) => Entry[]): Promise<void> {
+  /** Takes away the notice about a record, and writes what `rule` makes of the entry that had it. */
+  async function settle(id: string, rule: (entry: Entry, now: number) => Entry[]): Promise<void> {
     // A category's urges follow it, however old they are.
     await records.whenLoaded();
-    await act((now) => records.apply(() => rule(now)));
+    await act(async (now) => {
+      const isOnRecord = records.get(id)?.sync?.lost !== undefined;
+      const earlier = backupStorage.read().lostEarlier.find((entry) => idOf(entry) === id);
+      await records.apply(() => {
+        const entry = isOnRecord ? records.get(id) : earlier;
+        if (!entry) return [];
+        const made = rule(entry, now);
+        const isRewritten = made.some((each) => idOf(each) === id);
+        return isOnRecord && !isRewritten ? [withoutLostChange(entry), ...made] : made;
+      });
+      if (isOnRecord || !earlier || records.status().unsaved) return;
+      await backupStorage.revise(({ lostEarlier }) => ({
+        lostEarlier: lostEarlier.filter((entry) => !isSameEntry(entry, earlier)),
+      }));
+    });
   }
 
   return {
     putBack: (id) =>
-      apply((now) =>
-        entriesPuttingBack(records, id, { deviceId: backupStorage.read().deviceId, now })
+      settle(id, (entry, now) =>
+        entriesPuttingBack(records, entry, { deviceId: backupStorage.read().deviceId, now })
       ),
-    dismissLostChange: (id) => apply(() => [records.get(id) ?? []].flat().map(withoutLostChange)),
+    dismissLostChange: (id) => settle(id, () => []),
 
     answerAboutUnsent: (answer) =>
       act(() =>

@@ -2,10 +2,14 @@ import type { Category, Urge } from '../../../shared/records';
 import { revise } from '../../domain/revisions';
 import { liveCategory, liveUrges, type Entry } from '../storage/entries';
 import type { Records } from '../storage/records';
+import type { SyncMarks } from '../storage/syncMarks';
 import { hasUsedBackup } from './backupStorage';
 import { isTombstone } from './marks';
 
-export type Content = { kind: 'urge'; record: Urge } | { kind: 'category'; record: Category };
+export type Content = ({ kind: 'urge'; record: Urge } | { kind: 'category'; record: Category }) & {
+  /** Where a file has them, so that a change made on top of it is known to have seen them. */
+  sync?: Pick<SyncMarks, 'edits'>;
+};
 
 type Lookup = Pick<Records, 'get'>;
 
@@ -49,19 +53,19 @@ export function bringBack(records: Records, items: readonly Content[], now: numb
     return isBack ? revise(urge, { categoryId: id }, now) : urge;
   }
 
-  const returned = items.map(({ kind, record }): Entry => {
+  const returned = items.map(({ kind, record, sync }): Entry => {
     const id = idFor(record.id);
     const held = records.get(id);
     if (held && !isTombstone(held)) return held;
     const former = records.get(record.id);
-    const { edits, own } = former?.sync ?? {};
+    const { edits = sync?.edits, own } = former?.sync ?? {};
     return {
       kind,
       record: underId(kind === 'urge' ? inCategory(record) : record, id),
       queued: true,
       sync: {
         broughtBack: true,
-        ...(former ? { edits, own } : { untracked: { upTo: record.updatedAt } }),
+        ...(former || edits ? { edits, own } : { untracked: { upTo: record.updatedAt } }),
       },
     } as Entry;
   });

@@ -1,5 +1,6 @@
 import type { IsoTime } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
+import type { Entry } from '../storage/entries';
 
 export interface Account {
   userId: string;
@@ -30,9 +31,13 @@ export interface QueuedWipe {
   needsConfirming?: boolean;
 }
 
+/** What the server has to say about an account. */
+export type News = 'serverRestored' | 'oldAppSeen';
+
 /** A notice about one record is not here but beside that record, so that it goes with it. */
 export type StoredNotice =
   | { kind: 'wipedElsewhere' | 'sparedByWipe' | 'accountDeleted' | 'accountWipedAndDeleted' }
+  | { kind: News; at: IsoTime }
   | { kind: 'rejected' | 'unreadable'; count: number };
 
 /** All that backup stores on the device, apart from tokens and the marks on records. */
@@ -62,9 +67,15 @@ export interface SavedBackupState {
   /** It has sent a wipe and not pulled since, so whatever arrives was spared by it. */
   justWiped: boolean;
   lastSyncAt: IsoTime | null;
+  /** Since when the queued records that have no such mark have waited, by this device's clock. */
+  queuedSince: number | null;
   /** How many records the last push had refused, so that the same ones raise one notice. */
   rejectedCount: number;
   notices: StoredNotice[];
+  /** The times of the server's news that have had their notice. */
+  newsTold: Partial<Record<News, IsoTime>>;
+  /** Tombstones that hold a lost change. They are from an earlier account, so no sync may see them. */
+  lostEarlier: Entry[];
 }
 
 export const BLANK_STATE: SavedBackupState = {
@@ -83,8 +94,11 @@ export const BLANK_STATE: SavedBackupState = {
   knownWipe: null,
   justWiped: false,
   lastSyncAt: null,
+  queuedSince: null,
   rejectedCount: 0,
   notices: [],
+  newsTold: {},
+  lostEarlier: [],
 };
 
 /**
@@ -100,6 +114,10 @@ export function nameAfterWipe({ deviceId }: SavedBackupState): string | null {
 export function withoutOwner(saved: SavedBackupState): SavedBackupState {
   const { generation, deviceId, account, purpose, wipes } = saved;
   return { ...BLANK_STATE, generation: generation + 1, deviceId, account, purpose, wipes };
+}
+
+export function withRepairDue({ repair }: SavedBackupState): Pick<SavedBackupState, 'repair'> {
+  return { repair: repair === 'join' ? repair : 'queue' };
 }
 
 /** A time of the server's, as this device's clock would have shown it. */

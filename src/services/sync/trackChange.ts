@@ -1,4 +1,5 @@
-import { editOnTopOf, unnamedAuthor } from '../../../shared/api/edits';
+import { editOnTopOf, unnamedAuthor, type Edits } from '../../../shared/api/edits';
+import { UNTOUCHED } from '../../../shared/records';
 import { groupsThatDiffer, withGroupsFrom } from '../../../shared/records/fieldGroups';
 import { toMillis } from '../../../shared/time';
 import type { Entry } from '../storage/entries';
@@ -11,13 +12,22 @@ export interface Author {
   now: number;
 }
 
-/** Marks `groups` as changed here, on top of what the entry had. */
-export function withOwnEdits(entry: Entry, groups: string[], { deviceId, now }: Author): Entry {
+/** Marks `groups` as changed here, on top of what the entry had and of `alsoSeen`. */
+export function withOwnEdits(
+  entry: Entry,
+  groups: string[],
+  { deviceId, now }: Author,
+  alsoSeen?: Edits
+): Entry {
   if (groups.length === 0) return entry;
   const at = toMillis(entry.record.updatedAt);
   const [edits, own] = [{ ...entry.sync?.edits }, { ...entry.sync?.own }];
   for (const group of groups) {
-    edits[group] = editOnTopOf(edits[group], deviceId ?? unnamedAuthor(at), at);
+    edits[group] = editOnTopOf(
+      [edits[group], alsoSeen?.[group]],
+      deviceId ?? unnamedAuthor(at),
+      at
+    );
     own[group] = now;
   }
   return withMarks(entry, { edits, own });
@@ -32,7 +42,8 @@ export function lostApartFrom(entry: Entry, settled: readonly string[]): LostCha
 
 /**
  * Notes beside a record what a user's action changed, so that a merge can tell. It does so before
- * any sign-in too, since a saved copy may have taken the record to another device.
+ * any sign-in too, since a saved copy may have taken the record to another device. Edits that
+ * come with `next` are those of the file that its values are from.
  */
 export function trackChange(next: Entry, held: Entry | undefined, author: Author): Entry {
   if (next.record === held?.record) return next;
@@ -40,7 +51,8 @@ export function trackChange(next: Entry, held: Entry | undefined, author: Author
     return author.deviceId ? withMarks(next, { waitingSince: author.now, isNew: true }) : next;
   }
 
-  const waitingSince = isUnsent(held) ? held.sync?.waitingSince : author.now;
+  const wasWaiting = isUnsent(held) && held.record.updatedAt !== UNTOUCHED;
+  const waitingSince = wasWaiting ? held.sync?.waitingSince : author.now;
   if (isTombstone(next)) {
     const { edits, own } = held.sync ?? {};
     const deletion = { seen: edits ?? {} };
@@ -48,5 +60,10 @@ export function trackChange(next: Entry, held: Entry | undefined, author: Author
   }
   const groups = groupsThatDiffer(next.kind, held.record, next.record);
   const marks = { waitingSince, rechecks: undefined, lost: lostApartFrom(held, groups) };
-  return withOwnEdits(withMarks({ ...next, sync: held.sync }, marks), groups, author);
+  return withOwnEdits(
+    withMarks({ ...next, sync: held.sync }, marks),
+    groups,
+    author,
+    next.sync?.edits
+  );
 }

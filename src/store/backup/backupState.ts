@@ -1,9 +1,8 @@
 import type { Fields } from '../../../shared/records/fieldGroups';
-import { toMillis } from '../../../shared/time';
-import { idOf } from '../../services/storage/entries';
+import { idOf, type Entry } from '../../services/storage/entries';
 import type { Records } from '../../services/storage/records';
 import type { Activity } from '../../services/sync/backupLink';
-import { hasUntouchedSettingsUnsent, isTombstone, isUnsent } from '../../services/sync/marks';
+import { hasUntouchedSettingsUnsent, isTombstone, oldestWaiting } from '../../services/sync/marks';
 import { isBackingUp, wipeFor, type SavedBackupState } from '../../services/sync/savedBackupState';
 import type { MarkIndex } from './markIndex';
 import type { BackupState, LostChangeNotice } from './types';
@@ -17,8 +16,7 @@ export const NO_ACTIVITY: Activity = {
   wipeQuestion: null,
 };
 
-function lostChangeOf(records: Records, id: string): LostChangeNotice[] {
-  const entry = records.get(id);
+function lostChangeOf(entry: Entry | undefined): LostChangeNotice[] {
   if (!entry?.sync?.lost) return [];
   const { groups, values } = entry.sync.lost;
   const { name }: Fields = { ...values, ...entry.record };
@@ -28,15 +26,11 @@ function lostChangeOf(records: Records, id: string): LostChangeNotice[] {
   ];
 }
 
-/** The queue is in the order of its changes, as near as a restart allows, so the first will do. */
-function waitingSince(records: Records): number | null {
-  for (const id of records.queuedIds()) {
-    const entry = records.get(id);
-    const isUntouched = entry?.kind === 'settings' && hasUntouchedSettingsUnsent(records);
-    if (!entry || !isUnsent(entry) || isUntouched) continue;
-    return entry.sync?.waitingSince ?? toMillis(entry.record.updatedAt);
-  }
-  return null;
+/** One notice a record at a time, in the order in which their answers take them. */
+function lostChangesOf(records: Records, marks: MarkIndex, earlier: Entry[]): LostChangeNotice[] {
+  const byId = new Map([...marks.lost].map((id) => [id, records.get(id)]));
+  for (const entry of earlier) if (!byId.has(idOf(entry))) byId.set(idOf(entry), entry);
+  return [...byId.values()].flatMap(lostChangeOf);
 }
 
 function queuedWipeOf(saved: SavedBackupState): BackupState['queuedWipe'] {
@@ -59,14 +53,14 @@ export function backupStateOf(
     syncState: backsUp && mayBackUp ? phase : 'off',
     lastSyncAt: backsUp ? saved.lastSyncAt : null,
     waitingChanges: owner ? Math.max(0, records.queuedIds().size - notChanges) : 0,
-    waitingSince: backsUp ? waitingSince(records) : null,
+    waitingSince: backsUp && activity.isStalled ? oldestWaiting(records, saved.queuedSince) : null,
     isRestoring: backsUp && restoring,
     queuedWipe: queuedWipeOf(saved),
     // Until the pull is over, some of them may yet turn out to be in the backup.
     unsentAtWipe: backsUp && restoring ? 0 : marks.awaitsAnswer.size,
     // Those of version 1.0 are shown once the engine has upgraded them.
     notices: saved.deviceId ? saved.notices : [],
-    lostChanges: [...marks.lost].flatMap((id) => lostChangeOf(records, id)),
+    lostChanges: lostChangesOf(records, marks, saved.lostEarlier),
     ...activity,
   };
 }

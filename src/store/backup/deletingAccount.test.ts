@@ -1,5 +1,5 @@
 import { HOUR } from '../../__fixtures__/testDevice';
-import { ANNA, BEN } from './__fixtures__/cloudDevice';
+import { ANNA, BEN, type CloudDevice } from './__fixtures__/cloudDevice';
 import { eachTestHasHousehold, type Household } from './__fixtures__/household';
 
 let home: Household;
@@ -49,20 +49,24 @@ test('a wipe just before it empties the other device, which asks about what it n
   for (const { disk } of [a, b]) expect([...disk.values.values()].join()).not.toContain(ANNA);
 });
 
+async function syncSavingOnlyUrges(device: CloudDevice) {
+  let hasSavedUrge = false;
+  device.disk.fault = (operation, key) => {
+    if (operation !== 'write') return;
+    if (hasSavedUrge && key.includes('backup')) throw new Error('Disk full');
+    hasSavedUrge ||= key.includes('/urge/');
+  };
+  await home.sync(device);
+  device.disk.fault = () => undefined;
+}
+
 test('an earlier wipe does not erase a newer urge that came in a pull which was cut short', async () => {
   const { a, b } = await twoDevices();
   await a.app.deleteAllData();
   await home.sync(a);
   await a.park({ name: 'Newer' });
   await home.sync(a);
-  let hasSavedUrge = false;
-  b.disk.fault = (operation, key) => {
-    if (operation !== 'write') return;
-    if (hasSavedUrge && key.includes('backup')) throw new Error('Disk full');
-    hasSavedUrge ||= key.includes('/urge/');
-  };
-  await home.sync(b);
-  b.disk.fault = () => undefined;
+  await syncSavingOnlyUrges(b);
   expect([b.backup.syncState, b.urgeNames]).toEqual(['error', ['Newer']]);
 
   await a.app.backup.deleteAccount();
@@ -70,6 +74,49 @@ test('an earlier wipe does not erase a newer urge that came in a pull which was 
 
   expect([b.backup.account, b.urgeNames]).toEqual([null, ['Newer']]);
 });
+
+test('nor does one that reaches the server only after that pull', async () => {
+  const { a, b } = await twoDevices();
+  const c = await home.signedInDevice();
+  a.goOffline();
+  await a.app.deleteAllData();
+  await home.sync(a);
+  home.pass(HOUR);
+  await c.park({ name: 'Newer' });
+  await home.sync(c);
+  await syncSavingOnlyUrges(b);
+
+  a.api.failure = null;
+  await a.app.backup.deleteAccount();
+  await home.sync(b);
+
+  expect([b.backup.account, b.urgeNames]).toEqual([null, ['Newer', 'Sneakers']]);
+  expect(b.backup.unsentAtWipe).toBe(2);
+});
+
+test.each(['is deleted', 'is changed'])(
+  'a change that lost to a deletion can still be put back when the account %s',
+  async (event) => {
+    const { a, b } = await twoDevices();
+    const [urge] = a.state.urges.values();
+    await a.app.urges.edit(urge!, { note: 'Mine' });
+    await b.app.urges.remove(b.urge(urge!));
+    await home.sync(b, a);
+
+    if (event === 'is deleted') await a.app.backup.deleteAccount();
+    await a.signIn(BEN);
+    await a.launch();
+    expect(a.backup.lostChanges).toMatchObject([{ name: 'Sneakers', wasDeleted: true }]);
+    expect(home.cloud.backupOf(BEN).rows.has(urge!.id)).toBe(false);
+
+    await a.app.backup.putBack(urge!.id);
+    await home.sync(a);
+    expect([a.backup.lostChanges, home.cloud.backupOf(BEN).urges]).toMatchObject([
+      [],
+      [{ note: 'Mine' }],
+    ]);
+  }
+);
 
 test('a wipe for an account that is gone leaves nothing waiting', async () => {
   const { a, b } = await twoDevices();

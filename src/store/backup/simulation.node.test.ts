@@ -28,6 +28,8 @@ const TROUBLES = [
   'questions about unsent records',
   'refused writes',
   'restores',
+  'warnings on Home: overdue',
+  'warnings on Home: restoreUnfinished',
   'wipes',
 ];
 

@@ -212,6 +212,23 @@ describe('when the server fails', () => {
     expect(states).not.toContain('error');
   });
 
+  test('changes have waited since the oldest of them, also after a restart', async () => {
+    const device = await quietDevice();
+    const [first, second] = [await device.park(), await device.park()];
+    await home.sync(device);
+    device.goOffline();
+    const since = home.now;
+    await device.app.urges.edit(device.urge(second), { note: 'Older' });
+    home.pass(90 * MINUTE);
+    await device.app.urges.edit(device.urge(first), { note: 'Newer' });
+    await device.app.changeSettings({ currency: 'GBP' });
+
+    await device.launch();
+    await device.sync();
+
+    expect(device.backup.waitingSince).toBe(since);
+  });
+
   test('stopping the app makes no further request', async () => {
     const device = await quietDevice();
     device.goOffline();

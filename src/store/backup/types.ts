@@ -48,8 +48,9 @@ export interface BackupState extends Omit<Activity, 'phase'> {
   /** `off` when signed out, and when signed in without Pro. */
   syncState: 'off' | Activity['phase'];
   lastSyncAt: IsoTime | null;
-  /** How many changes have not reached the owner's backup, and since when. */
+  /** How many changes have not reached the owner's backup. */
   waitingChanges: number;
+  /** When the oldest of them was made. Worked out only while backup is stalled. */
   waitingSince: number | null;
   /** The device may hold only part of the backup. */
   isRestoring: boolean;

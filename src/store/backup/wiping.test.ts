@@ -176,7 +176,7 @@ test('signing out waits with its revocation until the wipe has arrived', async (
   a.goOnline();
   await settle();
 
-  expect(a.api.calls).toEqual(['serverNow', 'deleteAll', 'push', 'revoke']);
+  expect(a.api.calls).toEqual(['serverNow', 'deleteAll', 'push', 'countRecords', 'revoke']);
   expect(home.annas.recordCount).toBe(0);
   expect(a.backup.queuedWipe).toBeNull();
 });

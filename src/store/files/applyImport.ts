@@ -17,21 +17,30 @@ interface Written {
   replaced: Entry | undefined;
 }
 
-function contentsOf({ categories, urges }: ImportPlan['added']): Content[] {
+function contentsOf(
+  { categories, urges }: ImportPlan['added'],
+  edits: ImportPlan['edits']
+): Content[] {
+  const marksOf = (id: string): Content['sync'] =>
+    edits?.has(id) ? { edits: edits.get(id) } : undefined;
   return [
-    ...categories.map((record): Content => ({ kind: 'category', record })),
-    ...urges.map((record): Content => ({ kind: 'urge', record })),
+    ...categories.map((record): Content => ({
+      kind: 'category',
+      record,
+      sync: marksOf(record.id),
+    })),
+    ...urges.map((record): Content => ({ kind: 'urge', record, sync: marksOf(record.id) })),
   ];
 }
 
 function entriesFor(
   records: Records,
-  { added, updated, settings }: ImportPlan,
+  { added, updated, settings, edits }: ImportPlan,
   now: number
 ): Entry[] {
   return [
-    ...bringBack(records, contentsOf(added), now),
-    ...contentsOf(updated).map((content): Entry => ({ ...content, queued: true })),
+    ...bringBack(records, contentsOf(added, edits), now),
+    ...contentsOf(updated, edits).map((content): Entry => ({ ...content, queued: true })),
     ...(settings ? [{ kind: 'settings', record: settings, queued: true } as const] : []),
   ];
 }

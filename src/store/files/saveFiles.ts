@@ -1,7 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import type { Edits } from '../../../shared/api/edits';
 import { utf8Length } from '../../../shared/bytes';
-import { copyFrame, copyLines } from '../../domain/files/copyFormat';
+import { copyFrame, copyLines, editLines } from '../../domain/files/copyFormat';
 import { CSV_HEADER, csvLines } from '../../domain/files/csvFormat';
 import { MAX_FILE_BYTES } from '../../domain/files/fileProblem';
 import { ensure } from '../../domain/refusal';
@@ -21,8 +22,14 @@ export async function makeCsv(context: ActionContext, now: number): Promise<Outg
 
 export async function makeCopy(context: ActionContext, now: number): Promise<OutgoingFile> {
   const held = heldRecords(context);
-  const { start, end } = copyFrame(held, now);
-  const parts = [start, ...(await inSteps(held.urges, copyLines)), end];
+  const { start, middle, end } = copyFrame(held, now);
+  const edits: [string, Edits][] = [];
+  for (const { id } of [...held.categories, ...held.urges]) {
+    const made = context.records.get(id)?.sync?.edits;
+    if (made) edits.push([id, made]);
+  }
+  const urgeParts = await inSteps(held.urges, copyLines);
+  const parts = [start, ...urgeParts, middle, ...(await inSteps(edits, editLines)), end];
   // A copy that would not open again is no protection. No character takes over three bytes.
   const fits = (sizeOf: (part: string) => number): boolean =>
     parts.reduce((bytes, part) => bytes + sizeOf(part), 0) <= MAX_FILE_BYTES;

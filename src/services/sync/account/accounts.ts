@@ -1,10 +1,12 @@
 import type { AccountAnswer, Engine, EngineNeeds, SignInOutcome } from '../backupLink';
 import { isContent, isTombstone, isUnsent } from '../marks';
+import { lostOnLeaving } from '../notices';
 import {
   isBackingUp,
   isOwner,
   wipeFor,
   withoutOwner,
+  withRepairDue,
   withWipeChanged,
   type Account,
   type SavedBackupState,
@@ -27,7 +29,7 @@ interface SignIn {
 
 /** Each change here starts a new generation, and the first sync follows from that. */
 export function createAccounts(api: SyncApi, authorize: Authorize, needs: EngineNeeds): Accounts {
-  const { records, backupStorage, newId, mayBackUp, report } = needs;
+  const { records, backupStorage, clock, newId, mayBackUp, report } = needs;
   let asking: SignIn | undefined;
 
   async function keepToken({ account: { userId }, token }: SignIn): Promise<void> {
@@ -43,25 +45,27 @@ export function createAccounts(api: SyncApi, authorize: Authorize, needs: Engine
 
   function signedIn(account: Account, purpose: SignInPurpose): Partial<SavedBackupState> {
     const generation = backupStorage.read().generation + 1;
-    return { generation, account, purpose, deviceId: newDeviceId(newId), checkpoint: null };
+    return { generation, account, purpose, deviceId: newDeviceId(newId) };
   }
 
   function joined(account: Account): SavedBackupState {
     const state = { ...withoutOwner(backupStorage.read()), ...signedIn(account, 'backUp') };
-    return { ...state, owner: account, repair: 'join', restoring: true };
+    return { ...state, owner: account, repair: 'join', restoring: true, queuedSince: clock.now() };
   }
 
   function addDataTo(account: Account): Promise<void> {
     if (isOwner(backupStorage.read(), account.userId)) {
-      return backupStorage.revise(({ repair }) => ({
+      return backupStorage.revise((saved) => ({
         ...signedIn(account, 'backUp'),
-        repair: repair === 'join' ? repair : 'queue',
+        ...withRepairDue(saved),
       }));
     }
+    const lostEarlier = lostOnLeaving(records, backupStorage.read().lostEarlier);
+    const state = { ...joined(account), lostEarlier };
     // Deletions made elsewhere must never reach this account, which may hold the same ids.
     return records.all().some(isTombstone)
-      ? backupStorage.erase('content', joined(account))
-      : backupStorage.revise(() => joined(account));
+      ? backupStorage.erase('content', state)
+      : backupStorage.revise(() => state);
   }
 
   async function holdCaughtUp<Result>(

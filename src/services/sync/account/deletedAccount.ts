@@ -5,7 +5,7 @@ import type { DeleteAccountOutcome } from '../backupLink';
 import { Draft } from '../engine/draft';
 import { callerFor, saveOrFail, type RunSync, type SyncRun } from '../engine/syncRun';
 import { isContent, isUnsent, withMarks } from '../marks';
-import { withNotice } from '../notices';
+import { lostAfter, lostOnLeaving, withNotice, withoutNotice } from '../notices';
 import {
   isNewWipe,
   isOwner,
@@ -29,7 +29,7 @@ async function applyLastWipe(
   const onDevice = contact ? onDeviceClock(wipedAt, contact) : -Infinity;
   await eraseDraftUpTo(records, onDevice);
   const draft = new Draft(records);
-  hearOfWipe(draft, { wipedAt: onDevice, mayHaveForgotten: true }, firstSettings);
+  hearOfWipe(draft, { wipedAt, onDevice, mayHaveForgotten: true }, firstSettings);
   const hasSyncedSince = !contact || contact.serverNow > wipedAt;
   const wipedIds = new Set<string>();
   for (const entry of records.all().filter(isContent)) {
@@ -57,11 +57,15 @@ function forgetAccount(
     const isTold = wasWiped || (!isOwnDoing && (wasOwner || wasSignedIn));
     const notice: StoredNotice = { kind: wasWiped ? 'accountWipedAndDeleted' : 'accountDeleted' };
     const left = wasOwner ? withoutOwner(saved) : { ...saved, generation: saved.generation + 1 };
+    // Whatever a wipe had left in the backup has gone with it.
+    const notices = wasSignedIn ? withoutNotice(left.notices, 'sparedByWipe') : left.notices;
+    const lost = wasWiped ? lostAfter(wipedAt, saved.lostEarlier) : saved.lostEarlier;
     const state = {
       ...left,
+      lostEarlier: wasOwner ? lostOnLeaving(run.records, lost) : lost,
       account: wasSignedIn ? null : saved.account,
       wipes: wipesApartFrom(saved, userId),
-      notices: isTold ? withNotice(left.notices, notice) : left.notices,
+      notices: isTold ? withNotice(notices, notice) : notices,
     };
     await (wasOwner ? backupStorage.erase('content', state) : backupStorage.revise(() => state));
   });

@@ -4,8 +4,8 @@ import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fie
 import { nextUpdatedAt, withFieldsLeftOut } from '../../../../shared/records/merge';
 import { toMillis } from '../../../../shared/time';
 import { liveUrge, type Entry } from '../../storage/entries';
-import type { LostChange } from '../../storage/syncMarks';
-import { onlyFor, withMarks } from '../marks';
+import type { LostChange, MadeAt } from '../../storage/syncMarks';
+import { backedUpAt, confirmed, onlyFor, withMarks } from '../marks';
 import { lostApartFrom } from '../trackChange';
 
 /** What becomes of one group of fields. */
@@ -59,13 +59,18 @@ function judge(group: string, differs: boolean, held: Entry, incoming: Entry): V
 }
 
 /** The entry's earlier lost change, and now its values for `groups` too. */
-export function lostWith(held: Entry, groups: string[], now: number): LostChange | undefined {
-  const { lost: earlier, own } = held.sync ?? {};
+export function lostWith(
+  held: Entry,
+  groups: string[],
+  serverNow: IsoTime
+): LostChange | undefined {
+  const earlier = held.sync?.lost;
   if (groups.length === 0) return earlier;
+  const times = groups.map((group) => Math.min(backedUpAt(held, group), toMillis(serverNow)));
   return {
     groups: [...new Set([...(earlier?.groups ?? []), ...groups])],
     values: withGroupsFrom(held.kind, earlier?.values ?? {}, held.record, groups),
-    at: Math.max(earlier?.at ?? 0, ...groups.map((group) => own?.[group] ?? now)),
+    at: Math.max(earlier?.at ?? 0, ...times),
   };
 }
 
@@ -81,7 +86,7 @@ export function withLostChange(entry: Entry, lost: LostChange | undefined): Entr
  * Merges the backup's live copy of a record into the device's. For each group of fields the later
  * edit wins, and the backup's on a tie. The result is queued if the backup lacks any of it.
  */
-export function mergeCopies(held: Entry, pulled: Entry, now: number): Entry {
+export function mergeCopies(held: Entry, pulled: Entry, serverNow: IsoTime): Entry {
   const { kind } = pulled;
   // An older app may have refilled the backup without the fields that it does not know.
   const whole = held.sync?.rechecks && withFieldsLeftOut(pulled.record, held.record);
@@ -91,7 +96,7 @@ export function mergeCopies(held: Entry, pulled: Entry, now: number): Entry {
   const groups = new Set([...differing, ...Object.keys(held.sync?.edits ?? {})]);
 
   const edits = { ...incoming.sync?.edits };
-  const own: Record<string, number> = {};
+  const own: Record<string, MadeAt> = {};
   const [won, lost]: [string[], string[]] = [[], []];
   for (const group of groups) {
     const { winning, isOwn, isLost } = judge(group, differing.includes(group), held, incoming);
@@ -99,7 +104,8 @@ export function mergeCopies(held: Entry, pulled: Entry, now: number): Entry {
       edits[group] = winning;
       won.push(group);
     }
-    if (isOwn) own[group] = held.sync?.own?.[group] ?? now;
+    const madeAt = held.sync?.own?.[group] ?? serverNow;
+    if (isOwn) own[group] = winning ? madeAt : confirmed(madeAt, serverNow);
     if (isLost) lost.push(group);
   }
 
@@ -114,5 +120,5 @@ export function mergeCopies(held: Entry, pulled: Entry, now: number): Entry {
       rechecks,
     });
   }
-  return withLostChange(merged, lostWith(held, lost, now));
+  return withLostChange(merged, lostWith(held, lost, serverNow));
 }

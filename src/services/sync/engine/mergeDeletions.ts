@@ -1,18 +1,18 @@
 import { hasSeen, type Deletion } from '../../../../shared/api/edits';
-import { UNTOUCHED } from '../../../../shared/records';
+import { UNTOUCHED, type IsoTime } from '../../../../shared/records';
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
+import { toMillis } from '../../../../shared/time';
 import { revise } from '../../../domain/revisions';
 import { idOf, liveUrge, type Entry } from '../../storage/entries';
 import type { LostChange } from '../../storage/syncMarks';
 import { underId, usableId, type Content } from '../bringBack';
-import { asDelivered, isContent, isUnsent, withMarks } from '../marks';
-import { onDeviceClock, type Contact } from '../savedBackupState';
+import { asDelivered, backedUpAt, isContent, isUnsent, withMarks } from '../marks';
 import { withOwnEdits, type Author } from '../trackChange';
 import type { Draft } from './draft';
 import { lostWith, mergeCopies } from './mergeCopies';
 
 export interface DeletionTerms extends Author {
-  contact: Contact;
+  serverNow: IsoTime;
 }
 
 /** The groups that were set here and that the deletion's author had not seen. */
@@ -23,11 +23,12 @@ function unseenGroups(held: Entry, { seen }: Deletion): string[] {
 }
 
 function lostTo(deletion: Deletion, held: Entry, terms: DeletionTerms): LostChange | undefined {
-  const { own = {} } = held.sync ?? {};
-  // A wipe is meant to take everything up to its tap, seen or not.
-  const wipedAt = deletion.wipedAt ? onDeviceClock(deletion.wipedAt, terms.contact) : -Infinity;
-  const groups = deletion.wipedAt ? Object.keys(own) : unseenGroups(held, deletion);
-  const lost = lostWith(held, groups, terms.now);
+  // A wipe is meant to take all that the backup had at its tap, seen or not.
+  const wipedAt = deletion.wipedAt ? toMillis(deletion.wipedAt) : -Infinity;
+  const groups = deletion.wipedAt
+    ? Object.keys(held.sync?.own ?? {}).filter((group) => backedUpAt(held, group) > wipedAt)
+    : unseenGroups(held, deletion);
+  const lost = lostWith(held, groups, terms.serverNow);
   if (!lost || lost.at <= wipedAt) return undefined;
   return { ...lost, values: { ...held.record, ...lost.values } };
 }
@@ -43,7 +44,7 @@ function tombstoneFor(id: string, deletion: Deletion, held?: Entry, lost?: LostC
 }
 
 /** Returns the id that the record now has. */
-function moveToNewId(draft: Draft, held: Entry, now: number): string {
+function moveToNewId(draft: Draft, held: Entry, serverNow: IsoTime): string {
   const id = usableId(draft, idOf(held));
   const record = underId(held.record as Content['record'], id);
   const moved = withMarks({ ...held, record } as Entry, { broughtBack: true });
@@ -52,7 +53,7 @@ function moveToNewId(draft: Draft, held: Entry, now: number): string {
     draft.set(moved);
     return id;
   }
-  const merged = mergeCopies(moved, there, now);
+  const merged = mergeCopies(moved, there, serverNow);
   const own = { ...there.sync?.own, ...merged.sync?.own };
   draft.set(withMarks({ ...merged, queued: merged.queued || there.queued }, { own }));
   return id;
@@ -80,7 +81,7 @@ export function mergeDeletions(
   for (const [id, deletion] of deletions) {
     const held = draft.get(id);
     if (!held || !isContent(held)) {
-      draft.set(held ? asDelivered(held) : tombstoneFor(id, deletion));
+      draft.set(held ? asDelivered(held, terms.serverNow) : tombstoneFor(id, deletion));
     } else if (held.sync?.broughtBack || (deletion.wipedAt && isUnsent(held))) {
       moving.push(held.sync?.broughtBack ? held : withMarks(held, { awaitsAnswer: true }));
       draft.set(tombstoneFor(id, deletion, held));
@@ -91,7 +92,7 @@ export function mergeDeletions(
 
   const newCategoryIds = new Map<string, string>();
   for (const held of moving) {
-    const id = moveToNewId(draft, held, terms.now);
+    const id = moveToNewId(draft, held, terms.serverNow);
     if (held.kind === 'category') newCategoryIds.set(idOf(held), id);
   }
   if (newCategoryIds.size > 0) followCategories(draft, newCategoryIds, terms);

@@ -2,7 +2,7 @@ import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { revise } from '../../../domain/revisions';
 import { idOf, type Entry } from '../../storage/entries';
 import { isTombstone } from '../marks';
-import { withOwnEdits, type Author } from '../trackChange';
+import { withOwnEdits } from '../trackChange';
 import type { Download } from './download';
 import type { Draft } from './draft';
 import { lostWith, mergeCopies, withLostChange } from './mergeCopies';
@@ -10,18 +10,24 @@ import { mergeDeletions, type DeletionTerms } from './mergeDeletions';
 
 /**
  * A device that joins a backup takes its settings, and says so if the user had chosen others. A
- * choice that the backup shares is made again on top of it, so that a merge can tell who has seen it.
+ * choice that the backup shares is made again, so that a merge can tell who has seen it.
  */
-function joinSettings(held: Entry, incoming: Entry, author: Author): Entry {
+function joinSettings(held: Entry, incoming: Entry, terms: DeletionTerms): Entry {
   const chosen = Object.keys(held.sync?.own ?? {});
   const differing = groupsThatDiffer('settings', held.record, incoming.record);
   const shared = chosen.filter((group) => !differing.includes(group));
   // Barely newer, so that it outranks no change that another device has yet to send.
   const record = revise(incoming.record, {}, 0);
-  const madeAgain = withOwnEdits({ ...incoming, record, queued: true } as Entry, shared, author);
+  const edits = { ...incoming.sync?.edits };
+  for (const [group, edit] of Object.entries(edits)) {
+    // It does not count as having seen the same choice, whose author must still be told if it loses.
+    if (shared.includes(group)) edits[group] = { ...edit, by: terms.deviceId ?? edit.by };
+  }
+  const joined = withMarks({ ...incoming, record, queued: true } as Entry, { edits });
+  const madeAgain = withOwnEdits(joined, shared, terms);
   return withLostChange(
     shared.length > 0 ? madeAgain : incoming,
-    lostWith(held, chosen, author.now)
+    lostWith(held, chosen, terms.serverNow)
   );
 }
 
@@ -31,7 +37,7 @@ function mergeLive(held: Entry | undefined, incoming: Entry, terms: DeletionTerm
   if (isTombstone(held)) return { ...held, queued: true };
   if (held.kind === 'settings' && held.sync?.broughtBack)
     return joinSettings(held, incoming, terms);
-  return mergeCopies(held, incoming, terms.now);
+  return mergeCopies(held, incoming, terms.serverNow);
 }
 
 export function mergeDownload(draft: Draft, download: Download, terms: DeletionTerms): void {

@@ -6,13 +6,14 @@ import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import { eraseDraftUpTo } from '../../storage/storedDraft';
-import { isContent, queuedEntries, withMarks } from '../marks';
-import { withNotice } from '../notices';
+import { isContent, oldestWaiting, queuedEntries, withMarks } from '../marks';
+import { lostAfter, withNewsFrom, withNotice } from '../notices';
 import {
   contactAt,
   isNewWipe,
   nameAfterWipe,
   onDeviceClock,
+  withRepairDue,
   withWipeKnown,
   type Contact,
   type SavedBackupState,
@@ -23,6 +24,7 @@ import { hearOfWipe } from '../wipe/hearOfWipe';
 import { readDownload, type Download } from './download';
 import { Draft } from './draft';
 import { mergeDownload } from './mergeDownload';
+import { beginRepairIfDue } from './repair';
 import { saveOrFail, type SyncRun } from './syncRun';
 
 /** Untouched settings are not something that a user deleted. */
@@ -50,6 +52,27 @@ function unreadableNotice({ notices }: SavedBackupState, { unreadable }: Downloa
   return unreadable.length > 0 ? [{ kind: 'unreadable', count }] : [];
 }
 
+/** Saved before a page's records, so that a stop in between leaves nothing untold or misdated. */
+function beforeRecords(
+  saved: SavedBackupState,
+  page: PageEnvelope,
+  download: Download,
+  records: Records
+): Partial<SavedBackupState> {
+  const news = withNewsFrom(page, saved);
+  const isWiped = isNewWipe(saved, page.wipedAt) || wipesAnythingHere(download, records);
+  const isSpared = saved.justWiped && download.entries.some((entry) => isNewHere(entry, records));
+  if (isWiped) news.notices = withNotice(news.notices, { kind: 'wipedElsewhere' });
+  if (isSpared) news.notices = withNotice(news.notices, { kind: 'sparedByWipe' });
+  return {
+    ...news,
+    ...(isWiped && { deviceId: nameAfterWipe(saved) }),
+    checkpoint: page.checkpoint ?? null,
+    // Or the page's records could pass for older than a wipe that they came after.
+    contact: contactAt(page.serverNow, saved.contact),
+  };
+}
+
 /** Resolves to how many records it changed. */
 async function takePage(
   run: SyncRun,
@@ -60,21 +83,12 @@ async function takePage(
   const contact = { serverNow: page.serverNow, deviceNow: clock.now() };
   const wipedAt = page.wipedAt ?? UNTOUCHED;
   const download = readDownload(page);
+  const isClockBack = wasClockSetBack(saved.contact, contact);
 
-  // Before the records, so that a stop in between cannot leave the user untold.
-  if (isNewWipe(saved, wipedAt) || wipesAnythingHere(download, records)) {
-    await backupStorage.revise((latest) => ({
-      notices: withNotice(latest.notices, { kind: 'wipedElsewhere' }),
-      deviceId: nameAfterWipe(latest),
-      // Nor can this page's records then pass for older than the wipe.
-      contact: contactAt(page.serverNow, latest.contact),
-    }));
-  }
-  if (saved.justWiped && download.entries.some((entry) => isNewHere(entry, records))) {
-    await backupStorage.revise(({ notices }) => ({
-      notices: withNotice(notices, { kind: 'sparedByWipe' }),
-    }));
-  }
+  await backupStorage.revise((latest) => ({
+    ...beforeRecords(latest, page, download, records),
+    ...(isClockBack && { queuedSince: oldestWaiting(records, latest.queuedSince) }),
+  }));
   for (const [index, raw] of download.unreadable.entries()) {
     await records.keepUnreadable(`${page.cursor}/${index}`, JSON.stringify(raw));
   }
@@ -82,27 +96,29 @@ async function takePage(
   if (isNewWipe(saved, wipedAt)) await eraseDraftUpTo(records, onDeviceClock(wipedAt, contact));
 
   const draft = new Draft(records);
-  if (wasClockSetBack(saved.contact, contact)) {
+  if (isClockBack) {
     // Their ages would now pass them off as newer than a wipe.
     for (const entry of queuedEntries(records))
       draft.set(withMarks(entry, { waitingSince: undefined }));
   }
   if (isNewWipe(saved, wipedAt)) {
+    const readings = [contact, saved.contact ?? contact].map((by) => onDeviceClock(wipedAt, by));
     const wipe = {
-      wipedAt: onDeviceClock(wipedAt, contact),
+      wipedAt,
+      onDevice: Math.max(...readings),
       mayHaveForgotten: saved.repair !== null,
     };
     hearOfWipe(draft, wipe, firstSettings);
   }
   const { deviceId } = saved;
-  mergeDownload(draft, download, { deviceId, now: clock.now(), contact });
+  mergeDownload(draft, download, { deviceId, now: clock.now(), serverNow: page.serverNow });
   const changes = draft.changes();
   await saveOrFail(records, changes);
 
   await backupStorage.revise((latest) => ({
     ...withWipeKnown(latest, wipedAt),
+    ...(isNewWipe(saved, wipedAt) && { lostEarlier: lostAfter(wipedAt, latest.lostEarlier) }),
     cursor: page.cursor,
-    checkpoint: page.checkpoint ?? null,
     contact,
     restoring: page.more,
     ...(!page.more && { repair: null, justWiped: false }),
@@ -126,6 +142,13 @@ export async function pullChanges(run: SyncRun, caller: Caller): Promise<void> {
   let done = 0;
   for (;;) {
     const page = await pullAfterResendingWipe(run, caller);
+    if (page.mayHaveForgotten) {
+      await run.step(() =>
+        run.backupStorage.revise((saved) => ({ ...withRepairDue(saved), checkpoint: null }))
+      );
+      await beginRepairIfDue(run, caller);
+      continue;
+    }
     done += await run.step((saved) => takePage(run, page, saved));
     if (!page.more) return run.report({ progress: null });
     if (done > 0) run.report({ progress: { direction: 'down', done, total: null } });

@@ -44,6 +44,7 @@ async function readyToSend(records: Records): Promise<Entry[] | null> {
 async function takeAnswer(run: SyncRun, batch: Entry[], answer: PushResult): Promise<number> {
   const { records, backupStorage } = run;
   const { rejected, cursor, serverNow, checkpoint = null } = answer;
+  if (!cursor || !serverNow) throw new Error('The server is older than this app');
   const rejectedIds = new Set(rejected.map(({ id }) => id));
   const accepted = batch.filter((entry) => !rejectedIds.has(idOf(entry)));
   const unchanged = accepted.filter((entry) => isSameEntry(records.get(idOf(entry)), entry));
@@ -53,8 +54,11 @@ async function takeAnswer(run: SyncRun, batch: Entry[], answer: PushResult): Pro
     // Only a pull compares the two clocks, since it is the one that acts on a change.
     contact: contactAt(serverNow, contact),
   }));
-  await saveOrFail(records, unchanged.map(asDelivered));
-  if (cursor) await backupStorage.revise(() => ({ cursor }));
+  await saveOrFail(
+    records,
+    unchanged.map((entry) => asDelivered(entry, serverNow))
+  );
+  await backupStorage.revise(() => ({ cursor }));
   return batch.length - accepted.length;
 }
 

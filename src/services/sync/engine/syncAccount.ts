@@ -40,6 +40,8 @@ export async function syncAccount(run: SyncRun): Promise<void> {
     if (!isBackingUp(backupStorage.read()) || !mayBackUp()) return;
     await beginRepairIfDue(run, caller);
     if ((await pullThenPush(run, caller)) === 'held') return;
-    await step(() => backupStorage.revise(() => ({ lastSyncAt: toIso(clock.now()) })));
+    await step(() =>
+      backupStorage.revise(() => ({ lastSyncAt: toIso(clock.now()), queuedSince: null }))
+    );
   });
 }

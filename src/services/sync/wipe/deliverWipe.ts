@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { IsoTime } from '../../../../shared/records';
 import { toIso, toMillis } from '../../../../shared/time';
 import type { SyncRun } from '../engine/syncRun';
+import { withNotice } from '../notices';
 import {
   isOwner,
   wipeFor,
@@ -50,10 +51,13 @@ export async function deliverWipe(run: SyncRun, caller: Caller, userId: string):
     (id) => ({ id, updatedAt: before, deleted: true, wipedAt: before }) as const
   );
   if (urges.length > 0) await api.push({ urges, categories: [], settings: null }, caller);
+  // A pull would show these too, but a device that has signed out or lacks Pro makes none.
+  const spared = await api.countRecords(caller);
 
   await step(() =>
     backupStorage.revise((saved) => ({
       wipes: wipesApartFrom(saved, userId),
+      ...(spared > 0 && { notices: withNotice(saved.notices, { kind: 'sparedByWipe' }) }),
       // So that the device does not take its own wipe for another's.
       ...(isOwner(saved, userId) && { ...withWipeKnown(saved, before), justWiped: true }),
     }))

@@ -28,7 +28,7 @@ function afterErasing(
   if (!saved.account) return erased;
 
   const { userId } = saved.account;
-  const { owner, knownWipe, checkpoint, contact } = saved;
+  const { owner, knownWipe, checkpoint, contact, newsTold } = saved;
   const wipesOwner = isOwner(saved, userId);
   const ids = [
     ...(wipesOwner ? idsAtRisk(records) : []),
@@ -43,7 +43,7 @@ function afterErasing(
   };
   return {
     ...erased,
-    ...(wipesOwner && { owner, knownWipe, checkpoint, contact, repair: 'pull' }),
+    ...(wipesOwner && { owner, knownWipe, checkpoint, contact, newsTold, repair: 'pull' }),
     wipes: [...wipesApartFrom(saved, userId), wipe],
   };
 }

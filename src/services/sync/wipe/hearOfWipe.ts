@@ -1,36 +1,52 @@
-import { UNTOUCHED, type Settings } from '../../../../shared/records';
+import { UNTOUCHED, type IsoTime, type Settings } from '../../../../shared/records';
 import { withGroupsFrom } from '../../../../shared/records/fieldGroups';
+import { toIso, toMillis } from '../../../../shared/time';
 import type { Entry } from '../../storage/entries';
 import type { Draft } from '../engine/draft';
-import { isContent, onlyFor, withMarks } from '../marks';
+import { lostWith, withLostChange } from '../engine/mergeCopies';
+import { backedUpAt, isContent, onlyFor, withMarks } from '../marks';
 
-/** Back to those of a fresh install, apart from what the user has chosen here since the wipe. */
-function settingsAfterWipe(held: Entry, wipedAt: number, firstSettings: Settings): Entry {
-  const { own = {}, edits, lost, waitingSince } = held.sync ?? {};
-  const kept = Object.keys(own).filter((group) => own[group]! > wipedAt);
+interface HeardWipe {
+  wipedAt: IsoTime;
+  /** The latest that this device's clock can have shown then. */
+  onDevice: number;
+  /** Such a backup cannot list the records that it has lost, however lately they changed. */
+  mayHaveForgotten: boolean;
+}
+
+/**
+ * Back to those of a fresh install, apart from what the user has chosen here since the wipe. An
+ * earlier choice that was never sent is offered back, since only a clock says that it is earlier.
+ */
+function settingsAfterWipe(held: Entry, wipe: HeardWipe, firstSettings: Settings): Entry {
+  const { own = {}, edits, waitingSince } = held.sync ?? {};
+  const wipedAt = toMillis(wipe.wipedAt);
+  const unwiped = Object.keys(own).filter((group) => backedUpAt(held, group) > wipedAt);
+  const offeredBack = unwiped.filter((group) => {
+    const madeAt = own[group];
+    return typeof madeAt === 'number' && (waitingSince === undefined || madeAt <= wipe.onDevice);
+  });
+  const kept = unwiped.filter((group) => !offeredBack.includes(group));
   const record = {
     ...withGroupsFrom('settings', firstSettings, held.record, kept),
     updatedAt: kept.length > 0 ? held.record.updatedAt : UNTOUCHED,
   };
-  const marks = { own: onlyFor(kept, own), edits: onlyFor(kept, edits), lost, waitingSince };
-  return withMarks({ kind: 'settings', record, queued: true }, marks);
+  const marks = { own: onlyFor(kept, own), edits: onlyFor(kept, edits), waitingSince };
+  const reset = withMarks({ kind: 'settings', record, queued: true }, marks);
+  return withLostChange(reset, lostWith(held, offeredBack, toIso(wipedAt + 1)));
 }
 
 /**
  * What a wipe made elsewhere does beyond the ids that the server lists. The server cannot know of
- * unsent records, so the user is asked about them. `wipedAt` is by this device's clock.
- * A backup that `mayHaveForgotten` records cannot list those either, however lately they changed.
+ * unsent records, so the user is asked about them.
  */
-export function hearOfWipe(
-  draft: Draft,
-  { wipedAt, mayHaveForgotten }: { wipedAt: number; mayHaveForgotten: boolean },
-  firstSettings: Settings
-): void {
+export function hearOfWipe(draft: Draft, wipe: HeardWipe, firstSettings: Settings): void {
+  const wipedAt = toMillis(wipe.wipedAt);
   for (const held of draft.all()) {
     const { lost, isNew, waitingSince = -Infinity } = held.sync ?? {};
     let entry = lost && lost.at <= wipedAt ? withMarks(held, { lost: undefined }) : held;
-    if (entry.kind === 'settings') entry = settingsAfterWipe(entry, wipedAt, firstSettings);
-    const mayBeOlder = waitingSince <= wipedAt || (mayHaveForgotten && !isNew);
+    if (entry.kind === 'settings') entry = settingsAfterWipe(entry, wipe, firstSettings);
+    const mayBeOlder = waitingSince <= wipe.onDevice || (wipe.mayHaveForgotten && !isNew);
     if (isContent(entry) && entry.queued && mayBeOlder) {
       entry = withMarks(entry, { awaitsAnswer: true });
     }

@@ -1,4 +1,9 @@
-import { fieldsIn, type Fields, type RecordKind } from '../../../../../shared/records/fieldGroups';
+import {
+  fieldsIn,
+  groupsThatDiffer,
+  type Fields,
+  type RecordKind,
+} from '../../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 
 /** What one user did to one group of fields. Records go by the id that they were made with. */
@@ -12,7 +17,20 @@ export interface Change {
   /** What the user had in front of them. */
   shown: string;
   at: number;
+  /** What it gave the record. */
+  updatedAt: string;
+  /** Made by the plain client, which does not say what it had seen. */
+  isBare?: boolean;
 }
+
+/** No schema of this build lists it. */
+export const UNKNOWN_FIELD: string = 'giftFor';
+
+const OPTIONAL_FIELDS = { note: 'any', link: 'any', categoryId: 'any', [UNKNOWN_FIELD]: 'any' };
+
+/** Also those for which this copy has no value. */
+export const allGroupsOf = (kind: RecordKind, record: Fields) =>
+  groupsThatDiffer(kind, record, OPTIONAL_FIELDS);
 
 export const valueOf = (kind: RecordKind, record: Fields, group: string) =>
   JSON.stringify(fieldsIn(kind, group).map((field) => record[field] ?? null));
@@ -21,6 +39,7 @@ export const valueOf = (kind: RecordKind, record: Fields, group: string) =>
 export class ChangeLog {
   private readonly changes = new Map<string, Change[]>();
   private readonly origins = new Map<string, string>();
+  private readonly bare = new Set<string>();
 
   originOf({ id, originalId }: { id: string; originalId?: unknown }) {
     if (typeof originalId === 'string') this.origins.set(id, this.originOf({ id: originalId }));
@@ -45,18 +64,26 @@ export class ChangeLog {
     return this.changes.get(origin + group) ?? [];
   }
 
+  /** The plain client or a file without edits carried these values, and nothing of their history. */
+  sawBare(entry: Entry, groups = allGroupsOf(entry.kind, entry.record)) {
+    for (const group of groups)
+      this.bare.add(this.originOfEntry(entry) + group + valueOf(entry.kind, entry.record, group));
+  }
+
   /** A user changed or deleted it afterwards, with its value in front of them. */
   wasReplacedKnowingly(change: Change) {
     const all = this.to(change);
     return all.slice(all.indexOf(change) + 1).some(({ shown }) => shown === change.value);
   }
 
-  /** True only if it is certain that whoever set `value`, or deleted, had seen `change`. */
+  /** True if whoever set `value`, or deleted, had seen `change`, and every step between said so. */
   wasSeenBy(change: Change, value: string | null): boolean {
     const all = this.to(change);
     const authors = all.filter((each) => each.value === value);
     // A value that the record has had twice does not say which time it was seen.
     if (value !== null && (authors.length !== 1 || value === all[0]?.shown)) return false;
+    if (this.bare.has(change.origin + change.group + value)) return false;
+    if (authors.some(({ isBare }) => isBare)) return false;
     if (authors[0] === change) return true;
     return authors.length > 0 && authors.every(({ shown }) => this.wasSeenBy(change, shown));
   }

@@ -1,7 +1,7 @@
 import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
+import { DAY } from '../../../../__fixtures__/testDevice';
 import { isTombstone } from '../../../../services/sync/marks';
-import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/transport/syncApi';
-import { versionOf, type OwedWipe, type Player } from './player';
+import { versionOf, type OwedWipe } from './player';
 import type { Referee, Version } from './referee';
 import type { World } from './world';
 
@@ -15,31 +15,34 @@ function fingerprintOf(versions: Iterable<Version>) {
 }
 
 /** The ids that a wipe must have removed, short of its device being told that it spared some. */
-function mustBeGone({ userId, wipe, stayed }: OwedWipe, player: Player, referee: Referee) {
+function mustBeGone({ userId, wipe, stayed, isToldOfSpared }: OwedWipe, referee: Referee) {
   const { wasRestored, wantedAt } = referee.of(userId);
-  const isTold = stayed && player.wasToldOfSpared;
-  const wasNotKept = (id: string) => wantedAt.get(referee.log.originOf({ id }))! < wipe.at;
-  // A restored server has only the device to remind it of the wipe.
-  if (wasRestored && (isTold || !stayed)) return [];
-  const held = [...wipe.held].filter((id) => !wasRestored || wasNotKept(id));
-  if (isTold || (player.hasChangedClock && !stayed)) return held;
-  // A slow answer makes the server's time look that much earlier.
-  const received = [...wipe.received].filter(([, at]) => at <= wipe.at - REQUEST_TIMEOUT_MS);
-  return [...held, ...received.map(([id]) => id).filter((id) => !wasRestored || wasNotKept(id))];
+  // Where a restored server cannot list an id as wiped, a user who is asked may keep it.
+  const wasKept = (id: string) =>
+    wasRestored && wantedAt.get(referee.log.originOf({ id }))! >= wipe.at;
+  // It has only the device to remind it of the wipe, and may have been refilled first.
+  const isBeyondReach = (id: string) => wipe.forgotten.has(id) && (isToldOfSpared || !stayed);
+  const ids = [...wipe.held, ...(isToldOfSpared ? [] : wipe.received)];
+  return ids.filter((id) => !wasKept(id) && !isBeyondReach(id));
 }
 
 /** Call when every device has synced. */
-export async function judgeOutcome({ server, referee, players, plainClient }: World) {
+export async function judgeOutcome({ server, referee, players, plainClient, now }: World) {
   for (const userId of server.userIds) {
     const backup = await server.contentOf(userId);
     const inCloud = fingerprintOf(backup.values());
     for (const player of players) {
       const isOwner = player.owner?.userId === userId;
-      const wiped = player.owedTo(userId).flatMap((owed) => mustBeGone(owed, player, referee));
+      const wiped = player.owedTo(userId).flatMap((owed) => mustBeGone(owed, referee));
       for (const id of [...wiped, ...(isOwner ? player.deletedIds : [])]) {
         if (backup.has(id)) referee.call('something deleted came back', backup.get(id));
       }
       if (!isOwner) continue;
+      for (const [kind, at] of referee.of(userId).news) {
+        const isCurrent = kind === 'serverRestored' || now - at < 30 * DAY;
+        if (isCurrent && !player.prompts.wasTold(kind, at))
+          referee.call('a notice is missing', kind);
+      }
       // Until a backup has settings, each device keeps those of its own region.
       const isShared = ({ id, updatedAt }: Version) =>
         id !== SETTINGS_ID || updatedAt !== UNTOUCHED || backup.size > 0;

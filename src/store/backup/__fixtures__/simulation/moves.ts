@@ -1,9 +1,12 @@
 import { THEME_IDS, type Urge } from '../../../../../shared/records';
+import { toMillis } from '../../../../../shared/time';
 import { DAY, HOUR } from '../../../../__fixtures__/testDevice';
 import { revise } from '../../../../domain/revisions';
+import { idOf } from '../../../../services/storage/entries';
 import { bringBack, type Content } from '../../../../services/sync/bringBack';
 import { isContent } from '../../../../services/sync/marks';
-import { UNKNOWN_FIELD } from './observer';
+import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/transport/syncApi';
+import { UNKNOWN_FIELD } from './changeLog';
 import type { Player } from './player';
 import type { World } from './world';
 
@@ -98,8 +101,17 @@ const USING_THE_APP: Move[] = [
   {
     name: 'open a copy from another device',
     weight: 3,
-    tap({ app }, { dice, players }) {
-      const items = dice.pick(players)!.app.records.all().filter(isContent) as Content[];
+    tap({ app }, { dice, players, referee }) {
+      const entries = dice.pick(players)!.app.records.all().filter(isContent);
+      // A table, or a copy from an earlier version, has no edits.
+      const hasEdits = dice.chance(0.7);
+      for (const entry of hasEdits ? [] : entries) {
+        if (!isContent(app.records.get(idOf(entry)))) referee.log.sawBare(entry);
+      }
+      const items = entries.map(
+        ({ kind, record, sync }) =>
+          ({ kind, record, ...(hasEdits && { sync: { edits: sync?.edits } }) }) as Content
+      );
       return app.records.apply(() => bringBack(app.records, items, app.clock.now()));
     },
   },
@@ -175,17 +187,32 @@ const TROUBLE: Move[] = [
     },
   },
   {
+    name: 'a sync fails, and the user looks at Home',
+    weight: 4,
+    async happen(player, world) {
+      const wasOffline = world.network.offline.has(player);
+      world.network.offline.add(player);
+      await world.syncFully(player);
+      player.prompts.checkHome();
+      if (!wasOffline) world.network.offline.delete(player);
+    },
+  },
+  {
     name: 'time passes',
     weight: 12,
-    happen: (_player, world) => world.pass(world.dice.pick([1_000, 1_000, 31_000, HOUR, 2 * DAY])!),
+    happen: (_player, world) =>
+      world.pass(world.dice.pick([1_000, 1_000, 10_000, 31_000, HOUR, 2 * DAY])!),
   },
   {
     name: 'the clock is changed',
     weight: 1,
     happen(player, { dice }) {
-      // Once only: two changes between one sync and the next can hide each other.
-      if (!player.hasChangedClock) player.skew = skewOf(dice);
-      player.hasChangedClock = true;
+      // Not twice between two readings of the server's clock, since no device could see the first.
+      const { contact, wipes } = player.saved;
+      const knownSkew = contact ? contact.deviceNow - toMillis(contact.serverNow) : player.skew;
+      const isKnown = Math.abs(knownSkew - player.skew) <= REQUEST_TIMEOUT_MS;
+      if (player.hasChangedClock && (!isKnown || wipes.length > 0)) return;
+      Object.assign(player, { skew: skewOf(dice), hasChangedClock: true });
     },
   },
   { name: 'crash', weight: 4, happen: (player) => player.crash() },
@@ -220,6 +247,19 @@ const TROUBLE: Move[] = [
         owedWipes.some((owed) => owed.isFinders)
       );
       return server.putCopyBack(hasLostPhone || dice.chance(0.5));
+    },
+  },
+  {
+    name: 'a wipe meets a slow answer',
+    weight: 1,
+    async happen(player, world) {
+      const other = world.dice.pick(world.players)!;
+      await world.tap(other.park());
+      await world.syncFully(other);
+      await world.tap(player.deleteAllData());
+      if (world.dice.chance(0.5)) await world.tap(player.app.backup.signOut());
+      await world.hop(player);
+      world.pass(REQUEST_TIMEOUT_MS / 2);
     },
   },
   {

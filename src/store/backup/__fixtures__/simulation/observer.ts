@@ -1,18 +1,11 @@
-import { SETTINGS_ID } from '../../../../../shared/records';
 import { groupsThatDiffer, type Fields } from '../../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 import { isContent, isTombstone } from '../../../../services/sync/marks';
 import type { BackupState, LostChangeNotice } from '../../types';
-import { valueOf, type Change } from './changeLog';
+import { allGroupsOf, valueOf, type Change } from './changeLog';
 import type { Referee, Version } from './referee';
 
 const WIPE_NOTICES = ['wipedElsewhere', 'accountWipedAndDeleted'];
-
-/** No schema of this build lists it. */
-export const UNKNOWN_FIELD: string = 'giftFor';
-
-/** A deletion takes these too, also where the copy that was deleted had no value for them. */
-const OPTIONAL_FIELDS = { note: 'any', link: 'any', categoryId: 'any', [UNKNOWN_FIELD]: 'any' };
 
 /** Logs what a user's action changes, whoever makes it. */
 export function logChange(referee: Referee, maker: object, next: Entry, held: Entry | undefined) {
@@ -20,7 +13,7 @@ export function logChange(referee: Referee, maker: object, next: Entry, held: En
   const { kind } = held;
   const origin = referee.log.originOfEntry(held);
   const groups = isTombstone(next)
-    ? groupsThatDiffer(kind, held.record, OPTIONAL_FIELDS)
+    ? allGroupsOf(kind, held.record)
     : groupsThatDiffer(kind, held.record, next.record);
   return groups.map((group) =>
     referee.log.add({
@@ -31,6 +24,7 @@ export function logChange(referee: Referee, maker: object, next: Entry, held: En
       value: isTombstone(next) ? null : valueOf(kind, next.record, group),
       shown: valueOf(kind, held.record, group),
       at: referee.now(),
+      updatedAt: next.record.updatedAt,
     })
   );
 }
@@ -54,10 +48,14 @@ export class Observer {
   private announced = new Set<string>();
   /** Values of other users that count as this one's, because both made the same decision. */
   private shared = new Set<string>();
+  /** When the device first showed each change as backed up. */
+  private backedUpAt = new Map<Change, number>();
+  /** The settings that it had when it joined a backup count as its own, whoever chose them. */
+  private joinedWith = new Set<Fields>();
 
   constructor(
     private readonly referee: Referee,
-    private readonly maker: { hasChangedClock: boolean },
+    private readonly maker: object,
     private readonly count: (event: string) => void
   ) {}
 
@@ -74,6 +72,10 @@ export class Observer {
   look({ lostChanges }: BackupState) {
     this.justMade = [];
     for (const notice of lostChanges) this.shownNotices.add(notice);
+  }
+
+  sawJoining(settings: Fields) {
+    this.joinedWith.add(settings);
   }
 
   sawAllErased() {
@@ -99,9 +101,10 @@ export class Observer {
       const isUndone = values.includes(change.shown) && !values.includes(change.value!);
       if (isUndone) this.referee.log.withdraw(change);
     }
-    this.unsaved = this.unsaved.filter((change) =>
-      this.valuesOf(change, entries).includes(change.value!)
-    );
+    this.unsaved = this.unsaved.filter((change) => {
+      const newEnough = entries.filter(({ record }) => record.updatedAt >= change.updatedAt);
+      return this.valuesOf(change, newEnough).includes(change.value!);
+    });
     const ids = new Set(entries.map(idOf));
     this.unsavedBringingIn = this.unsavedBringingIn.filter(([{ id }]) => ids.has(id));
     this.shownNotices.clear();
@@ -116,9 +119,8 @@ export class Observer {
       this.broughtInAt.set(this.referee.log.originOf(version), at);
 
     for (const [key, change] of this.standing) {
-      const wipedAfter = this.maker.hasChangedClock ? -Infinity : change.at;
       const isWiped =
-        isToldOfWipe && userIds.some((id) => this.referee.wasWipedAfter(id, wipedAfter));
+        isToldOfWipe && userIds.some((id) => this.referee.wasWipedAfter(id, change.at));
       // A wipe resets the settings, perhaps to the very value that was chosen.
       const isReset = isWiped && change.kind === 'settings';
       if (!isReset && this.isAmong(key, change, this.valuesOf(change, entries))) continue;
@@ -131,6 +133,11 @@ export class Observer {
     for (const notice of state.lostChanges) this.checkNotice(notice, entries, userIds);
 
     const live = entries.filter(isContent);
+    const backedUp = new Set(live.flatMap((entry) => (entry.queued ? [] : this.originOf(entry))));
+    for (const change of this.standing.values()) {
+      if (backedUp.has(change.origin) && !this.backedUpAt.has(change))
+        this.backedUpAt.set(change, this.referee.now());
+    }
     const origins = new Set(live.map((entry) => this.originOf(entry)));
     // Since the last check, a record may have been put back under a new id and deleted there.
     const deletedHere = new Set([...ownDeletions].map((id) => this.referee.log.originOf({ id })));
@@ -183,25 +190,29 @@ export class Observer {
   }
 
   private checkNotice(notice: LostChangeNotice, entries: Entry[], userIds: string[]) {
-    const { log, sourceUnknown } = this.referee;
+    const { log } = this.referee;
     const { id, kind, values, wasDeleted } = notice;
     const origin = log.originOf(notice);
-    const current: Fields = entries.find((entry) => idOf(entry) === id)!.record;
+    const current: Fields = entries.find((entry) => idOf(entry) === id)?.record ?? {};
+    const wipes = userIds.flatMap((userId) => this.referee.of(userId).wipedAt.get(id) ?? []);
+    const isNeedless = (change: Change, replacement: string | null) =>
+      wasDeleted && wipes.length > 0
+        ? (this.backedUpAt.get(change) ?? Infinity) <= Math.min(...wipes)
+        : log.wasSeenBy(change, replacement);
     for (const group of notice.groups) {
       const value = valueOf(kind, values, group);
       if (this.announced.has(origin + value)) continue;
       this.announced.add(origin + value);
       this.count(wasDeleted ? 'changes lost to a deletion' : 'changes lost to a change');
-      // Settings are announced whoever chose them, since a device gives them up to join a backup.
-      if (id === SETTINGS_ID && valueOf(kind, current, group) !== value) continue;
-      const mine = log.to({ origin, group }).filter((each) => each.value === value);
-      const change = mine.find(({ maker }) => maker === this.maker);
-      const wasWiped = userIds.some((userId) => this.referee.mayBeWiped(userId, id));
-      const isKnowable =
-        mine.length === 1 && !sourceUnknown.has(origin) && !(wasDeleted && wasWiped);
-      const isFalse = change
-        ? isKnowable && log.wasSeenBy(change, wasDeleted ? null : valueOf(kind, current, group))
-        : !this.shared.has(value);
+      const replacement = wasDeleted ? null : valueOf(kind, current, group);
+      const wasJoinedWith =
+        kind === 'settings' &&
+        [...this.joinedWith].some((had) => valueOf(kind, had, group) === value);
+      if (wasJoinedWith && replacement !== value) continue;
+      const change = log
+        .to({ origin, group })
+        .findLast((each) => each.value === value && each.maker === this.maker);
+      const isFalse = change ? isNeedless(change, replacement) : !this.shared.has(value);
       if (isFalse) this.referee.call('a notice is false', { notice, group, isOwn: !!change });
     }
   }

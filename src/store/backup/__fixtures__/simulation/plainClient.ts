@@ -2,7 +2,8 @@ import type { Tombstone, Urge } from '../../../../../shared/records';
 import { groupsThatDiffer } from '../../../../../shared/records/fieldGroups';
 import { supersedes } from '../../../../../shared/records/merge';
 import { revise, tombstoneOf } from '../../../../domain/revisions';
-import { logChange, UNKNOWN_FIELD } from './observer';
+import { UNKNOWN_FIELD } from './changeLog';
+import { logChange } from './observer';
 import type { World } from './world';
 
 /** An urge's fields in the spec. */
@@ -42,12 +43,13 @@ export class PlainClient {
       revise(urge, urge.decidedAt ? { name: dice.uuid() } : decision, now),
       tombstoneOf(urge, now),
     ])!;
-    logChange(
+    const changes = logChange(
       referee,
       this,
       { kind: 'urge', record: next, queued: true },
       { kind: 'urge', record: urge, queued: true }
     );
+    for (const change of changes) change.isBare = true;
     if (next.deleted) referee.of(this.userId).deleted.add(next.id);
     this.urges.set(next.id, next);
     this.queued.add(next.id);
@@ -86,6 +88,8 @@ export class PlainClient {
     await server.push(this.userId, { urges: sent, categories: [], settings: null }, true);
     for (const [id, after] of await server.contentOf(this.userId)) {
       const changed = groupsThatDiffer('urge', { ...(before.get(id) ?? after) }, { ...after });
+      const entry = { kind: 'urge', record: after as Urge, queued: false } as const;
+      referee.log.sawBare(entry, before.has(id) ? changed : undefined);
       if (changed.includes('link') || changed.includes(UNKNOWN_FIELD)) {
         referee.call('a change was lost untold', { leftOutOf: after });
       }

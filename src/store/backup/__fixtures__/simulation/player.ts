@@ -1,14 +1,14 @@
 import { SETTINGS_ID } from '../../../../../shared/records';
-import { TestDevice } from '../../../../__fixtures__/testDevice';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 import type { Records } from '../../../../services/storage/records';
-import type { Counts } from '../../../../services/sync/backupLink';
 import { readSavedState } from '../../../../services/sync/backupStorage';
 import { startEngine } from '../../../../services/sync/engine/engine';
 import { isContent, isTombstone } from '../../../../services/sync/marks';
 import type { Account } from '../../../../services/sync/savedBackupState';
 import type { AccountAnswer, SignInPurpose, WipeAnswer } from '../../types';
+import { FaultyDevice } from './faultyDevice';
 import { logChange, Observer } from './observer';
+import { PromptChecks } from './promptChecks';
 import type { Version, Wipe } from './referee';
 import type { World } from './world';
 
@@ -23,26 +23,23 @@ export interface OwedWipe {
   wipe: Wipe;
   /** It was tapped by someone who found the phone, and the owner has not confirmed it. */
   isFinders: boolean;
-  /** The device has had only this account since, so it can send the wipe again, and be told. */
+  /** The device has had only this account since, so it can send the wipe again. */
   stayed: boolean;
+  isToldOfSpared?: boolean;
 }
 
 /** A device running the real app. It tells the referee what its user does. */
-export class Player extends TestDevice {
+export class Player extends FaultyDevice {
   owner: Account | null = null;
   skew = 0;
   hasChangedClock = false;
-  wasToldOfSpared = false;
   owedWipes: OwedWipe[] = [];
   /** Deleted here and saved, under the present owner. */
   deletedIds = new Set<string>();
-  /** What the backup held at each count that this device asked for. */
-  trueCounts = new Set<number>();
+  readonly prompts: PromptChecks;
 
   private readonly observer: Observer;
-  private readonly questions = new WeakSet<Counts>();
   private chosenAccount = '';
-  private isDead = false;
   private agreedToMove = false;
   /** What to tell the referee once it is clear whether the last tap took effect. */
   private afterTap: ((wasErased: boolean) => void) | undefined;
@@ -52,8 +49,9 @@ export class Player extends TestDevice {
   /** While changes are unsaved, a restart can bring back any of these. */
   private heldSinceSaved: Version[] = [];
 
-  constructor(private readonly world: World) {
-    super();
+  constructor(world: World) {
+    super(world);
+    this.prompts = new PromptChecks(this, world);
     this.observer = new Observer(world.referee, this, world.count);
     const api = world.server.apiFor(this, world.network);
     const outside = {
@@ -88,36 +86,6 @@ export class Player extends TestDevice {
     return app;
   }
 
-  override kill() {
-    super.kill();
-    this.world.network.abandon(this);
-  }
-
-  crash() {
-    this.world.count('crashes');
-    this.kill();
-    this.isDead = true;
-  }
-
-  /** Crashes at a later write, or has storage refuse that one. */
-  setTrap(writesAhead: number, kind: 'crash' | 'refusal') {
-    let countdown = writesAhead;
-    this.disk.fault = (operation) => {
-      if (operation !== 'read' && countdown-- === 0) this.fail(kind);
-    };
-  }
-
-  /** Leaves room for small values only, until the next trap or restart. */
-  fillDisk() {
-    this.disk.fault = (operation, key) => {
-      if (operation === 'write' && key.includes('/urge/')) this.fail('refusal');
-    };
-  }
-
-  clearTrap() {
-    this.disk.fault = () => undefined;
-  }
-
   signIn(userId: string, purpose: SignInPurpose) {
     this.chosenAccount = userId;
     return this.app.backup.signIn(purpose);
@@ -125,7 +93,8 @@ export class Player extends TestDevice {
 
   answerAboutAccount(choice: AccountAnswer) {
     const question = this.backup.accountQuestion;
-    if (!question || (choice === 'replace' && question.inBackup === 0)) return undefined;
+    if (!question || (choice === 'replace' && !this.prompts.screens.offersToReplace(question)))
+      return undefined;
     this.agreedToMove = choice !== 'cancel';
     return this.app.backup.answerAccountQuestion(choice);
   }
@@ -166,6 +135,7 @@ export class Player extends TestDevice {
     this.afterTap = (wasErased) => {
       if (!wasErased) return;
       this.world.count('wipes');
+      this.prompts.sawNothingLeftToRestore();
       if (!this.saved.wipes.some((wipe) => wipe.userId === userId)) return;
       for (const owed of this.owedTo(userId!)) owed.isFinders &&= isFinders;
       this.owe(userId!, held, isFinders);
@@ -179,24 +149,21 @@ export class Player extends TestDevice {
 
   /** Call after each event, before the network moves again. */
   async takeStock() {
-    if (this.isDead || this.app.records.status().phase !== 'open') {
-      this.isDead = false;
-      this.clearTrap();
-      await this.launch();
-      this.observer.sawRestart(this.app.records.all());
-    }
+    if (await this.relaunchIfDead()) this.observer.sawRestart(this.app.records.all());
     const wasErased = await this.noticeErasure();
     this.afterTap?.(wasErased);
     this.afterTap = undefined;
 
     const { unsaved } = this.state.status;
     this.heldSinceSaved = [...(unsaved ? this.heldSinceSaved : []), ...this.content];
-    this.followOwner();
+    this.followOwner(wasErased);
     // Until its first pull, a device that joins knows of no wipe to be asked about.
     if (this.saved.knownWipe === null) this.wants(this.heldSinceSaved, true);
-    this.wasToldOfSpared ||= this.backup.notices.some(({ kind }) => kind === 'sparedByWipe');
+    if (this.saved.restoring) this.observer.sawJoining(this.app.records.get(SETTINGS_ID)!.record);
+    const isToldOfSpared = this.backup.notices.some(({ kind }) => kind === 'sparedByWipe');
+    for (const owed of this.owedWipes) owed.isToldOfSpared ||= isToldOfSpared;
     this.observer.look(this.backup);
-    this.checkQuestions();
+    this.prompts.check();
     if (!unsaved) this.checkScreen();
   }
 
@@ -220,7 +187,6 @@ export class Player extends TestDevice {
   private owe(userId: string, held: string[], isFinders: boolean) {
     const wipe = this.world.referee.sawWipeTapped(userId, held);
     this.owedWipes.push({ userId, wipe, isFinders, stayed: userId === this.owner?.userId });
-    this.wasToldOfSpared = false;
   }
 
   private wants(versions: Version[], mayTakeNewId: boolean) {
@@ -229,19 +195,14 @@ export class Player extends TestDevice {
       this.world.referee.sawWanted(this.owner.userId, each, mayTakeNewId);
   }
 
-  private fail(kind: 'crash' | 'refusal') {
-    if (kind === 'crash') return this.crash();
-    this.world.count('refused writes');
-    throw new Error('Disk full');
-  }
-
-  private followOwner() {
+  private followOwner(wasErased: boolean) {
     const [before, now] = [this.owner, this.saved.owner];
     const { agreedToMove } = this;
     this.agreedToMove = false;
     if (now) this.ownersSinceCheck.push(now.userId);
     if (before?.userId === now?.userId) return;
     this.owner = now;
+    this.prompts.sawNewOwner(wasErased);
     this.observer.sawBroughtIn(this.content, this.world.now);
     this.deletedIds.clear();
     for (const owed of this.owedWipes) owed.stayed = false;
@@ -249,16 +210,6 @@ export class Player extends TestDevice {
     this.world.count('account changes');
     if (!agreedToMove && this.content.length > 0) {
       this.world.referee.call('something is in the wrong account', 'the user was not asked');
-    }
-  }
-
-  private checkQuestions() {
-    for (const question of [this.backup.accountQuestion, this.backup.wipeQuestion]) {
-      if (!question || this.questions.has(question)) continue;
-      this.questions.add(question);
-      const isTrue =
-        question.onDevice === this.content.length && this.trueCounts.has(question.inBackup);
-      if (!isTrue) this.world.referee.call('a notice is false', question);
     }
   }
 
@@ -291,13 +242,13 @@ export class Player extends TestDevice {
         for (const next of made as readonly Entry[]) {
           const held = records.get(idOf(next));
           this.observer.sawChanges(logChange(referee, this, next, held));
+          if (next.record !== held?.record) this.prompts.sawChange(idOf(next));
           if (isContent(next) && !isContent(held)) {
             // A deletion that an answer on its way cannot tell of is not an old one.
             this.observer.sawBroughtIn([versionOf(next)], this.world.network.waitingSince(this));
             this.wants([versionOf(next)], !!next.sync);
             this.madeSinceErased.add(referee.log.originOfEntry(next));
           }
-          if (next.sync?.untracked) referee.sourceUnknown.add(referee.log.originOfEntry(next));
           if (!isTombstone(next) || isTombstone(held)) continue;
           this.triedToDelete.add(idOf(next));
           if (this.owner) referee.of(this.owner.userId).deleted.add(idOf(next));

@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/transport/syncApi';
+import type { News } from '../../../../services/sync/savedBackupState';
 import { ChangeLog } from './changeLog';
 
 export interface Version {
@@ -13,6 +13,7 @@ export type Foul =
   | 'a change was lost untold'
   | 'a record was lost untold'
   | 'a notice is false'
+  | 'a notice is missing'
   | 'something deleted came back'
   | 'something is in the wrong account'
   | 'a backup was wiped unasked';
@@ -21,7 +22,9 @@ export interface Wipe {
   at: number;
   /** What the device held, and what else the backup had received. */
   held: Set<string>;
-  received: Map<string, number>;
+  received: Set<string>;
+  /** Those of them that a copy, put back since, did not have as removed. */
+  forgotten: Set<string>;
   wasSent: boolean;
 }
 
@@ -36,14 +39,16 @@ class AccountHistory {
   removedAt = new Map<string, number>();
   wipes: Wipe[] = [];
   wasRestored = false;
+  /** The earliest wipe that a page has given as the reason for each removed id. */
+  wipedAt = new Map<string, number>();
+  /** What the server knows and must tell each device, and since when. */
+  news = new Map<News, number>();
 }
 
 /** Works out from the users' actions alone what may reach each account, and what may leave it. */
 export class Referee {
   fouls: { foul: Foul; detail: string }[] = [];
   log = new ChangeLog();
-  /** Records that came from a file or the plain client, neither of which says what it had seen. */
-  sourceUnknown = new Set<string>();
   private histories = new Map<string, AccountHistory>();
 
   constructor(readonly now: () => number) {}
@@ -70,7 +75,8 @@ export class Referee {
     const wipe = {
       at: this.now(),
       held: new Set(held),
-      received: new Map(received),
+      received: new Set(received.keys()),
+      forgotten: new Set<string>(),
       wasSent: false,
     };
     wipes.push(wipe);
@@ -86,27 +92,33 @@ export class Referee {
     }
   }
 
-  sawRestore(userId: string) {
-    Object.assign(this.of(userId), { wasRestored: true, removedAt: new Map() });
+  sawRestore(userId: string, removedInCopy: Set<string>, news: Map<News, number>) {
+    Object.assign(this.of(userId), { wasRestored: true, removedAt: new Map(), news });
+    for (const { held, received, forgotten } of this.of(userId).wipes) {
+      for (const id of [...held, ...received]) if (!removedInCopy.has(id)) forgotten.add(id);
+    }
+  }
+
+  sawWipedOnPage(userId: string, id: string, at: number) {
+    const { wipedAt } = this.of(userId);
+    wipedAt.set(id, Math.min(at, wipedAt.get(id) ?? at));
   }
 
   mayBeWiped(userId: string, id: string) {
     return this.of(userId).wipes.some(({ held, received }) => held.has(id) || received.has(id));
   }
 
-  /** A device knows when a wipe was tapped only to within an answer's delay. */
   wasWipedAfter(userId: string, time: number) {
-    return this.of(userId).wipes.some(
-      ({ at, wasSent }) => wasSent && time <= at + REQUEST_TIMEOUT_MS
-    );
+    return this.of(userId).wipes.some(({ at, wasSent }) => wasSent && time <= at);
   }
 
   sawPush(userId: string, versions: Version[], wipedAt: number, isPlain: boolean) {
-    const { wantedAt, mayTakeNewId, deleted, received, removedAt } = this.of(userId);
+    const { wantedAt, mayTakeNewId, deleted, received, removedAt, news } = this.of(userId);
     for (const version of versions) {
       const origin = this.log.originOf(version);
       const wanted = wantedAt.get(origin);
-      if (isPlain) this.sourceUnknown.add(origin);
+      if (isPlain && !version.deleted && !news.has('oldAppSeen'))
+        news.set('oldAppSeen', this.now());
       // The spec's rule has no question about a wipe, so whatever it sends counts as kept.
       if (isPlain && wanted !== undefined) wantedAt.set(origin, this.now());
       if (version.deleted) {

@@ -1,19 +1,21 @@
 import { addAccount } from '../../../../../backend/__fixtures__/accounts';
 import { createAccounts, type Account } from '../../../../../backend/auth/accounts';
 import { createGrants, type Grants } from '../../../../../backend/auth/grants';
+import { markRestored } from '../../../../../backend/auth/restores';
 import type { Database } from '../../../../../backend/db/tables';
 import { Refusal } from '../../../../../backend/refusal';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
 import type { Changes } from '../../../../../shared/api/wire';
 import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
 import { toIso, toMillis } from '../../../../../shared/time';
+import type { News } from '../../../../services/sync/savedBackupState';
 import { errorFor } from '../../../../services/sync/transport/httpSyncApi';
 import type { Caller, SyncApi } from '../../../../services/sync/transport/syncApi';
 import type { Network } from './network';
 import type { Player } from './player';
 import type { Referee, Version } from './referee';
 
-const PAGE_SIZE = 3;
+const LIMITS = { pageSize: 3, stampsRemembered: 4 };
 const END_OF_TIME = '9999-01-01T00:00:00.000Z';
 
 const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
@@ -39,7 +41,7 @@ export class Server {
     private readonly referee: Referee,
     private readonly count: (event: string) => void
   ) {
-    this.backups = createBackups(db, now, { pageSize: PAGE_SIZE });
+    this.backups = createBackups(db, now, LIMITS);
     this.grants = createGrants(db, now);
   }
 
@@ -70,8 +72,12 @@ export class Server {
       await db.deleteFrom('accounts').where('id', '=', account.id).execute();
       await db.insertInto('accounts').values(account).execute();
       if (records.length > 0) await db.insertInto('records').values(records).execute();
-      if (grants.length > 0 && !isNoticed) await db.insertInto('grants').values(grants).execute();
-      this.referee.sawRestore(account.id);
+      if (grants.length > 0) await db.insertInto('grants').values(grants).execute();
+      if (isNoticed) await markRestored(db, this.now(), account.id);
+      const removed = records.flatMap(({ id, kind }) => (kind === 'removed' ? id : []));
+      const news = new Map<News, number>(isNoticed ? [['serverRestored', this.now()]] : []);
+      if (account.plain_push_at) news.set('oldAppSeen', account.plain_push_at);
+      this.referee.sawRestore(account.id, new Set(removed), news);
     }
     if (accounts.length === 0) return;
     this.restores += 1;
@@ -125,6 +131,10 @@ export class Server {
           const query = { since: since ?? undefined, checkpoint: checkpoint ?? undefined };
           const page = await backups.pull(userId, query);
           if (page.more) this.count('pages');
+          else player.prompts.sawNothingLeftToRestore();
+          for (const [id, { wipedAt }] of Object.entries(page.deletions ?? {})) {
+            if (wipedAt) this.referee.sawWipedOnPage(userId, id, toMillis(wipedAt));
+          }
           return page;
         }),
       push: (changes, caller) => signedIn(caller, (userId) => this.push(userId, changes)),
@@ -136,7 +146,7 @@ export class Server {
       countRecords: (caller) =>
         signedIn(caller, async (userId) => {
           const ids = [...(await this.contentOf(userId)).keys()];
-          player.trueCounts.add(ids.filter((id) => id !== SETTINGS_ID).length);
+          player.prompts.trueCounts.add(ids.filter((id) => id !== SETTINGS_ID).length);
           return backups.count(userId);
         }),
       deleteAccount: (caller) =>
