@@ -1,7 +1,7 @@
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { revise } from '../../../domain/revisions';
 import { idOf, type Entry } from '../../storage/entries';
-import { isTombstone } from '../marks';
+import { isTombstone, withMarks } from '../marks';
 import { withOwnEdits } from '../trackChange';
 import type { Download } from './download';
 import type { Draft } from './draft';
