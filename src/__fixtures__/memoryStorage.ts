@@ -16,6 +16,7 @@ export class MemoryDisk {
   log: { key: string; bytes: number }[] = [];
 
   private sizes = new Map<string, number>();
+  private largest = 0;
   private exclusive = createLocalLocks();
   private tabs = new Map<object, Set<(keys: readonly string[]) => void>>();
 
@@ -29,6 +30,7 @@ export class MemoryDisk {
     const copy = new MemoryDisk();
     copy.values = new Map(this.values);
     copy.sizes = new Map(this.sizes);
+    copy.largest = this.largest;
     return copy;
   }
 
@@ -88,7 +90,12 @@ export class MemoryDisk {
   private write(key: string, value: string) {
     const bytes = Buffer.byteLength(value);
     const growth = bytes - Buffer.byteLength(this.values.get(key) ?? '');
-    if (growth > 0 && this.usedBytes + growth > this.limits.totalBytes) {
+    // Counting walks every value, which would make a large write quadratic.
+    this.largest = Math.max(this.largest, bytes);
+    const mayFill =
+      this.limits.totalBytes < ANDROID_LIMITS.totalBytes ||
+      (this.values.size + 1) * this.largest > this.limits.totalBytes;
+    if (growth > 0 && mayFill && this.usedBytes + growth > this.limits.totalBytes) {
       throw new Error('database or disk is full');
     }
     this.values.set(key, value);

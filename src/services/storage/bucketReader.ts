@@ -14,6 +14,7 @@ import {
   type Root,
 } from './layout';
 import { groupOf } from './placement';
+import { shareRepeatedText } from './repeatedText';
 import { stampOf, unpackBucket } from './rows';
 import { damageEntry } from './setAside';
 import { sumOf, type Summarize, type Summary } from './summary';
@@ -28,6 +29,8 @@ export class BucketReader {
   live = new Map<string, string>();
   /** The keys of the buckets that the summary stands in for until they are read. */
   unread = new Set<string>();
+
+  private readonly categoryIds = new Map<string, string>();
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -106,6 +109,7 @@ export class BucketReader {
 
   private bucketIn(key: string, text: string): Bucket {
     const { entries, damagedLines } = unpackBucket(text);
+    shareRepeatedText(entries, this.categoryIds);
     const { name, commit } = copyAt(key);
     const summary = isSummarized(key) ? this.summarize(entries) : null;
     if (damagedLines) entries.push(damageEntry(`${name}/at-${commit}`, damagedLines));

@@ -123,7 +123,7 @@ export class BucketWriter {
 
   private async writeBucket(key: string, draft: Draft, summary: Summary | null): Promise<Bucket> {
     const rows = [...draft.rows.values()];
-    const text = packBucket(rows.map(({ json }) => json));
+    const text = packBucket(rows.map(({ line }) => line));
     await this.storage.write(key, text);
     const entries = rows.map(({ entry }) => entry);
     return { key, entries, summary, stamp: stampOf(text) };

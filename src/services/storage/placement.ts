@@ -1,7 +1,7 @@
-import { utf8Length } from '../../../shared/bytes';
 import type { Buckets } from './buckets';
 import { idOf, type Changes, type StoredEntry } from './entries';
 import { bucketName, copyAt, type Root } from './layout';
+import { toRow } from './rows';
 
 // A record that outgrows its bucket moves to the last one. Both together stay under 32 kB.
 const FULL_BYTES = 11_000;
@@ -14,7 +14,7 @@ export function groupOf(entry: StoredEntry): string {
 
 /** The next content of one bucket. */
 export class Draft {
-  readonly rows = new Map<string, { entry: StoredEntry; json: string; bytes: number }>();
+  readonly rows = new Map<string, { entry: StoredEntry; line: string; jsonBytes: number }>();
   bytes = 0;
 
   constructor(entries: readonly StoredEntry[] = []) {
@@ -26,11 +26,11 @@ export class Draft {
   }
 
   set(id: string, entry: StoredEntry | null): void {
-    const json = entry ? JSON.stringify(entry) : '';
-    const bytes = utf8Length(json);
-    this.bytes += bytes - (this.rows.get(id)?.bytes ?? 0);
-    if (entry) this.rows.set(id, { entry, json, bytes });
-    else this.rows.delete(id);
+    this.bytes -= this.rows.get(id)?.jsonBytes ?? 0;
+    if (!entry) return void this.rows.delete(id);
+    const { line, jsonBytes } = toRow(JSON.stringify(entry));
+    this.bytes += jsonBytes;
+    this.rows.set(id, { entry, line, jsonBytes });
   }
 }
 

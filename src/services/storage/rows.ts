@@ -1,44 +1,59 @@
 import type { StoredEntry } from './entries';
 
 const CHECKSUM_LENGTH = 8;
+/** Spaces that are summed after the JSON, so that its last bytes fill a word. */
+const PADDING = 3;
+const SPACE = 0x20;
+
+const { imul } = Math;
+const toHex = (half: number): string => half.toString(16).padStart(CHECKSUM_LENGTH / 2, '0');
 
 const encoder = new TextEncoder();
 // Used again for every line, as making a buffer takes longer than summing it.
 let bytes = new Uint8Array(0);
 let words = new Int32Array(0);
 
-/** Leaves the text's UTF-8 in `bytes` and `words`, and returns how many bytes it took. */
-function encode(text: string): number {
-  if (text.length > words.length) {
-    words = new Int32Array(text.length);
+/** Leaves the UTF-8 in `bytes` and `words`, and returns how many bytes it took. */
+function encode(json: string): number {
+  // No character takes over three bytes, so this leaves room for the padding.
+  if (json.length >= words.length) {
+    words = new Int32Array(json.length + 1);
     bytes = new Uint8Array(words.buffer);
   }
-  return encoder.encodeInto(text, bytes).written;
+  return encoder.encodeInto(json, bytes).written;
 }
 
 /** Takes four bytes a step. CRC libraries take one, and without a JIT triple the load time. */
-function checksumOf(json: string): string {
-  const length = encode(`${json}   `);
+function checksumOfEncoded(size: number): string {
+  const length = size + PADDING;
+  bytes.fill(SPACE, size, length);
   let sum = length;
-  for (let index = 0; index < length >> 2; index += 1) {
-    sum = Math.imul(sum ^ (sum >>> 15) ^ words[index]!, 0x9e3779b1);
+  for (let index = 0, end = length >> 2; index < end; index += 1) {
+    sum = imul(sum ^ (sum >>> 15) ^ words[index]!, 0x9e3779b1);
   }
-  return (sum >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+  // In halves, as engines are slow to write out a number of over 31 bits.
+  return toHex(sum >>> 16) + toHex(sum & 0xffff);
 }
 
 /** Each stored line has its own checksum, so damage is noticed in any field and costs one row. */
-export const toLine = (json: string): string => `${checksumOf(json)} ${json}`;
+export function toRow(json: string): { line: string; jsonBytes: number } {
+  const jsonBytes = encode(json);
+  return { line: `${checksumOfEncoded(jsonBytes)} ${json}`, jsonBytes };
+}
+
+export const toLine = (json: string): string => toRow(json).line;
 
 /** Undefined for a damaged line. */
 export function fromLine(line: string): object | undefined {
   const json = line.slice(CHECKSUM_LENGTH + 1);
-  return json && line.startsWith(`${checksumOf(json)} `) ? (JSON.parse(json) as object) : undefined;
+  const isWhole = json !== '' && line.startsWith(`${checksumOfEncoded(encode(json))} `);
+  return isWhole ? (JSON.parse(json) as object) : undefined;
 }
 
-/** A header, then one line for each entry's JSON. */
-export function packBucket(rows: readonly string[]): string {
-  const header = JSON.stringify({ rows: rows.length, nonce: Math.random().toString(36).slice(2) });
-  return [header, ...rows].map(toLine).join('\n');
+/** A header, then each entry's line. */
+export function packBucket(lines: readonly string[]): string {
+  const header = JSON.stringify({ rows: lines.length, nonce: Math.random().toString(36).slice(2) });
+  return [toLine(header), ...lines].join('\n');
 }
 
 /** Differs after every write, so an unchanged bucket need not be parsed again. */

@@ -13,8 +13,10 @@ export function indexMarks(records: Records): MarkIndex {
     rechecks: new Set<string>(),
   };
   records.subscribe((changedIds) => {
+    const wasEmpty = INDEXED.every((mark) => index[mark].size === 0);
     for (const id of changedIds) {
       const marks = records.get(id)?.sync;
+      if (!marks && wasEmpty) continue;
       for (const mark of INDEXED) index[mark][marks?.[mark] ? 'add' : 'delete'](id);
     }
   });

@@ -10,11 +10,14 @@ export async function inSteps<Item, Result>(
   onProgress: (percent: number) => void = () => undefined
 ): Promise<Result[]> {
   const results: Result[] = [];
+  let pause: Promise<void> | undefined;
   for (let first = 0; first < items.length; first += ITEMS_PER_STEP) {
     if (first > 0) {
       onProgress(Math.floor((100 * first) / items.length));
-      await letTheScreenDraw();
+      await pause;
     }
+    // Asked for first, so that a timer's shortest delay passes during the work.
+    if (first + ITEMS_PER_STEP < items.length) pause = letTheScreenDraw();
     results.push(work(items.slice(first, first + ITEMS_PER_STEP), first === 0));
   }
   return results;
