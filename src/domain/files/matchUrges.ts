@@ -43,6 +43,12 @@ export function soughtAs(urge: Urge): Sought {
   return { id, originalId, name, link, decidedAt, price: priceOf(urge) };
 }
 
+/** A price is quicker to compare than a key is to make, and rules out most of a long history. */
+function mayMatch(sought: readonly Sought[], held: readonly Urge[]): readonly Urge[] {
+  const prices = new Set(sought.map(({ price }) => price?.minor));
+  return prices.has(undefined) ? held : held.filter(({ priceMinor }) => prices.has(priceMinor));
+}
+
 export interface Match {
   urge: Urge;
   isSameRecord: boolean;
@@ -59,7 +65,7 @@ export function matchUrges<Row>(
 ): (Match | undefined)[] {
   if (held.length === 0) return [];
   const sought = rows.map(toSought);
-  const findById = finderById(held);
+  const findById = finderById(sought.some(({ id }) => id !== undefined) ? held : []);
   const matches = sought.map((one): Match | undefined => {
     const urge = findById(one);
     return urge && { urge, isSameRecord: true };
@@ -71,7 +77,10 @@ export function matchUrges<Row>(
     const open = [...sought.entries()].filter(([at, one]) => !matches[at] && keyFor(one) === key);
     if (open.length === 0) continue;
     const free = new Map<string, Urge[]>();
-    for (const urge of held.filter((one) => !taken.has(one))) {
+    for (const urge of mayMatch(
+      open.map(([, one]) => one),
+      held
+    ).filter((one) => !taken.has(one))) {
       const alike = key(soughtAs(urge));
       if (!free.get(alike)?.push(urge)) free.set(alike, [urge]);
     }

@@ -1,5 +1,5 @@
 import type { Urge } from '../../../shared/records';
-import { searchTextOf, searchWords } from './search';
+import { countBlocks, searchTextOf, searchTextOfBlock, searchWords, urgesInBlock } from './search';
 import type { SortedUrges } from './urgeIndex';
 
 const MOST_OFFERED = 3;
@@ -19,15 +19,17 @@ export function findRepeats({ waiting, decided }: SortedUrges, typed: string): U
   const words = searchWords(typed);
   if (words.join('').length < SHORTEST_QUERY) return [];
   const longest = words.reduce((left, right) => (right.length > left.length ? right : left));
+  const isLike = (name: string): boolean => words.every((word) => hasWordStarting(name, word));
   const byName = new Map<string, Urge>();
+  function consider(urge: Urge): void {
+    if (byName.size === MOST_OFFERED || !searchTextOf(urge).includes(longest)) return;
+    const [name = ''] = searchTextOf(urge).split('\n', 1);
+    if (!byName.has(name) && isLike(name)) byName.set(name, urge);
+  }
   for (const urges of [waiting, decided]) {
-    for (let index = urges.length - 1; index >= 0 && byName.size < MOST_OFFERED; index -= 1) {
-      const urge = urges[index];
-      if (!urge || !searchTextOf(urge).includes(longest)) continue;
-      const [name = ''] = searchTextOf(urge).split('\n', 1);
-      if (!byName.has(name) && words.every((word) => hasWordStarting(name, word))) {
-        byName.set(name, urge);
-      }
+    for (let block = countBlocks(urges) - 1; block >= 0 && byName.size < MOST_OFFERED; block -= 1) {
+      if (!searchTextOfBlock(urges, block).includes(longest)) continue;
+      urgesInBlock(urges, block).reverse().forEach(consider);
     }
   }
   return [...byName.values()];

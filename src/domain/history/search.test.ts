@@ -1,5 +1,7 @@
 import { aDecidedUrge } from '../../__fixtures__/records';
 import { DAY, START } from '../../__fixtures__/testDevice';
+import { findRepeats } from './repeats';
+import { EMPTY_URGE_INDEX } from './urgeIndex';
 import { findDecided } from './search';
 
 const decided = [
@@ -62,4 +64,14 @@ describe('in other alphabets and by price', () => {
     const found = findDecided(urges, { search, only: null, categoryName: () => '' }, 10);
     expect(found.map(({ name }) => name)).toEqual(names);
   });
+});
+
+test('earlier urges are found anywhere in a long history, the latest of each name first', () => {
+  const names = { 0: 'Lamp', 3: 'Oil lamp', 499: 'Desk lamp', 500: 'Oil lamp', 1500: 'Lampshade' };
+  const decided = Array.from({ length: 1_501 }, (_, index) =>
+    aDecidedUrge('kept', Date.UTC(2026, 0, 1, index), { name: names[index] ?? 'Mug' })
+  );
+  const found = (typed) =>
+    findRepeats({ ...EMPTY_URGE_INDEX, decided }, typed).map((urge) => decided.indexOf(urge));
+  expect([found('lam'), found('lamp de'), found('amp')]).toEqual([[1500, 500, 499], [499], []]);
 });

@@ -14,16 +14,16 @@ export interface HistoryQuery {
 /** Longer than any name, and short enough that a stray paste cannot stall the search. */
 const MAX_SEARCH_LENGTH = 300;
 
+const BLOCK_SIZE = 500;
+
 const searchTexts = new WeakMap<Urge, string>();
+const blockTexts = new WeakMap<readonly Urge[], string[]>();
 
 export function searchWords(search: string): string[] {
   return fold(search.slice(0, MAX_SEARCH_LENGTH)).split(/\s+/).filter(Boolean);
 }
 
-/**
- * The name on the first line, then the note and the shop. Worked out once for each urge, so calling
- * it early makes the first search as quick as the rest.
- */
+/** The name on the first line, then the note and the shop. Worked out once for each urge. */
 export function searchTextOf(urge: Urge): string {
   let text = searchTexts.get(urge);
   if (text === undefined) {
@@ -32,6 +32,22 @@ export function searchTextOf(urge: Urge): string {
     searchTexts.set(urge, text);
   }
   return text;
+}
+
+export const countBlocks = (urges: readonly Urge[]): number => Math.ceil(urges.length / BLOCK_SIZE);
+
+export function urgesInBlock(urges: readonly Urge[], block: number): Urge[] {
+  return urges.slice(block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE);
+}
+
+/**
+ * All the text of one block of a list, so that one look can rule it out. It is kept, so calling this
+ * early makes the first search as quick as the rest.
+ */
+export function searchTextOfBlock(urges: readonly Urge[], block: number): string {
+  const texts = blockTexts.get(urges) ?? [];
+  blockTexts.set(urges, texts);
+  return (texts[block] ??= urgesInBlock(urges, block).map(searchTextOf).join('\n'));
 }
 
 function matcherFor({ only, search, categoryName }: HistoryQuery): (urge: DecidedUrge) => boolean {
@@ -49,10 +65,11 @@ function matcherFor({ only, search, categoryName }: HistoryQuery): (urge: Decide
       wanted = words.filter(({ text }) => !name.includes(text));
       missing.set(urge.categoryId, wanted);
     }
-    return (
-      wanted.every(({ text, isPrice }) => searchTextOf(urge).includes(text) || isPrice?.(urge)) ||
-      isWholePrice?.(urge) === true
-    );
+    for (let index = 0; index < wanted.length; index += 1) {
+      const { text, isPrice } = wanted[index]!;
+      if (!searchTextOf(urge).includes(text) && !isPrice?.(urge)) return !!isWholePrice?.(urge);
+    }
+    return true;
   };
 }
 
