@@ -60,6 +60,29 @@ describe('a long history', () => {
     expect(all).not.toHaveBeenCalled();
   });
 
+  test('is backed up whole, at whichever write storage refuses', async () => {
+    for (let writesLeft = 0, wasRefused = true; wasRefused; writesLeft += 3) {
+      const device = await home.proDevice();
+      await device.giveHistory(300);
+      device.person = `${writesLeft}@example.com`;
+      await device.app.backup.signIn('backUp');
+      let countdown = writesLeft;
+      device.disk.fault = (operation) => {
+        if (operation === 'write' && countdown-- === 0) throw new Error('Disk full');
+      };
+      await settle();
+      wasRefused = countdown < 0;
+      device.disk.fault = () => undefined;
+
+      await device.launch();
+      await device.sync();
+
+      expect(device.api.pushes.length).toBeGreaterThan(1);
+      expect(home.cloud.backupOf(device.person).urges).toHaveLength(300);
+      expect(device.backup.waitingChanges).toBe(0);
+    }
+  });
+
   test('is restored whole, at whichever write the app is stopped', async () => {
     const old = await home.proDevice();
     await old.giveHistory(5);

@@ -1,4 +1,4 @@
-import type { PushResult } from '../../../../shared/api/wire';
+import type { IsoTime } from '../../../../shared/records';
 import { idOf, isSameEntry, type Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import {
@@ -40,26 +40,49 @@ async function readyToSend(records: Records): Promise<Entry[] | null> {
   return inSendingOrder(entries.filter(({ kind }) => !holdsSettings || kind !== 'settings'));
 }
 
-/** A record that changed on its way stays queued. Resolves to how many the server refused. */
-async function takeAnswer(run: SyncRun, batch: Entry[], answer: PushResult): Promise<number> {
-  const { records, backupStorage } = run;
+interface Receipt {
+  accepted: Entry[];
+  cursor: IsoTime;
+  serverNow: IsoTime;
+}
+
+async function send(
+  run: SyncRun,
+  caller: Caller,
+  batch: Entry[],
+  since: IsoTime | null
+): Promise<Receipt> {
+  const { api, backupStorage, step } = run;
+  const position = {
+    since: since ?? undefined,
+    checkpoint: backupStorage.read().checkpoint ?? undefined,
+  };
+  const answer = await api.push({ ...changesIn(batch), ...position }, caller);
   const { rejected, cursor, serverNow, checkpoint = null } = answer;
   if (!cursor || !serverNow) throw new Error('The server is older than this app');
-  const rejectedIds = new Set(rejected.map(({ id }) => id));
-  const accepted = batch.filter((entry) => !rejectedIds.has(idOf(entry)));
-  const unchanged = accepted.filter((entry) => isSameEntry(records.get(idOf(entry)), entry));
   // The checkpoint goes first: a record must not count as delivered to a server that forgets it.
-  await backupStorage.revise(({ contact }) => ({
-    checkpoint,
-    // Only a pull compares the two clocks, since it is the one that acts on a change.
-    contact: contactAt(serverNow, contact),
-  }));
-  await saveOrFail(
-    records,
-    unchanged.map((entry) => asDelivered(entry, serverNow))
+  await step(() =>
+    backupStorage.revise(({ contact }) => ({
+      checkpoint,
+      // Only a pull compares the two clocks, since it is the one that acts on a change.
+      contact: contactAt(serverNow, contact),
+    }))
   );
-  await backupStorage.revise(() => ({ cursor }));
-  return batch.length - accepted.length;
+  const rejectedIds = new Set(rejected.map(({ id }) => id));
+  return { accepted: batch.filter((entry) => !rejectedIds.has(idOf(entry))), cursor, serverNow };
+}
+
+/** A record that changed on its way stays queued. */
+function unqueue(run: SyncRun, { accepted, cursor, serverNow }: Receipt): Promise<void> {
+  const { records, backupStorage, step } = run;
+  return step(async () => {
+    const unchanged = accepted.filter((entry) => isSameEntry(records.get(idOf(entry)), entry));
+    await saveOrFail(
+      records,
+      unchanged.map((entry) => asDelivered(entry, serverNow))
+    );
+    await backupStorage.revise(() => ({ cursor }));
+  });
 }
 
 async function noteRefused({ backupStorage, step }: SyncRun, count: number): Promise<void> {
@@ -77,25 +100,25 @@ async function noteRefused({ backupStorage, step }: SyncRun, count: number): Pro
 
 /** Rejects with `BackupMovedOn` if another device has written since the pull. */
 export async function pushQueue(run: SyncRun, caller: Caller): Promise<'sent' | 'held'> {
-  const { api, records, backupStorage, clock, step, report } = run;
+  const { records, backupStorage, clock, step, report } = run;
   const entries = await step(() => readyToSend(records));
   if (!entries) return 'held';
 
   let [done, refused, bytes] = [0, 0, FIRST_BATCH_BYTES];
+  let last: Receipt | undefined;
   while (done < entries.length) {
     const batch = batchFrom(entries, done, bytes);
     const total = entries.length;
     if (batch.length < total) report({ progress: { direction: 'up', done, total } });
-    const { cursor, checkpoint } = backupStorage.read();
+    const since = last?.cursor ?? backupStorage.read().cursor;
     const sentAt = clock.now();
-    const answer = await api.push(
-      { ...changesIn(batch), since: cursor ?? undefined, checkpoint: checkpoint ?? undefined },
-      caller
-    );
+    // The device saves one batch's outcome while the server works on the next.
+    [last] = await Promise.all([send(run, caller, batch, since), last && unqueue(run, last)]);
     bytes = nextBatchBytes(bytes, clock.now() - sentAt);
-    refused += await step(() => takeAnswer(run, batch, answer));
+    refused += batch.length - last.accepted.length;
     done += batch.length;
   }
+  if (last) await unqueue(run, last);
   report({ progress: null });
   await noteRefused(run, refused);
   return 'sent';
