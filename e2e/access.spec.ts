@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { aCategory, aDecidedUrge, anUrge } from '../src/__fixtures__/records';
+import { violations } from './support/accessibility';
 import { DAY, expect, HOUR, NOW, readyUrge, test, type AppPage } from './support/app';
 
 const clothes = aCategory('Clothes and other things', NOW - 40 * DAY);
@@ -11,16 +11,16 @@ const longest = readyUrge({
   name: 'Wunderschön'.repeat(8).slice(0, 80),
   priceMinor: 1e9,
 });
-const cooling = anUrge(NOW - HOUR, inClothes);
+const cooling = anUrge(NOW - HOUR, { ...inClothes, link: 'https://shop.example/sneakers' });
 const kept = aDecidedUrge('kept', NOW - HOUR, { ...inClothes, name: 'Lamp', priceMinor: 1e9 });
 const contents = {
-  categories: [clothes],
+  categories: [clothes, aCategory('Books', NOW - 20 * DAY)],
   urges: [
     longest,
     cooling,
     kept,
     aDecidedUrge('bought', NOW - 9 * DAY, { ...inClothes, name: 'Scarf' }),
-    aDecidedUrge('kept', NOW - 3 * DAY, { ...inClothes, name: 'Hat', currency: 'EUR' }),
+    aDecidedUrge('kept', NOW - 30 * DAY, { ...inClothes, name: 'Hat', currency: 'EUR' }),
   ],
 };
 
@@ -32,6 +32,7 @@ const SCREENS = {
   '/history': 'History',
   '/park': 'Park an urge',
   '/pro': 'Pro',
+  '/import': 'Import',
   '/categories/new': 'New category',
   [`/urge/${longest.id}`]: 'Ready to decide',
   [`/urge/${cooling.id}`]: 'Cooling off',
@@ -62,12 +63,16 @@ async function tour(app: AppPage, inspect: (place: string) => Promise<void>) {
   }
   const states: [path: string, taps: (string | RegExp)[], shown: string | RegExp][] = [
     ['/park', ['Save'], 'Enter a price.'],
+    [`/park?text=Save+$20&url=${cooling.link}`, [], /^Already on ice/],
+    ['/park', ['Cancel'], 'It has not been saved.'],
+    ['/history', ['Jump to a month'], 'Cancel'],
     [`/urge/${longest.id}`, ['Delete'], /^Its timer and reminder go/],
     [`/urge/${longest.id}`, ['Let it go'], 'Undo'],
     [`/category/${clothes.id}/edit`, ['Delete category'], /^Its streak goes/],
     [`/category/${clothes.id}/edit`, ['Pick a date', 'Add a time'], 'Start date'],
     ['/pro', ['Restore'], 'Nothing to restore'],
     ['/settings', [/^Currency/], 'Swiss franc'],
+    ['/settings', [/^Language/], 'Polski'],
     ['/settings', ['Delete all data', 'Delete everything'], /in capital letters/],
     ['/settings', ['Get Pro', 'Buy', /^Default cooling length/], /^For urges you park/],
     ['/park', [], /^Ready to decide/],
@@ -79,6 +84,11 @@ async function tour(app: AppPage, inspect: (place: string) => Promise<void>) {
     await app.page.clock.runFor(1_000);
     await inspect(`${path} after ${taps.join(', ')}`);
   }
+  await app.open(undefined, `/category/${clothes.id}`);
+  await app.radio('Jan 5, 1 purchase').click();
+  await expect(app.button('Record a purchase')).toBeVisible();
+  await app.page.clock.runFor(1_000);
+  await inspect('a day on the calendar');
 }
 
 for (const colorScheme of ['light', 'dark'] as const) {
@@ -89,13 +99,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test.slow();
     await page.emulateMedia({ colorScheme });
     await tour(app, async (place) => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-          place
-        )
-        .toEqual([]);
+      expect.soft(await violations(page), place).toEqual([]);
     });
   });
 }
@@ -213,6 +217,26 @@ test('parking, deciding and undoing work by keyboard alone', async ({ app, page 
   await keyboard.press('Enter');
   await expect(app.id('kept-total')).toHaveText('$0.00');
   await expect(app.button(/^Lamp, /)).toBeFocused();
+});
+
+test('the bar takes focus once, and hands it to the screen when it goes', async ({ app, page }) => {
+  const message = page.getByRole('status');
+  const focusedScreen = page.locator(':focus').getByRole('heading', { level: 1 });
+  await app.open(contents, '/history');
+  await app.button('Undo, Lamp').press('Enter');
+  await expect(message).toBeFocused();
+  await page.clock.fastForward(10_000);
+  await expect(focusedScreen).toHaveText('History');
+
+  await app.open();
+  await app.button('Let it go, Lamp').press('Enter');
+  await expect(message).toBeFocused();
+  await page.clock.fastForward(10_000);
+  await app.button('History').press('Enter');
+  await expect(title(page)).toHaveText('History');
+  await expect(message).toBeVisible();
+  await page.clock.runFor(1_000);
+  await expect(focusedScreen).toHaveText('History');
 });
 
 test('Tab goes down a long list in order and back up, though its rows are reused', async ({

@@ -1,8 +1,7 @@
 import { open as openOnDisk, readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { aCategory, aDecidedUrge, anUrge } from '../src/__fixtures__/records';
+import { violations } from './support/accessibility';
 import { DAY, EMPTY_HOME, expect, HOUR, newEmail, NOW, test, type AppPage } from './support/app';
 
 const coffee = aCategory('Coffee', NOW - 225 * DAY - HOUR);
@@ -35,8 +34,6 @@ const aFile = (content: string | Buffer, name = 'list.csv') => ({
   name,
   buffer: Buffer.from(content),
 });
-const violationsOn = async ({ page }: AppPage) =>
-  (await new AxeBuilder({ page }).analyze()).violations;
 
 test('a free user takes a streak to another browser in a copy', async ({ app, otherDevice }) => {
   await app.open(HISTORY, '/settings');
@@ -125,7 +122,7 @@ test('a wish list is previewed, asks what it must, and can be undone', async ({ 
   await expect(app.text('First choose which day 03/02/2026 is.')).toBeVisible();
   await app.radio('Feb 3, 2026').click();
   await expect(app.text(/· Feb 3, 2026$/)).toBeVisible();
-  expect(await violationsOn(app)).toEqual([]);
+  expect(await violations(app.page)).toEqual([]);
   await app.tap('Import');
 
   await expect(app.id('urge-row')).toHaveText([/Wool coat|Lamp/, /Wool coat|Lamp/]);
@@ -167,7 +164,7 @@ test('a file that cannot be used is refused with its cause', async ({ app }, inf
     await expect(app.text(cause)).toBeVisible();
     button = 'Choose another file';
   }
-  expect(await violationsOn(app)).toEqual([]);
+  expect(await violations(app.page)).toEqual([]);
   await app.open();
   await expect(app.id('urge-row')).toHaveCount(1);
 });
@@ -179,7 +176,7 @@ test('a browser that may erase the data says so once there is something to lose'
   await expect(app.id('eviction-notice')).toBeHidden();
   await app.park('Lamp', '20');
   await expect(app.id('eviction-notice')).toBeVisible();
-  expect(await violationsOn(app)).toEqual([]);
+  expect(await violations(app.page)).toEqual([]);
   await app.tap('Install');
   await expect(app.text(/Add to Home Screen\.$/)).toBeVisible();
   await app.tap('Close');

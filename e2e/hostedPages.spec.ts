@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { Flow, signInThroughPage } from '../backend/__fixtures__/visitor';
+import { violations } from './support/accessibility';
 
 const PASSWORD = 'a quiet long password';
 
@@ -27,7 +27,7 @@ async function openAccount(page: Page, email: string): Promise<void> {
 async function expectUsable(page: Page, heading: string): Promise<void> {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(heading);
   await expect(page.locator('main')).toHaveCSS('display', 'grid');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violations(page)).toEqual([]);
   const measured = await page.evaluate(() => {
     const targets = [...document.querySelectorAll('a, button, input:not([type=hidden], [hidden])')];
     const tooSmall = targets.filter((target) => target.getBoundingClientRect().height < 48);

@@ -1,18 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import AxeBuilder from '@axe-core/playwright';
-
-import { aCategory } from '../src/__fixtures__/records';
+import { fiveCategories } from '../src/__fixtures__/records';
+import { violations } from './support/accessibility';
 import { DAY, expect, NOW, test } from './support/app';
 
 const LINK = 'https://shop.example/p/wool-overshirt?size=m';
-const CATEGORIES = Object.entries({
-  Coffee: '☕',
-  Clothes: '👕',
-  Takeaway: '🥡',
-  Gadgets: '🎧',
-  Books: '📚',
-});
 
 test('a share is parked in one tap, and its shop is never contacted', async ({
   app,
@@ -67,7 +59,7 @@ test('a real paste is split, and the draft outlives the page', async ({ app, pag
   );
   await page.keyboard.press('ControlOrMeta+V');
   await expect(app.button('€649.00')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violations(page)).toEqual([]);
 
   await page.goto('/');
   await app.tap('Park an urge', '€649.00');
@@ -86,9 +78,7 @@ for (const viewport of [
     page,
   }) => {
     await page.setViewportSize(viewport);
-    const categories = CATEGORIES.map(([name, emoji], index) =>
-      aCategory(name, NOW - DAY + index, { emoji })
-    );
+    const categories = fiveCategories(NOW - DAY);
     await app.open({ categories }, '/park');
     // Android's font, as what fits in a row depends on it.
     const font = readFileSync(
@@ -99,7 +89,7 @@ for (const viewport of [
       document.fonts.add(await new FontFace('Roboto', bytes, { weight: '600' }).load());
     }, font.toString('base64'));
     await app.field('Price').fill('1,299.50');
-    const radios = CATEGORIES.map(([name]) => app.radio(name));
+    const radios = categories.map(({ name }) => app.radio(name));
     for (const part of [
       app.field('Name'),
       app.field('Price'),

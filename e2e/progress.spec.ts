@@ -1,17 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import { THEME_IDS } from '../shared/records';
 import { aHistory } from '../src/__fixtures__/records';
+import { violations } from './support/accessibility';
 import { expect, NOW, test } from './support/app';
 
 const year = aHistory({ urges: 1_100, now: NOW, waiting: 0 });
-
-async function violations(page: Page, rules?: string[]) {
-  const axe = new AxeBuilder({ page });
-  const found = await (rules ? axe.withRules(rules) : axe).analyze();
-  return found.violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-}
 
 for (const mode of ['Light', 'Dark']) {
   test(`axe finds nothing on Progress in any accent, with ${mode} chosen`, async ({

@@ -1,4 +1,4 @@
-import { aCategory, anUrge } from '../../src/__fixtures__/records';
+import { anUrge, fiveCategories } from '../../src/__fixtures__/records';
 import { obstacleTo } from './runner/checks/controls';
 import { openedLinks } from './runner/modules/linking';
 import { networkOf } from './runner/modules/networking';
@@ -9,13 +9,6 @@ import { DAY, expect, launchWith, NOW, test } from './support/journey';
 const LINK = 'https://shop.example/p/wool-overshirt?size=m';
 const SHARE = ['Look at this: Wool overshirt, dark green $79.00', `${LINK}&utm_source=app`];
 const FIELDS = ['Name', 'Price', 'Link'];
-const CATEGORIES = Object.entries({
-  Coffee: '☕',
-  Clothes: '👕',
-  Takeaway: '🥡',
-  Gadgets: '🎧',
-  Books: '📚',
-});
 
 test('a share fills the form from a cold start and a warm one @behaviour', async ({ phone }) => {
   const form = () => FIELDS.map((name) => phone.textInField(name));
@@ -53,9 +46,7 @@ test('the shortcut on the icon opens Park, running or not @behaviour', async ({ 
 });
 
 test('the form, with five categories and the keyboard up', async ({ phone }) => {
-  const categories = CATEGORIES.map(([name, emoji], index) =>
-    aCategory(name, NOW - 9 * DAY + index, { emoji })
-  );
+  const categories = fiveCategories(NOW - 9 * DAY);
   const earlier = anUrge(NOW - 40 * DAY, {
     name: 'Sofa cushion',
     status: 'kept',
@@ -66,7 +57,7 @@ test('the form, with five categories and the keyboard up', async ({ phone }) => 
   await phone.look('Park');
   const isRoomy = phone.screen.height >= 800 && phone.settings.fontScale === 1;
   const inView = isRoomy
-    ? ['Name', 'Price', ...CATEGORIES.map(([name]) => name), 'Save']
+    ? ['Name', 'Price', ...categories.map(({ name }) => name), 'Save']
     : ['Save'];
   expect(inView.filter((name) => obstacleTo(phone.find(name), phone))).toEqual([]);
 

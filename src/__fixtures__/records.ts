@@ -51,6 +51,14 @@ export function aCategory(
   };
 }
 
+/** As many as a free user can have. */
+export function fiveCategories(since: number): Category[] {
+  const emojis = { Coffee: '☕', Clothes: '👕', Takeaway: '🥡', Gadgets: '🎧', Books: '📚' };
+  return Object.entries(emojis).map(([name, emoji], index) =>
+    aCategory(name, since + index, { emoji })
+  );
+}
+
 const THINGS = [
   'Sneakers',
   'Oat latte',

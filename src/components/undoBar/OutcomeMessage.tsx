@@ -1,7 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { drawAttention } from '../../hooks/platform/drawAttention';
+import { useApp } from '../../hooks/data/useApp';
+import { drawAttention, releaseAttention } from '../../hooks/platform/drawAttention';
 import type { Outcome } from '../../store/feedback/outcome';
 import { Icon, type Glyph } from '../ui/Icon';
 import { BagIcon, CheckIcon, SnowflakeIcon, SparklesIcon } from '../ui/icons';
@@ -17,7 +18,13 @@ const GLYPHS: Partial<Record<Outcome['kind'], Glyph>> = {
   waitsAgain: SnowflakeIcon,
 };
 
+/** The bar follows the user from screen to screen, and must not interrupt them on each. */
+const firstShownAt = new WeakMap<Outcome, number>();
+/** An action may close its screen, and is then still news on the one behind. */
+const NEWS_MS = 2_000;
+
 export function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactElement {
+  const { clock } = useApp();
   const { headline, reward, detail } = useOutcomeWords(outcome);
   const message = useRef<View>(null);
   const spoken = [headline, detail, reward].filter(Boolean).join('. ');
@@ -26,10 +33,17 @@ export function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactElement 
   // After Undo, whose button has gone, the keyboard goes to the urge that came back.
   const backId = outcome.kind === 'reopened' || outcome.kind === 'putBack' ? outcome.id : null;
   useEffect(() => {
+    const shownAt = firstShownAt.get(outcome) ?? clock.now();
+    firstShownAt.set(outcome, shownAt);
+    if (clock.now() - shownAt > NEWS_MS) return;
     const card = backId === null ? null : cardOf(backId, message.current);
     if (takesFocus) drawAttention(card ?? message.current, spoken);
     else AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken, takesFocus, backId]);
+  }, [clock, outcome, spoken, takesFocus, backId]);
+  useLayoutEffect(() => {
+    const view = message.current;
+    return () => releaseAttention(view);
+  }, []);
   return (
     <View
       ref={message}

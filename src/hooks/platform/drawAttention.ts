@@ -4,3 +4,6 @@ import { AccessibilityInfo, type View } from 'react-native';
 export function drawAttention(_view: View | null, text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+/** A phone's screen reader moves on by itself when a view goes. */
+export function releaseAttention(_view: View | null): void {}
