@@ -26,7 +26,7 @@ function authorizationOf(request: FastifyRequest): Authorization | null {
   return request.getDecorator('authorization');
 }
 
-export function wordingOf(request: FastifyRequest): Wording {
+function wordingOf(request: FastifyRequest): Wording {
   return request.getDecorator('wording');
 }
 

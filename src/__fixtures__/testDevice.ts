@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Urge } from '../../shared/records';
 import { createLocalBilling } from '../services/billing/localBilling';
 import { createDeviceInstallation } from '../services/files/deviceInstallation';
 import { createApp, type App, type AppParts } from '../store/createApp';
 import { createLocale } from '../store/locale';
 import { FakeFiles, FakeNotifier, memoryLanguageChoice, memorySecrets } from './fakeParts';
 import { MemoryDisk } from './memoryStorage';
+import { anUrge } from './records';
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 export const START = Date.parse('2027-01-01T12:00:00Z');
+
+/** An urge whose wait ended a day before `START`. */
+export const ready = (changes: Partial<Urge> = {}) => anUrge(START - 4 * DAY, changes);
 
 /** A phone: its disk, keychain, clock and notifications outlive each launch of the real app. */
 export class TestDevice {

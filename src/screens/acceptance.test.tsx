@@ -15,13 +15,12 @@ import {
   tap,
   type,
 } from '../__fixtures__/screens';
-import { DAY, HOUR, START, TestDevice } from '../__fixtures__/testDevice';
+import { DAY, HOUR, ready, START, TestDevice } from '../__fixtures__/testDevice';
 import { MemoryCloud } from '../services/sync/__fixtures__/memoryCloud';
 import { CloudDevice } from '../store/backup/__fixtures__/cloudDevice';
 
 onFakeTimers();
 
-const ready = (changes = {}) => anUrge(START - 4 * DAY, changes);
 const onlyUrge = (device) => {
   expect(device.state.urges.size).toBe(1);
   return [...device.state.urges.values()][0];

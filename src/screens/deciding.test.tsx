@@ -12,11 +12,10 @@ import {
   tap,
   type,
 } from '../__fixtures__/screens';
-import { DAY, HOUR, START, TestDevice } from '../__fixtures__/testDevice';
+import { DAY, HOUR, ready, START, TestDevice } from '../__fixtures__/testDevice';
 
 onFakeTimers();
 
-const ready = (changes = {}) => anUrge(START - 4 * DAY, changes);
 const shows = (text) => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen();
 const streakShown = () =>
   [byId('running-days'), byId('best-run')].map(({ props }) => props.children);

@@ -12,11 +12,9 @@ import {
   tap,
   type,
 } from '../__fixtures__/screens';
-import { DAY, HOUR, START } from '../__fixtures__/testDevice';
+import { DAY, HOUR, ready, START } from '../__fixtures__/testDevice';
 
 onFakeTimers();
-
-const ready = (changes = {}) => anUrge(START - 4 * DAY, changes);
 
 describe('parking', () => {
   test('bad input gets a message at its field and keeps what was typed', async () => {

@@ -1,11 +1,10 @@
 import { trackDevices } from '../../__fixtures__/devices';
-import { aCategory, aDecidedUrge, anUrge } from '../../__fixtures__/records';
-import { DAY, START } from '../../__fixtures__/testDevice';
+import { aCategory, aDecidedUrge } from '../../__fixtures__/records';
+import { DAY, ready, START } from '../../__fixtures__/testDevice';
 import { urgesInCategories } from '../../domain/history/urgeIndex';
 import { standingOf, streakAt } from '../../domain/categories/streaks';
 
 const launchWith = trackDevices();
-const ready = (changes = {}) => anUrge(START - 4 * DAY, changes);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
