@@ -57,16 +57,16 @@ export function bringBack(records: Records, items: readonly Content[], now: numb
     const id = idFor(record.id);
     const held = records.get(id);
     if (held && !isTombstone(held)) return held;
-    const former = records.get(record.id);
+    const former = id === record.id ? held : records.get(record.id);
     const { edits = sync?.edits, own } = former?.sync ?? {};
     return {
       kind,
       record: underId(kind === 'urge' ? inCategory(record) : record, id),
       queued: true,
-      sync: {
-        broughtBack: true,
-        ...(former || edits ? { edits, own } : { untracked: { upTo: record.updatedAt } }),
-      },
+      sync:
+        former || edits
+          ? { broughtBack: true, edits, own }
+          : { broughtBack: true, untracked: { upTo: record.updatedAt } },
     } as Entry;
   });
   if (categoryIds.size === 0) return returned;

@@ -21,8 +21,10 @@ function contentsOf(
   { categories, urges }: ImportPlan['added'],
   edits: ImportPlan['edits']
 ): Content[] {
-  const marksOf = (id: string): Content['sync'] =>
-    edits?.has(id) ? { edits: edits.get(id) } : undefined;
+  function marksOf(id: string): Content['sync'] {
+    const made = edits?.get(id);
+    return made && { edits: made };
+  }
   return [
     ...categories.map((record): Content => ({
       kind: 'category',

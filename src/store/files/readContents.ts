@@ -36,12 +36,16 @@ async function readEach<Row, Read extends object>(
   read: (row: Row) => Read | UnreadableRow | null,
   { onProgress }: Reader
 ): Promise<{ items: Read[]; unreadable: UnreadableRow[] }> {
-  const slices = await inSteps(rows, (slice) => slice.map(read), onProgress);
-  const results = slices.flat().filter((result) => result !== null);
-  return {
-    items: results.filter((result): result is Read => !isUnreadable(result)),
-    unreadable: results.filter(isUnreadable),
-  };
+  const items: Read[] = [];
+  const unreadable: UnreadableRow[] = [];
+  function readRow(row: Row): void {
+    const result = read(row);
+    if (result === null) return;
+    if (isUnreadable(result)) unreadable.push(result);
+    else items.push(result);
+  }
+  await inSteps(rows, (slice) => slice.forEach(readRow), onProgress);
+  return { items, unreadable };
 }
 
 export interface TableAnswers {
