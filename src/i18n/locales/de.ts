@@ -74,7 +74,7 @@ export const app = {
       restoreUnfinished:
         'Dein Backup ist noch nicht ganz geladen. Es können also Wünsche fehlen und Summen zu niedrig sein.',
       overdue_one: '{{count}} Änderung wartet seit {{date}} auf das Backup.',
-      overdue_other: '{{count}} Änderungen warten auf das Backup, manche seit {{date}}.',
+      overdue_other: '{{count}} Änderungen warten, teils seit {{date}}, auf das Backup.',
       tryAgain: 'Erneut versuchen',
     },
     queuedWipe: {
@@ -314,7 +314,7 @@ export const app = {
     moreStreaks: '+{{count}}',
     moreStreaksSpoken_one: '{{count}} weitere Kategorie',
     moreStreaksSpoken_other: '{{count}} weitere Kategorien',
-    milestone_one: '{{category}}: der erste Tag ohne Kauf ist geschafft',
+    milestone_one: '{{category}}: Der erste Tag ohne Kauf ist geschafft',
     milestone_other: '{{category}}: {{count}} Tage ohne Kauf geschafft',
     otherMilestones: 'Außerdem: {{list}}',
     park: 'Wunsch parken',
@@ -338,7 +338,7 @@ export const app = {
     decided: { kept: 'Losgelassen', bought: 'Gekauft' },
     comesOffTotal: 'Deine gesparte Summe sinkt um {{amount}}, und {{xp}} XP fallen weg.',
     gone: 'Diesen Wunsch gibt es nicht mehr',
-    goneHelp: 'Vielleicht wurde er auf diesem oder einem anderen Gerät gelöscht.',
+    goneHelp: 'Vielleicht wurde der Eintrag auf diesem oder einem anderen Gerät gelöscht.',
   },
   decide: {
     letGo: 'Loslassen',
@@ -441,9 +441,9 @@ export const app = {
       unreadable_other: '{{count}} nicht lesbar und ausgelassen',
       settings: 'Die Einstellungen der Kopie ersetzen die dieses Geräts.',
       uncategorised_one:
-        '{{count}} Wunsch landet unter „Ohne Kategorie“, da {{limit}} Kategorien kostenlos sind.',
+        '{{count}} Wunsch landet unter „Ohne Kategorie“, da nur {{limit}} Kategorien kostenlos sind.',
       uncategorised_other:
-        '{{count}} Wünsche landen unter „Ohne Kategorie“, da {{limit}} Kategorien kostenlos sind.',
+        '{{count}} Wünsche landen unter „Ohne Kategorie“, da nur {{limit}} Kategorien kostenlos sind.',
       doesNotFit:
         'Mit dem, was schon hier ist, wären das über {{limit}} Wünsche und Kategorien. Mehr fasst die App nicht.',
     },
@@ -453,7 +453,7 @@ export const app = {
       first: 'Wähle zuerst, welcher Tag {{date}} ist.',
     },
     wait: {
-      question: 'Hast du bei diesen schon abgewartet?',
+      question: 'Hattest du dafür schon Bedenkzeit?',
       start: 'Nein, Bedenkzeit starten',
       waited: 'Ja, sie sind bereit',
       startHelp_one: 'Jeder Wunsch wartet ab jetzt {{count}} Stunde.',
@@ -927,7 +927,7 @@ export const pages = {
     },
     recovered: {
       title: 'Speichere deinen neuen Notfallcode',
-      text: 'Dein Passwort ist geändert, und deine Geräte fragen danach. Der alte Code ist verbraucht.',
+      text: 'Dein Passwort ist geändert, und deine Geräte fragen nach dem neuen. Der alte Code ist verbraucht.',
     },
     codeReplaced: {
       title: 'Speichere deinen neuen Notfallcode',

@@ -404,7 +404,7 @@ export const app = {
     newRun: 'Empieza una nueva racha en «{{category}}».',
     parked: 'En pausa: {{name}}',
     waitsAgain: 'De nuevo en espera: {{name}}',
-    onIceUntil: 'Hasta el {{time}}.',
+    onIceUntil: 'Hasta el {{time}}',
     categoryAdded: 'Categoría añadida: {{name}}',
     setStart: '¿Ya empezaste? Indica cuándo',
     edited: 'Actualizado: {{name}}',
@@ -496,7 +496,7 @@ export const app = {
       first: 'Elige primero qué día es {{date}}.',
     },
     wait: {
-      question: '¿Estas cosas ya han pasado su espera?',
+      question: '¿Ya has esperado con estas cosas?',
       start: 'No, empezar la espera',
       waited: 'Sí, ya puedo decidir',
       startHelp_one: 'Cada una espera {{count}} hora desde ahora.',
@@ -968,7 +968,7 @@ export const pages = {
     changePassword: 'Cambiar contraseña',
     recoveryCodeHelp: 'Un código nuevo sustituye al que tienes.',
     replaceCode: 'Obtener un nuevo código de recuperación',
-    continue: 'Continuar a la app',
+    continue: 'Ir a la app',
   },
   done: {
     created: {
@@ -992,7 +992,7 @@ export const pages = {
       text: 'Ningún dispositivo podrá acceder a tu copia de seguridad hasta que inicie sesión con tu contraseña.',
     },
     keepCode:
-      'Es para {{email}}, y no se vuelve a mostrar cuando salgas de esta página. Anótalo, o guárdalo en un gestor de contraseñas.',
+      'Es para {{email}}, y no se volverá a mostrar cuando salgas de esta página. Anótalo, o guárdalo en un gestor de contraseñas.',
     closePage: 'Puedes cerrar esta página y volver a la app.',
   },
   problem: {

@@ -75,11 +75,11 @@ export const app = {
     attention: {
       restoreUnfinished:
         'La restauration de ta sauvegarde n’est pas terminée : il peut manquer des envies, et les totaux peuvent être trop bas.',
-      overdue_one: '{{count}} changement attend d’être sauvegardé depuis le {{date}}.',
+      overdue_one: 'Depuis le {{date}}, {{count}} changement attend d’être sauvegardé.',
       overdue_many:
-        '{{count}} changements attendent d’être sauvegardés, certains depuis le {{date}}.',
+        '{{count}} changements attendent d’être sauvegardés (certains depuis le {{date}}).',
       overdue_other:
-        '{{count}} changements attendent d’être sauvegardés, certains depuis le {{date}}.',
+        '{{count}} changements attendent d’être sauvegardés (certains depuis le {{date}}).',
       tryAgain: 'Réessayer',
     },
     queuedWipe: {
@@ -623,7 +623,7 @@ export const app = {
     copyTooLarge:
       'La copie serait trop lourde pour être rouverte. Exporte un CSV, ou utilise la sauvegarde.',
     changed: 'Cela a été décidé ou supprimé ailleurs, et ne peut donc plus être modifié d’ici.',
-    undoExpired: 'Une décision peut être annulée pendant 24 heures, et ce temps est écoulé.',
+    undoExpired: 'Une décision peut être annulée pendant 24 heures, et ce délai est écoulé.',
     coolHoursRange: 'Choisis un délai entre 24 heures et 14 jours.',
     recordLimit:
       'L’appli contient jusqu’à {{limit}} envies et catégories. Supprimes-en d’anciennes dans l’Historique pour en ajouter.',

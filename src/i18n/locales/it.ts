@@ -368,7 +368,7 @@ export const app = {
     decided: { kept: 'Lasciato andare', bought: 'Comprato' },
     comesOffTotal: 'Questo toglie {{amount}} dal totale risparmiato, e anche {{xp}} XP.',
     gone: 'Questo desiderio non c’è più',
-    goneHelp: 'Forse è stato eliminato su questo o su un altro dispositivo.',
+    goneHelp: 'Forse la voce è stata eliminata su questo o su un altro dispositivo.',
   },
   decide: {
     letGo: 'Lascia andare',

@@ -439,9 +439,9 @@ export const app = {
       unreadable_other: '{{count}} onleesbaar en overgeslagen',
       settings: 'De instellingen van de kopie vervangen die van dit apparaat.',
       uncategorised_one:
-        '{{count}} wens komt onder ‘Zonder categorie’, omdat {{limit}} categorieën gratis zijn.',
+        '{{count}} wens komt onder ‘Zonder categorie’, omdat maar {{limit}} categorieën gratis zijn.',
       uncategorised_other:
-        '{{count}} wensen komen onder ‘Zonder categorie’, omdat {{limit}} categorieën gratis zijn.',
+        '{{count}} wensen komen onder ‘Zonder categorie’, omdat maar {{limit}} categorieën gratis zijn.',
       doesNotFit:
         'Met wat er al staat, zouden dat meer dan {{limit}} wensen en categorieën zijn. Meer past er niet in de app.',
     },
@@ -451,7 +451,7 @@ export const app = {
       first: 'Kies eerst welke dag {{date}} is.',
     },
     wait: {
-      question: 'Heb je hier al mee gewacht?',
+      question: 'Heb je hiervoor al bedenktijd gehad?',
       start: 'Nee, start de bedenktijd',
       waited: 'Ja, ik kan kiezen',
       startHelp_one: 'Elke wens wacht vanaf nu {{count}} uur.',

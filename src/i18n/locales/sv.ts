@@ -72,8 +72,8 @@ export const app = {
     attention: {
       restoreUnfinished:
         'Säkerhetskopian är inte helt återställd, så impulser kan saknas och summor kan vara för låga.',
-      overdue_one: '{{count}} ändring har väntat på att säkerhetskopieras sedan {{date}}.',
-      overdue_other: '{{count}} ändringar väntar på att säkerhetskopieras, vissa sedan {{date}}.',
+      overdue_one: '{{count}} ändring har väntat sedan {{date}} på att säkerhetskopieras.',
+      overdue_other: '{{count}} ändringar väntar på att säkerhetskopieras (vissa sedan {{date}}).',
       tryAgain: 'Försök igen',
     },
     queuedWipe: {
@@ -432,9 +432,9 @@ export const app = {
       unreadable_other: '{{count}} går inte att läsa och utelämnas',
       settings: 'Kopians inställningar ersätter enhetens.',
       uncategorised_one:
-        '{{count}} impuls hamnar under ”Utan kategori”, eftersom {{limit}} kategorier är gratis.',
+        '{{count}} impuls hamnar under ”Utan kategori”, eftersom bara {{limit}} kategorier är gratis.',
       uncategorised_other:
-        '{{count}} impulser hamnar under ”Utan kategori”, eftersom {{limit}} kategorier är gratis.',
+        '{{count}} impulser hamnar under ”Utan kategori”, eftersom bara {{limit}} kategorier är gratis.',
       doesNotFit:
         'Med det som redan finns här blir det över {{limit}} impulser och kategorier. Fler ryms inte i appen.',
     },

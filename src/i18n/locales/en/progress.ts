@@ -6,7 +6,7 @@ export const progress = {
   history: {
     title: 'History',
     search: 'Search',
-    searchPlaceholder: 'Search names, notes or prices',
+    searchPlaceholder: 'Name, note or price',
     filter: 'Show',
     all: 'All',
     kept: 'Kept',
