@@ -17,6 +17,7 @@ import { changesNothing } from '../domain/files/importPlan';
 import { useApp, useFormats } from '../hooks/data/useApp';
 import { useBusyAction } from '../hooks/data/useBusyAction';
 import { useScreenProblem } from '../hooks/data/useScreenProblem';
+import { useIsShortScreen } from '../hooks/platform/useIsShortScreen';
 import { t } from '../i18n';
 import type { ScreenProps } from '../navigation/routes';
 import { openQuestionIn } from '../store/files/importer';
@@ -27,6 +28,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const { decimalMark } = useFormats();
   const { show } = useScreenProblem();
   const { fileName, percentRead, problem, preview } = useImportState();
+  const isShort = useIsShortScreen();
   const answer = useAnswer();
   const openFile = useOpenFile();
   const [pasted, setPasted] = useState('');
@@ -89,7 +91,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
           autoCorrect={false}
           multiline
           textAlignVertical="top"
-          className="h-[200px] text-body"
+          // Any taller, and the keyboard would push its first line off a small phone.
+          className={`${isShort ? 'h-[120px]' : 'h-[200px]'} text-body`}
         />
       )}
       {!isPasting && problem && (

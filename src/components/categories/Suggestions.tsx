@@ -18,7 +18,7 @@ export function Suggestions(): ReactElement | null {
   if (offered.length === 0) return null;
   return (
     <View className="items-center gap-sm">
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" className="text-center">
         {t('categories.suggestions')}
       </Text>
       <View className="max-w-full flex-row flex-wrap justify-center gap-sm">

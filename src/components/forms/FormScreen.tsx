@@ -58,7 +58,13 @@ export const FormScreen = memo(function FormScreen({
         footer={
           <View className="flex-row items-center gap-md border-t border-raised px-lg py-sm">
             {summary}
-            <Button className="shrink-0 grow" label={saveLabel} busy={isSaving} onPress={onSave} />
+            <Button
+              className="shrink-0 grow self-end"
+              labelVariant="barButton"
+              label={saveLabel}
+              busy={isSaving}
+              onPress={onSave}
+            />
           </View>
         }>
         <ScrollBody>

@@ -40,7 +40,8 @@ export function KeptTotal(): ReactElement {
   return (
     <Card flush>
       <View accessible className={isShort ? 'px-md pb-xs pt-[12px]' : 'px-md pb-[12px] pt-md'}>
-        <View className="flex-row flex-wrap justify-between gap-x-sm">
+        {/* It wraps upwards, so that the label stays next to its total. */}
+        <View className="flex-row flex-wrap-reverse justify-between gap-x-sm">
           <Text variant="label" tone="muted">
             {t('home.kept')}
           </Text>

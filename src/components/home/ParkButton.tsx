@@ -11,7 +11,12 @@ export function ParkButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="border-t border-raised px-lg py-sm">
-      <Button glyph={PlusIcon} label={t('home.park')} onPress={() => navigation.navigate('Park')} />
+      <Button
+        labelVariant="barButton"
+        glyph={PlusIcon}
+        label={t('home.park')}
+        onPress={() => navigation.navigate('Park')}
+      />
     </View>
   );
 }

@@ -5,8 +5,10 @@ import { useClose } from '../../hooks/platform/useClose';
 import { useEscapeKey } from '../../hooks/platform/useEscapeKey';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
+import type { Glyph } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { BackIcon } from '../ui/icons';
+import { BackIcon, CloseIcon, EditIcon } from '../ui/icons';
+import { useIsCramped } from '../ui/largeText';
 import { Text } from '../ui/Text';
 
 /** Close enough that the title does not jump when the buttons have been measured. */
@@ -15,6 +17,18 @@ const USUAL_WIDTH = { word: 68, arrow: 48 };
 /** Makes up for the narrower button, so that the title is centred, as far as there is room. */
 function Balance({ width }: { width: number }): ReactElement {
   return <View style={{ flexGrow: 1000, maxWidth: Math.max(0, width) }} />;
+}
+
+interface BarButtonProps {
+  label: string;
+  /** Takes the word's place where large text would leave the title no room. */
+  glyph: Glyph;
+  onPress(): void;
+}
+
+function BarButton({ glyph, ...button }: BarButtonProps): ReactElement {
+  if (useIsCramped()) return <IconButton glyph={glyph} tone="accent" size={28} {...button} />;
+  return <Button kind="link" labelVariant="barButton" {...button} />;
 }
 
 interface Props {
@@ -27,14 +41,15 @@ interface Props {
 export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
   const close = useClose();
   useEscapeKey(close);
+  const isCramped = useIsCramped();
   const [closeWidth, setCloseWidth] = useState(USUAL_WIDTH[closeLabel ? 'word' : 'arrow']);
   const [editWidth, setEditWidth] = useState(USUAL_WIDTH.arrow);
   const difference = closeWidth - (onEdit ? editWidth : 0);
   return (
-    <View className="flex-row items-center px-md py-sm">
+    <View className={`flex-row items-center py-sm ${isCramped ? 'px-sm' : 'px-md'}`}>
       <View onLayout={({ nativeEvent }) => setCloseWidth(nativeEvent.layout.width)}>
         {closeLabel ? (
-          <Button kind="link" labelVariant="barButton" label={closeLabel} onPress={close} />
+          <BarButton glyph={CloseIcon} label={closeLabel} onPress={close} />
         ) : (
           <IconButton
             glyph={BackIcon}
@@ -55,13 +70,11 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
       </Text>
       <Balance width={difference} />
       {onEdit && (
-        <Button
-          kind="link"
-          labelVariant="barButton"
-          label={t('common.edit')}
-          onLayout={({ nativeEvent }) => setEditWidth(nativeEvent.layout.width)}
-          onPress={onEdit}
-        />
+        <View
+          className="ml-auto"
+          onLayout={({ nativeEvent }) => setEditWidth(nativeEvent.layout.width)}>
+          <BarButton glyph={EditIcon} label={t('common.edit')} onPress={onEdit} />
+        </View>
       )}
     </View>
   );

@@ -34,11 +34,12 @@ export function Screen({ header, footer, children }: Props): ReactElement {
     <SafeArea isAboveTabBar={!header}>
       <View role="main" className="w-full max-w-column flex-1 self-center">
         {header && <HiddenWhenCramped>{header}</HiddenWhenCramped>}
-        <View className="flex-1">{children}</View>
+        <View className="shrink grow basis-[80px]">{children}</View>
         {(problem.text !== null || isUnsaved) && (
           <ScrollView
             tabIndex={0}
-            className="max-h-[40%] grow-0"
+            // It gives way first, so that large text still leaves a field or a row in view.
+            className="max-h-[40%] min-h-touch shrink-[1000] grow-0 border-t border-raised"
             contentContainerClassName="gap-sm px-md py-sm">
             {isUnsaved && <Banner isError text={t('storage.unsaved')} />}
             {problem.text !== null && (

@@ -12,15 +12,16 @@ export function OtherCurrencies({ amounts }: { amounts: Amounts }): ReactElement
   const others = inOtherCurrencies(amounts, useSetting('currency'));
   if (others.length === 0) return null;
   return (
-    <View>
-      <Text variant="small" tone="muted">
-        {t('common.inOtherCurrencies')}
-      </Text>
+    <View className="flex-row flex-wrap gap-x-sm">
       {others.map((amount) => (
         <Text key={amount.currency} variant="label" tabular>
           {formats.money(amount)}
         </Text>
       ))}
+      {/* After the amounts, or it would read as part of the total above. */}
+      <Text variant="caption" tone="muted">
+        {t('common.inOtherCurrencies')}
+      </Text>
     </View>
   );
 }

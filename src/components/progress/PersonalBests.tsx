@@ -7,8 +7,8 @@ import { priceOf } from '../../domain/money/amounts';
 import { useFormats } from '../../hooks/data/useApp';
 import { useRecords } from '../../hooks/data/useAppState';
 import { t } from '../../i18n';
+import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { useBestStreak } from './useBestStreak';
 
 interface TileProps {
@@ -22,21 +22,19 @@ interface TileProps {
 
 function BestTile({ label, value, holder, testID, onPress }: TileProps): ReactElement {
   return (
-    <Touchable
-      aria-label={t('progress.bestSpoken', { label, value, holder })}
-      className="min-w-[45%] max-w-full grow gap-xs rounded-card border border-raised bg-card p-md"
-      onPress={onPress}>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-      <Text variant="title" tabular testID={testID}>
-        {value}
-      </Text>
+    <StatTile
+      label={label}
+      value={value}
+      testID={testID}
+      action={{ label: t('progress.bestSpoken', { label, value, holder }), onPress }}>
       {/* A set width, so that a long name does not push the other tile off the row. */}
-      <Text variant="caption" numberOfLines={2} className="w-[7rem] web:min-w-full">
+      <Text
+        variant="caption"
+        numberOfLines={2}
+        className="w-[7rem] max-[359px]:w-[6rem] web:min-w-full">
         {holder}
       </Text>
-    </Touchable>
+    </StatTile>
   );
 }
 

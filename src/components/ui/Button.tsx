@@ -24,7 +24,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   kind?: keyof typeof KINDS;
   glyph?: Glyph;
   busy?: boolean;
-  labelVariant?: 'strong' | 'barButton';
+  labelVariant?: 'strong' | 'barButton' | 'choice';
 }
 
 export function Button({

@@ -6,6 +6,7 @@ export { default as ChartIcon } from 'lucide-react-native/icons/chart-column';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
 export { default as CloseIcon } from 'lucide-react-native/icons/x';
 export { default as DownIcon } from 'lucide-react-native/icons/chevron-down';
+export { default as EditIcon } from 'lucide-react-native/icons/pencil';
 export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-link';
 export { default as ForwardIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';

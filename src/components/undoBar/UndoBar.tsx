@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { CloseIcon } from '../ui/icons';
+import { useIsCramped } from '../ui/largeText';
 import { FollowUp } from './FollowUp';
 import { OutcomeMessage } from './OutcomeMessage';
 
@@ -16,6 +17,7 @@ export function UndoBar(): ReactElement | null {
   const { lastAction } = useApp();
   const runAction = useRunAction();
   const last = useLastAction();
+  const isCramped = useIsCramped();
   if (!last) return null;
   const { outcome, undo } = last;
   return (
@@ -23,13 +25,21 @@ export function UndoBar(): ReactElement | null {
       key={last.doneAt}
       testID={undo ? 'undo-bar' : 'done-bar'}
       className="max-h-[40%] shrink-0 grow-0 border-t border-raised bg-card">
-      <View className="flex-row flex-wrap items-center justify-end">
-        <View className="max-w-full grow basis-[11rem]">
+      {/* Very large text fills the bar, so there Undo goes above it. */}
+      <View
+        className={`flex-row items-center justify-end ${isCramped ? 'flex-wrap-reverse' : 'flex-wrap'}`}>
+        {/* The message keeps the gutter, which Undo takes up when it is on the same line. */}
+        <View className="max-w-full grow basis-[12.25rem] pr-[20px]">
           <OutcomeMessage outcome={outcome} />
         </View>
         {undo && (
-          <View className="flex-row items-center pr-sm">
-            <Button kind="link" label={t('decide.undo')} onPress={() => void runAction(undo())} />
+          <View className="-ml-[20px] max-w-full flex-row items-center pr-sm">
+            <Button
+              className="shrink"
+              kind="link"
+              label={t('decide.undo')}
+              onPress={() => void runAction(undo())}
+            />
             <IconButton
               glyph={CloseIcon}
               label={t('common.dismiss')}

@@ -10,12 +10,17 @@ export interface ChoiceProps extends ComponentProps<typeof Button> {
 }
 
 /** Two share a row on a narrow phone. */
-const ROOM_FOR_A_LONG_WORD = { paddingLeft: 8, paddingRight: 8 };
+const ROOM_FOR_A_LONG_WORD = { paddingLeft: 4, paddingRight: 4 };
 
 export function Choice({ effect, className = '', ...button }: ChoiceProps): ReactElement {
   return (
     <View className={`gap-xs ${className}`}>
-      <Button accessibilityHint={effect} style={ROOM_FOR_A_LONG_WORD} {...button} />
+      <Button
+        labelVariant="choice"
+        accessibilityHint={effect}
+        style={ROOM_FOR_A_LONG_WORD}
+        {...button}
+      />
       {effect && (
         <Text variant="small" tone="muted" className="text-center">
           {effect}

@@ -22,7 +22,7 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Text variant="label" tabular className="ml-auto">
+      <Text variant="label" tabular className="ml-auto text-right">
         {value}
       </Text>
     </View>
