@@ -10,9 +10,10 @@ import {
 import type { PhoneDriver } from './runner/driver';
 import { pickShortcut } from './runner/modules/quickActions';
 import { notificationsOf } from './runner/notificationCentre';
-import { DAY, expect, HOUR, launchWith, linkTo, NOW, test } from './support/journey';
+import { DAY, expect, HOME, HOUR, launchWith, linkTo, NOW, test } from './support/journey';
 
-const HOME = { testID: 'tab-home' };
+/** German and Polish have the longest words. */
+const WITH_LARGE_TEXT = ['de', 'pl', process.env.PHONE_LANGUAGE];
 
 async function closeAll(phone: PhoneDriver) {
   for (let layer = 0; layer < 4 && !phone.has(HOME); layer++) await phone.goBack();
@@ -42,13 +43,15 @@ const userOf = (phone: PhoneDriver): User => ({
 });
 
 for (const { language, locale } of DEVICE_LANGUAGES) {
-  test(`${locale}: park and let go @small`, async ({ phone }) => {
+  const largeText = WITH_LARGE_TEXT.includes(language) ? ' @largeText' : '';
+
+  test(`${locale}: park and let go @small${largeText}`, async ({ phone }) => {
     await phone.changeSettings({ locale, uses24HourClock: language !== 'en' });
     await phone.launch();
     await parkAndLetGo(userOf(phone), languageFile(language).app);
   });
 
-  test(`${locale}: many screens @narrowest`, async ({ phone }) => {
+  test(`${locale}: many screens @narrowest${largeText}`, async ({ phone }) => {
     const words = languageFile(language).app;
     const { contents, screens } = manyScreens(NOW, words);
     await phone.changeSettings({ locale, uses24HourClock: language !== 'en' });

@@ -5,14 +5,18 @@ import { defineConfig } from '@playwright/test';
 import { ROOT } from '../../scripts/paths';
 import { DEVICES, type DeviceName } from './runner/devices';
 
-/** A journey with one of these tags in its title runs only on those phones. */
+/** A journey with any of these tags in its title runs only on their phones. */
 const PHONES_BY_TAG: Record<string, string[]> = {
   // Not about layout, so one phone of each system is enough.
   '@behaviour': ['ios-large', 'android-small'],
   // Run once for each language.
   '@small': ['ios-small', 'android-small'],
   '@narrowest': ['ios-small'],
+  '@largeText': ['ios-small-200'],
 } satisfies Record<string, DeviceName[]>;
+
+const TAGS = Object.keys(PHONES_BY_TAG);
+const UNTAGGED = new RegExp(`^(?!.*(${TAGS.join('|')}))`);
 
 // Playwright only runs the tests here. No browser is started.
 export default defineConfig({
@@ -27,9 +31,10 @@ export default defineConfig({
     ...Object.keys(DEVICES).map((name) => ({
       name,
       testMatch: '*.journey.ts',
-      grepInvert: Object.entries(PHONES_BY_TAG).flatMap(([tag, phones]) =>
-        phones.includes(name) ? [] : new RegExp(tag)
-      ),
+      grep: [
+        UNTAGGED,
+        ...TAGS.filter((tag) => PHONES_BY_TAG[tag]?.includes(name)).map((tag) => new RegExp(tag)),
+      ],
     })),
   ],
 });

@@ -1,9 +1,7 @@
 import { anUrge } from '../../src/__fixtures__/records';
 import { networkOf } from './runner/modules/networking';
 import { finishSignIn, newEmail, test } from './support/backup';
-import { expect, launchWith, NOW } from './support/journey';
-
-const SETTINGS = { role: 'tab', name: 'Settings' };
+import { expect, launchWith, NOW, SETTINGS } from './support/journey';
 
 test('an urge reaches a second phone through the backup', async ({ phone, newPhone, server }) => {
   const email = newEmail();

@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 import { checkControls } from './checks/controls';
 import { checkKeyboard } from './checks/keyboard';
 import { checkText } from './checks/text';
-import { findAll, type Query } from './finding';
+import { findAll, worded, type Query } from './finding';
 import { contentOf } from './modules/textInput';
 import { Phone } from './phone';
 import type { Picture } from './pictures/contactSheet';
@@ -11,7 +11,7 @@ import { drawScreen } from './pictures/drawScreen';
 import { controlsInFront, isText, nameOf, textOf, viewsInFront } from './views/accessibility';
 import { rectInWindow, type Point } from './views/geometry';
 import { keyboardOf } from './views/keyboard';
-import { contentSizeOf, scrollTo } from './views/scrolling';
+import { contentSizeOf, offsetShowing, scrollersAround, scrollTo } from './views/scrolling';
 import type { View } from './views/view';
 
 const SCROLL_MS = 100;
@@ -77,10 +77,10 @@ export class PhoneViewer extends Phone {
   }
 
   /** Checks and draws the screen, a page at a time. What is wrong joins `faults`. */
-  async look(name: string): Promise<void> {
+  async look(name: string, mostPages = MOST_PAGES_LOOKED_AT): Promise<void> {
     const scroller = this.mainScroller();
     const start = scroller?.scroll;
-    const pages = this.focusedField === null ? MOST_PAGES_LOOKED_AT : 1;
+    const pages = this.focusedField === null ? mostPages : 1;
     let checked: string | null = null;
     for (let page = 1; page <= pages; page++) {
       if (page > 1 && !(await this.scrollPage())) break;
@@ -95,6 +95,15 @@ export class PhoneViewer extends Phone {
       }
     }
     if (scroller && start) await this.scroll(scroller, start);
+  }
+
+  /** Scrolls to a text with this wording, then checks the screen and draws that page. */
+  async lookAt(wording: string, name: string): Promise<void> {
+    const text = this.find(worded(wording));
+    for (const scroller of scrollersAround(text)) {
+      await this.scroll(scroller, offsetShowing(text, scroller, 'middle'));
+    }
+    await this.look(name, 1);
   }
 
   /** The tallest of those that have more to show. */

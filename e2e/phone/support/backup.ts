@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestServer, type TestServer } from '../../../backend/__fixtures__/server';
 import { Visitor } from '../../../backend/__fixtures__/visitor';
+import type { Contents } from '../../../src/__fixtures__/records';
 import { API_URL } from '../runner/bundles';
 import type { PhoneDriver } from '../runner/driver';
 import { networkOf } from '../runner/modules/networking';
 import { browserOf } from '../runner/modules/webBrowser';
-import { test as base } from './journey';
+import { launchWith, SETTINGS, test as base } from './journey';
+import { words } from './language';
 
 const PASSWORD = 'a long enough password';
-const SYNC_MS = 3000;
+export const SYNC_MS = 3000;
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
@@ -31,6 +33,29 @@ export async function finishSignIn(
     else throw new Error(`Sign-in stopped at "${visitor.heading}".`);
   }
   page.close(visitor.page.headers.location);
+  await phone.advance(SYNC_MS);
+}
+
+export async function launchSignedIn(
+  phone: PhoneDriver,
+  contents: Contents,
+  ...account: [email: string, intent: 'create' | 'sign-in']
+) {
+  await launchWith(phone, { ...contents, isPro: true });
+  await phone.tap(SETTINGS, words.backup.signIn);
+  await finishSignIn(phone, ...account);
+}
+
+export async function setOnline(phone: PhoneDriver, isOnline: boolean) {
+  await phone.changeSettings({ isOnline });
+  await phone.advance(SYNC_MS);
+}
+
+export async function deleteAllData(phone: PhoneDriver) {
+  const { label, word, confirm } = words.deleteAll;
+  await phone.tap(SETTINGS, words.settings.deleteAll);
+  await phone.type(label.replace('{{word}}', word), word);
+  await phone.tap(confirm);
   await phone.advance(SYNC_MS);
 }
 

@@ -15,6 +15,9 @@ export { START_TIME as NOW } from '../runner/phone';
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 
+export const HOME = { testID: 'tab-home' };
+export const SETTINGS = { testID: 'tab-settings' };
+
 export const linkTo = (path: string) => `${LINK_SCHEME}://${path}`;
 
 /** Fills the phone's storage through the app's own storage code, and starts the app. */
@@ -24,13 +27,14 @@ export async function launchWith(phone: PhoneDriver, contents: Contents, link?: 
 }
 
 export const test = base.extend<{ newPhone(): PhoneDriver; phone: PhoneDriver }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  newPhone: async ({}, provide, { project, file, title }) => {
+  newPhone: async ({ locale }, provide, { project, file, title }) => {
     const device = DEVICES[project.name as DeviceName];
     const phones: PhoneDriver[] = [];
     await provide(() => {
-      phones.push(new PhoneDriver(device, loadBundle(device.os)));
-      return phones.at(-1)!;
+      const phone = new PhoneDriver(device, loadBundle(device.os));
+      if (locale) phone.settings.locale = locale;
+      phones.push(phone);
+      return phone;
     });
 
     const pictures = phones.flatMap((phone) => phone.pictures);

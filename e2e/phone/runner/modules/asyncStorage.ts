@@ -7,10 +7,11 @@ type Answer = (errors: object | null, result?: unknown) => void;
 /** Android reads a row through a window of this size. */
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 
-/** What AsyncStorage holds. While `isFull`, no value may grow. */
+/** AsyncStorage. While `isFull`, no value may grow. While `isBroken`, every call fails. */
 export const storageOf = stateOf((_phone: Phone) => ({
   values: new Map<string, string>(),
   isFull: false,
+  isBroken: false,
 }));
 
 export const standIn: StandIn = (app) => {
@@ -31,8 +32,12 @@ export const standIn: StandIn = (app) => {
     storage.values.set(key, value);
   }
 
+  function fail(): never {
+    throw new Error('disk I/O error');
+  }
+
   const run = (answer: Answer, work: () => unknown): void =>
-    void app.later(work).then(
+    void app.later(storage.isBroken ? fail : work).then(
       (result) => answer(null, result),
       ({ message }: Error) => answer([{ message }])
     );
