@@ -37,6 +37,7 @@ export interface Caller {
   account: Account;
   /** It is in the account's row, so it comes with no further query. */
   head: BackupHead;
+  signIn: { hash: string; plainPushAt: number | null };
 }
 
 export interface Device {
@@ -68,7 +69,7 @@ export interface Grants {
   dropExpired(): Promise<void>;
 }
 
-type TokenRow = BackupHead & Account & { expires_at: number };
+type TokenRow = BackupHead & Account & Pick<GrantsTable, 'expires_at' | 'plain_push_at'>;
 
 export function createGrants(db: Database, clock: Clock): Grants {
   const renewals = createRenewals(db);
@@ -145,13 +146,17 @@ export function createGrants(db: Database, clock: Clock): Grants {
       const hash = digest(token);
       const now = clock();
       const { rows } = await sql<TokenRow>`
-        select ${HEAD_COLUMNS}, email, accounts.generation, expires_at
+        select ${HEAD_COLUMNS}, email, accounts.generation, expires_at, plain_push_at
         from grants join accounts on id = account_id and accounts.generation = grants.generation
         where hash = ${hash} and kind = 'token' and expires_at > ${now}`.execute(db);
       if (!rows[0]) throw await refusalFor(hash);
-      const { email, generation, expires_at, ...head } = rows[0];
+      const { email, generation, expires_at, plain_push_at, ...head } = rows[0];
       renewals.note(hash, { stored: expires_at, renewed: now + LIFETIMES.token });
-      return { account: { id: head.id, email, generation }, head };
+      return {
+        account: { id: head.id, email, generation },
+        head,
+        signIn: { hash, plainPushAt: plain_push_at },
+      };
     },
 
     revoke: (kind, secret) => remove({ kind, hash: digest(secret) }),

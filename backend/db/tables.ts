@@ -31,8 +31,8 @@ export interface AccountsTable {
   wipe_cutoff: number | null;
   /** When it was last found to be a copy that had been put back. */
   restored_at: number | null;
-  /** When a client that does not merge sent a change. See `sync/plainPushes.ts`. */
-  plain_push_at: number | null;
+  /** The latest `plain_push_at` that any of its tokens has had, which saves most pulls a query. */
+  last_plain_push_at: number | null;
 }
 
 export type RecordKind = 'urge' | 'category' | 'settings' | 'removed';
@@ -66,6 +66,8 @@ export interface GrantsTable {
   /** Such as "Firefox on Windows". Null where it is not known, as for version 1's tokens. */
   device: string | null;
   issued_at: number | null;
+  /** See `sync/plainClients.ts`. */
+  plain_push_at: number | null;
 }
 
 /** Kept so that a deleted account's devices can be told. */

@@ -12,6 +12,7 @@ import { changesEnvelopeSchema, type Health } from '../../shared/api/wire';
 import type { Caller } from '../auth/grants';
 import { parseOrRefuse } from '../refusal';
 import type { Services } from '../services';
+import { createPlainClients } from '../sync/plainClients';
 import { logFault } from './failures';
 
 /** For each account, in each process. A full backup or restore takes about 50 calls. */
@@ -35,7 +36,8 @@ function bearerOf({ headers }: FastifyRequest): string | undefined {
 }
 
 async function accountRoutes(app: FastifyInstance, services: Services): Promise<void> {
-  const { accounts, attempts, backups, grants } = services;
+  const { accounts, attempts, backups, clock, db, grants } = services;
+  const plainClients = createPlainClients(db, clock);
 
   app.decorateRequest('caller');
   // Before the body is read, so that only an account can make the server hold a large one.
@@ -49,15 +51,18 @@ async function accountRoutes(app: FastifyInstance, services: Services): Promise<
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
-  app.get('/sync', (request) => {
+  app.get('/sync', async (request) => {
     const query = parseOrRefuse(pullQuerySchema, request.query);
-    const { account, head } = callerOf(request);
-    return backups.pull(account.id, query, head);
+    const caller = callerOf(request);
+    const page = await backups.pull(caller.account.id, query, caller.head);
+    return { ...page, ...(await plainClients.sawPull(caller, query)) };
   });
 
-  app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) => {
-    const { account, head } = callerOf(request);
-    return backups.push(account.id, parseOrRefuse(changesEnvelopeSchema, request.body), head);
+  app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, async (request) => {
+    const changes = parseOrRefuse(changesEnvelopeSchema, request.body);
+    const caller = callerOf(request);
+    await plainClients.sawPush(caller, changes);
+    return backups.push(caller.account.id, changes, caller.head);
   });
 
   app.get('/account', async (request) => ({

@@ -40,7 +40,6 @@ describe('merging', () => {
       wipedAt: null,
       more: false,
       checkpoint,
-      plainPushAt: now(),
       serverNow: now(),
     };
     expect(page).toEqual({ ...changes, ...rest, cursor: expect.any(String) });

@@ -14,7 +14,6 @@ import { checkpointOf, fateOf, pastStampsAfter, STAMPS_REMEMBERED } from './chec
 import { readHead, saveWrite, type BackupHead, type RecordRow } from './head';
 import { mergeChanges, type Capacity } from './merge';
 import { readPage } from './page';
-import { notePlainPush } from './plainPushes';
 import { continueWipe, startWipe } from './wipe';
 
 export interface BackupLimits extends Capacity {
@@ -108,10 +107,8 @@ export function createBackups(
       const { changes, rejected } = readChanges(envelope);
       if (isLarge) await letOthersRun();
       const { checkpoint, since } = envelope;
-      const isPlain = !since && changes.some(({ kind }) => kind !== 'removed');
       return onLatestHead(accountId, { head: known, checkpoint }, async (head) => {
         if (since && head.stamp > toMillis(since)) throw stalePush();
-        if (isPlain) await notePlainPush(db, head, clock());
         const rows = await selectHeld(accountId, changes);
         // A row that is newer than the head would give a checkpoint from before it.
         if (rows.some(({ stamp }) => stamp > head.stamp)) return null;

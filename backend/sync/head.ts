@@ -17,7 +17,7 @@ const HEAD_COLUMN_NAMES = [
   'wiped_at',
   'wipe_cutoff',
   'restored_at',
-  'plain_push_at',
+  'last_plain_push_at',
 ] as const;
 
 /** Where an account's backup stands. Every write moves `stamp`. */

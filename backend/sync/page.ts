@@ -5,7 +5,6 @@ import { toIso } from '../../shared/time';
 import type { Database } from '../db/tables';
 import { checkpointOf } from './checkpoints';
 import type { BackupHead, RecordRow } from './head';
-import { recentPlainPush } from './plainPushes';
 
 /** Keeps a page of very long records quick to build and to download. */
 const MAX_PAGE_CHARACTERS = 512 * 1024;
@@ -59,8 +58,6 @@ export async function readPage(
     checkpoint: checkpointOf(head),
     serverNow: toIso(now),
   };
-  const plainPushAt = recentPlainPush(head, now);
-  if (plainPushAt !== null) page.plainPushAt = toIso(plainPushAt);
   if (head.restored_at !== null) page.restoredAt = toIso(head.restored_at);
   for (const { id, kind, body } of shown) {
     if (kind === 'removed') page.removed.push(id);

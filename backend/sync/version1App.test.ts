@@ -3,6 +3,7 @@ import type { InjectOptions } from 'fastify';
 
 import { UNTOUCHED } from '../../shared/records';
 import { toIso } from '../../shared/time';
+import type { TestAccount } from '../__fixtures__/accounts';
 import { suiteServer } from '../__fixtures__/suite';
 import recording from '../__fixtures__/version-1/app.json';
 
@@ -36,16 +37,29 @@ test('the version 1 app syncs, and erases none of the fields that it does not kn
   });
 });
 
-test('pages say for 30 days that it has pushed, so that newer apps can warn their user', async () => {
-  const { id, headers } = await server.addAccount();
-  const plainPushAt = async () => (await server.backups.pull(id)).plainPushAt;
-  await server.backups.push(id, { ...backup, since: UNTOUCHED });
+type Ending = (old: TestAccount) => unknown;
+
+test.each<[string, Ending]>([
+  ['it is updated', ({ headers }) => server.app.inject({ url: '/sync?checkpoint=', headers })],
+  ['it signs out', ({ token }) => server.services.grants.revoke('token', token)],
+  ['30 days have passed', () => (server.time.now += 30 * millisecondsInDay)],
+])('other devices are told that it has pushed, until %s', async (_when, end) => {
+  const old = await server.addAccount();
+  const { headers } = await server.addDevice(old);
+  const plainPushAt = async () =>
+    (await server.app.inject({ url: '/sync?checkpoint=', headers })).json().plainPushAt;
+  await server.app.inject({
+    method: 'POST',
+    url: '/sync',
+    headers,
+    body: { ...backup, since: UNTOUCHED },
+  });
   expect(await plainPushAt()).toBeUndefined();
 
   for (const request of requests)
-    await server.app.inject({ ...(request as InjectOptions), headers });
+    await server.app.inject({ ...(request as InjectOptions), headers: old.headers });
   expect(await plainPushAt()).toBe(toIso(server.time.now));
 
-  server.time.now += 30 * millisecondsInDay;
+  await end(old);
   expect(await plainPushAt()).toBeUndefined();
 });

@@ -15,7 +15,7 @@ export function withoutNotice(notices: StoredNotice[], kind: StoredNotice['kind'
   return notices.filter((notice) => notice.kind !== kind);
 }
 
-/** Adds a notice for whatever the page tells of that the user has not been told. */
+/** Adds a notice for what is new on the page. The one about an old app goes when that app does. */
 export function withNewsFrom(
   page: PageEnvelope,
   saved: SavedBackupState
@@ -25,6 +25,7 @@ export function withNewsFrom(
     ['serverRestored', page.restoredAt],
     ['oldAppSeen', page.plainPushAt],
   ] as const) {
+    if (!at && kind === 'oldAppSeen') notices = withoutNotice(notices, kind);
     if (!at || at === newsTold[kind]) continue;
     notices = withNotice(notices, { kind, at });
     newsTold = { ...newsTold, [kind]: at };

@@ -89,6 +89,16 @@ test.each(['brings', 'updates'])(
   }
 );
 
+test('the notice about an old app goes once the server no longer tells of it', async () => {
+  const device = await home.signedInDevice();
+  const plainPushAt = toIso(home.now);
+  jest.spyOn(device.api, 'pull').mockResolvedValueOnce({ ...home.annas.pull(null), plainPushAt });
+  await device.sync();
+  expect(device.backup.notices).toHaveLength(1);
+  await device.sync();
+  expect(device.backup.notices).toEqual([]);
+});
+
 test.each([
   ['restoredAt', 'serverRestored'],
   ['plainPushAt', 'oldAppSeen'],

@@ -2,7 +2,7 @@ import { hasSeen, unnamedAuthor, type Edit } from '../../../../shared/api/edits'
 import type { IsoTime } from '../../../../shared/records';
 import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { nextUpdatedAt, withFieldsLeftOut } from '../../../../shared/records/merge';
-import { toMillis } from '../../../../shared/time';
+import { toIso, toMillis } from '../../../../shared/time';
 import { liveUrge, type Entry } from '../../storage/entries';
 import type { LostChange, MadeAt } from '../../storage/syncMarks';
 import { backedUpAt, confirmed, onlyFor, withMarks } from '../marks';
@@ -74,12 +74,19 @@ export function lostWith(
   };
 }
 
-/** A lost change needs no notice once the record has its values again. */
+/** A lost change needs no notice once the record has its values again, which count as set here. */
 export function withLostChange(entry: Entry, lost: LostChange | undefined): Entry {
   if (!lost) return entry;
   const differing = groupsThatDiffer(entry.kind, entry.record, lost.values);
   const settled = lost.groups.filter((group) => !differing.includes(group));
-  return withMarks(entry, { lost: lostApartFrom(withMarks(entry, { lost }), settled) });
+  const own = {
+    ...Object.fromEntries(settled.map((group) => [group, toIso(lost.at)])),
+    ...entry.sync?.own,
+  };
+  return withMarks(entry, {
+    own: onlyFor(Object.keys(own), own),
+    lost: lostApartFrom(withMarks(entry, { lost }), settled),
+  });
 }
 
 /**

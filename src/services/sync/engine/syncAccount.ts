@@ -1,6 +1,7 @@
 import { toIso } from '../../../../shared/time';
 import { countBothSides } from '../account/counts';
 import { noticingDeletedAccount } from '../account/deletedAccount';
+import { oldestWaiting } from '../marks';
 import { isBackingUp, wipeFor } from '../savedBackupState';
 import { BackupMovedOn, type Caller } from '../transport/syncApi';
 import { deliverWipe } from '../wipe/deliverWipe';
@@ -25,7 +26,7 @@ async function pullThenPush(run: SyncRun, caller: Caller): Promise<'sent' | 'hel
 
 /** One sync of the signed-in account: a queued wipe, a repair if one is due, pull, then push. */
 export async function syncAccount(run: SyncRun): Promise<void> {
-  const { backupStorage, clock, step, mayBackUp, report } = run;
+  const { records, backupStorage, clock, step, mayBackUp, report } = run;
   const userId = backupStorage.read().account?.userId;
   if (!userId) return;
   const caller = await callerFor(run, userId);
@@ -41,7 +42,10 @@ export async function syncAccount(run: SyncRun): Promise<void> {
     await beginRepairIfDue(run, caller);
     if ((await pullThenPush(run, caller)) === 'held') return;
     await step(() =>
-      backupStorage.revise(() => ({ lastSyncAt: toIso(clock.now()), queuedSince: null }))
+      backupStorage.revise(({ queuedSince }) => ({
+        lastSyncAt: toIso(clock.now()),
+        queuedSince: oldestWaiting(records, queuedSince),
+      }))
     );
   });
 }

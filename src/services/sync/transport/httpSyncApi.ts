@@ -59,8 +59,10 @@ export function createHttpSyncApi(baseURL: string): SyncApi {
       const { data } = await http.post('/auth/token', form, { headers: AS_FORM });
       return tokenAnswerSchema.parse(data);
     },
-    async pull(position, caller) {
-      const { data } = await http.get('/sync', { ...from(caller), params: position });
+    async pull({ since, checkpoint }, caller) {
+      // Even an empty one shows the server that this sign-in has left version 1.0.
+      const params = { since, checkpoint: checkpoint ?? '' };
+      const { data } = await http.get('/sync', { ...from(caller), params });
       return pageEnvelopeSchema.parse(data);
     },
     async push(changes, caller) {

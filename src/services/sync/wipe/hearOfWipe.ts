@@ -1,5 +1,5 @@
 import { UNTOUCHED, type IsoTime, type Settings } from '../../../../shared/records';
-import { withGroupsFrom } from '../../../../shared/records/fieldGroups';
+import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { toIso, toMillis } from '../../../../shared/time';
 import type { Entry } from '../../storage/entries';
 import type { Draft } from '../engine/draft';
@@ -22,8 +22,8 @@ function settingsAfterWipe(held: Entry, wipe: HeardWipe, firstSettings: Settings
   const { own = {}, edits, waitingSince } = held.sync ?? {};
   const wipedAt = toMillis(wipe.wipedAt);
   const unwiped = Object.keys(own).filter((group) => backedUpAt(held, group) > wipedAt);
-  const offeredBack = unwiped.filter((group) => {
-    const madeAt = own[group];
+  const offeredBack = groupsThatDiffer('settings', held.record, firstSettings).filter((group) => {
+    const madeAt = unwiped.includes(group) && own[group];
     return typeof madeAt === 'number' && (waitingSince === undefined || madeAt <= wipe.onDevice);
   });
   const kept = unwiped.filter((group) => !offeredBack.includes(group));

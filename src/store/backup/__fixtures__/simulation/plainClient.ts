@@ -81,11 +81,12 @@ export class PlainClient {
 
   private async push(urges: (Urge | Tombstone)[]) {
     const { server, referee, sabotage, count } = this.world;
+    const caller = await server.plainCaller(this.userId);
     if (urges.length === 0) return;
     count('plain pushes');
     const before = await server.contentOf(this.userId);
     const sent = urges.map((urge) => ({ ...urge, ...sabotage.inPlainPushes }));
-    await server.push(this.userId, { urges: sent, categories: [], settings: null }, true);
+    await server.push(caller, { urges: sent, categories: [], settings: null }, true);
     for (const [id, after] of await server.contentOf(this.userId)) {
       const changed = groupsThatDiffer('urge', { ...(before.get(id) ?? after) }, { ...after });
       const entry = { kind: 'urge', record: after as Urge, queued: false } as const;

@@ -48,7 +48,7 @@ export class PromptChecks {
   }
 
   wasTold(kind: News, at: number) {
-    return (this.told.get(kind) ?? 0) >= at;
+    return kind === 'serverRestored' ? (this.told.get(kind) ?? 0) >= at : this.told.has(kind);
   }
 
   /** Call after each event. */

@@ -1,10 +1,15 @@
 import { addAccount } from '../../../../../backend/__fixtures__/accounts';
 import { createAccounts, type Account } from '../../../../../backend/auth/accounts';
-import { createGrants, type Grants } from '../../../../../backend/auth/grants';
+import {
+  createGrants,
+  type Caller as SignedIn,
+  type Grants,
+} from '../../../../../backend/auth/grants';
 import { markRestored } from '../../../../../backend/auth/restores';
 import type { Database } from '../../../../../backend/db/tables';
 import { Refusal } from '../../../../../backend/refusal';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
+import { createPlainClients, type PlainClients } from '../../../../../backend/sync/plainClients';
 import type { Changes } from '../../../../../shared/api/wire';
 import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
 import { toIso, toMillis } from '../../../../../shared/time';
@@ -32,6 +37,8 @@ export class Server {
   toldOfDeletion = new Set<Player>();
   private readonly accounts = new Map<string, Account>();
   private readonly grants: Grants;
+  private readonly plainClients: PlainClients;
+  private plainToken = '';
   private readonly tokens = new Map<Player, string[]>();
   private copy: Awaited<ReturnType<Server['readTables']>> | undefined;
 
@@ -43,6 +50,7 @@ export class Server {
   ) {
     this.backups = createBackups(db, now, LIMITS);
     this.grants = createGrants(db, now);
+    this.plainClients = createPlainClients(db, now);
   }
 
   get userIds() {
@@ -76,7 +84,6 @@ export class Server {
       if (isNoticed) await markRestored(db, this.now(), account.id);
       const removed = records.flatMap(({ id, kind }) => (kind === 'removed' ? id : []));
       const news = new Map<News, number>(isNoticed ? [['serverRestored', this.now()]] : []);
-      if (account.plain_push_at) news.set('oldAppSeen', account.plain_push_at);
       this.referee.sawRestore(account.id, new Set(removed), news);
     }
     if (accounts.length === 0) return;
@@ -90,7 +97,18 @@ export class Server {
     return new Map(versionsIn(page).map((version) => [version.id, version]));
   }
 
-  async push(userId: string, changes: Changes, isPlain = false) {
+  /** Signs the plain client in again if it has to. */
+  async plainCaller(userId: string): Promise<SignedIn> {
+    return this.grants.authenticate(this.plainToken).catch(async () => {
+      this.referee.of(userId).news.delete('oldAppSeen');
+      this.plainToken = await this.grants.issue('token', this.accounts.get(userId)!);
+      return this.grants.authenticate(this.plainToken);
+    });
+  }
+
+  async push(caller: SignedIn, changes: Changes, isPlain = false) {
+    const userId = caller.account.id;
+    await this.plainClients.sawPush(caller, changes);
     const { wipedAt } = await this.backups.pull(userId, { since: END_OF_TIME });
     const result = await this.backups.push(userId, overTheWire(changes));
     if (result.rejected.length > 0) this.referee.call('devices disagree', result.rejected);
@@ -104,12 +122,13 @@ export class Server {
     const { backups, grants } = this;
     const signedIn = <Answer>(
       { token, signal }: Caller,
-      serve: (userId: string) => Promise<Answer>
+      serve: (userId: string, who: SignedIn) => Promise<Answer>
     ) =>
       network.send(player, signal, async () => {
         this.toldOfDeletion.delete(player);
         try {
-          return await serve((await grants.authenticate(token)).account.id);
+          const who = await grants.authenticate(token);
+          return await serve(who.account.id, who);
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
           if ('accountDeleted' in error.details) this.toldOfDeletion.add(player);
@@ -127,7 +146,7 @@ export class Server {
           return { access_token, token_type: 'Bearer', user_id: code, email: account.email };
         }),
       pull: ({ since, checkpoint }, caller) =>
-        signedIn(caller, async (userId) => {
+        signedIn(caller, async (userId, who) => {
           const query = { since: since ?? undefined, checkpoint: checkpoint ?? undefined };
           const page = await backups.pull(userId, query);
           if (page.more) this.count('pages');
@@ -135,9 +154,9 @@ export class Server {
           for (const [id, { wipedAt }] of Object.entries(page.deletions ?? {})) {
             if (wipedAt) this.referee.sawWipedOnPage(userId, id, toMillis(wipedAt));
           }
-          return page;
+          return { ...page, ...(await this.plainClients.sawPull(who, query)) };
         }),
-      push: (changes, caller) => signedIn(caller, (userId) => this.push(userId, changes)),
+      push: (changes, caller) => signedIn(caller, (_userId, who) => this.push(who, changes)),
       deleteAll: (before, caller) =>
         signedIn(caller, (userId) => {
           this.sawWipe(player, userId, toMillis(before));
