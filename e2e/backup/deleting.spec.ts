@@ -88,15 +88,18 @@ test('Delete account says what it knows when no answer comes, and a new one gets
   otherDevice: b,
 }) => {
   const email = await shareAccount(a, b, withAnUrge());
-  await a.page.route('**/{account,sync*}', async (route) => {
+  // A sync that got through would learn of the deletion before the second tap.
+  await a.page.route('**/sync*', (route) => route.abort());
+  await a.page.route('**/account', async (route) => {
     await route.fetch();
     await route.abort();
   });
   await a.tap('Delete account', 'Delete');
   await expect(a.text(/it is not known whether the account was deleted/)).toBeVisible();
-  await a.page.unrouteAll({ behavior: 'wait' });
+  await a.page.unroute('**/account');
   await a.tap('Delete');
   await expect(a.text('Your account and its cloud copy are gone.')).toBeVisible();
+  await a.page.unrouteAll({ behavior: 'wait' });
 
   await a.startBackingUp(email, 'Create account');
   await b.page.reload();

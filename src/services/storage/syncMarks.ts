@@ -31,14 +31,12 @@ export interface SyncMarks {
 
   /** When it first had an unsent change, by this device's clock. */
   waitingSince?: number;
-  /** It was made or brought in here at `waitingSince`, and the backup has never had it. */
-  isNew?: true;
   /** It has no unsent change, and is queued in case the backup lacks it. */
   rechecks?: true;
   /** If its id proves removed, it takes a new one. Settings give way to the backup's. */
   broughtBack?: true;
   /** `edits` lacks the changes up to this `updatedAt`: a file's, or those made here by version 1.0. */
   untracked?: { upTo: IsoTime; isOwn?: true };
-  /** It is older than a wipe, so the user is asked whether to erase it too. */
+  /** It may be older than a wipe, so the user is asked whether to erase it too. */
   awaitsAnswer?: true;
 }

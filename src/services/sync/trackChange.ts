@@ -48,7 +48,7 @@ export function lostApartFrom(entry: Entry, settled: readonly string[]): LostCha
 export function trackChange(next: Entry, held: Entry | undefined, author: Author): Entry {
   if (next.record === held?.record) return next;
   if (!held || isTombstone(held)) {
-    return author.deviceId ? withMarks(next, { waitingSince: author.now, isNew: true }) : next;
+    return author.deviceId ? withMarks(next, { waitingSince: author.now }) : next;
   }
 
   const wasWaiting = isUnsent(held) && held.record.updatedAt !== UNTOUCHED;

@@ -41,6 +41,42 @@ test('one that the backup had at the tap leaves no notice, though its clock says
   expect([b.backup.lostChanges, b.state.settings.currency]).toEqual([[], 'USD']);
 });
 
+test('a clock set back before a device joins does not pass its urge off as newer than a wipe', async () => {
+  const { a, b } = await twoDevices();
+  await b.app.backup.signOut();
+  await b.app.deleteAllData();
+  await b.park({ name: 'Older' });
+  b.now -= DAY;
+  Object.assign(b.api, { failure: 'unreachable', only: 'push' });
+  await b.signIn();
+  await a.app.deleteAllData();
+  await home.sync(a);
+
+  b.api.failure = null;
+  await home.sync(b);
+
+  expect([b.backup.unsentAtWipe, home.annas.urges]).toEqual([1, []]);
+});
+
+test('a wipe resets the settings of a first pull that was only half saved', async () => {
+  const [a, b] = [await home.signedInDevice(), await home.proDevice()];
+  await a.app.changeSettings({ currency: 'GBP' });
+  await home.sync(a);
+  b.disk.fault = (operation) => {
+    if (operation === 'write' && b.state.settings.currency === 'GBP') throw new Error('Disk full');
+  };
+  await b.signIn();
+  b.disk.fault = () => undefined;
+
+  await a.app.deleteAllData();
+  await home.sync(a, b);
+
+  expect([b.state.settings.currency, b.backup.notices]).toEqual([
+    'USD',
+    [{ kind: 'wipedElsewhere' }],
+  ]);
+});
+
 test('an unsent setting that a wipe resets can be put back', async () => {
   const { a, b } = await twoDevices();
   await b.app.changeSettings({ currency: 'GBP' });

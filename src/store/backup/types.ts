@@ -56,7 +56,7 @@ export interface BackupState extends Omit<Activity, 'phase'> {
   isRestoring: boolean;
   /** Whose cloud copy a "Delete all data" has not reached yet. */
   queuedWipe: 'thisAccount' | 'earlierAccount' | null;
-  /** How many unsent records are older than another device's wipe, and wait for an answer. */
+  /** How many unsent records may be older than another device's wipe, and wait for an answer. */
   unsentAtWipe: number;
   notices: readonly StoredNotice[];
   lostChanges: readonly LostChangeNotice[];

@@ -106,6 +106,7 @@ test('a retried wipe keeps its first cut-off, even if the clock is changed', asy
   Object.assign(a.api, { failure: 'answerLost', only: 'deleteAll' });
   await a.app.deleteAllData();
   await settle();
+  await home.sync(b);
   home.pass(HOUR);
   await b.park({ name: 'After the tap' });
   await home.sync(b);
@@ -301,11 +302,11 @@ describe('a device that hears of a wipe with unsent records', () => {
     return { a, b };
   }
 
-  test('asks about the older ones, and sends nothing until it has the answer', async () => {
+  test('asks about them, and sends nothing until it has the answer', async () => {
     const { a, b } = await askedDevice();
     await b.launch();
     await home.sync(b, a);
-    expect(b.backup.unsentAtWipe).toBe(2);
+    expect(b.backup.unsentAtWipe).toBe(3);
     expect([a.urgeNames, cloudNames()]).toEqual([[], []]);
   });
 
@@ -320,7 +321,7 @@ describe('a device that hears of a wipe with unsent records', () => {
   });
 
   test.each([
-    ['erase', ['Newer']],
+    ['erase', []],
     ['keep', ['Newer', 'Offline', 'Sneakers']],
   ] as const)('and is told to %s them', async (answer, names) => {
     const { a, b } = await askedDevice();
@@ -398,9 +399,9 @@ test('an edit since the wipe does not take an older urge, unasked, to a server t
   await home.sync(a);
   home.pass(HOUR);
   await b.app.urges.decide(urge, 'kept');
-  await b.park({ name: 'Newer' });
 
   await b.signIn();
+  await b.park({ name: 'Newer' });
   expect([b.backup.unsentAtWipe, cloudNames()]).toEqual([1, []]);
 
   await b.app.backup.answerAboutUnsent('erase');

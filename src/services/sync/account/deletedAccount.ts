@@ -29,7 +29,7 @@ async function applyLastWipe(
   const onDevice = contact ? onDeviceClock(wipedAt, contact) : -Infinity;
   await eraseDraftUpTo(records, onDevice);
   const draft = new Draft(records);
-  hearOfWipe(draft, { wipedAt, onDevice, mayHaveForgotten: true }, firstSettings);
+  hearOfWipe(draft, { wipedAt, onDevice }, firstSettings);
   const hasSyncedSince = !contact || contact.serverNow > wipedAt;
   const wipedIds = new Set<string>();
   for (const entry of records.all().filter(isContent)) {

@@ -1,12 +1,10 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import type { PageEnvelope } from '../../../../shared/api/wire';
 import { UNTOUCHED } from '../../../../shared/records';
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { idOf, type Entry } from '../../storage/entries';
 import type { Records } from '../../storage/records';
 import { eraseDraftUpTo } from '../../storage/storedDraft';
-import { isContent, oldestWaiting, queuedEntries, withMarks } from '../marks';
+import { isContent } from '../marks';
 import { lostAfter, withNewsFrom, withNotice } from '../notices';
 import {
   contactAt,
@@ -15,7 +13,6 @@ import {
   onDeviceClock,
   withRepairDue,
   withWipeKnown,
-  type Contact,
   type SavedBackupState,
   type StoredNotice,
 } from '../savedBackupState';
@@ -42,10 +39,6 @@ function wipesAnythingHere({ deletions }: Download, records: Records): boolean {
   );
 }
 
-function wasClockSetBack(earlier: Contact | null, { serverNow, deviceNow }: Contact): boolean {
-  return earlier !== null && onDeviceClock(serverNow, earlier) - deviceNow > millisecondsInMinute;
-}
-
 function unreadableNotice({ notices }: SavedBackupState, { unreadable }: Download): StoredNotice[] {
   const earlier = notices.find(({ kind }) => kind === 'unreadable');
   const count = unreadable.length + (earlier && 'count' in earlier ? earlier.count : 0);
@@ -68,6 +61,8 @@ function beforeRecords(
     ...news,
     ...(isWiped && { deviceId: nameAfterWipe(saved) }),
     checkpoint: page.checkpoint ?? null,
+    // From its first page on, a device must follow any later wipe.
+    knownWipe: saved.knownWipe ?? page.wipedAt ?? UNTOUCHED,
     // Or the page's records could pass for older than a wipe that they came after.
     contact: contactAt(page.serverNow, saved.contact),
   };
@@ -83,33 +78,17 @@ async function takePage(
   const contact = { serverNow: page.serverNow, deviceNow: clock.now() };
   const wipedAt = page.wipedAt ?? UNTOUCHED;
   const download = readDownload(page);
-  const isClockBack = wasClockSetBack(saved.contact, contact);
 
-  await backupStorage.revise((latest) => ({
-    ...beforeRecords(latest, page, download, records),
-    ...(isClockBack && { queuedSince: oldestWaiting(records, latest.queuedSince) }),
-  }));
+  await backupStorage.revise((latest) => beforeRecords(latest, page, download, records));
   for (const [index, raw] of download.unreadable.entries()) {
     await records.keepUnreadable(`${page.cursor}/${index}`, JSON.stringify(raw));
   }
 
-  if (isNewWipe(saved, wipedAt)) await eraseDraftUpTo(records, onDeviceClock(wipedAt, contact));
+  const wipe = isNewWipe(saved, wipedAt) && { wipedAt, onDevice: onDeviceClock(wipedAt, contact) };
+  if (wipe) await eraseDraftUpTo(records, wipe.onDevice);
 
   const draft = new Draft(records);
-  if (isClockBack) {
-    // Their ages would now pass them off as newer than a wipe.
-    for (const entry of queuedEntries(records))
-      draft.set(withMarks(entry, { waitingSince: undefined }));
-  }
-  if (isNewWipe(saved, wipedAt)) {
-    const readings = [contact, saved.contact ?? contact].map((by) => onDeviceClock(wipedAt, by));
-    const wipe = {
-      wipedAt,
-      onDevice: Math.max(...readings),
-      mayHaveForgotten: saved.repair !== null,
-    };
-    hearOfWipe(draft, wipe, firstSettings);
-  }
+  if (wipe) hearOfWipe(draft, wipe, firstSettings);
   const { deviceId } = saved;
   mergeDownload(draft, download, { deviceId, now: clock.now(), serverNow: page.serverNow });
   const changes = draft.changes();
@@ -117,7 +96,7 @@ async function takePage(
 
   await backupStorage.revise((latest) => ({
     ...withWipeKnown(latest, wipedAt),
-    ...(isNewWipe(saved, wipedAt) && { lostEarlier: lostAfter(wipedAt, latest.lostEarlier) }),
+    ...(wipe && { lostEarlier: lostAfter(wipedAt, latest.lostEarlier) }),
     cursor: page.cursor,
     contact,
     restoring: page.more,

@@ -8,10 +8,8 @@ import { backedUpAt, isContent, onlyFor, withMarks } from '../marks';
 
 interface HeardWipe {
   wipedAt: IsoTime;
-  /** The latest that this device's clock can have shown then. */
+  /** What this device's clock showed then, unless it has been changed. */
   onDevice: number;
-  /** Such a backup cannot list the records that it has lost, however lately they changed. */
-  mayHaveForgotten: boolean;
 }
 
 /**
@@ -24,7 +22,7 @@ function settingsAfterWipe(held: Entry, wipe: HeardWipe, firstSettings: Settings
   const unwiped = Object.keys(own).filter((group) => backedUpAt(held, group) > wipedAt);
   const offeredBack = groupsThatDiffer('settings', held.record, firstSettings).filter((group) => {
     const madeAt = unwiped.includes(group) && own[group];
-    return typeof madeAt === 'number' && (waitingSince === undefined || madeAt <= wipe.onDevice);
+    return typeof madeAt === 'number' && madeAt <= wipe.onDevice;
   });
   const kept = unwiped.filter((group) => !offeredBack.includes(group));
   const record = {
@@ -38,18 +36,15 @@ function settingsAfterWipe(held: Entry, wipe: HeardWipe, firstSettings: Settings
 
 /**
  * What a wipe made elsewhere does beyond the ids that the server lists. The server cannot know of
- * unsent records, so the user is asked about them.
+ * unsent records, and a clock cannot prove that one is newer, so the user is asked about them all.
  */
 export function hearOfWipe(draft: Draft, wipe: HeardWipe, firstSettings: Settings): void {
   const wipedAt = toMillis(wipe.wipedAt);
   for (const held of draft.all()) {
-    const { lost, isNew, waitingSince = -Infinity } = held.sync ?? {};
+    const lost = held.sync?.lost;
     let entry = lost && lost.at <= wipedAt ? withMarks(held, { lost: undefined }) : held;
     if (entry.kind === 'settings') entry = settingsAfterWipe(entry, wipe, firstSettings);
-    const mayBeOlder = waitingSince <= wipe.onDevice || (wipe.mayHaveForgotten && !isNew);
-    if (isContent(entry) && entry.queued && mayBeOlder) {
-      entry = withMarks(entry, { awaitsAnswer: true });
-    }
+    if (isContent(entry) && entry.queued) entry = withMarks(entry, { awaitsAnswer: true });
     if (entry !== held) draft.set(entry);
   }
 }

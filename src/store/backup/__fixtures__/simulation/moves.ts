@@ -1,5 +1,4 @@
 import { THEME_IDS, type Urge } from '../../../../../shared/records';
-import { toMillis } from '../../../../../shared/time';
 import { DAY, HOUR } from '../../../../__fixtures__/testDevice';
 import { revise } from '../../../../domain/revisions';
 import { idOf } from '../../../../services/storage/entries';
@@ -207,11 +206,8 @@ const TROUBLE: Move[] = [
     name: 'the clock is changed',
     weight: 1,
     happen(player, { dice }) {
-      // Not twice between two readings of the server's clock, since no device could see the first.
-      const { contact, wipes } = player.saved;
-      const knownSkew = contact ? contact.deviceNow - toMillis(contact.serverNow) : player.skew;
-      const isKnown = Math.abs(knownSkew - player.skew) <= REQUEST_TIMEOUT_MS;
-      if (player.hasChangedClock && (!isKnown || wipes.length > 0)) return;
+      // A wipe cannot be dated if the clock was changed both before its tap and after.
+      if (player.hasChangedClock && player.saved.wipes.length > 0) return;
       Object.assign(player, { skew: skewOf(dice), hasChangedClock: true });
     },
   },
