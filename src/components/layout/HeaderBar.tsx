@@ -15,8 +15,9 @@ import { Text } from '../ui/Text';
 const USUAL_WIDTH = { word: 68, arrow: 48 };
 
 /** Makes up for the narrower button, so that the title is centred, as far as there is room. */
-function Balance({ width }: { width: number }): ReactElement {
-  return <View style={{ flexGrow: 1000, maxWidth: Math.max(0, width) }} />;
+function Balance({ width }: { width: number }): ReactElement | null {
+  // An empty one would still be given a share by Yoga, which then leaves that room unused.
+  return width > 0 ? <View style={{ flexGrow: 1000, maxWidth: width }} /> : null;
 }
 
 interface BarButtonProps {
@@ -70,9 +71,7 @@ export function HeaderBar({ title, closeLabel, onEdit }: Props): ReactElement {
       </Text>
       <Balance width={difference} />
       {onEdit && (
-        <View
-          className="ml-auto"
-          onLayout={({ nativeEvent }) => setEditWidth(nativeEvent.layout.width)}>
+        <View onLayout={({ nativeEvent }) => setEditWidth(nativeEvent.layout.width)}>
           <BarButton glyph={EditIcon} label={t('common.edit')} onPress={onEdit} />
         </View>
       )}

@@ -15,12 +15,7 @@ const ROOM_FOR_A_LONG_WORD = { paddingLeft: 4, paddingRight: 4 };
 export function Choice({ effect, className = '', ...button }: ChoiceProps): ReactElement {
   return (
     <View className={`gap-xs ${className}`}>
-      <Button
-        labelVariant="choice"
-        accessibilityHint={effect}
-        style={ROOM_FOR_A_LONG_WORD}
-        {...button}
-      />
+      <Button accessibilityHint={effect} style={ROOM_FOR_A_LONG_WORD} {...button} />
       {effect && (
         <Text variant="small" tone="muted" className="text-center">
           {effect}

@@ -23,6 +23,7 @@ function BuyChoice({ urge, onPress }: { urge: Urge; onPress(): void }): ReactEle
   return (
     <Choice
       className={HALF_A_ROW}
+      labelVariant="choice"
       kind="secondary"
       label={t('decide.buy')}
       about={urge.name}
@@ -55,6 +56,7 @@ export const ReadyCard = memo(function ReadyCard({ urge }: { urge: Urge }): Reac
       <View key={urge.id} className="flex-row flex-wrap gap-sm px-md pb-[12px]">
         <Choice
           className={HALF_A_ROW}
+          labelVariant="choice"
           kind="tinted"
           label={t('decide.letGo')}
           about={urge.name}

@@ -5,6 +5,8 @@ import { box, button, faultsIn, screen, scroller, text } from '../__fixtures__/t
 const atFoot = { position: 'absolute', left: 0, right: 0, bottom: 34 };
 const card = { borderWidth: 1, flexDirection: 'row' };
 const title = (words = 'Pro') => text(words, { role: 'heading', textAlign: 'center' });
+const besideCancel = (width: number) =>
+  screen(box({ flexDirection: 'row' }, button('Cancel', { width }), box({ flex: 1 }, title())));
 const field = (props = {}) =>
   ['RCTSinglelineTextInputView', { accessibilityLabel: 'Name', height: 48, ...props }] as never;
 const form = (belowSave: number) =>
@@ -45,6 +47,11 @@ const CASES = {
     screen(box({ paddingLeft: 72 }, title())),
     'The title "Pro" is 36 off centre.',
     screen(box({ paddingHorizontal: 72 }, title())),
+  ],
+  'a title that fills the room beside a button': [
+    besideCancel(72),
+    'The title "Pro" is 36 off centre.',
+    besideCancel(220),
   ],
   'a small control': [
     screen(button('Bin', { width: 40 })),

@@ -22,8 +22,11 @@ const TITLE_GAP = 4;
 /** How far a centred heading is from the middle, unless a button leaves it no room there. */
 function distanceOffCentre(heading: View, phone: Phone): number {
   const rect = rectInWindow(heading);
-  const distance = centreOf(safeAreaOf(phone.screen)).x - centreOf(rect).x;
-  const centred = { ...rect, x: rect.x + distance - TITLE_GAP, width: rect.width + 2 * TITLE_GAP };
+  const middle = centreOf(safeAreaOf(phone.screen)).x;
+  const distance = middle - centreOf(rect).x;
+  // A heading's box may stretch far beyond its words.
+  const width = paragraphOf(heading, phone).width + 2 * TITLE_GAP;
+  const centred = { ...rect, x: middle - width / 2, width };
   const isBlocked = controlsInFront(phone.app.views.root).some(
     (control) =>
       scrollersAround(control)[0] === scrollersAround(heading)[0] &&
