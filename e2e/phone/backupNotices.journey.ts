@@ -1,4 +1,5 @@
-import { aHistory, diskWith } from '../../src/__fixtures__/records';
+import { toIso } from '../../shared/time';
+import { aHistory, anUrge, diskWith } from '../../src/__fixtures__/records';
 import { StoredRecords } from '../../src/services/storage/storedRecords';
 import { BLANK_STATE, type StoredNotice } from '../../src/services/sync/savedBackupState';
 import type { PhoneDriver } from './runner/driver';
@@ -17,6 +18,8 @@ const NOTICES: StoredNotice[] = [
   { kind: 'sparedByWipe' },
   { kind: 'accountDeleted' },
   { kind: 'accountWipedAndDeleted' },
+  { kind: 'serverRestored', at: toIso(NOW) },
+  { kind: 'oldAppSeen', at: toIso(NOW) },
   { kind: 'rejected', count: 1 },
   { kind: 'unreadable', count: 1 },
 ];
@@ -30,12 +33,18 @@ test('each stored notice is shown and dismissed', async ({ phone }) => {
     deviceId: 'a',
     notices: NOTICES,
   }));
+  const lost = { groups: ['priceMinor'], values: { priceMinor: 4000, currency: 'USD' } };
+  await records.write(
+    [1, 2, 3, 4].map(() => ({ kind: 'urge', record: anUrge(NOW), queued: false, sync: { lost } }))
+  );
   storageOf(phone).values = new Map(disk.values);
   await phone.launch();
   for (const { kind } of NOTICES) {
     await phone.lookAt(backup.notice[kind] ?? backup.notice[`${kind}_one`], kind);
     await phone.tap(common.dismiss);
   }
+  await phone.lookAt(backup.lost.price, 'A price that lost');
+  await phone.lookAt(backup.lost.more_one, 'More changes that lost');
 });
 
 const SLOW_MS = 2500;

@@ -39,7 +39,9 @@ test('what is missing, too long or not set', async ({ phone }) => {
   centre.schedule = () => {
     throw new Error('Failed to schedule the notification.');
   };
-  await launchWith(phone, contents, linkTo('category/missing'));
+  const link = 'https://shop.example/sneakers';
+  const urges = [...contents.urges, anUrge(NOW, { link })];
+  await launchWith(phone, { ...contents, urges }, linkTo('category/missing'));
   await phone.lookAt(words.category.gone, 'A missing category');
   await phone.tap(common.back, words.home.history);
   await phone.paste(history.search, 'zebra');
@@ -55,6 +57,9 @@ test('what is missing, too long or not set', async ({ phone }) => {
   await phone.openLink(linkTo(`park?text=${'lamp+'.repeat(5000)}`));
   await phone.hideKeyboard();
   await phone.lookAt(park.shared.tooLong, 'A share that is too long');
+  await phone.paste(park.link, link);
+  await phone.hideKeyboard();
+  await phone.lookAt(park.alreadyWaiting, 'Already on ice');
 });
 
 test('categories: one added, one twice, and more than are free', async ({ phone }) => {

@@ -62,7 +62,9 @@ test('progress and settings', async ({ phone }) => {
   await phone.look('Progress');
   await phone.tap({ role: 'tab', name: 'Settings' });
   await phone.look('Settings');
-  await phone.tap(/^Currency/);
+  await phone.tap('Language');
+  await phone.look('Language');
+  await phone.tap('Cancel', /^Currency/);
   await phone.look('Currency');
   await phone.tap('EUR', 'Get Pro');
   await phone.look('Pro');
