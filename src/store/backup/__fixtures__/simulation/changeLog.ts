@@ -76,6 +76,15 @@ export class ChangeLog {
     return all.slice(all.indexOf(change) + 1).some(({ shown }) => shown === change.value);
   }
 
+  /** Two users who choose the same value apart make one change. A user who saw it set one of `values`. */
+  wasTwinReplacedBy(change: Change, values: string[]) {
+    const others = this.to(change).filter(({ maker }) => maker !== change.maker);
+    const hasTwin = others.some(({ value }) => value === change.value);
+    const isReplacement = ({ shown, value }: Change) =>
+      shown === change.value && value !== change.shown && values.includes(value!);
+    return hasTwin && others.some(isReplacement);
+  }
+
   /** True if whoever set `value`, or deleted, had seen `change`, and every step between said so. */
   wasSeenBy(change: Change, value: string | null): boolean {
     const all = this.to(change);

@@ -173,6 +173,11 @@ function answerAtRandom(player: Player, { dice }: World) {
   return player.answerAboutAccount(dice.pick(['add', 'add', 'replace', 'cancel'] as const)!);
 }
 
+async function parkAndSync(player: Player, world: World) {
+  await world.tap(player.park());
+  await world.syncFully(player);
+}
+
 const TROUBLE: Move[] = [
   { name: 'a packet moves', weight: 40, happen: (_player, world) => world.hop() },
   { name: 'a packet is lost', weight: 7, happen: (_player, { network }) => network.disturb() },
@@ -249,13 +254,22 @@ const TROUBLE: Move[] = [
     name: 'a wipe meets a slow answer',
     weight: 1,
     async happen(player, world) {
-      const other = world.dice.pick(world.players)!;
-      await world.tap(other.park());
-      await world.syncFully(other);
+      await parkAndSync(world.dice.pick(world.players)!, world);
       await world.tap(player.deleteAllData());
       if (world.dice.chance(0.5)) await world.tap(player.app.backup.signOut());
       await world.hop(player);
       world.pass(REQUEST_TIMEOUT_MS / 2);
+    },
+  },
+  {
+    name: 'a snapshot is put back, and written to at length',
+    weight: 0,
+    async happen(player, world) {
+      await world.server.takeCopy();
+      await parkAndSync(player, world);
+      await world.server.putCopyBack(false);
+      const other = world.dice.pick(world.players)!;
+      for (let writes = 0; writes < 5; writes += 1) await parkAndSync(other, world);
     },
   },
   {

@@ -127,6 +127,7 @@ export class Observer {
       const isAnnounced = this.isAmong(key, change, this.announcedValuesOf(change));
       this.standing.delete(key);
       if (isWiped || isAnnounced || this.referee.log.wasReplacedKnowingly(change)) continue;
+      if (this.referee.log.wasTwinReplacedBy(change, this.valuesOf(change, entries))) continue;
       this.referee.call('a change was lost untold', { ...change, maker: undefined });
     }
     this.shownNotices.clear();
@@ -173,8 +174,8 @@ export class Observer {
     const decisionIn = (value: string) => /^\["(kept|bought)"/.exec(value)?.[1];
     const decision = change.group === 'status' && decisionIn(change.value!);
     const same = decision && values.find((value) => decisionIn(value) === decision);
+    if (same) this.shared.add(same);
     if (!same || this.referee.log.wasReplacedKnowingly(change)) return false;
-    this.shared.add(same);
     this.standing.set(
       key,
       this.referee.log.to(change).find(({ value }) => value === same) ?? { ...change, value: same }

@@ -92,12 +92,6 @@ export const DELIVERY_RULES: RuleTakenOut[] = [
     'a checkpoint that is too old to check starts a repair',
     'devices disagree',
     rewritePages(() => ({ mayHaveForgotten: false })),
-    [
-      'sync to the end',
-      'park',
-      'the server is copied',
-      'the copy is put back',
-      'the network goes or returns',
-    ],
+    ['a snapshot is put back, and written to at length'],
   ],
 ];

@@ -1,6 +1,7 @@
 import { UNTOUCHED } from '../../../../../../shared/records';
 import { toIso } from '../../../../../../shared/time';
 import { withMarks } from '../../../../../services/sync/marks';
+import { withoutNotice } from '../../../../../services/sync/notices';
 import { AccountDeleted, SignInRequired } from '../../../../../services/sync/transport/syncApi';
 import {
   IN_STEP,
@@ -103,11 +104,9 @@ export const WIPING_RULES: RuleTakenOut[] = [
     [...IN_STEP, 'edit', 'delete all data', 'the network goes or returns'],
   ],
   [
-    'a device that has signed out is told what its wipe spared',
+    'a device is told what its wipe spared',
     'something deleted came back',
-    rewriteSavedState(({ notices, account, owner }) => ({
-      notices: account && account.userId === owner?.userId ? notices : [],
-    })),
+    rewriteSavedState(({ notices }) => ({ notices: withoutNotice(notices, 'sparedByWipe') })),
     ['a wipe meets a slow answer', 'sign in'],
   ],
 ];
