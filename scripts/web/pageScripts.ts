@@ -5,7 +5,7 @@ import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
-import { EARLY_SCRIPT } from '../../shared/earlyScript';
+import { EARLY_SCRIPT, LOCALE_DATA_FILE } from '../../shared/earlyScript';
 import { languageFile } from '../../src/i18n/languageFile';
 import { manifestFile } from '../../src/services/device/language/manifestFile';
 import { WORKER_FILE } from '../../src/services/device/offline/workerFile';
@@ -22,6 +22,11 @@ const FOR_BROWSERS = {
 
 /** Ahead of the style sheets, which a script in the page would wait for. */
 export async function addEarlyScript(webDir: string): Promise<void> {
+  await build({
+    ...FOR_BROWSERS,
+    entryPoints: ['src/services/device/language/loadLocaleData.web.ts'],
+    outfile: path.join(webDir, LOCALE_DATA_FILE),
+  });
   const scripts = {
     ...(await byLanguage((language) => scriptOf(language, webDir))),
     later: await scriptOf('lazyModules', webDir),
