@@ -61,13 +61,18 @@ export class MemoryDisk {
         if (other !== tab) for (const listener of otherListeners) listener([key]);
       }
     };
+    const write = (key: string, value: string) =>
+      step('write', key, () => changed(key, this.write(key, value)));
 
     return {
       exclusive,
       keys: () => step('read', '*', () => [...this.values.keys()]),
       read: (keys) => Promise.all(keys.map((key) => step('read', key, () => this.read(key)))),
-      write: (key, value) => step('write', key, () => changed(key, this.write(key, value))),
+      write,
       // One key at a time, as on iOS.
+      writeMany: async (pairs) => {
+        for (const [key, value] of pairs) await write(key, value);
+      },
       remove: async (keys) => {
         for (const key of keys)
           await step('remove', key, () => this.values.delete(key) && changed(key, 0));

@@ -18,6 +18,20 @@ import { packBucket, stampOf } from './rows';
 import { withoutDeleted } from './setAside';
 import { sumOf, type Summarize, type Summary } from './summary';
 
+/** About a megabyte, so that a large commit is never all in memory as text. */
+const BUCKETS_PER_WRITE = 100;
+
+function packDraft(
+  key: string,
+  draft: Draft,
+  summary: Summary | null
+): { bucket: Bucket; text: string } {
+  const rows = [...draft.rows.values()];
+  const text = packBucket(rows.map(({ line }) => line));
+  const entries = rows.map(({ entry }) => entry);
+  return { bucket: { key, entries, summary, stamp: stampOf(text) }, text };
+}
+
 /**
  * Stores changes wholly or not at all. One bucket is overwritten where it is. Several are written
  * as new copies, which count only once the root says so. Callers hold the storage lock, and have
@@ -48,7 +62,9 @@ export class BucketWriter {
     if (!another && broken.length === 0 && !isSummaryWrong) {
       if (!draft) return;
       if (key && !isSummarized(key) && !this.summaryOf(key, draft, placement)) {
-        return buckets.replace([], [await this.writeBucket(key, draft, null)]);
+        const { bucket, text } = packDraft(key, draft, null);
+        await this.storage.write(key, text);
+        return buckets.replace([], [bucket]);
       }
     }
     await this.commit(placement, [...replaced, ...broken.map((bucket) => bucket.key)]);
@@ -92,10 +108,14 @@ export class BucketWriter {
       // With no root to say that they do not count, a stop would leave the new copies in force.
       const isNewDevice = !reader.rootText && buckets.byKey.size === 0;
       if (isNewDevice || reader.root.isGuess) await storage.write(ROOT_KEY, packRoot(reader.root));
-      for (const [name, draft] of placement.drafts) {
-        const summary = this.summaryOf(bucketKey(name, root.commit), draft, placement);
-        const key = bucketKey(name, root.commit, summary !== null);
-        added.push(await this.writeBucket(key, draft, summary));
+      const drafts = [...placement.drafts];
+      while (drafts.length > 0) {
+        const packed = drafts.splice(0, BUCKETS_PER_WRITE).map(([name, draft]) => {
+          const summary = this.summaryOf(bucketKey(name, root.commit), draft, placement);
+          return packDraft(bucketKey(name, root.commit, summary !== null), draft, summary);
+        });
+        await storage.writeMany(packed.map(({ bucket, text }) => [bucket.key, text]));
+        added.push(...packed.map(({ bucket }) => bucket));
       }
       const before = reader.unread.size > 0 ? reader.root.summary : buckets.summary;
       root.summary = sumOf([before, ...summariesOf(added)], summariesOf(buckets.at(goneKeys)));
@@ -119,13 +139,5 @@ export class BucketWriter {
     const entries = [...draft.rows.values()].map(({ entry }) => entry);
     const isFilling = !draft.isFull && index + 1 === counts[group];
     return !isFilling && entries.every(isEntry) ? this.summarize(entries) : null;
-  }
-
-  private async writeBucket(key: string, draft: Draft, summary: Summary | null): Promise<Bucket> {
-    const rows = [...draft.rows.values()];
-    const text = packBucket(rows.map(({ line }) => line));
-    await this.storage.write(key, text);
-    const entries = rows.map(({ entry }) => entry);
-    return { key, entries, summary, stamp: stampOf(text) };
   }
 }

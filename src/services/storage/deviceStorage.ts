@@ -12,6 +12,7 @@ export function createDeviceStorage(): KeyValueStore {
       return keys.map((key) => values.get(key) ?? null);
     },
     write: (key, value) => AsyncStorage.setItem(key, value),
+    writeMany: (pairs) => AsyncStorage.multiSet(pairs),
     async remove(keys) {
       if (keys.length > 0) await AsyncStorage.multiRemove(keys);
     },

@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys as allKeys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys as allKeys, setMany } from 'idb-keyval';
 
 import { withDatabaseLock } from '../device/databaseLock';
 import { withWebLock } from '../device/webLocks';
@@ -12,16 +12,18 @@ export function createDeviceStorage(): KeyValueStore {
   const store = createStore(NAME, 'values');
   const tabs = new BroadcastChannel(NAME);
   const inTurn = createLocalLocks();
+  const writeMany: KeyValueStore['writeMany'] = async (pairs) => {
+    await setMany(pairs, store);
+    tabs.postMessage(pairs.map(([key]) => key));
+  };
   return {
     keys: () => allKeys<string>(store),
     async read(keys) {
       const values = await getMany<unknown>([...keys], store);
       return values.map((value) => (value === undefined ? null : String(value)));
     },
-    async write(key, value) {
-      await set(key, value, store);
-      tabs.postMessage([key]);
-    },
+    write: (key, value) => writeMany([[key, value]]),
+    writeMany,
     async remove(keys) {
       await delMany([...keys], store);
       tabs.postMessage(keys);
