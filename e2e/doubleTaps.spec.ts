@@ -9,7 +9,9 @@ import { holdTime } from './support/taps';
 function inspect(wanted?: Control) {
   const front = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const shown = (selector: string) =>
-    [...front.querySelectorAll<HTMLElement>(selector)].filter((each) => each.checkVisibility({ visibilityProperty: true }));
+    [...front.querySelectorAll<HTMLElement>(selector)].filter((each) =>
+      each.checkVisibility({ visibilityProperty: true })
+    );
   const elements = shown(':is(button, input, textarea, [role][tabindex]):not([aria-disabled])');
   const described = elements.map((element) => ({
     name: element.ariaLabel ?? element.innerText,
