@@ -62,9 +62,10 @@ test('a device that was signed out during the wipe brings nothing back', async (
 
 test('an offline wipe outlives a restart, and spares what came after the tap', async () => {
   const { a, b } = await twoDevicesWithData();
+  a.now -= 3 * DAY;
+  await home.sync(a);
   await b.park({ name: 'Never seen by A' });
   await home.sync(b);
-  a.now -= 3 * DAY;
   a.goOffline();
   await a.app.deleteAllData();
   home.pass(HOUR);
@@ -85,20 +86,26 @@ test('an offline wipe outlives a restart, and spares what came after the tap', a
   expect(a.backup.notices).toEqual([{ kind: 'sparedByWipe' }]);
 });
 
-test('a clock set back while a wipe waits does not make it erase newer records', async () => {
+test.each([
+  ['set back while a wipe waits', 0, -DAY],
+  ['set back before a wipe and again while it waits', -DAY, -DAY],
+  ['set forward before a wipe and back while it waits', 2 * DAY, -DAY],
+])('a clock %s does not make it erase newer records', async (_how, before, after) => {
   const { a, b } = await twoDevicesWithData();
   a.goOffline();
+  a.now += before;
   await a.app.deleteAllData();
   await settle();
   home.pass(HOUR);
   await b.park({ name: 'After the tap' });
   await home.sync(b);
-  a.now -= DAY;
+  a.now += after;
 
   a.goOnline();
   await home.sync(a);
 
   expect(cloudNames()).toEqual(['After the tap']);
+  expect(a.backup.notices).toEqual([{ kind: 'sparedByWipe' }]);
 });
 
 test('a retried wipe keeps its first cut-off, even if the clock is changed', async () => {

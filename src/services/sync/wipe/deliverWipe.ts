@@ -16,18 +16,18 @@ import type { Caller } from '../transport/syncApi';
 
 /**
  * The tap by the server's clock. Only spans of time are taken from the device, whose clock may be
- * days out, and may have been changed while the wipe waited. Where they disagree the earlier time
- * counts, since what a wipe spares can still be deleted. It covers all that the device had synced.
+ * days out. If the wipe had to wait and that clock has been changed, no span can be trusted, so it
+ * covers just what the device had synced: what a wipe spares can still be deleted.
  */
 function cutOffOf({ tappedAt, contact }: QueuedWipe, serverNow: number, now: number): IsoTime {
   const waited = now - tappedAt;
   const countedBack = serverNow - Math.max(0, waited);
   if (!contact) return toIso(countedBack);
   const lastHeard = toMillis(contact.serverNow);
+  if (waited >= 0 && waited < millisecondsInMinute) return toIso(Math.max(lastHeard, countedBack));
   const countedOn = lastHeard + tappedAt - contact.deviceNow;
-  // Neither a wipe that goes at once nor a clock that was set back before the tap leaves any doubt.
-  const isSure = (waited >= 0 && waited < millisecondsInMinute) || countedOn < lastHeard;
-  return toIso(Math.max(lastHeard, isSure ? countedBack : Math.min(countedBack, countedOn)));
+  const keptTime = waited >= 0 && Math.abs(countedOn - countedBack) < millisecondsInMinute;
+  return toIso(keptTime ? Math.max(lastHeard, Math.min(countedBack, countedOn)) : lastHeard);
 }
 
 async function fixBefore(run: SyncRun, wipe: QueuedWipe): Promise<IsoTime> {
