@@ -30,7 +30,7 @@ describe('a version 1 database', () => {
     const headers = { authorization: `Bearer ${token}` };
     expect(page.urges).toMatchObject([{ name: 'Żółta kurtka ☕' }]);
     const { checkpoint, ...now } = (await app.inject({ url: '/sync', headers })).json();
-    expect(now).toEqual({ ...page, deletions: {} });
+    expect(now).toEqual({ ...page, deletions: {}, changedAt: page.cursor });
 
     const urges = [anUrge()];
     await app.inject({ method: 'POST', url: '/sync', headers, body: { urges } });

@@ -42,8 +42,18 @@ describe('merging', () => {
       checkpoint,
       serverNow: now(),
     };
-    expect(page).toEqual({ ...changes, ...rest, cursor: expect.any(String) });
+    expect(page).toEqual({ ...changes, ...rest, cursor: expect.any(String), changedAt: now() });
     expect(await pull(page.cursor)).toEqual({ ...changesOf({}), ...rest, cursor: page.cursor });
+  });
+
+  test('a first pull says when the backup last changed, unless it is empty', async () => {
+    const [urge, changedAt] = [anUrge(), now()];
+    await push({ urges: [urge] });
+    server.time.now += 60_000;
+    await push({ urges: [urge] });
+    expect(await pull()).toMatchObject({ changedAt });
+    await wipe();
+    expect(await pull()).not.toHaveProperty('changedAt');
   });
 
   test.each([

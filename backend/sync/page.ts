@@ -59,6 +59,8 @@ export async function readPage(
     serverNow: toIso(now),
   };
   if (head.restored_at !== null) page.restoredAt = toIso(head.restored_at);
+  // Stamps run ahead of the clock during a large push.
+  if (since === 0 && head.live_count > 0) page.changedAt = toIso(Math.min(head.stamp, now));
   for (const { id, kind, body } of shown) {
     if (kind === 'removed') page.removed.push(id);
     if (body === null) continue;

@@ -29,6 +29,8 @@ export interface Page {
   mayHaveForgotten?: boolean;
   /** When the server last found that it had been put back from a copy. */
   restoredAt?: IsoTime;
+  /** When the backup was last written to. Only on the first page, and not if it is empty. */
+  changedAt?: IsoTime;
   /** When a client that does not merge by field sent a change, if that was lately. */
   plainPushAt?: IsoTime;
   wipedAt: IsoTime | null;
@@ -39,6 +41,7 @@ export interface Page {
 
 const MAX_EDITS_LENGTH = 8_192;
 const authorSchema = z.string().min(1).max(24);
+const authorsSchema = z.record(authorSchema, z.int()).optional();
 
 export const editsSchema: z.ZodType<Edits> = z
   .record(
@@ -46,7 +49,8 @@ export const editsSchema: z.ZodType<Edits> = z
     z.object({
       by: authorSchema,
       at: z.int(),
-      seen: z.record(authorSchema, z.int()).optional(),
+      seen: authorsSchema,
+      also: authorsSchema,
     })
   )
   .refine((edits) => JSON.stringify(edits).length <= MAX_EDITS_LENGTH, 'too many edits');
@@ -80,6 +84,7 @@ export const pageEnvelopeSchema = z.object({
   checkpoint: z.string().optional(),
   mayHaveForgotten: z.boolean().optional(),
   restoredAt: timeSchema.optional(),
+  changedAt: timeSchema.optional(),
   plainPushAt: timeSchema.optional(),
   wipedAt: timeSchema.nullable(),
   cursor: timeSchema,

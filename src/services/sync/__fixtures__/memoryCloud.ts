@@ -68,6 +68,7 @@ class MemoryBackup {
     const rows = shown.map(([, row]) => row);
     const removed = shown.filter(([, row]) => isRemoved(row));
     const more = changed.length > shown.length;
+    const isFirstOfAny = from === 0 && this.urges.length + this.categories.length > 0;
     return {
       urges: this.live('urge', rows),
       categories: this.live('category', rows),
@@ -76,6 +77,7 @@ class MemoryBackup {
       deletions: Object.fromEntries(
         removed.map(([id, { record }]) => [id, deletionSchema.parse(record)])
       ),
+      ...(isFirstOfAny && { changedAt: toIso(Math.min(this.stamp, this.cloud.now())) }),
       wipedAt: this.wipedAt,
       cursor: toIso(more ? rows.at(-1)!.stamp : Math.max(from, this.stamp)),
       more,
