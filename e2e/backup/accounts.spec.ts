@@ -27,6 +27,28 @@ test('a returning user restores a long history, and Home says so while it is unf
   expect(total).toMatch(/^€[1-9]/);
 });
 
+test('a new device gives the date of a backup that is not from just now', async ({
+  app,
+  otherDevice,
+}) => {
+  const email = newEmail();
+  await app.open({ urges: [readyUrge()], isPro: true });
+  await app.startBackingUp(email, 'Create account');
+  await otherDevice.open({ isPro: true });
+  // The server's own clock cannot be moved from here.
+  await otherDevice.page.route('**/sync?*', async (route) => {
+    const page = await (await route.fetch()).json();
+    await route.fulfill({
+      json: { ...page, changedAt: page.changedAt && '2020-06-15T12:00:00.000Z' },
+    });
+  });
+
+  await otherDevice.startBackingUp(email, 'Sign in');
+  await otherDevice.tab('Home');
+
+  await expect(notice(otherDevice, 'your backup dated from Jun 15, 2020')).toBeVisible();
+});
+
 test('changes that wait are on Home after a day, and in the question before signing out', async ({
   app,
 }) => {

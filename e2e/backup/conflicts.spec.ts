@@ -55,8 +55,12 @@ test('an undo raises no notice, and a deletion that takes a decision does', asyn
   await b.tap(/^Sneakers/, 'Delete');
   await b.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await sync(a, b, a);
-  await expect(notice(a, 'You let Sneakers go here, but it was deleted')).toBeVisible();
+  for (const device of [a, b])
+    await expect(
+      notice(device, 'You let Sneakers go on one device, but it was deleted')
+    ).toBeVisible();
   await a.tap('Put it back, Sneakers');
   await sync(a, b);
   await expect(b.id('kept-total')).toHaveText('$89.99');
+  await expect(b.id('backup-notice')).toHaveCount(0);
 });

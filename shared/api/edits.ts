@@ -2,8 +2,11 @@ import type { IsoTime } from '../records';
 import { groupsThatDiffer, type Fields, type RecordKind } from '../records/fieldGroups';
 import { toMillis } from '../time';
 
-/** How many earlier authors an edit remembers. Forgetting one can only cost a needless notice. */
-const MAX_AUTHORS_SEEN = 8;
+/** How many other authors an edit remembers, of those that it has seen and of those that agree. */
+const MAX_AUTHORS = 8;
+
+/** The latest `at` of each author. */
+type Authors = Record<string, number>;
 
 /** The latest change to one group of fields. */
 export interface Edit {
@@ -11,8 +14,10 @@ export interface Edit {
   by: string;
   /** The `updatedAt` that it gave the record, in milliseconds. */
   at: number;
-  /** The changes that it was made on top of: the latest `at` of each other author. */
-  seen?: Record<string, number>;
+  /** The changes of others that it was made on top of. */
+  seen?: Authors;
+  /** Others who made the same change apart. It stands for theirs too. */
+  also?: Authors;
 }
 
 /** By group. A group that has none is as the record was made. */
@@ -28,23 +33,43 @@ export interface Deletion {
 
 export type WithEdits<Stored> = Stored & { edits?: Edits };
 
-/** True if `later` is `edit`, or was made on top of it. */
-export function hasSeen(later: Edit | undefined, edit: Edit): boolean {
-  const latest = later?.by === edit.by ? later.at : later?.seen?.[edit.by];
-  return latest !== undefined && latest >= edit.at;
+const authorsOf = (edit?: Edit): [string, number][] =>
+  edit ? [[edit.by, edit.at], ...Object.entries(edit.also ?? {})] : [];
+
+const knownTo = (edit?: Edit): [string, number][] => [
+  ...authorsOf(edit),
+  ...Object.entries(edit?.seen ?? {}),
+];
+
+function latestApartFrom(author: string, changes: [string, number][]): Authors | undefined {
+  const oldestFirst = changes.filter(([by]) => by !== author).sort(([, a], [, b]) => a - b);
+  const latest = [...new Map(oldestFirst)].sort(([, a], [, b]) => b - a).slice(0, MAX_AUTHORS);
+  return latest.length > 0 ? Object.fromEntries(latest) : undefined;
+}
+
+/** True if `later` stands for every change that `edit` does, or was made on top of it. */
+export function hasSeen(later: Edit | undefined, edit: Edit | undefined): boolean {
+  const known = knownTo(later);
+  return authorsOf(edit).every(([by, at]) => known.some(([who, upTo]) => who === by && upTo >= at));
+}
+
+export function haveChangeInCommon(one: Edit | undefined, other: Edit | undefined): boolean {
+  const others = new Map(authorsOf(other));
+  return authorsOf(one).some(([by, at]) => others.get(by) === at);
 }
 
 export function editOnTopOf(earlier: (Edit | undefined)[], by: string, at: number): Edit {
-  const latest = new Map<string, number>();
-  for (const edit of earlier.filter((each) => each !== undefined)) {
-    for (const [author, time] of Object.entries({ ...edit.seen, [edit.by]: edit.at }))
-      latest.set(author, Math.max(time, latest.get(author) ?? time));
-  }
-  const authors = [...latest]
-    .filter(([author]) => author !== by)
-    .sort(([, one], [, other]) => other - one)
-    .slice(0, MAX_AUTHORS_SEEN);
-  return authors.length > 0 ? { by, at, seen: Object.fromEntries(authors) } : { by, at };
+  const seen = latestApartFrom(by, earlier.flatMap(knownTo));
+  return seen ? { by, at, seen } : { by, at };
+}
+
+/** One edit for two that agree, so that whoever replaces it is known to have seen both, or not. */
+export function editMadeByBoth(later: Edit, earlier: Edit): Edit {
+  const { by, at } = later;
+  const replaced = [later, earlier].flatMap((edit) => Object.entries(edit.seen ?? {}));
+  const seen = latestApartFrom(by, replaced);
+  const also = latestApartFrom(by, [later, earlier].flatMap(authorsOf));
+  return { by, at, ...(seen && { seen }), ...(also && { also }) };
 }
 
 /** Names the author of one change who gave no name, so that no other change counts as theirs. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { toMillis } from '../../../shared/time';
 import type { Formats } from '../../domain/formats';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
@@ -16,7 +15,7 @@ import { UnsentAtWipe } from './UnsentAtWipe';
 
 function wordsFor(notice: StoredNotice, formats: Formats): string {
   if ('at' in notice) {
-    return t(`backup.notice.${notice.kind}`, { date: formats.time(toMillis(notice.at), 'date') });
+    return t(`backup.notice.${notice.kind}`, { date: formats.time(notice.at, 'momentWithYear') });
   }
   return 'count' in notice
     ? t(`backup.notice.${notice.kind}`, { count: notice.count })

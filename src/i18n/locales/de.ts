@@ -126,18 +126,18 @@ export const app = {
       replaceHelp: 'Ersetzen löscht alles, was jetzt auf diesem Gerät ist.',
     },
     lost: {
-      kept: 'Du hast „{{name}}“ hier losgelassen, aber eine neuere Änderung auf einem anderen Gerät hat das ersetzt.',
+      kept: 'Du hast „{{name}}“ auf einem Gerät losgelassen, aber eine neuere Änderung auf einem anderen hat das ersetzt.',
       bought:
-        'Du hast „{{name}}“ hier gekauft, aber eine neuere Änderung auf einem anderen Gerät hat das ersetzt.',
+        'Du hast „{{name}}“ auf einem Gerät gekauft, aber eine neuere Änderung auf einem anderen hat das ersetzt.',
       changed:
-        'Du hast „{{name}}“ hier geändert, aber eine neuere Änderung auf einem anderen Gerät hat das ersetzt.',
-      settings: 'Hier gewählte Einstellungen wurden durch die aus deinem Backup ersetzt.',
+        'Du hast „{{name}}“ auf einem Gerät geändert, aber eine neuere Änderung auf einem anderen hat das ersetzt.',
+      settings: 'Auf einem Gerät gewählte Einstellungen wurden durch die eines anderen ersetzt.',
       keptThenDeleted:
-        'Du hast „{{name}}“ hier losgelassen, aber der Eintrag wurde auf einem anderen Gerät gelöscht.',
+        'Du hast „{{name}}“ auf einem Gerät losgelassen, aber der Eintrag wurde auf einem anderen gelöscht.',
       boughtThenDeleted:
-        'Du hast „{{name}}“ hier gekauft, aber der Eintrag wurde auf einem anderen Gerät gelöscht.',
+        'Du hast „{{name}}“ auf einem Gerät gekauft, aber der Eintrag wurde auf einem anderen gelöscht.',
       changedThenDeleted:
-        'Du hast „{{name}}“ hier geändert, aber der Eintrag wurde auf einem anderen Gerät gelöscht.',
+        'Du hast „{{name}}“ auf einem Gerät geändert, aber der Eintrag wurde auf einem anderen gelöscht.',
       name: 'Dein Name dafür: {{value}}',
       note: 'Deine Notiz: {{value}}',
       price: 'Dein Preis: {{value}}',
@@ -153,6 +153,8 @@ export const app = {
         'In deinem Konto wurde „Alle Daten löschen“ benutzt. Was im Backup war, ist daher auch hier gelöscht.',
       sparedByWipe:
         'Ein anderes Gerät hat Daten gesichert, die „Alle Daten löschen“ nicht erfasst hat, daher sind sie nicht gelöscht. Melde dich bei diesem Konto an, falls nötig, und wähle erneut „Alle Daten löschen“, um sie zu entfernen.',
+      joinedBackup:
+        'Bei deiner Anmeldung hatte dein Backup den Stand {{date}}. Spätere Änderungen auf einem anderen Gerät kommen nur an, wenn es synchronisiert.',
       serverRestored:
         'Der Backup-Server wurde auf eine frühere Kopie zurückgesetzt ({{date}}). Jedes deiner Geräte sendet nach der Anmeldung, was fehlt. Änderungen, die kein Gerät mehr hat, können rückgängig gemacht sein, auch Löschungen.',
       oldAppSeen:
@@ -901,8 +903,11 @@ export const pages = {
   manage: {
     title: 'Dein Konto',
     devices: 'Geräte',
-    devicesHelp: 'Ein abgemeldetes Gerät behält seine Daten, erreicht aber dein Backup nicht mehr.',
+    devicesHelp:
+      'Das Backup enthält, was jedes Gerät bis zu seiner letzten Aktivität gesendet hat. Ein abgemeldetes Gerät behält seine Daten, erreicht aber dein Backup nicht mehr.',
     noDevices: 'Kein Gerät ist angemeldet.',
+    oldApp:
+      'Alte Version der App: Änderungen dort können ohne Hinweis ersetzt werden, und sie kann Daten von vor „Alle Daten löschen“ senden. Aktualisiere sie.',
     unnamedDevice: 'Gerät ohne Namen',
     browserOn: '{{browser}} auf {{system}}',
     appOn: 'Die App auf {{system}}',

@@ -137,16 +137,15 @@ export const app = {
       replaceHelp: 'Al sustituirlos se borra todo lo que hay ahora en este dispositivo.',
     },
     lost: {
-      kept: 'Aquí dejaste pasar «{{name}}», pero se impuso un cambio más reciente de otro dispositivo.',
+      kept: 'En un dispositivo dejaste pasar «{{name}}», pero se impuso un cambio más reciente de otro.',
       bought:
-        'Aquí compraste «{{name}}», pero se impuso un cambio más reciente de otro dispositivo.',
+        'En un dispositivo compraste «{{name}}», pero se impuso un cambio más reciente de otro.',
       changed:
-        'Aquí cambiaste «{{name}}», pero se impuso un cambio más reciente de otro dispositivo.',
-      settings:
-        'Algunos ajustes que elegiste aquí se sustituyeron por los de tu copia de seguridad.',
-      keptThenDeleted: 'Aquí dejaste pasar «{{name}}», pero se eliminó en otro dispositivo.',
-      boughtThenDeleted: 'Aquí compraste «{{name}}», pero se eliminó en otro dispositivo.',
-      changedThenDeleted: 'Aquí cambiaste «{{name}}», pero se eliminó en otro dispositivo.',
+        'En un dispositivo cambiaste «{{name}}», pero se impuso un cambio más reciente de otro.',
+      settings: 'Algunos ajustes que elegiste en un dispositivo se sustituyeron por los de otro.',
+      keptThenDeleted: 'En un dispositivo dejaste pasar «{{name}}», pero se eliminó en otro.',
+      boughtThenDeleted: 'En un dispositivo compraste «{{name}}», pero se eliminó en otro.',
+      changedThenDeleted: 'En un dispositivo cambiaste «{{name}}», pero se eliminó en otro.',
       name: 'El nombre que le diste: {{value}}',
       note: 'Tu nota: {{value}}',
       price: 'Tu precio: {{value}}',
@@ -163,6 +162,8 @@ export const app = {
         'Se usó «Borrar todos los datos» en tu cuenta, así que lo que había en la copia de seguridad se ha borrado también aquí.',
       sparedByWipe:
         'Otro dispositivo copió en la nube datos que el borrado no incluyó, y por eso no se han borrado. Para borrarlos, usa otra vez «Borrar todos los datos» con la sesión iniciada en esa cuenta.',
+      joinedBackup:
+        'Cuando iniciaste sesión, tu copia de seguridad era del {{date}}. Lo hecho después en otro dispositivo solo llega si ese se sincroniza.',
       serverRestored:
         'El servidor de copias de seguridad se restauró desde una copia anterior ({{date}}). Cada uno de tus dispositivos envía lo que falta al iniciar sesión. Los cambios que ya no estén en ningún dispositivo pueden haberse deshecho, también los borrados.',
       oldAppSeen:
@@ -951,8 +952,10 @@ export const pages = {
     title: 'Tu cuenta',
     devices: 'Dispositivos',
     devicesHelp:
-      'Un dispositivo con la sesión cerrada conserva sus datos, pero no puede acceder a tu copia de seguridad.',
+      'La copia de seguridad tiene lo que cada dispositivo había enviado hasta su última actividad. Un dispositivo con la sesión cerrada conserva sus datos, pero no puede acceder a tu copia de seguridad.',
     noDevices: 'Ningún dispositivo tiene la sesión iniciada.',
+    oldApp:
+      'Versión antigua de la app: los cambios hechos allí pueden sustituirse sin aviso, y puede enviar datos anteriores a «Borrar todos los datos». Actualízala.',
     unnamedDevice: 'Dispositivo sin nombre',
     browserOn: '{{browser}} en {{system}}',
     appOn: 'La app en {{system}}',

@@ -137,18 +137,18 @@ export const app = {
       replaceHelp: 'Les remplacer efface tout ce qui se trouve sur cet appareil.',
     },
     lost: {
-      kept: 'Tu as laissé passer « {{name}} » ici, mais un changement plus récent sur un autre appareil a pris le dessus.',
+      kept: 'Tu as laissé passer « {{name}} » sur un appareil, mais un changement plus récent sur un autre a pris le dessus.',
       bought:
-        'Tu as acheté « {{name}} » ici, mais un changement plus récent sur un autre appareil a pris le dessus.',
+        'Tu as acheté « {{name}} » sur un appareil, mais un changement plus récent sur un autre a pris le dessus.',
       changed:
-        'Tu as modifié « {{name}} » ici, mais un changement plus récent sur un autre appareil a pris le dessus.',
-      settings: 'Des réglages choisis ici ont été remplacés par ceux de ta sauvegarde.',
+        'Tu as modifié « {{name}} » sur un appareil, mais un changement plus récent sur un autre a pris le dessus.',
+      settings: 'Des réglages choisis sur un appareil ont été remplacés par ceux d’un autre.',
       keptThenDeleted:
-        'Tu as laissé passer « {{name}} » ici, mais cette envie a été supprimée sur un autre appareil.',
+        'Tu as laissé passer « {{name}} » sur un appareil, mais cette envie a été supprimée sur un autre.',
       boughtThenDeleted:
-        'Tu as acheté « {{name}} » ici, mais cette envie a été supprimée sur un autre appareil.',
+        'Tu as acheté « {{name}} » sur un appareil, mais cette envie a été supprimée sur un autre.',
       changedThenDeleted:
-        'Tu as modifié « {{name}} » ici, mais cet élément a été supprimé sur un autre appareil.',
+        'Tu as modifié « {{name}} » sur un appareil, mais cet élément a été supprimé sur un autre.',
       name: 'Le nom choisi : {{value}}',
       note: 'Ta note : {{value}}',
       price: 'Ton prix : {{value}}',
@@ -166,6 +166,8 @@ export const app = {
         '« Supprimer toutes les données » a été utilisé sur ton compte : ce que contenait la sauvegarde est donc effacé ici aussi.',
       sparedByWipe:
         'Un autre appareil a sauvegardé des données que la suppression ne couvrait pas : elles n’ont donc pas été effacées. Pour les effacer, utilise à nouveau « Supprimer toutes les données » depuis ce compte.',
+      joinedBackup:
+        'À ta connexion, ta sauvegarde datait du {{date}}. Ce qui a été fait ensuite sur un autre appareil n’arrive que s’il se synchronise.',
       serverRestored:
         'Le serveur de sauvegarde a été restauré à partir d’une copie antérieure ({{date}}). Chacun de tes appareils envoie ce qui manque dès qu’il se connecte. Les modifications qu’aucun appareil n’a plus peuvent être annulées, y compris les suppressions.',
       oldAppSeen:
@@ -958,8 +960,11 @@ export const pages = {
   manage: {
     title: 'Ton compte',
     devices: 'Appareils',
-    devicesHelp: 'Un appareil déconnecté garde ses données, mais n’a plus accès à ta sauvegarde.',
+    devicesHelp:
+      'La sauvegarde contient ce que chaque appareil avait envoyé à sa dernière activité. Un appareil déconnecté garde ses données, mais n’a plus accès à ta sauvegarde.',
     noDevices: 'Aucun appareil n’est connecté.',
+    oldApp:
+      'Ancienne version de l’appli : ses modifications peuvent être remplacées sans avertissement, et elle peut envoyer des données antérieures à « Supprimer toutes les données ». Mets-la à jour.',
     unnamedDevice: 'Appareil sans nom',
     browserOn: '{{browser}} sur {{system}}',
     appOn: 'L’appli sur {{system}}',

@@ -136,18 +136,19 @@ export const app = {
       replaceHelp: 'Sostituirli cancella tutto ciò che ora è su questo dispositivo.',
     },
     lost: {
-      kept: 'Qui hai lasciato andare «{{name}}», ma ha prevalso una modifica più recente su un altro dispositivo.',
+      kept: 'Su un dispositivo hai lasciato andare «{{name}}», ma ha prevalso una modifica più recente su un altro.',
       bought:
-        'Qui hai comprato «{{name}}», ma ha prevalso una modifica più recente su un altro dispositivo.',
+        'Su un dispositivo hai comprato «{{name}}», ma ha prevalso una modifica più recente su un altro.',
       changed:
-        'Qui hai modificato «{{name}}», ma ha prevalso una modifica più recente su un altro dispositivo.',
-      settings: 'Alcune impostazioni scelte qui sono state sostituite da quelle del backup.',
+        'Su un dispositivo hai modificato «{{name}}», ma ha prevalso una modifica più recente su un altro.',
+      settings:
+        'Alcune impostazioni scelte su un dispositivo sono state sostituite da quelle di un altro.',
       keptThenDeleted:
-        'Qui hai lasciato andare «{{name}}», ma la voce è stata eliminata su un altro dispositivo.',
+        'Su un dispositivo hai lasciato andare «{{name}}», ma la voce è stata eliminata su un altro.',
       boughtThenDeleted:
-        'Qui hai comprato «{{name}}», ma la voce è stata eliminata su un altro dispositivo.',
+        'Su un dispositivo hai comprato «{{name}}», ma la voce è stata eliminata su un altro.',
       changedThenDeleted:
-        'Qui hai modificato «{{name}}», ma la voce è stata eliminata su un altro dispositivo.',
+        'Su un dispositivo hai modificato «{{name}}», ma la voce è stata eliminata su un altro.',
       name: 'Il nome che avevi scelto: {{value}}',
       note: 'La tua nota: {{value}}',
       price: 'Il tuo prezzo: {{value}}',
@@ -165,6 +166,8 @@ export const app = {
         'Sul tuo account è stato usato «Elimina tutti i dati», quindi ciò che era nel backup è stato cancellato anche qui.',
       sparedByWipe:
         'Un altro dispositivo ha salvato nel backup dei dati che l’eliminazione non comprendeva, quindi non sono stati cancellati. Per cancellarli, usa di nuovo «Elimina tutti i dati» dopo l’accesso a quell’account.',
+      joinedBackup:
+        'Data del tuo backup al momento dell’accesso: {{date}}. Quello che hai fatto dopo su un altro dispositivo arriva solo se quello si sincronizza.',
       serverRestored:
         'Il server di backup è stato ripristinato da una copia precedente ({{date}}). Ogni tuo dispositivo invia ciò che manca dopo l’accesso. Le modifiche che nessun dispositivo ha più potrebbero essere annullate, comprese le eliminazioni.',
       oldAppSeen:
@@ -947,8 +950,10 @@ export const pages = {
     title: 'Il tuo account',
     devices: 'Dispositivi',
     devicesHelp:
-      'Un dispositivo disconnesso tiene i suoi dati, ma non può raggiungere il tuo backup.',
+      'Il backup contiene ciò che ogni dispositivo aveva inviato fino alla sua ultima attività. Un dispositivo disconnesso tiene i suoi dati, ma non può raggiungere il tuo backup.',
     noDevices: 'Nessun dispositivo è connesso.',
+    oldApp:
+      'Vecchia versione dell’app: le modifiche fatte lì possono essere sostituite senza avviso, e può inviare dati precedenti a «Elimina tutti i dati». Aggiornala.',
     unnamedDevice: 'Dispositivo senza nome',
     browserOn: '{{browser}} su {{system}}',
     appOn: 'L’app su {{system}}',

@@ -123,18 +123,19 @@ export const app = {
       replaceHelp: 'Vervangen wist alles wat nu op dit apparaat staat.',
     },
     lost: {
-      kept: 'Je hebt ‘{{name}}’ hier losgelaten, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
+      kept: 'Je hebt ‘{{name}}’ op het ene apparaat losgelaten, maar een nieuwere wijziging op een ander heeft dat vervangen.',
       bought:
-        'Je hebt ‘{{name}}’ hier gekocht, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
+        'Je hebt ‘{{name}}’ op het ene apparaat gekocht, maar een nieuwere wijziging op een ander heeft dat vervangen.',
       changed:
-        'Je hebt ‘{{name}}’ hier gewijzigd, maar een nieuwere wijziging op een ander apparaat heeft dat vervangen.',
-      settings: 'Instellingen die je hier koos, zijn vervangen door die uit je back-up.',
+        'Je hebt ‘{{name}}’ op het ene apparaat gewijzigd, maar een nieuwere wijziging op een ander heeft dat vervangen.',
+      settings:
+        'Instellingen die je op het ene apparaat koos, zijn vervangen door die van een ander.',
       keptThenDeleted:
-        'Je hebt ‘{{name}}’ hier losgelaten, maar het is op een ander apparaat verwijderd.',
+        'Je hebt ‘{{name}}’ op het ene apparaat losgelaten, maar het is op een ander verwijderd.',
       boughtThenDeleted:
-        'Je hebt ‘{{name}}’ hier gekocht, maar het is op een ander apparaat verwijderd.',
+        'Je hebt ‘{{name}}’ op het ene apparaat gekocht, maar het is op een ander verwijderd.',
       changedThenDeleted:
-        'Je hebt ‘{{name}}’ hier gewijzigd, maar het is op een ander apparaat verwijderd.',
+        'Je hebt ‘{{name}}’ op het ene apparaat gewijzigd, maar het is op een ander verwijderd.',
       name: 'Jouw naam ervoor: {{value}}',
       note: 'Jouw notitie: {{value}}',
       price: 'Jouw prijs: {{value}}',
@@ -150,6 +151,8 @@ export const app = {
         '‘Alle gegevens wissen’ is gebruikt in je account, dus wat in de back-up stond is ook hier gewist.',
       sparedByWipe:
         'Een ander apparaat heeft gegevens in de back-up gezet die buiten ‘Alle gegevens wissen’ vielen, dus die zijn niet gewist. Gebruik ‘Alle gegevens wissen’ opnieuw terwijl je bij dat account bent ingelogd om ze te wissen.',
+      joinedBackup:
+        'Toen je inlogde, was je back-up van {{date}}. Wat later op een ander apparaat is gedaan, komt alleen als dat synchroniseert.',
       serverRestored:
         'De back-upserver is teruggezet vanaf een eerdere kopie ({{date}}). Elk van je apparaten stuurt na het inloggen wat er ontbreekt. Wijzigingen die geen enkel apparaat meer heeft, kunnen ongedaan zijn gemaakt, ook verwijderingen.',
       oldAppSeen:
@@ -890,8 +893,11 @@ export const pages = {
   manage: {
     title: 'Je account',
     devices: 'Apparaten',
-    devicesHelp: 'Een uitgelogd apparaat houdt zijn eigen gegevens, maar kan niet bij je back-up.',
+    devicesHelp:
+      'De back-up bevat wat elk apparaat had gestuurd toen het voor het laatst actief was. Een uitgelogd apparaat houdt zijn eigen gegevens, maar kan niet bij je back-up.',
     noDevices: 'Er is geen apparaat ingelogd.',
+    oldApp:
+      'Oude versie van de app: wijzigingen daar kunnen zonder melding worden vervangen, en die versie kan gegevens van vóór ‘Alle gegevens wissen’ sturen. Werk de app bij.',
     unnamedDevice: 'Naamloos apparaat',
     browserOn: '{{browser}} op {{system}}',
     appOn: 'De app op {{system}}',

@@ -145,13 +145,16 @@ export const app = {
       replaceHelp: 'Zastąpienie usuwa wszystko, co jest teraz na tym urządzeniu.',
     },
     lost: {
-      kept: 'Tutaj odpuszczono „{{name}}”, ale zastąpiła to nowsza zmiana z innego urządzenia.',
-      bought: 'Tutaj kupiono „{{name}}”, ale zastąpiła to nowsza zmiana z innego urządzenia.',
-      changed: 'Tutaj zmieniono „{{name}}”, ale zastąpiła to nowsza zmiana z innego urządzenia.',
-      settings: 'Wybrane tutaj ustawienia zostały zastąpione tymi z kopii zapasowej.',
-      keptThenDeleted: 'Tutaj odpuszczono „{{name}}”, ale ten wpis usunięto na innym urządzeniu.',
-      boughtThenDeleted: 'Tutaj kupiono „{{name}}”, ale ten wpis usunięto na innym urządzeniu.',
-      changedThenDeleted: 'Tutaj zmieniono „{{name}}”, ale ten wpis usunięto na innym urządzeniu.',
+      kept: 'Na jednym urządzeniu odpuszczono „{{name}}”, ale zastąpiła to nowsza zmiana z innego.',
+      bought: 'Na jednym urządzeniu kupiono „{{name}}”, ale zastąpiła to nowsza zmiana z innego.',
+      changed:
+        'Na jednym urządzeniu zmieniono „{{name}}”, ale zastąpiła to nowsza zmiana z innego.',
+      settings: 'Ustawienia wybrane na jednym urządzeniu zostały zastąpione tymi z innego.',
+      keptThenDeleted:
+        'Na jednym urządzeniu odpuszczono „{{name}}”, ale ten wpis usunięto na innym.',
+      boughtThenDeleted: 'Na jednym urządzeniu kupiono „{{name}}”, ale ten wpis usunięto na innym.',
+      changedThenDeleted:
+        'Na jednym urządzeniu zmieniono „{{name}}”, ale ten wpis usunięto na innym.',
       name: 'Twoja nazwa: {{value}}',
       note: 'Twoja notatka: {{value}}',
       price: 'Twoja cena: {{value}}',
@@ -167,6 +170,8 @@ export const app = {
         'Na Twoim koncie użyto polecenia „Usuń wszystkie dane”, więc to, co było w kopii zapasowej, usunięto także tutaj.',
       sparedByWipe:
         'Inne urządzenie zapisało w kopii dane, których nie objęło polecenie „Usuń wszystkie dane”, więc nie zostały usunięte. Aby je usunąć, po zalogowaniu na to konto ponownie wybierz „Usuń wszystkie dane”.',
+      joinedBackup:
+        'Stan kopii zapasowej w chwili logowania: {{date}}. Późniejsze zmiany z innego urządzenia dotrą tylko po jego synchronizacji.',
       serverRestored:
         'Serwer kopii zapasowych przywrócono z wcześniejszej kopii ({{date}}). Każde Twoje urządzenie po zalogowaniu wyśle to, czego brakuje. Zmiany, których nie ma już na żadnym urządzeniu, mogły zostać cofnięte, także usunięcia.',
       oldAppSeen:
@@ -991,8 +996,10 @@ export const pages = {
     title: 'Twoje konto',
     devices: 'Urządzenia',
     devicesHelp:
-      'Wylogowane urządzenie zachowuje swoje dane, ale nie ma dostępu do kopii zapasowej.',
+      'Kopia zapasowa zawiera to, co każde urządzenie wysłało do swojej ostatniej aktywności. Wylogowane urządzenie zachowuje swoje dane, ale nie ma dostępu do kopii zapasowej.',
     noDevices: 'Żadne urządzenie nie jest zalogowane.',
+    oldApp:
+      'Stara wersja aplikacji: wprowadzone w niej zmiany mogą zostać zastąpione bez powiadomienia, a ona sama może wysłać dane sprzed polecenia „Usuń wszystkie dane”. Zaktualizuj ją.',
     unnamedDevice: 'Urządzenie bez nazwy',
     browserOn: '{{browser}} ({{system}})',
     appOn: 'Aplikacja ({{system}})',

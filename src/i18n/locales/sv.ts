@@ -125,13 +125,13 @@ export const app = {
       replaceHelp: 'Om du ersätter raderas allt som finns på den här enheten nu.',
     },
     lost: {
-      kept: 'Du avstod från ”{{name}}” här, men en nyare ändring på en annan enhet ersatte det.',
-      bought: 'Du köpte ”{{name}}” här, men en nyare ändring på en annan enhet ersatte det.',
-      changed: 'Du ändrade ”{{name}}” här, men en nyare ändring på en annan enhet ersatte det.',
-      settings: 'Inställningar som du valde här har ersatts av dem i säkerhetskopian.',
-      keptThenDeleted: 'Du avstod från ”{{name}}” här, men posten raderades på en annan enhet.',
-      boughtThenDeleted: 'Du köpte ”{{name}}” här, men posten raderades på en annan enhet.',
-      changedThenDeleted: 'Du ändrade ”{{name}}” här, men posten raderades på en annan enhet.',
+      kept: 'Du avstod från ”{{name}}” på en enhet, men en nyare ändring på en annan ersatte det.',
+      bought: 'Du köpte ”{{name}}” på en enhet, men en nyare ändring på en annan ersatte det.',
+      changed: 'Du ändrade ”{{name}}” på en enhet, men en nyare ändring på en annan ersatte det.',
+      settings: 'Inställningar som du valde på en enhet har ersatts av dem från en annan.',
+      keptThenDeleted: 'Du avstod från ”{{name}}” på en enhet, men posten raderades på en annan.',
+      boughtThenDeleted: 'Du köpte ”{{name}}” på en enhet, men posten raderades på en annan.',
+      changedThenDeleted: 'Du ändrade ”{{name}}” på en enhet, men posten raderades på en annan.',
       name: 'Ditt namn på den: {{value}}',
       note: 'Din anteckning: {{value}}',
       price: 'Ditt pris: {{value}}',
@@ -145,6 +145,8 @@ export const app = {
         '”Radera alla data” användes på ditt konto, så det som fanns i säkerhetskopian är raderat även här.',
       sparedByWipe:
         'En annan enhet säkerhetskopierade data som ”Radera alla data” inte omfattade, så de har inte raderats. Använd ”Radera alla data” igen när du är inloggad på det kontot för att radera dem.',
+      joinedBackup:
+        'När du loggade in var din säkerhetskopia från {{date}}. Det som gjorts senare på en annan enhet kommer bara om den synkar.',
       serverRestored:
         'Servern för säkerhetskopior återställdes från en tidigare kopia ({{date}}). Var och en av dina enheter skickar det som saknas när den loggar in. Ändringar som ingen enhet har kvar kan ha ångrats, även raderingar.',
       oldAppSeen:
@@ -874,8 +876,11 @@ export const pages = {
   manage: {
     title: 'Ditt konto',
     devices: 'Enheter',
-    devicesHelp: 'En utloggad enhet behåller sina egna data men når inte din säkerhetskopia.',
+    devicesHelp:
+      'Säkerhetskopian har det som varje enhet hade skickat när den senast var aktiv. En utloggad enhet behåller sina egna data men når inte din säkerhetskopia.',
     noDevices: 'Ingen enhet är inloggad.',
+    oldApp:
+      'Gammal version av appen: ändringar där kan ersättas utan förvarning, och den kan skicka data från före ”Radera alla data”. Uppdatera den.',
     unnamedDevice: 'Namnlös enhet',
     browserOn: '{{browser}} på {{system}}',
     appOn: 'Appen på {{system}}',

@@ -12,6 +12,8 @@ export interface LostChange {
   groups: string[];
   /** The values of those groups or, if the record was deleted, all of it. */
   values: Fields;
+  /** Those of the copy that was deleted. */
+  edits?: Edits;
   /** By when the last of them was set, on the server's clock. */
   at: number;
 }
@@ -24,7 +26,7 @@ export interface SyncMarks {
   deletion?: Deletion;
   /** The groups whose values were set on this device, and when. */
   own?: Record<string, MadeAt>;
-  /** This device's values that lost, until the user puts them back or dismisses the notice. */
+  /** Values that lost, set here or replaced from here, until they are put back or dismissed. */
   lost?: LostChange;
 
   // The rest hold only while the record is queued.

@@ -12,9 +12,9 @@ import { withOwnEdits, type Author } from './trackChange';
 
 const withoutLostChange = (entry: Entry): Entry => withMarks(entry, { lost: undefined });
 
-function madeAgain({ kind, record }: Entry, { groups, values }: LostChange, now: number): Entry {
-  const changed = revise(withGroupsFrom(kind, record, values, groups), {}, now);
-  return { kind, record: changed, queued: true } as Entry;
+function madeAgain({ kind, record }: Entry, lost: LostChange, now: number): Entry {
+  const changed = revise(withGroupsFrom(kind, record, lost.values, lost.groups), {}, now);
+  return { kind, record: changed, queued: true, sync: { edits: lost.edits } } as Entry;
 }
 
 function entriesPuttingBack(records: Records, entry: Entry, author: Author): Entry[] {
@@ -24,7 +24,8 @@ function entriesPuttingBack(records: Records, entry: Entry, author: Author): Ent
   if (held) return [madeAgain(held, lost, author.now)];
 
   const record = revise(lost.values as Content['record'], {}, author.now);
-  const entries = bringBack(records, [{ ...entry, record } as Content], author.now);
+  const copy = { kind: entry.kind, record, sync: { edits: lost.edits } } as Content;
+  const entries = bringBack(records, [copy], author.now);
   return entries.map((each, index) =>
     index === 0 ? withOwnEdits(each, lost.groups, author) : each
   );

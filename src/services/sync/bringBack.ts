@@ -7,8 +7,8 @@ import { hasUsedBackup } from './backupStorage';
 import { isTombstone } from './marks';
 
 export type Content = ({ kind: 'urge'; record: Urge } | { kind: 'category'; record: Category }) & {
-  /** Where a file has them, so that a change made on top of it is known to have seen them. */
-  sync?: Pick<SyncMarks, 'edits'>;
+  /** Those of this copy, if known, so that a change made on top of it is known to have seen them. */
+  sync?: Pick<SyncMarks, 'edits' | 'own'>;
 };
 
 type Lookup = Pick<Records, 'get'>;
@@ -23,11 +23,14 @@ function idAfter(id: string): string {
   return id.slice(0, -TAIL_DIGITS) + tail.toString(16).padStart(TAIL_DIGITS, '0');
 }
 
-/** The first of `id` and the ids derived from it that is not known to be removed. */
+/** Of `id` and the ids derived from it, up to the first that is not known to be removed. */
+export function tombstonesFrom(records: Lookup, id: string): Entry[] {
+  const held = records.get(id);
+  return held && isTombstone(held) ? [held, ...tombstonesFrom(records, idAfter(id))] : [];
+}
+
 export function usableId(records: Lookup, id: string): string {
-  let usable = id;
-  while (isTombstone(records.get(usable))) usable = idAfter(usable);
-  return usable;
+  return tombstonesFrom(records, id).reduce(idAfter, id);
 }
 
 export function underId<Moved extends Urge | Category>(record: Moved, id: string): Moved {
@@ -57,16 +60,13 @@ export function bringBack(records: Records, items: readonly Content[], now: numb
     const id = idFor(record.id);
     const held = records.get(id);
     if (held && !isTombstone(held)) return held;
-    const former = id === record.id ? held : records.get(record.id);
-    const { edits = sync?.edits, own } = former?.sync ?? {};
     return {
       kind,
       record: underId(kind === 'urge' ? inCategory(record) : record, id),
       queued: true,
-      sync:
-        former || edits
-          ? { broughtBack: true, edits, own }
-          : { broughtBack: true, untracked: { upTo: record.updatedAt } },
+      sync: sync
+        ? { broughtBack: true, edits: sync.edits, own: sync.own }
+        : { broughtBack: true, untracked: { upTo: record.updatedAt } },
     } as Entry;
   });
   if (categoryIds.size === 0) return returned;

@@ -50,10 +50,8 @@ export function confirmed(madeAt: MadeAt | undefined, serverNow: IsoTime): IsoTi
 
 /** The server's time by which the backup had this device's change to `group`. Infinity if unsent. */
 export function backedUpAt(entry: Entry, group: string): number {
-  const madeAt = entry.sync?.own?.[group] ?? Infinity;
-  if (typeof madeAt === 'string') return toMillis(madeAt);
-  // Earlier builds kept the device's time after sending, which is the nearest there is.
-  return isUnsent(entry) ? Infinity : madeAt;
+  const madeAt = entry.sync?.own?.[group];
+  return typeof madeAt === 'string' ? toMillis(madeAt) : Infinity;
 }
 
 /** The entry once the backup has it. */

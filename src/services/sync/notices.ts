@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { PageEnvelope } from '../../../shared/api/wire';
 import type { IsoTime } from '../../../shared/records';
 import { toMillis } from '../../../shared/time';
@@ -5,6 +7,9 @@ import type { Entry } from '../storage/entries';
 import type { Records } from '../storage/records';
 import { isTombstone } from './marks';
 import type { SavedBackupState, StoredNotice } from './savedBackupState';
+
+/** A backup that changed this lately is current, and needs no date. */
+const JUST_NOW_MS = 5 * millisecondsInMinute;
 
 /** There is one notice of each kind, so an added one takes the place of an earlier one. */
 export function withNotice(notices: StoredNotice[], added: StoredNotice): StoredNotice[] {
@@ -15,6 +20,13 @@ export function withoutNotice(notices: StoredNotice[], kind: StoredNotice['kind'
   return notices.filter((notice) => notice.kind !== kind);
 }
 
+/** Only the user can know of later changes, that a lost phone or an old copy of the server took. */
+function dateOfJoinedBackup(page: PageEnvelope, saved: SavedBackupState): IsoTime | undefined {
+  const { changedAt, serverNow } = page;
+  if (!changedAt || saved.knownWipe !== null) return undefined;
+  return toMillis(serverNow) - toMillis(changedAt) > JUST_NOW_MS ? changedAt : undefined;
+}
+
 /** Adds a notice for what is new on the page. The one about an old app goes when that app does. */
 export function withNewsFrom(
   page: PageEnvelope,
@@ -22,6 +34,7 @@ export function withNewsFrom(
 ): Pick<SavedBackupState, 'notices' | 'newsTold'> {
   let { notices, newsTold } = saved;
   for (const [kind, at] of [
+    ['joinedBackup', dateOfJoinedBackup(page, saved)],
     ['serverRestored', page.restoredAt],
     ['oldAppSeen', page.plainPushAt],
   ] as const) {

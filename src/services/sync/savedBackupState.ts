@@ -32,7 +32,7 @@ export interface QueuedWipe {
 }
 
 /** What the server has to say about an account. */
-export type News = 'serverRestored' | 'oldAppSeen';
+export type News = 'joinedBackup' | 'serverRestored' | 'oldAppSeen';
 
 /** A notice about one record is not here but beside that record, so that it goes with it. */
 export type StoredNotice =

@@ -43,7 +43,7 @@ export function lostApartFrom(entry: Entry, settled: readonly string[]): LostCha
 /**
  * Notes beside a record what a user's action changed, so that a merge can tell. It does so before
  * any sign-in too, since a saved copy may have taken the record to another device. Edits that
- * come with `next` are those of the file that its values are from.
+ * come with `next` are those of the copy that its values are from.
  */
 export function trackChange(next: Entry, held: Entry | undefined, author: Author): Entry {
   if (next.record === held?.record) return next;

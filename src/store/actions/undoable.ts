@@ -15,6 +15,8 @@ export interface Change<Record extends Live = Live> {
   after: Record | Tombstone;
 }
 
+type MarkedChange = Change & Pick<Entry, 'sync'>;
+
 export const entryOf = ({ kind, after }: Pick<Change, 'kind' | 'after'>): Entry =>
   ({ kind, record: after, queued: true }) as Entry;
 
@@ -31,15 +33,17 @@ export function stillHold(context: ActionContext, changes: readonly Change[]): b
 }
 
 /** What to write to take the changes back. Deleted records come first, perhaps under new ids. */
-function reverse(context: ActionContext, changes: readonly Change[], now: number): Entry[] {
+function reverse(context: ActionContext, changes: readonly MarkedChange[], now: number): Entry[] {
   const deleted: Content[] = [];
   const entries: Entry[] = [];
-  for (const { kind, before, after } of changes) {
+  for (const { kind, before, after, sync } of changes) {
     const current = liveRecord(context, after.id);
     if (current) {
       const reverted = before ? revertTo(before, current, now) : tombstoneOf(current, now);
       entries.push(entryOf({ kind, after: reverted }));
-    } else if (before) deleted.push({ kind, record: before } as Content);
+    } else if (before) {
+      deleted.push({ kind, record: before, sync } as Content);
+    }
   }
   return [...bringBack(context.records, deleted, now), ...entries];
 }
@@ -52,6 +56,8 @@ export function announceUndoable(
   undone: Outcome
 ): void {
   const { records, lastAction, act } = context;
+  // Read now, since a sign-in drops the tombstones that have them.
+  const marked = changes.map((each) => ({ ...each, sync: records.get(each.after.id)?.sync }));
   lastAction.announce({
     outcome,
     stillHolds: () => stillHold(context, changes),
@@ -59,7 +65,7 @@ export function announceUndoable(
       act(async (now) => {
         const [first] = await records.apply(() => {
           ensure(stillHold(context, changes), 'changed');
-          return reverse(context, changes, now);
+          return reverse(context, marked, now);
         });
         const moved = first && 'id' in undone && { id: idOf(first) };
         lastAction.announce({ outcome: { ...undone, ...moved }, stillHolds: () => true });

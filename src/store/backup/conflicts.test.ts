@@ -78,9 +78,7 @@ describe.each([
     await syncBoth(a, b);
     await a.launch();
     expect(a.urge(urge).note).toBe('Blue');
-    expect(lostOn(a, b)).toMatchObject([
-      { name: 'Boots', groups: ['note'], values: { note: 'Red' } },
-    ]);
+    expect(lostOn(a)).toMatchObject([{ name: 'Boots', groups: ['note'], values: { note: 'Red' } }]);
 
     await a.app.backup.putBack(urge.id);
     await home.sync(a, b);
@@ -94,7 +92,7 @@ describe.each([
     await a.app.urges.decide(urge, 'kept');
     await b.app.urges.remove(b.urge(urge));
     await syncBoth(a, b);
-    expect(lostOn(a, b)).toMatchObject([{ name: 'Sneakers', wasDeleted: true }]);
+    expect(lostOn(a)).toMatchObject([{ name: 'Sneakers', wasDeleted: true }]);
 
     await Promise.all([a.app.backup.putBack(urge.id), a.app.backup.putBack(urge.id)]);
     await home.sync(a, b);

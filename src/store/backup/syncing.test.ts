@@ -158,7 +158,7 @@ describe('changes on two devices', () => {
     home.pass(HOUR);
     await b.app.urges.edit(b.urge(urge), { name: 'Boots' });
 
-    await home.sync(b, a, b);
+    await home.sync(a, b, a);
 
     expect([a.urgeNames, b.urgeNames, home.annas.urges]).toEqual([[], [], []]);
     expect([...a.disk.values.values()].join()).not.toMatch(/Sneakers|Boots/);

@@ -1,6 +1,6 @@
-import { toIso } from '../../../shared/time';
+import { toIso, toMillis } from '../../../shared/time';
 import { DAY, HOUR } from '../../__fixtures__/testDevice';
-import { copyOf, importFile } from '../files/__fixtures__/importing';
+import { copyOf, csvOf, importFile, undo } from '../files/__fixtures__/importing';
 import { eachTestHasHousehold, settle, type Household } from './__fixtures__/household';
 
 let home: Household;
@@ -124,6 +124,153 @@ test.each(['brings', 'updates'])(
     ]);
   }
 );
+
+describe('when the device that made a change never syncs again', () => {
+  test('the one that replaces it unseen says so, and can put it back', async () => {
+    const { a, b, urge } = await twoDevices();
+    home.pass(3 * DAY);
+    await a.app.urges.decide(a.urge(urge), 'kept');
+    await home.sync(a);
+    await b.app.urges.decide(b.urge(urge), 'bought');
+    await home.sync(b);
+    expect(b.backup.lostChanges).toMatchObject([{ values: { status: 'kept' } }]);
+
+    await b.app.backup.putBack(urge.id);
+    await home.sync(b);
+
+    expect([home.annas.urges, b.backup.lostChanges]).toMatchObject([[{ status: 'kept' }], []]);
+  });
+
+  test.each([
+    ['putBack', ['Sneakers']],
+    ['dismissLostChange', []],
+  ] as const)('the one that deletes it unseen says so, until %s', async (answer, names) => {
+    const { a, b, urge } = await twoDevices();
+    await a.app.urges.decide(a.urge(urge), 'kept');
+    await home.sync(a);
+    await b.app.urges.remove(b.urge(urge));
+    await home.sync(b);
+    expect(b.backup.lostChanges).toMatchObject([{ wasDeleted: true, values: { status: 'kept' } }]);
+
+    await b.app.backup[answer](urge.id);
+    await home.sync(b);
+
+    expect([home.annas.urges.map(({ name }) => name), b.backup.lostChanges]).toEqual([names, []]);
+    expect([...b.disk.values.values()].join().includes('Sneakers')).toBe(names.length > 0);
+  });
+
+  test('a device that joins gives the backup’s date, once', async () => {
+    await twoDevices();
+    const at = home.annas.pull(null).cursor;
+    home.pass(DAY);
+
+    const fresh = await home.signedInDevice();
+    expect(fresh.backup.notices).toEqual([{ kind: 'joinedBackup', at }]);
+
+    await fresh.app.backup.dismissNotice('joinedBackup');
+    await fresh.park();
+    await home.sync(fresh);
+    await fresh.app.backup.signOut();
+    home.pass(DAY);
+    await fresh.signIn();
+    expect(fresh.backup.notices).toEqual([]);
+  });
+});
+
+test('a change that the deleting device has already put back needs no notice on the one that made it', async () => {
+  const { a, b, urge } = await twoDevices();
+  await a.app.urges.decide(a.urge(urge), 'kept');
+  await b.app.urges.remove(b.urge(urge));
+  await home.sync(a, b);
+  await b.app.backup.putBack(urge.id);
+
+  await home.sync(b, a);
+
+  expect([[...a.state.urges.values()], a.backup.lostChanges]).toMatchObject([
+    [{ status: 'kept' }],
+    [],
+  ]);
+});
+
+test('a decision that Undo brought back across a sign-in is told when it loses', async () => {
+  const [a, b] = [await home.signedInDevice(), await home.proDevice()];
+  const urge = await b.park();
+  await importFile(a, await copyOf(b));
+  home.pass(3 * DAY);
+  await b.app.urges.remove(await b.app.urges.decide(urge, 'kept'));
+  await b.signIn();
+  await undo(b);
+  await home.sync(b);
+
+  await a.app.urges.decide(a.urge(urge), 'bought');
+  await home.sync(a, b);
+
+  expect(b.backup.lostChanges).toMatchObject([{ values: { status: 'kept' } }]);
+});
+
+test('a backup that is empty, or has just changed, needs no date', async () => {
+  const first = await home.signedInDevice();
+  await first.app.changeSettings({ currency: 'GBP' });
+  await home.sync(first);
+  home.pass(DAY);
+  const second = await home.signedInDevice();
+  await second.park();
+  await home.sync(second);
+  const third = await home.signedInDevice();
+
+  expect([second.backup.notices, third.backup.notices]).toEqual([[], []]);
+});
+
+describe('two devices let the same urge go apart', () => {
+  async function bothLetGo() {
+    const { a, b, urge } = await twoDevices();
+    await a.app.urges.decide(a.urge(urge), 'kept');
+    home.pass(HOUR);
+    await b.app.urges.decide(b.urge(urge), 'kept');
+    await home.sync(b, a);
+    return { a, b, urge };
+  }
+
+  test('an undo that knew of only one decision is told', async () => {
+    const { a, b, urge } = await bothLetGo();
+    await b.app.urges.undo(b.urge(urge));
+    await home.sync(b, a);
+    const told = [{ values: { status: 'kept' } }];
+    expect([a.backup.lostChanges, b.backup.lostChanges]).toMatchObject([told, told]);
+  });
+
+  test('one that knew of both is not', async () => {
+    const { a, b, urge } = await bothLetGo();
+    await home.sync(b);
+    await b.app.urges.undo(b.urge(urge));
+    await home.sync(b, a);
+    expect([a.urge(urge).status, a.backup.lostChanges, b.backup.lostChanges]).toEqual([
+      'ready',
+      [],
+      [],
+    ]);
+  });
+});
+
+test('a CSV whose times a spreadsheet has moved raises no notice about its decisions', async () => {
+  const { a, urge } = await twoDevices();
+  const { decidedAt } = await a.app.urges.decide(a.urge(urge), 'kept');
+  await home.sync(a);
+  home.pass(DAY);
+  const later = toIso(toMillis(decidedAt!) + HOUR);
+  const fresh = await home.proDevice();
+  await importFile(fresh, (await csvOf(a)).replaceAll(decidedAt!, later));
+  expect(fresh.urge(urge).decidedAt).toBe(later);
+
+  await fresh.signIn();
+  await home.sync(a);
+
+  expect([a.urgeNames, fresh.backup.lostChanges, a.backup.lostChanges]).toEqual([
+    ['Sneakers'],
+    [],
+    [],
+  ]);
+});
 
 test('the notice about an old app goes once the server no longer tells of it', async () => {
   const device = await home.signedInDevice();

@@ -30,7 +30,7 @@ export type {
   WipeAnswer,
 };
 
-/** A change made here that lost to another device's change or deletion. */
+/** A change that lost to another or to a deletion. This device made one of the two. */
 export interface LostChangeNotice {
   /** The record's. */
   id: string;

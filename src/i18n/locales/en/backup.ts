@@ -101,13 +101,13 @@ export const backup = {
       replaceHelp: 'Replacing erases everything that is on this device now.',
     },
     lost: {
-      kept: 'You let {{name}} go here, but a newer change on another device replaced that.',
-      bought: 'You bought {{name}} here, but a newer change on another device replaced that.',
-      changed: 'You changed {{name}} here, but a newer change on another device replaced that.',
-      settings: 'Settings that you chose here were replaced by those in your backup.',
-      keptThenDeleted: 'You let {{name}} go here, but it was deleted on another device.',
-      boughtThenDeleted: 'You bought {{name}} here, but it was deleted on another device.',
-      changedThenDeleted: 'You changed {{name}} here, but it was deleted on another device.',
+      kept: 'You let {{name}} go on one device, but a newer change on another replaced that.',
+      bought: 'You bought {{name}} on one device, but a newer change on another replaced that.',
+      changed: 'You changed {{name}} on one device, but a newer change on another replaced that.',
+      settings: 'Settings that you chose on one device were replaced by those from another.',
+      keptThenDeleted: 'You let {{name}} go on one device, but it was deleted on another.',
+      boughtThenDeleted: 'You bought {{name}} on one device, but it was deleted on another.',
+      changedThenDeleted: 'You changed {{name}} on one device, but it was deleted on another.',
       name: 'Your name for it: {{value}}',
       note: 'Your note: {{value}}',
       price: 'Your price: {{value}}',
@@ -121,6 +121,8 @@ export const backup = {
         '“Delete all data” was used on your account, so what was in the backup is erased here too.',
       sparedByWipe:
         'Another device backed up some data that “Delete all data” did not cover, so it has not been erased. To erase it, use “Delete all data” again while signed in to that account.',
+      joinedBackup:
+        'When you signed in, your backup dated from {{date}}. Anything done later on another device arrives only if that device syncs.',
       serverRestored:
         'On {{date}} the backup server was put back from an earlier copy. Each of your devices sends what is missing once it signs in. Changes that no device has any more may be undone, deletions too.',
       oldAppSeen:

@@ -51,8 +51,11 @@ export const pages = {
   manage: {
     title: 'Your account',
     devices: 'Devices',
-    devicesHelp: 'A signed-out device keeps its own data, but cannot reach your backup.',
+    devicesHelp:
+      'The backup has what each device had sent when it was last seen. A signed-out device keeps its own data, but cannot reach your backup.',
     noDevices: 'No device is signed in.',
+    oldApp:
+      'An old version of the app: changes made there can be replaced without notice, and it can send data from before “Delete all data”. Update it.',
     unnamedDevice: 'Unnamed device',
     browserOn: '{{browser}} on {{system}}',
     appOn: 'The app on {{system}}',

@@ -1,31 +1,36 @@
-import { hasSeen, unnamedAuthor, type Edit } from '../../../../shared/api/edits';
+import {
+  editMadeByBoth,
+  hasSeen,
+  haveChangeInCommon,
+  unnamedAuthor,
+  type Edit,
+} from '../../../../shared/api/edits';
 import type { IsoTime } from '../../../../shared/records';
 import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { nextUpdatedAt, withFieldsLeftOut } from '../../../../shared/records/merge';
 import { toIso, toMillis } from '../../../../shared/time';
 import { liveUrge, type Entry } from '../../storage/entries';
 import type { LostChange, MadeAt } from '../../storage/syncMarks';
-import { backedUpAt, confirmed, onlyFor, withMarks } from '../marks';
+import { backedUpAt, confirmed, isUnsent, onlyFor, withMarks } from '../marks';
 import { lostApartFrom } from '../trackChange';
 
 /** What becomes of one group of fields. */
 interface Verdict {
-  /** Set if this device's values stand. */
-  winning?: Edit;
-  /** The values that stand were set here, whoever else set them too. */
-  isOwn?: boolean;
-  /** Values set here are replaced by someone who had not seen them. */
-  isLost?: boolean;
+  /** The copy whose values stand. */
+  winner: Entry;
+  edit: Edit | undefined;
+  /** The other copy had a change that the winner's author had not seen. */
+  isConflict: boolean;
 }
 
 const isSameEdit = (one?: Edit, other?: Edit): boolean =>
-  one?.by === other?.by && one?.at === other?.at;
+  hasSeen(one, other) && hasSeen(other, one);
 
 /** Two taps on the same button agree, though their times differ. A day that was picked does not. */
-function isSameDecision(held: Entry, incoming: Entry): boolean {
-  const [mine, theirs] = [liveUrge(held), liveUrge(incoming)];
-  if (!mine?.decidedAt || mine.status !== theirs?.status) return false;
-  return mine.decidedAt === (mine.decisionEnteredAt ?? mine.decidedAt);
+function isSameDecision(loser: Entry, winner: Entry): boolean {
+  const [losing, winning] = [liveUrge(loser), liveUrge(winner)];
+  if (!losing?.decidedAt || losing.status !== winning?.status) return false;
+  return losing.decidedAt === (losing.decisionEnteredAt ?? losing.decidedAt);
 }
 
 /** Set if the device's values may come from a change that left no edit: the latest it can be. */
@@ -40,22 +45,36 @@ function untrackedUpTo(
 }
 
 function judge(group: string, differs: boolean, held: Entry, incoming: Entry): Verdict {
-  const [mine, theirs] = [held.sync?.edits?.[group], incoming.sync?.edits?.[group]];
-  const isOwn = held.sync?.own?.[group] !== undefined;
+  const [tracked, theirs] = [held.sync?.edits?.[group], incoming.sync?.edits?.[group]];
 
-  const upTo = differs ? untrackedUpTo(held, mine, theirs) : undefined;
-  if (upTo) {
-    // Nothing says which side changed it, so the spec's rule for whole records decides.
-    const wasSetHere = isOwn || held.sync?.untracked?.isOwn;
-    if (upTo <= incoming.record.updatedAt) return { isLost: wasSetHere };
-    const at = toMillis(upTo);
-    return { winning: { by: unnamedAuthor(at), at }, isOwn: wasSetHere };
-  }
-  if (mine && mine.at > (theirs?.at ?? -Infinity)) return { winning: mine, isOwn };
-  if (!isOwn || !mine) return {};
-  if (!isSameEdit(mine, theirs) && hasSeen(theirs, mine)) return {};
-  const agrees = !differs || (group === 'status' && isSameDecision(held, incoming));
-  return { isOwn: agrees, isLost: !agrees };
+  // Where nothing says which side changed it, the spec's rule for whole records decides.
+  const upTo = differs ? untrackedUpTo(held, tracked, theirs) : undefined;
+  if (upTo && upTo <= incoming.record.updatedAt)
+    return { winner: incoming, edit: theirs, isConflict: true };
+  const mine = upTo ? { by: unnamedAuthor(toMillis(upTo)), at: toMillis(upTo) } : tracked;
+
+  const [winner, edit, loser, other] =
+    mine && mine.at > (theirs?.at ?? -Infinity)
+      ? [held, mine, incoming, theirs]
+      : [incoming, theirs, held, mine];
+  if (hasSeen(edit, other)) return { winner, edit, isConflict: differs && hasSeen(other, edit) };
+  const agrees = !differs || (group === 'status' && isSameDecision(loser, winner));
+  const joint = agrees && other && editMadeByBoth(edit ?? other, other);
+  return { winner, edit: joint || edit, isConflict: !agrees };
+}
+
+function lostAlso(
+  earlier: LostChange | undefined,
+  from: Entry,
+  groups: string[],
+  at: number
+): LostChange | undefined {
+  if (groups.length === 0) return earlier;
+  return {
+    groups: [...new Set([...(earlier?.groups ?? []), ...groups])],
+    values: withGroupsFrom(from.kind, earlier?.values ?? {}, from.record, groups),
+    at: Math.max(earlier?.at ?? 0, at),
+  };
 }
 
 /** The entry's earlier lost change, and now its values for `groups` too. */
@@ -64,14 +83,8 @@ export function lostWith(
   groups: string[],
   serverNow: IsoTime
 ): LostChange | undefined {
-  const earlier = held.sync?.lost;
-  if (groups.length === 0) return earlier;
-  const times = groups.map((group) => Math.min(backedUpAt(held, group), toMillis(serverNow)));
-  return {
-    groups: [...new Set([...(earlier?.groups ?? []), ...groups])],
-    values: withGroupsFrom(held.kind, earlier?.values ?? {}, held.record, groups),
-    at: Math.max(earlier?.at ?? 0, ...times),
-  };
+  const backedUpBy = Math.max(...groups.map((group) => backedUpAt(held, group)));
+  return lostAlso(held.sync?.lost, held, groups, Math.min(backedUpBy, toMillis(serverNow)));
 }
 
 /** A lost change needs no notice once the record has its values again, which count as set here. */
@@ -92,6 +105,7 @@ export function withLostChange(entry: Entry, lost: LostChange | undefined): Entr
 /**
  * Merges the backup's live copy of a record into the device's. For each group of fields the later
  * edit wins, and the backup's on a tie. The result is queued if the backup lacks any of it.
+ * A conflict is told here also if this device wins it, since the other may never sync again.
  */
 export function mergeCopies(held: Entry, pulled: Entry, serverNow: IsoTime): Entry {
   const { kind } = pulled;
@@ -104,28 +118,36 @@ export function mergeCopies(held: Entry, pulled: Entry, serverNow: IsoTime): Ent
 
   const edits = { ...incoming.sync?.edits };
   const own: Record<string, MadeAt> = {};
-  const [won, lost]: [string[], string[]] = [[], []];
+  const [won, lost, replaced]: [string[], string[], string[]] = [[], [], []];
+  let hasNewEdits = false;
   for (const group of groups) {
-    const { winning, isOwn, isLost } = judge(group, differing.includes(group), held, incoming);
-    if (winning) {
-      edits[group] = winning;
-      won.push(group);
+    const { winner, edit, isConflict } = judge(group, differing.includes(group), held, incoming);
+    if (winner === held) won.push(group);
+    if (edit && (winner === held || !isSameEdit(edit, edits[group]))) {
+      edits[group] = edit;
+      hasNewEdits = true;
     }
-    const madeAt = held.sync?.own?.[group] ?? serverNow;
-    if (isOwn) own[group] = winning ? madeAt : confirmed(madeAt, serverNow);
-    if (isLost) lost.push(group);
+    const isUntrackedOwn = held.sync?.untracked?.isOwn && differing.includes(group);
+    const madeAt = held.sync?.own?.[group] ?? (isUntrackedOwn ? serverNow : undefined);
+    if (isConflict && winner === held) replaced.push(group);
+    if (madeAt === undefined) continue;
+    if (winner === held) own[group] = madeAt;
+    else if (isConflict) lost.push(group);
+    else if (haveChangeInCommon(edit, held.sync?.edits?.[group]))
+      own[group] = confirmed(madeAt, serverNow);
   }
 
   let merged = withMarks(incoming, { own: onlyFor([...groups], own) });
-  if (won.length > 0 || lacksFields) {
+  if (hasNewEdits || lacksFields) {
     const updatedAt = nextUpdatedAt(incoming.record, toMillis(held.record.updatedAt));
     const record = { ...withGroupsFrom(kind, incoming.record, held.record, won), updatedAt };
-    const { waitingSince, rechecks } = held.sync ?? {};
     merged = withMarks({ ...merged, record, queued: true } as Entry, {
       edits: onlyFor(Object.keys(edits), edits),
-      waitingSince,
-      rechecks,
+      waitingSince: held.sync?.waitingSince,
+      rechecks: isUnsent(held) ? undefined : true,
     });
   }
-  return withLostChange(merged, lostWith(held, lost, serverNow));
+  const lostHere = lostWith(held, lost, serverNow);
+  const untold = replaced.filter((group) => !lostHere?.groups.includes(group));
+  return withLostChange(merged, lostAlso(lostHere, incoming, untold, toMillis(serverNow)));
 }

@@ -5,7 +5,7 @@ import { toMillis } from '../../../../shared/time';
 import { revise } from '../../../domain/revisions';
 import { idOf, liveUrge, type Entry } from '../../storage/entries';
 import type { LostChange } from '../../storage/syncMarks';
-import { underId, usableId, type Content } from '../bringBack';
+import { tombstonesFrom, underId, usableId, type Content } from '../bringBack';
 import { asDelivered, backedUpAt, isContent, isUnsent, withMarks } from '../marks';
 import { withOwnEdits, type Author } from '../trackChange';
 import type { Draft } from './draft';
@@ -30,17 +30,41 @@ function lostTo(deletion: Deletion, held: Entry, terms: DeletionTerms): LostChan
     : unseenGroups(held, deletion);
   const lost = lostWith(held, groups, terms.serverNow);
   if (!lost || lost.at <= wipedAt) return undefined;
-  return { ...lost, values: { ...held.record, ...lost.values } };
+  return { ...lost, values: { ...held.record, ...lost.values }, edits: held.sync?.edits };
+}
+
+/**
+ * The backup has not had this device's deletion yet, or has forgotten it. A change that it takes
+ * unseen is told here too, since the device that made it may never sync again.
+ */
+export function deletionOver(tombstone: Entry, incoming: Entry, serverNow: IsoTime): Entry {
+  const { seen, wipedAt } = tombstone.sync?.deletion ?? {};
+  const edits = incoming.sync?.edits ?? {};
+  const groups = Object.keys(edits).filter((group) => !hasSeen(seen?.[group], edits[group]));
+  const queued = { ...tombstone, queued: true };
+  if (wipedAt || groups.length === 0) return queued;
+  return withMarks(queued, {
+    lost: { groups, values: incoming.record, edits, at: toMillis(serverNow) },
+  });
+}
+
+/** A notice about a deleted record is needless once another device has put the change back. */
+export function settleNoticesAbout(draft: Draft, { kind, record, sync }: Entry): void {
+  if (!('originalId' in record) || typeof record.originalId !== 'string') return;
+  for (const tombstone of tombstonesFrom(draft, record.originalId)) {
+    if (!tombstone.sync?.lost) continue;
+    const { groups, values, edits } = tombstone.sync.lost;
+    const differing = groupsThatDiffer(kind, record, values);
+    const isBack = (group: string): boolean =>
+      !differing.includes(group) && hasSeen(sync?.edits?.[group], edits?.[group]);
+    if (groups.every(isBack)) draft.set(withMarks(tombstone, { lost: undefined }));
+  }
 }
 
 function tombstoneFor(id: string, deletion: Deletion, held?: Entry, lost?: LostChange): Entry {
   const record = { id, updatedAt: held?.record.updatedAt ?? UNTOUCHED, deleted: true } as const;
   const kind = held?.kind === 'category' ? 'category' : 'urge';
-  const { edits, own } = held?.sync ?? {};
-  return withMarks(
-    { kind, record, queued: false },
-    { deletion, ...(lost && { lost, edits, own }) }
-  );
+  return withMarks({ kind, record, queued: false }, { deletion, lost });
 }
 
 /** Returns the id that the record now has. */
@@ -80,8 +104,13 @@ export function mergeDeletions(
   const moving: Entry[] = [];
   for (const [id, deletion] of deletions) {
     const held = draft.get(id);
-    if (!held || !isContent(held)) {
-      draft.set(held ? asDelivered(held, terms.serverNow) : tombstoneFor(id, deletion));
+    if (!held) {
+      draft.set(tombstoneFor(id, deletion));
+    } else if (!isContent(held)) {
+      // Sent again as part of the wipe, it offers nothing back that the wipe took.
+      draft.set(
+        withMarks(asDelivered(held, terms.serverNow), deletion.wipedAt ? { deletion } : {})
+      );
     } else if (held.sync?.broughtBack || (deletion.wipedAt && isUnsent(held))) {
       moving.push(held.sync?.broughtBack ? held : withMarks(held, { awaitsAnswer: true }));
       draft.set(tombstoneFor(id, deletion, held));

@@ -1,3 +1,4 @@
+import { editMadeByBoth } from '../../../../shared/api/edits';
 import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
 import { revise } from '../../../domain/revisions';
 import { idOf, type Entry } from '../../storage/entries';
@@ -6,7 +7,12 @@ import { withOwnEdits } from '../trackChange';
 import type { Download } from './download';
 import type { Draft } from './draft';
 import { lostWith, mergeCopies, withLostChange } from './mergeCopies';
-import { mergeDeletions, type DeletionTerms } from './mergeDeletions';
+import {
+  deletionOver,
+  mergeDeletions,
+  settleNoticesAbout,
+  type DeletionTerms,
+} from './mergeDeletions';
 
 /**
  * A device that joins a backup takes its settings, and says so if the user had chosen others. A
@@ -18,13 +24,13 @@ function joinSettings(held: Entry, incoming: Entry, terms: DeletionTerms): Entry
   const shared = chosen.filter((group) => !differing.includes(group));
   // Barely newer, so that it outranks no change that another device has yet to send.
   const record = revise(incoming.record, {}, 0);
+  const joined = { kind: 'settings', record, queued: true } as Entry;
+  const { own, edits: mine = {} } =
+    withOwnEdits(joined, shared, terms, held.sync?.edits).sync ?? {};
   const edits = { ...incoming.sync?.edits };
-  for (const [group, edit] of Object.entries(edits)) {
-    // It does not count as having seen the same choice, whose author must still be told if it loses.
-    if (shared.includes(group)) edits[group] = { ...edit, by: terms.deviceId ?? edit.by };
-  }
-  const joined = withMarks({ ...incoming, record, queued: true } as Entry, { edits });
-  const madeAgain = withOwnEdits(joined, shared, terms);
+  for (const [group, edit] of Object.entries(mine))
+    edits[group] = editMadeByBoth(edit, edits[group] ?? edit);
+  const madeAgain = withMarks(joined, { edits, own });
   return withLostChange(
     shared.length > 0 ? madeAgain : incoming,
     lostWith(held, chosen, terms.serverNow)
@@ -33,8 +39,7 @@ function joinSettings(held: Entry, incoming: Entry, terms: DeletionTerms): Entry
 
 function mergeLive(held: Entry | undefined, incoming: Entry, terms: DeletionTerms): Entry {
   if (!held) return incoming;
-  // The backup has not had this deletion yet, or has forgotten it.
-  if (isTombstone(held)) return { ...held, queued: true };
+  if (isTombstone(held)) return deletionOver(held, incoming, terms.serverNow);
   if (held.kind === 'settings' && held.sync?.broughtBack)
     return joinSettings(held, incoming, terms);
   return mergeCopies(held, incoming, terms.serverNow);
@@ -43,6 +48,8 @@ function mergeLive(held: Entry | undefined, incoming: Entry, terms: DeletionTerm
 export function mergeDownload(draft: Draft, download: Download, terms: DeletionTerms): void {
   mergeDeletions(draft, download.deletions, terms);
   for (const incoming of download.entries) {
-    draft.set(mergeLive(draft.get(idOf(incoming)), incoming, terms));
+    const merged = mergeLive(draft.get(idOf(incoming)), incoming, terms);
+    draft.set(merged);
+    settleNoticesAbout(draft, merged);
   }
 }

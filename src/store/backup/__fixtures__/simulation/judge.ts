@@ -1,25 +1,19 @@
 import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
 import { DAY } from '../../../../__fixtures__/testDevice';
 import { isTombstone } from '../../../../services/sync/marks';
-import { versionOf, type OwedWipe } from './player';
-import type { Referee, Version } from './referee';
+import { contentOf, versionOf, type Version } from './histories';
+import type { OwedWipe } from './player';
+import type { Referee } from './referee';
 import type { World } from './world';
 
-function fingerprintOf(versions: Iterable<Version>) {
-  const fieldsOf = (version: Version) =>
-    Object.entries(version).filter(([name, value]) => name !== 'edits' && value != null);
-  return [...versions]
-    .map((version) => JSON.stringify(fieldsOf(version).sort()))
-    .sort()
-    .join('\n');
-}
+const fingerprintOf = (versions: Iterable<Version>) =>
+  [...versions].map(contentOf).sort().join('\n');
 
 /** The ids that a wipe must have removed, short of its device being told that it spared some. */
 function mustBeGone({ userId, wipe, stayed, isToldOfSpared }: OwedWipe, referee: Referee) {
   const { wasRestored, wantedAt } = referee.of(userId);
   // Where a restored server cannot list an id as wiped, a user who is asked may keep it.
-  const wasKept = (id: string) =>
-    wasRestored && wantedAt.get(referee.log.originOf({ id }))! >= wipe.at;
+  const wasKept = (id: string) => wasRestored && wantedAt.get(referee.originOf({ id }))! >= wipe.at;
   // It has only the device to remind it of the wipe, and may have been refilled first.
   const isBeyondReach = (id: string) => wipe.forgotten.has(id) && (isToldOfSpared || !stayed);
   const ids = [...wipe.held, ...(isToldOfSpared ? [] : wipe.received)];

@@ -1,11 +1,11 @@
 import { THEME_IDS, type Urge } from '../../../../../shared/records';
 import { DAY, HOUR } from '../../../../__fixtures__/testDevice';
+import { finderById } from '../../../../domain/files/matchUrges';
 import { revise } from '../../../../domain/revisions';
-import { idOf } from '../../../../services/storage/entries';
 import { bringBack, type Content } from '../../../../services/sync/bringBack';
 import { isContent } from '../../../../services/sync/marks';
 import { REQUEST_TIMEOUT_MS } from '../../../../services/sync/transport/syncApi';
-import { UNKNOWN_FIELD } from './changeLog';
+import { UNKNOWN_FIELD, versionOf, type Version } from './histories';
 import type { Player } from './player';
 import type { World } from './world';
 
@@ -92,21 +92,31 @@ const USING_THE_APP: Move[] = [
   {
     name: 'deal with a notice',
     weight: 8,
-    tap({ app, backup }, { dice }) {
-      const id = dice.pick(backup.lostChanges)?.id ?? '';
-      return dice.chance(0.7) ? app.backup.putBack(id) : app.backup.dismissLostChange(id);
+    tap({ app, backup, changes }, { dice }) {
+      const notice = dice.pick(backup.lostChanges);
+      if (!notice) return undefined;
+      if (dice.chance(0.3)) return app.backup.dismissLostChange(notice.id);
+      changes.sawPutBack(notice);
+      return app.backup.putBack(notice.id);
     },
   },
   {
     name: 'open a copy from another device',
     weight: 3,
-    tap({ app }, { dice, players, referee }) {
-      const entries = dice.pick(players)!.app.records.all().filter(isContent);
-      // A table, or a copy from an earlier version, has no edits.
+    tap({ app, changes, content }, { dice, players, referee }) {
+      const other = dice.pick(players)!;
+      const findHere = finderById(content);
+      const entries = other.app.records
+        .all()
+        .filter((entry) => isContent(entry) && !findHere(versionOf(entry)));
+      // A table has no edits, so it cannot say which changes it holds.
       const hasEdits = dice.chance(0.7);
-      for (const entry of hasEdits ? [] : entries) {
-        if (!isContent(app.records.get(idOf(entry)))) referee.log.sawBare(entry);
-      }
+      changes.bringsIn = (version) => {
+        const isSource = (each: Version) => referee.originOf(each) === referee.originOf(version);
+        const sources = entries.map(versionOf).filter(isSource);
+        const source = sources.findLast(({ updatedAt }) => updatedAt === version.updatedAt);
+        return { history: hasEdits ? other.changes.histories.of(source ?? sources[0]!) : {} };
+      };
       const items = entries.map(
         ({ kind, record, sync }) =>
           ({ kind, record, ...(hasEdits && { sync: { edits: sync?.edits } }) }) as Content
@@ -210,11 +220,7 @@ const TROUBLE: Move[] = [
   {
     name: 'the clock is changed',
     weight: 1,
-    happen(player, { dice }) {
-      // A wipe cannot be dated if the clock was changed both before its tap and after.
-      if (player.hasChangedClock && player.saved.wipes.length > 0) return;
-      Object.assign(player, { skew: skewOf(dice), hasChangedClock: true });
-    },
+    happen: (player, { dice }) => (player.skew = skewOf(dice)),
   },
   { name: 'crash', weight: 4, happen: (player) => player.crash() },
   {

@@ -2,8 +2,7 @@ import type { Tombstone, Urge } from '../../../../../shared/records';
 import { groupsThatDiffer } from '../../../../../shared/records/fieldGroups';
 import { supersedes } from '../../../../../shared/records/merge';
 import { revise, tombstoneOf } from '../../../../domain/revisions';
-import { UNKNOWN_FIELD } from './changeLog';
-import { logChange } from './observer';
+import { UNKNOWN_FIELD, withChanges } from './histories';
 import type { World } from './world';
 
 /** An urge's fields in the spec. */
@@ -43,13 +42,6 @@ export class PlainClient {
       revise(urge, urge.decidedAt ? { name: dice.uuid() } : decision, now),
       tombstoneOf(urge, now),
     ])!;
-    const changes = logChange(
-      referee,
-      this,
-      { kind: 'urge', record: next, queued: true },
-      { kind: 'urge', record: urge, queued: true }
-    );
-    for (const change of changes) change.isBare = true;
     if (next.deleted) referee.of(this.userId).deleted.add(next.id);
     this.urges.set(next.id, next);
     this.queued.add(next.id);
@@ -80,17 +72,20 @@ export class PlainClient {
   }
 
   private async push(urges: (Urge | Tombstone)[]) {
-    const { server, referee, sabotage, count } = this.world;
+    const { server, referee, sabotage, count, now } = this.world;
     const caller = await server.plainCaller(this.userId);
     if (urges.length === 0) return;
     count('plain pushes');
     const before = await server.contentOf(this.userId);
     const sent = urges.map((urge) => ({ ...urge, ...sabotage.inPlainPushes }));
-    await server.push(caller, { urges: sent, categories: [], settings: null }, true);
+    await server.push(caller, { urges: sent, categories: [], settings: null });
+    const { histories } = referee.of(this.userId);
     for (const [id, after] of await server.contentOf(this.userId)) {
-      const changed = groupsThatDiffer('urge', { ...(before.get(id) ?? after) }, { ...after });
-      const entry = { kind: 'urge', record: after as Urge, queued: false } as const;
-      referee.log.sawBare(entry, before.has(id) ? changed : undefined);
+      const held = before.get(id);
+      const changed = groupsThatDiffer('urge', { ...(held ?? after), edits: after.edits }, after);
+      // It cannot say what it had seen, so whatever it replaces must be announced.
+      const made = withChanges({}, changed, { maker: this, at: now });
+      histories.set(after, { ...(held && histories.of(held)), ...made });
       if (changed.includes('link') || changed.includes(UNKNOWN_FIELD)) {
         referee.call('a change was lost untold', { leftOutOf: after });
       }

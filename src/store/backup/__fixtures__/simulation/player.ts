@@ -1,4 +1,6 @@
-import { SETTINGS_ID } from '../../../../../shared/records';
+import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
+import { groupsThatDiffer } from '../../../../../shared/records/fieldGroups';
+import { untouchedSettings } from '../../../../domain/settings';
 import { idOf, type Entry } from '../../../../services/storage/entries';
 import type { Records } from '../../../../services/storage/records';
 import { readSavedState } from '../../../../services/sync/backupStorage';
@@ -6,16 +8,18 @@ import { startEngine } from '../../../../services/sync/engine/engine';
 import { isContent, isTombstone } from '../../../../services/sync/marks';
 import type { Account } from '../../../../services/sync/savedBackupState';
 import type { AccountAnswer, SignInPurpose, WipeAnswer } from '../../types';
+import { ChangeChecks } from './changeChecks';
 import { FaultyDevice } from './faultyDevice';
-import { logChange, Observer } from './observer';
+import { versionOf, type Version } from './histories';
 import { PromptChecks } from './promptChecks';
-import type { Version, Wipe } from './referee';
+import { RecordChecks } from './recordChecks';
+import type { Wipe } from './referee';
 import type { World } from './world';
 
 /** A document that only erasing everything removes, which shows whether that outlived a crash. */
 const NOT_ERASED = 'simulation';
 
-export const versionOf = (entry: Entry): Version => ({ id: idOf(entry), ...entry.record });
+const WIPE_NOTICES = ['wipedElsewhere', 'accountWipedAndDeleted'];
 
 /** A wipe that this device's user is owed. */
 export interface OwedWipe {
@@ -32,13 +36,13 @@ export interface OwedWipe {
 export class Player extends FaultyDevice {
   owner: Account | null = null;
   skew = 0;
-  hasChangedClock = false;
   owedWipes: OwedWipe[] = [];
   /** Deleted here and saved, under the present owner. */
   deletedIds = new Set<string>();
   readonly prompts: PromptChecks;
+  readonly changes: ChangeChecks;
 
-  private readonly observer: Observer;
+  private readonly recordChecks: RecordChecks;
   private chosenAccount = '';
   private agreedToMove = false;
   /** What to tell the referee once it is clear whether the last tap took effect. */
@@ -52,7 +56,8 @@ export class Player extends FaultyDevice {
   constructor(world: World) {
     super(world);
     this.prompts = new PromptChecks(this, world);
-    this.observer = new Observer(world.referee, this, world.count);
+    this.changes = new ChangeChecks(world.referee, this, world.count);
+    this.recordChecks = new RecordChecks(world.referee);
     const api = world.server.apiFor(this, world.network);
     const outside = {
       api: { ...api, ...world.sabotage.api?.(api, this) },
@@ -103,8 +108,11 @@ export class Player extends FaultyDevice {
     if (this.backup.unsentAtWipe === 0) return undefined;
     this.world.count('questions about unsent records');
     const asked = this.app.records.all().filter(({ sync }) => sync?.awaitsAnswer);
-    if (answer === 'erase') this.observer.sawErased(asked);
-    else this.wants(asked.map(versionOf), true);
+    if (answer === 'erase') {
+      const origins = asked.map(versionOf).map(this.world.referee.originOf);
+      this.changes.sawErased((origin) => origins.includes(origin));
+      this.recordChecks.sawErased(asked.map(idOf));
+    } else this.wants(asked.map(versionOf), true);
     return this.app.backup.answerAboutUnsent(answer);
   }
 
@@ -149,7 +157,10 @@ export class Player extends FaultyDevice {
 
   /** Call after each event, before the network moves again. */
   async takeStock() {
-    if (await this.relaunchIfDead()) this.observer.sawRestart(this.app.records.all());
+    if (await this.relaunchIfDead()) {
+      this.changes.sawRestart(this.app.records.all());
+      this.recordChecks.sawRestart(this.app.records.all().map(idOf));
+    }
     const wasErased = await this.noticeErasure();
     this.afterTap?.(wasErased);
     this.afterTap = undefined;
@@ -159,10 +170,9 @@ export class Player extends FaultyDevice {
     this.followOwner(wasErased);
     // Until its first pull, a device that joins knows of no wipe to be asked about.
     if (this.saved.knownWipe === null) this.wants(this.heldSinceSaved, true);
-    if (this.saved.restoring) this.observer.sawJoining(this.app.records.get(SETTINGS_ID)!.record);
     const isToldOfSpared = this.backup.notices.some(({ kind }) => kind === 'sparedByWipe');
     for (const owed of this.owedWipes) owed.isToldOfSpared ||= isToldOfSpared;
-    this.observer.look(this.backup);
+    this.changes.look(this.backup.lostChanges);
     this.prompts.check();
     if (!unsaved) this.checkScreen();
   }
@@ -177,7 +187,8 @@ export class Player extends FaultyDevice {
   private async noticeErasure() {
     if (this.app.records.readDocument(NOT_ERASED)) return false;
     await this.markNotErased();
-    this.observer.sawAllErased();
+    this.changes.sawErased(() => true);
+    this.recordChecks.sawAllErased();
     this.madeSinceErased.clear();
     this.deletedIds.clear();
     this.triedToDelete.clear();
@@ -203,7 +214,7 @@ export class Player extends FaultyDevice {
     if (before?.userId === now?.userId) return;
     this.owner = now;
     this.prompts.sawNewOwner(wasErased);
-    this.observer.sawBroughtIn(this.content, this.world.now);
+    this.recordChecks.sawBroughtIn(this.content, this.world.now);
     this.deletedIds.clear();
     for (const owed of this.owedWipes) owed.stayed = false;
     if (!before || !now || before.email === now.email) return;
@@ -215,7 +226,15 @@ export class Player extends FaultyDevice {
 
   private checkScreen() {
     const { records } = this.app;
-    this.observer.check(records.all(), this.backup, this.ownersSinceCheck, this.triedToDelete);
+    const { referee } = this.world;
+    const userIds = this.ownersSinceCheck;
+    const isToldOfWipe = this.backup.notices.some(({ kind }) => WIPE_NOTICES.includes(kind));
+    this.changes.checkChanges(
+      records.all(),
+      (at) => isToldOfWipe && userIds.some((userId) => referee.wasWipedAfter(userId, at))
+    );
+    this.changes.checkNotices(this.backup.lostChanges);
+    this.recordChecks.check(this.content, isToldOfWipe, userIds, this.triedToDelete);
     this.ownersSinceCheck = this.owner ? [this.owner.userId] : [];
     for (const id of this.triedToDelete) {
       if (this.owner && isTombstone(records.get(id))) this.deletedIds.add(id);
@@ -225,7 +244,7 @@ export class Player extends FaultyDevice {
     for (const version of isWipeOnItsWay && this.backup.queuedWipe === 'thisAccount'
       ? this.content
       : []) {
-      const isNew = this.madeSinceErased.has(this.world.referee.log.originOf(version));
+      const isNew = this.madeSinceErased.has(this.world.referee.originOf(version));
       if (!isNew) this.world.referee.call('something deleted came back', version);
     }
     for (const id of this.deletedIds) {
@@ -235,19 +254,32 @@ export class Player extends FaultyDevice {
 
   private watchChanges(records: Records) {
     const { referee } = this.world;
-    const apply = records.apply.bind(records);
+    const [apply, write] = [records.apply.bind(records), records.write.bind(records)];
+    records.write = (entries, removedIds) => {
+      const { repair } = readSavedState(records);
+      const settings = repair === 'join' && entries.find(({ kind }) => kind === 'settings');
+      if (settings && settings.record.updatedAt !== UNTOUCHED) {
+        const first = untouchedSettings(this.overrides.regionCurrency!);
+        this.changes.sawJoining(settings, groupsThatDiffer('settings', settings.record, first));
+      }
+      this.changes.sawMerge(entries, records, repair !== 'join' && repair !== 'queue');
+      return write(entries, removedIds);
+    };
     records.apply = (rule) =>
       apply(() => {
         const made = rule();
         for (const next of made as readonly Entry[]) {
           const held = records.get(idOf(next));
-          this.observer.sawChanges(logChange(referee, this, next, held));
+          this.changes.sawAction(next, held);
           if (next.record !== held?.record) this.prompts.sawChange(idOf(next));
           if (isContent(next) && !isContent(held)) {
             // A deletion that an answer on its way cannot tell of is not an old one.
-            this.observer.sawBroughtIn([versionOf(next)], this.world.network.waitingSince(this));
+            this.recordChecks.sawBroughtIn(
+              [versionOf(next)],
+              this.world.network.waitingSince(this)
+            );
             this.wants([versionOf(next)], !!next.sync);
-            this.madeSinceErased.add(referee.log.originOfEntry(next));
+            this.madeSinceErased.add(referee.originOf(versionOf(next)));
           }
           if (!isTombstone(next) || isTombstone(held)) continue;
           this.triedToDelete.add(idOf(next));

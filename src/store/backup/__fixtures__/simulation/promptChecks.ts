@@ -1,11 +1,15 @@
+import type { Page } from '../../../../../shared/api/wire';
 import { UNTOUCHED } from '../../../../../shared/records';
 import { toMillis } from '../../../../../shared/time';
-import { DAY } from '../../../../__fixtures__/testDevice';
+import { DAY, HOUR } from '../../../../__fixtures__/testDevice';
 import type { Counts } from '../../../../services/sync/backupLink';
 import type { News } from '../../../../services/sync/savedBackupState';
 import { attentionNeeded, offersToReplace } from '../../prompts';
 import type { Player } from './player';
 import type { World } from './world';
+
+/** The server stamps the records of one push a millisecond apart. */
+const SAME_MOMENT_MS = 500;
 
 /** Checks one device's questions, its notices about the server, and what its Home warns of. */
 export class PromptChecks {
@@ -18,6 +22,9 @@ export class PromptChecks {
   private readonly told = new Map<News, number>();
   /** When the user first changed each record that is still queued, by the device's clock. */
   private readonly changedAt = new Map<string, number>();
+  /** When the backup had last changed, at each pull of all of it. */
+  private readonly datesOfBackup: number[] = [];
+  private isJoiningOldBackup = false;
   private isRestored = false;
   /** The records that had a notice when all was last saved, if nothing has been unsaved since. */
   private lostIds: string[] = [];
@@ -31,6 +38,12 @@ export class PromptChecks {
 
   sawChange(id: string) {
     if (!this.changedAt.has(id)) this.changedAt.set(id, this.player.app.clock.now());
+  }
+
+  sawFirstPage({ urges, serverNow }: Page, changedAt: number) {
+    this.datesOfBackup.push(changedAt);
+    const isOld = urges.length > 0 && toMillis(serverNow) - changedAt >= HOUR;
+    this.isJoiningOldBackup = isOld && this.player.saved.knownWipe === null;
   }
 
   sawNothingLeftToRestore() {
@@ -65,6 +78,10 @@ export class PromptChecks {
     for (const notice of backup.notices) {
       if ('at' in notice) this.checkNews(notice.kind, toMillis(notice.at), owner!.userId);
     }
+    const hasJoined = this.isJoiningOldBackup && this.player.saved.knownWipe !== null;
+    if (hasJoined && !backup.notices.some(({ kind }) => kind === 'joinedBackup'))
+      this.world.referee.call('a notice is missing', 'joinedBackup');
+    this.isJoiningOldBackup = false;
   }
 
   /** Call when a sync has just failed. */
@@ -98,8 +115,11 @@ export class PromptChecks {
   private checkNews(kind: News, at: number, userId: string) {
     const { referee, plainClient } = this.world;
     this.told.set(kind, at);
-    const isTrue =
-      kind === 'serverRestored' ? referee.of(userId).wasRestored : plainClient?.userId === userId;
-    if (!isTrue) referee.call('a notice is false', kind);
+    const isTrue = {
+      joinedBackup: this.datesOfBackup.some((date) => Math.abs(date - at) < SAME_MOMENT_MS),
+      serverRestored: referee.of(userId).wasRestored,
+      oldAppSeen: plainClient?.userId === userId,
+    };
+    if (!isTrue[kind]) referee.call('a notice is false', kind);
   }
 }

@@ -1,16 +1,10 @@
 import type { News } from '../../../../services/sync/savedBackupState';
-import { ChangeLog } from './changeLog';
-
-export interface Version {
-  id: string;
-  updatedAt: string;
-  deleted?: boolean;
-  originalId?: string | null;
-}
+import { Histories, type Version } from './histories';
 
 export type Foul =
   | 'devices disagree'
   | 'a change was lost untold'
+  | 'a change was replaced untold'
   | 'a record was lost untold'
   | 'a notice is false'
   | 'a notice is missing'
@@ -29,7 +23,8 @@ export interface Wipe {
 }
 
 /** What the users' actions allow of one account. */
-class AccountHistory {
+class Account {
+  histories = new Histories();
   /** For each record, by its first id: when a user last made it, or chose to add or keep it. */
   wantedAt = new Map<string, number>();
   mayTakeNewId = new Set<string>();
@@ -39,8 +34,7 @@ class AccountHistory {
   removedAt = new Map<string, number>();
   wipes: Wipe[] = [];
   wasRestored = false;
-  /** The earliest wipe that a page has given as the reason for each removed id. */
-  wipedAt = new Map<string, number>();
+  changedAt = 0;
   /** What the server knows and must tell each device, and since when. */
   news = new Map<News, number>();
 }
@@ -48,8 +42,8 @@ class AccountHistory {
 /** Works out from the users' actions alone what may reach each account, and what may leave it. */
 export class Referee {
   fouls: { foul: Foul; detail: string }[] = [];
-  log = new ChangeLog();
-  private histories = new Map<string, AccountHistory>();
+  private accounts = new Map<string, Account>();
+  private origins = new Map<string, string>();
 
   constructor(readonly now: () => number) {}
 
@@ -58,14 +52,20 @@ export class Referee {
   }
 
   of(userId: string) {
-    const history = this.histories.get(userId) ?? new AccountHistory();
-    this.histories.set(userId, history);
-    return history;
+    const account = this.accounts.get(userId) ?? new Account();
+    this.accounts.set(userId, account);
+    return account;
   }
+
+  /** The id that a record was made with. */
+  originOf = ({ id, originalId }: { id: string; originalId?: unknown }): string => {
+    if (typeof originalId === 'string') this.origins.set(id, this.originOf({ id: originalId }));
+    return this.origins.get(id) ?? id;
+  };
 
   /** A user made the record, brought it back, or agreed to add it to this account. */
   sawWanted(userId: string, version: Version, mayTakeNewId: boolean) {
-    const origin = this.log.originOf(version);
+    const origin = this.originOf(version);
     this.of(userId).wantedAt.set(origin, this.now());
     if (mayTakeNewId) this.of(userId).mayTakeNewId.add(origin);
   }
@@ -99,11 +99,6 @@ export class Referee {
     }
   }
 
-  sawWipedOnPage(userId: string, id: string, at: number) {
-    const { wipedAt } = this.of(userId);
-    wipedAt.set(id, Math.min(at, wipedAt.get(id) ?? at));
-  }
-
   mayBeWiped(userId: string, id: string) {
     return this.of(userId).wipes.some(({ held, received }) => held.has(id) || received.has(id));
   }
@@ -115,7 +110,7 @@ export class Referee {
   sawPush(userId: string, versions: Version[], wipedAt: number, isPlain: boolean) {
     const { wantedAt, mayTakeNewId, deleted, received, removedAt, news } = this.of(userId);
     for (const version of versions) {
-      const origin = this.log.originOf(version);
+      const origin = this.originOf(version);
       const wanted = wantedAt.get(origin);
       if (isPlain && !version.deleted && !news.has('oldAppSeen'))
         news.set('oldAppSeen', this.now());

@@ -9,16 +9,18 @@ import { markRestored } from '../../../../../backend/auth/restores';
 import type { Database } from '../../../../../backend/db/tables';
 import { Refusal } from '../../../../../backend/refusal';
 import { createBackups, type Backups } from '../../../../../backend/sync/backups';
+import { readHead } from '../../../../../backend/sync/head';
 import { createPlainClients, type PlainClients } from '../../../../../backend/sync/plainClients';
-import type { Changes } from '../../../../../shared/api/wire';
+import type { Changes, Page } from '../../../../../shared/api/wire';
 import { SETTINGS_ID, UNTOUCHED } from '../../../../../shared/records';
 import { toIso, toMillis } from '../../../../../shared/time';
 import type { News } from '../../../../services/sync/savedBackupState';
 import { errorFor } from '../../../../services/sync/transport/httpSyncApi';
 import type { Caller, SyncApi } from '../../../../services/sync/transport/syncApi';
+import type { Copy, Histories, History, Version } from './histories';
 import type { Network } from './network';
 import type { Player } from './player';
-import type { Referee, Version } from './referee';
+import type { Referee } from './referee';
 
 const LIMITS = { pageSize: 3, stampsRemembered: 4 };
 const END_OF_TIME = '9999-01-01T00:00:00.000Z';
@@ -27,6 +29,15 @@ const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(va
 
 export function versionsIn({ urges, categories, settings }: Changes): Version[] {
   return [...urges, ...categories, ...(settings ? [{ ...settings, id: SETTINGS_ID }] : [])];
+}
+
+function copiesOn(page: Page, histories: Histories): Copy[] {
+  const removed = page.removed.map((id) => ({ id, updatedAt: UNTOUCHED, deleted: true }));
+  return [...versionsIn(page), ...removed].map((version) => {
+    const kind = version.id === SETTINGS_ID ? 'settings' : 'emoji' in version ? 'category' : 'urge';
+    const wipedAt = page.deletions?.[version.id]?.wipedAt;
+    return { kind, version, history: histories.of(version), wipedAt };
+  });
 }
 
 /** The server's own storage and sign-in code, without HTTP or passwords. */
@@ -41,6 +52,7 @@ export class Server {
   private plainToken = '';
   private readonly tokens = new Map<Player, string[]>();
   private copy: Awaited<ReturnType<Server['readTables']>> | undefined;
+  private readonly pastsInCopy = new Map<string, { histories: Histories; changedAt: number }>();
 
   constructor(
     private readonly db: Database,
@@ -68,6 +80,10 @@ export class Server {
 
   async takeCopy() {
     this.copy = await this.readTables();
+    for (const id of this.userIds) {
+      const { histories, changedAt } = this.referee.of(id);
+      this.pastsInCopy.set(id, { histories: histories.clone(), changedAt });
+    }
   }
 
   /** Unless the server notices by itself and ends every sign-in, only the devices can show it. */
@@ -85,6 +101,8 @@ export class Server {
       const removed = records.flatMap(({ id, kind }) => (kind === 'removed' ? id : []));
       const news = new Map<News, number>(isNoticed ? [['serverRestored', this.now()]] : []);
       this.referee.sawRestore(account.id, new Set(removed), news);
+      const { histories, changedAt } = this.pastsInCopy.get(account.id)!;
+      Object.assign(this.referee.of(account.id), { histories: histories.clone(), changedAt });
     }
     if (accounts.length === 0) return;
     this.restores += 1;
@@ -106,14 +124,20 @@ export class Server {
     });
   }
 
-  async push(caller: SignedIn, changes: Changes, isPlain = false) {
+  /** `sent` has the history of each of `changes`, unless they are from the plain client. */
+  async push(caller: SignedIn, changes: Changes, sent?: History[]) {
     const userId = caller.account.id;
     await this.plainClients.sawPush(caller, changes);
     const { wipedAt } = await this.backups.pull(userId, { since: END_OF_TIME });
-    const result = await this.backups.push(userId, overTheWire(changes));
+    const result = await this.write(userId, () => this.backups.push(userId, overTheWire(changes)));
     if (result.rejected.length > 0) this.referee.call('devices disagree', result.rejected);
     const versions = versionsIn({ ...changes, settings: null });
-    this.referee.sawPush(userId, versions, toMillis(wipedAt ?? UNTOUCHED), isPlain);
+    this.referee.sawPush(userId, versions, toMillis(wipedAt ?? UNTOUCHED), !sent);
+    const { histories } = this.referee.of(userId);
+    versionsIn(changes).forEach((version, index) => {
+      const isTaken = version.deleted ? !histories.has(version) : sent;
+      if (isTaken) histories.set(version, sent?.[index] ?? {});
+    });
     return result;
   }
 
@@ -151,16 +175,22 @@ export class Server {
           const page = await backups.pull(userId, query);
           if (page.more) this.count('pages');
           else player.prompts.sawNothingLeftToRestore();
-          for (const [id, { wipedAt }] of Object.entries(page.deletions ?? {})) {
-            if (wipedAt) this.referee.sawWipedOnPage(userId, id, toMillis(wipedAt));
-          }
-          return { ...page, ...(await this.plainClients.sawPull(who, query)) };
+          const answer = { ...page, ...(await this.plainClients.sawPull(who, query)) };
+          const { histories, changedAt } = this.referee.of(userId);
+          return { answer, changedAt, copies: copiesOn(page, histories) };
+        }).then(({ answer, changedAt, copies }) => {
+          player.changes.sawPage(copies);
+          if (!since) player.prompts.sawFirstPage(answer, changedAt);
+          return answer;
         }),
-      push: (changes, caller) => signedIn(caller, (_userId, who) => this.push(who, changes)),
+      push: (changes, caller) => {
+        const sent = versionsIn(changes).map(player.changes.histories.of);
+        return signedIn(caller, (_userId, who) => this.push(who, changes, sent));
+      },
       deleteAll: (before, caller) =>
         signedIn(caller, (userId) => {
           this.sawWipe(player, userId, toMillis(before));
-          return backups.wipe(userId, before);
+          return this.write(userId, () => backups.wipe(userId, before));
         }),
       countRecords: (caller) =>
         signedIn(caller, async (userId) => {
@@ -180,6 +210,15 @@ export class Server {
         network.send(player, signal, async () => void (await grants.revoke('token', token))),
       serverNow: (signal) => network.send(player, signal, async () => toIso(this.now())),
     };
+  }
+
+  /** Notes the time, if `change` turns out to change anything. */
+  private async write<Result>(userId: string, change: () => Promise<Result>) {
+    const { stamp } = await readHead(this.db, userId);
+    const result = await change();
+    if ((await readHead(this.db, userId)).stamp > stamp)
+      this.referee.of(userId).changedAt = this.now();
+    return result;
   }
 
   private sawWipe(player: Player, userId: string, before: number) {

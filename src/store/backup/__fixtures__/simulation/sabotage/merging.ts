@@ -1,8 +1,15 @@
 import { toIso } from '../../../../../../shared/time';
 import { idOf, type Entry } from '../../../../../services/storage/entries';
 import { isTombstone, withMarks } from '../../../../../services/sync/marks';
-import { UNKNOWN_FIELD } from '../changeLog';
+import { UNKNOWN_FIELD } from '../histories';
 import { IN_STEP, rewritePages, withoutMark, type RuleTakenOut } from './rewrites';
+
+const withoutInEdits = (part: string) =>
+  rewritePages(({ urges, settings }) =>
+    JSON.parse(
+      JSON.stringify({ urges, settings }, (key, value) => (key === part ? undefined : value))
+    )
+  );
 
 export const MERGING_RULES: RuleTakenOut[] = [
   [
@@ -40,13 +47,26 @@ export const MERGING_RULES: RuleTakenOut[] = [
     withoutMark('lost', isTombstone),
   ],
   [
+    'a device that wins a conflict tells of it',
+    'a change was replaced untold',
+    withoutMark('lost', (entry) => entry.queued && !isTombstone(entry)),
+  ],
+  [
+    'a device whose deletion takes a change tells of it',
+    'a change was replaced untold',
+    withoutMark('lost', (entry) => entry.queued && isTombstone(entry)),
+    ['edit', 'delete'],
+  ],
+  [
+    'an edit stands for all who made the same change',
+    'a change was replaced untold',
+    withoutInEdits('also'),
+    [...IN_STEP, 'change the theme', 'decide', 'undo'],
+  ],
+  [
     'a change says what its author had seen',
     'a notice is false',
-    rewritePages(({ urges }) => ({
-      urges: JSON.parse(
-        JSON.stringify(urges, (key, value) => (key === 'seen' ? undefined : value))
-      ),
-    })),
+    withoutInEdits('seen'),
     [...IN_STEP, 'edit'],
   ],
   [

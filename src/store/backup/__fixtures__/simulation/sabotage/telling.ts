@@ -39,6 +39,12 @@ export const TELLING_RULES: RuleTakenOut[] = [
     rewritePages(() => ({ restoredAt: undefined })),
   ],
   [
+    'a device that joins is told the date of the backup',
+    'a notice is missing',
+    rewritePages(() => ({ changedAt: undefined })),
+    ['sign in', 'time passes'],
+  ],
+  [
     'devices are told of an old app',
     'a notice is missing',
     rewritePages(() => ({ plainPushAt: undefined })),
