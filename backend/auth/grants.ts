@@ -46,6 +46,8 @@ export interface Device {
   name: string | null;
   signedInAt: number | null;
   lastSeenAt: number;
+  /** It pushes without merging, as version 1.0 does. */
+  isPlainClient: boolean;
 }
 
 /** The secrets that stand for an account. Only their hashes are stored. */
@@ -190,7 +192,7 @@ export function createGrants(db: Database, clock: Clock): Grants {
     async devicesOf({ id, generation }) {
       const rows = await db
         .selectFrom('grants')
-        .select(['hash', 'device', 'issued_at', 'expires_at'])
+        .select(['hash', 'device', 'issued_at', 'expires_at', 'plain_push_at'])
         .where((eb) => eb.and({ account_id: id, generation, kind: 'token' }))
         .where('expires_at', '>', clock())
         .execute();
@@ -199,6 +201,7 @@ export function createGrants(db: Database, clock: Clock): Grants {
         name: row.device,
         signedInAt: row.issued_at,
         lastSeenAt: (renewals.unsavedExpiryOf(row.hash) ?? row.expires_at) - LIFETIMES.token,
+        isPlainClient: row.plain_push_at !== null,
       }));
       return devices.sort((one, other) => other.lastSeenAt - one.lastSeenAt);
     },

@@ -13,6 +13,7 @@ interface DeviceView {
   name: string;
   lastSeen: string;
   signedIn: string | null;
+  isPlainClient: boolean;
 }
 
 export interface ManageView extends FormView {
@@ -42,6 +43,7 @@ export function viewOfDevice(device: Device, now: number, wording: Wording): Dev
     name: nameOf(device, wording),
     lastSeen: when('lastSeen', device.lastSeenAt),
     signedIn: device.signedInAt === null ? null : when('signedIn', device.signedInAt),
+    isPlainClient: device.isPlainClient,
   };
 }
 
@@ -74,6 +76,7 @@ export const managePage = compilePage<ManageView>(`{{#> page title=(t "manage.ti
               <strong>{{name}}</strong>
               <p class="small">{{lastSeen}}</p>
               {{#if signedIn}}<p class="small">{{signedIn}}</p>{{/if}}
+              {{#if isPlainClient}}<p class="small">{{t "manage.oldApp"}}</p>{{/if}}
             </div>
             <button name="device" value="{{id}}" class="quiet" id="sign-out-{{@index}}"
               aria-labelledby="sign-out-{{@index}} device-{{@index}}">{{t "manage.signOut"}}</button>

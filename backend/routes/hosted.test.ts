@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { anUrge } from '../__fixtures__/records';
 import { newCredentials, suiteServer, syncStatus } from '../__fixtures__/suite';
 import { Flow, PHONE_REDIRECT, send, signInThroughPage, Visitor } from '../__fixtures__/visitor';
 import type { Credentials, SignedIn } from '../__fixtures__/visitor';
@@ -208,6 +209,19 @@ describe('managing an account', () => {
     expect([await syncStatus(server, phone), await syncStatus(server, laptop)]).toEqual([401, 200]);
     const { headers } = await visitor.submit({ intent: 'continue' });
     expect((await flow.exchange(server.app, headers.location)).user_id).toBe(device.user_id);
+  });
+
+  test('says which device runs the old app, until it is updated', async () => {
+    const headers = { authorization: `Bearer ${device.access_token}` };
+    const aboutDevice = async () => {
+      await post('/auth/account', { ...owner });
+      return devicesListed()[0]?.about;
+    };
+    await server.app.inject({ method: 'POST', url: '/sync', headers, body: { urges: [anUrge()] } });
+    expect(await aboutDevice()).toContain('An old version of the app');
+
+    await server.app.inject({ url: '/sync?checkpoint=', headers });
+    expect(await aboutDevice()).not.toContain('An old version of the app');
   });
 
   test('cannot sign out another account’s device', async () => {

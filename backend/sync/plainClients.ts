@@ -13,7 +13,8 @@ const TOLD_FOR_MS = 30 * millisecondsInDay;
 
 /**
  * A client that pushes without `since` has not merged, and cannot tell its user when a change loses.
- * Its sign-in is marked until it is updated or ends, so that the account's other devices can.
+ * Its sign-in is marked until it is updated or ends, so that the account's other devices and its
+ * page can.
  */
 export interface PlainClients {
   sawPush(caller: Caller, changes: ChangesEnvelope): Promise<void>;
