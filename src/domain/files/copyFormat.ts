@@ -1,16 +1,10 @@
 import * as z from 'zod';
 
 import type { Edits } from '../../../shared/api/edits';
-import { editsSchema } from '../../../shared/api/wire';
 import type { Category, Settings, Urge } from '../../../shared/records';
-import { categorySchema, settingsSchema, urgeSchema } from '../../../shared/records/schemas';
+import type { RecordKind } from '../../../shared/records/fieldGroups';
 import { toIso } from '../../../shared/time';
-import {
-  ensureUsable,
-  ensureWithinRecordLimit,
-  UnusableFile,
-  type UnreadableRow,
-} from './fileProblem';
+import { ensureUsable, ensureWithinRecordLimit, UnusableFile } from './fileProblem';
 
 const FORMAT = 'impulse-spending-pause-copy';
 /** Raise it only for a change that an earlier release would misread. A new field is not one. */
@@ -59,19 +53,15 @@ export function looksLikeJson(text: string): boolean {
 
 const markSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
 // The records stay unread here, so that a bad one blocks no other.
+const unreadRecords = z.custom<unknown[]>(Array.isArray);
 const contentsSchema = z.object({
   settings: z.unknown().optional(),
-  categories: z.array(z.unknown()),
-  urges: z.array(z.unknown()),
+  categories: unreadRecords,
+  urges: unreadRecords,
   edits: z.unknown().optional(),
 });
 
-export interface UncheckedRecord {
-  kind: 'settings' | 'category' | 'urge';
-  raw: unknown;
-  edits: unknown;
-  row: number;
-}
+export type UncheckedCopy = z.output<typeof contentsSchema>;
 
 function parseJson(text: string): unknown {
   try {
@@ -81,58 +71,18 @@ function parseJson(text: string): unknown {
   }
 }
 
-export function recordsInCopy(text: string): UncheckedRecord[] {
+export function parseCopy(text: string): UncheckedCopy {
   const json = parseJson(text);
   const version = markSchema.safeParse(json).data?.version;
   ensureUsable(version !== undefined, 'notACopy');
   ensureUsable(version <= VERSION, 'newerCopy');
   const contents = contentsSchema.safeParse(json).data;
   ensureUsable(contents !== undefined, 'brokenCopy');
-  const { settings, categories, urges } = contents;
-  const edits: Record<string, unknown> = Object(contents.edits);
-  ensureWithinRecordLimit(categories.length + urges.length);
-
-  const from = (
-    kind: UncheckedRecord['kind'],
-    raws: unknown[],
-    firstRow: number
-  ): UncheckedRecord[] =>
-    raws.map((raw, index) => ({ kind, raw, edits: edits[Object(raw).id], row: firstRow + index }));
-  // The lines that `copyFrame` puts them on.
-  return [
-    ...from('settings', settings ? [settings] : [], 1),
-    ...from('category', categories, 3),
-    ...from('urge', urges, categories.length + 5),
-  ];
+  ensureWithinRecordLimit(contents.categories.length + contents.urges.length);
+  return contents;
 }
 
-export type CheckedRecord =
-  | { kind: 'settings'; record: Settings }
-  | { kind: 'category'; record: Category; edits?: Edits }
-  | { kind: 'urge'; record: Urge; edits?: Edits };
-
-const SCHEMAS = { settings: settingsSchema, category: categorySchema, urge: urgeSchema };
-
-export function checkRecord({
-  kind,
-  raw,
-  edits,
-  row,
-}: UncheckedRecord): CheckedRecord | UnreadableRow {
-  const { data: record, error } = SCHEMAS[kind].safeParse(raw);
-  if (error) return { row, cause: 'record', text: error.issues[0]?.path.join('.') || kind };
-  // A record is whole without its edits, so unreadable ones are only left out.
-  return { kind, record, edits: edits && editsSchema.safeParse(edits).data } as CheckedRecord;
-}
-
-export function copyOf(checked: readonly CheckedRecord[]): Copy {
-  const edits = new Map<string, Edits>();
-  for (const one of checked)
-    if (one.kind !== 'settings' && one.edits) edits.set(one.record.id, one.edits);
-  return {
-    edits,
-    settings: checked.find((one) => one.kind === 'settings')?.record,
-    categories: checked.filter((one) => one.kind === 'category').map(({ record }) => record),
-    urges: checked.filter((one) => one.kind === 'urge').map(({ record }) => record),
-  };
+/** The line that `copyFrame` puts the first record of each kind on. */
+export function firstRowsIn({ categories }: UncheckedCopy): Record<RecordKind, number> {
+  return { settings: 1, category: 3, urge: categories.length + 5 };
 }

@@ -1,11 +1,6 @@
+import { beginCheck } from '../../domain/files/checkCopy';
 import type { Columns } from '../../domain/files/columns';
-import {
-  checkRecord,
-  copyOf,
-  looksLikeJson,
-  recordsInCopy,
-  type Copy,
-} from '../../domain/files/copyFormat';
+import { looksLikeJson, parseCopy, type Copy } from '../../domain/files/copyFormat';
 import { ensureUsable, MAX_FILE_BYTES, type UnreadableRow } from '../../domain/files/fileProblem';
 import type { Item } from '../../domain/files/item';
 import type { DateOrder } from '../../domain/files/readDate';
@@ -65,13 +60,17 @@ export async function readTableContents(
   return { kind: 'table', ...read, table, ambiguousDate: format.ambiguousDate, dateOrder };
 }
 
+async function readCopyContents(text: string, { onProgress }: Reader): Promise<Contents> {
+  const unchecked = parseCopy(text);
+  const { copy, unreadable, checkUrges } = beginCheck(unchecked);
+  await inSteps(unchecked.urges, checkUrges, onProgress);
+  return { kind: 'copy', copy, unreadable };
+}
+
 /** Throws `UnusableFile` if nothing in the text can be used. */
 export async function readContents(written: string, reader: Reader): Promise<Contents> {
   ensureUsable(written.length <= MAX_FILE_BYTES, 'tooLarge');
-  if (looksLikeJson(written)) {
-    const { items, unreadable } = await readEach(recordsInCopy(written), checkRecord, reader);
-    return { kind: 'copy', copy: copyOf(items), unreadable };
-  }
+  if (looksLikeJson(written)) return readCopyContents(written, reader);
   const text = written.replace(/\r\n?/g, '\n');
   const table = readTable(text);
   if (table) return readTableContents(table, {}, reader);
