@@ -1,15 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { MAX_RECORDS } from '../../shared/limits';
 import { ImportPreview } from '../components/files/ImportPreview';
+import { ReadingProgress } from '../components/files/ReadingProgress';
 import { useAnswer, useImportState } from '../components/files/useImport';
 import { useOpenFile } from '../components/files/useOpenFile';
 import { FormScreen } from '../components/forms/FormScreen';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { WarningIcon } from '../components/ui/icons';
-import { Meter } from '../components/ui/Meter';
 import { Text } from '../components/ui/Text';
 import { TextField } from '../components/ui/TextField';
 import { MAX_FILE_MEGABYTES } from '../domain/files/fileProblem';
@@ -27,7 +26,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const { files } = useApp();
   const { decimalMark } = useFormats();
   const { show } = useScreenProblem();
-  const { fileName, percentRead, problem, preview } = useImportState();
+  const fileName = useImportState((state) => state.fileName);
+  const isReading = useImportState((state) => state.percentRead !== null);
+  const problem = useImportState((state) => state.problem);
+  const preview = useImportState((state) => state.preview);
   const isShort = useIsShortScreen();
   const answer = useAnswer();
   const openFile = useOpenFile();
@@ -42,7 +44,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     if (isDone) navigation.popTo('Tabs', { screen: 'Home' });
   }, [isDone, navigation]);
 
-  const isPasting = fileName === null && !preview && percentRead === null;
+  const isPasting = fileName === null && !preview && !isReading;
   const problemText = problem
     ? t(`importing.problem.${problem}`, { megabytes: MAX_FILE_MEGABYTES, limit: MAX_RECORDS })
     : undefined;
@@ -71,7 +73,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     <FormScreen
       title={t('importing.title')}
       saveLabel={label}
-      isSaving={isImporting || isDone || percentRead !== null}
+      isSaving={isImporting || isDone || isReading}
       isDirty={!isDone && (pasted.trim() !== '' || Boolean(preview?.answers.prices.size))}
       isFinished={false}
       onSave={onPress}>
@@ -98,12 +100,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       {!isPasting && problem && (
         <EmptyState glyph={WarningIcon} title={t('importing.nothingChanged')} help={problemText} />
       )}
-      {percentRead !== null && !preview && (
-        <View role="status" className="gap-sm">
-          <Text tabular>{t('importing.reading', { percent: percentRead })}</Text>
-          <Meter percent={percentRead} />
-        </View>
-      )}
+      {isReading && !preview && <ReadingProgress />}
       {preview && <ImportPreview preview={preview} />}
       {preview && fileName === null && onPress !== editList && (
         <Button kind="link" label={t('importing.editList')} onPress={editList} />

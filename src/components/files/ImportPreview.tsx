@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORY_NAME_LIMIT, NOTE_LIMIT } from '../../../shared/limits';
@@ -51,7 +51,12 @@ function NewUrge({ urge }: { urge: Urge }): ReactElement {
   );
 }
 
-export function ImportPreview({ preview }: { preview: Preview }): ReactElement {
+/** Memoised, so that Import starts without drawing it again. */
+export const ImportPreview = memo(function ImportPreview({
+  preview,
+}: {
+  preview: Preview;
+}): ReactElement {
   const { contents, plan, answers } = preview;
   const table = contents.kind === 'table' ? contents : undefined;
   return (
@@ -78,4 +83,4 @@ export function ImportPreview({ preview }: { preview: Preview }): ReactElement {
       </View>
     </>
   );
-}
+});

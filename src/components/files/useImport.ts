@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useApp } from '../../hooks/data/useApp';
 import type { Importer, ImportState } from '../../store/files/importer';
 
-export function useImportState(): ImportState {
-  return useStore(useApp().files.importStore);
+export function useImportState<Selected>(select: (state: ImportState) => Selected): Selected {
+  return useStore(useApp().files.importStore, select);
 }
 
 /** For the answers in a preview, which cannot fail. */

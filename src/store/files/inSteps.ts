@@ -1,5 +1,6 @@
-/** Few enough that a phone answers a tap, and draws the progress, between two steps. */
-const ITEMS_PER_STEP = 1_000;
+const ITEMS_PER_SLICE = 250;
+/** Short enough that a tap is answered at once. Drawing more often would cost more than the work. */
+const STEP_MS = 100;
 
 const letTheScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
@@ -10,15 +11,14 @@ export async function inSteps<Item, Result>(
   onProgress: (percent: number) => void = () => undefined
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let pause: Promise<void> | undefined;
-  for (let first = 0; first < items.length; first += ITEMS_PER_STEP) {
-    if (first > 0) {
+  let stepBegan = performance.now();
+  for (let first = 0; first < items.length; first += ITEMS_PER_SLICE) {
+    if (performance.now() - stepBegan >= STEP_MS) {
       onProgress(Math.floor((100 * first) / items.length));
-      await pause;
+      await letTheScreenDraw();
+      stepBegan = performance.now();
     }
-    // Asked for first, so that a timer's shortest delay passes during the work.
-    if (first + ITEMS_PER_STEP < items.length) pause = letTheScreenDraw();
-    results.push(work(items.slice(first, first + ITEMS_PER_STEP), first === 0));
+    results.push(work(items.slice(first, first + ITEMS_PER_SLICE), first === 0));
   }
   return results;
 }
