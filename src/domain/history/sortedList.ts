@@ -19,7 +19,12 @@ export function partitionPoint<Item>(
   return low;
 }
 
-function merge<Item>(list: readonly Item[], added: readonly Item[], order: Order<Item>): Item[] {
+function merge<Item>(
+  list: readonly Item[],
+  added: readonly Item[],
+  order: Order<Item>
+): readonly Item[] {
+  if (list.length === 0) return added;
   const merged: Item[] = [];
   let copied = 0;
   for (const item of added) {

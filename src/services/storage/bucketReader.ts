@@ -52,7 +52,8 @@ export class BucketReader {
     const keys = [...needingRewrite].map(({ key }) => key);
     const groups = new Set<string>();
     changes.forEach((entry, id) => {
-      keys.push(keyOf.get(id) ?? UNPLACED);
+      const key = keyOf.get(id);
+      if (key) keys.push(key);
       if (entry) groups.add(groupOf(entry));
     });
     for (const group of groups) {

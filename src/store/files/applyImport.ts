@@ -12,9 +12,9 @@ export interface ImportContext extends ActionContext {
 }
 
 interface Written {
-  entry: Entry;
-  /** Undefined for a record that the import added. */
-  replaced: Entry | undefined;
+  entries: readonly Entry[];
+  /** What each entry took the place of. One that the import added has nothing here. */
+  replaced: ReadonlyMap<Entry, Entry>;
 }
 
 function contentsOf(
@@ -47,8 +47,17 @@ function entriesFor(
   ];
 }
 
+function replacedBy(records: Records, entries: readonly Entry[]): Written['replaced'] {
+  const replaced = new Map<Entry, Entry>();
+  entries.forEach((entry) => {
+    const before = records.get(idOf(entry));
+    if (before && !isTombstone(before)) replaced.set(entry, before);
+  });
+  return replaced;
+}
+
 /** The record as it is now, unless it has changed since the import wrote it. */
-function stillAsWritten(records: Records, { entry }: Written): Entry | undefined {
+function stillAsWritten(records: Records, entry: Entry): Entry | undefined {
   const current = records.get(idOf(entry));
   const isSame =
     current?.record === entry.record || (current && isSameContent(current.record, entry.record));
@@ -57,20 +66,21 @@ function stillAsWritten(records: Records, { entry }: Written): Entry | undefined
 
 function reversalOf(
   context: ImportContext,
-  written: readonly Written[],
+  { entries, replaced }: Written,
   now: number
 ): (Entry | Removal)[] {
   const { records } = context;
-  const spared = written.filter((one) => !stillAsWritten(records, one));
+  const spared = entries.filter((entry) => !stillAsWritten(records, entry));
   const categoriesInUse = new Set(
-    spared.map(({ entry }) => liveUrge(records.get(idOf(entry)))?.categoryId)
+    spared.map((entry) => liveUrge(records.get(idOf(entry)))?.categoryId)
   );
-  return written.flatMap((one): (Entry | Removal)[] => {
-    const current = stillAsWritten(records, one);
+  return entries.flatMap((entry): (Entry | Removal)[] => {
+    const current = stillAsWritten(records, entry);
     if (!current) return [];
     const { kind, record } = current;
-    if (one.replaced)
-      return [{ kind, record: revertTo(one.replaced.record, record, now), queued: true } as Entry];
+    const before = replaced.get(entry);
+    if (before)
+      return [{ kind, record: revertTo(before.record, record, now), queued: true } as Entry];
     if (kind === 'settings' || categoriesInUse.has(record.id)) return [];
     // A copy's ids may be in a backup too, where a later sign-in must not delete them.
     if (current.queued && !context.isSignedIn()) return [{ removedId: record.id }];
@@ -85,26 +95,23 @@ export function applyImport(
 ): Promise<void> {
   const { records, lastAction, act } = context;
   return act(async (now) => {
-    let written: Written[] = [];
-    await records.apply(() => {
+    let replaced: Written['replaced'] = new Map();
+    const entries = await records.apply(() => {
       const { plan, fits } = planAt(now);
       ensure(fits, 'recordLimit');
-      const entries = entriesFor(records, plan, now);
-      written = entries.map((entry) => {
-        const before = records.get(idOf(entry));
-        return { entry, replaced: isTombstone(before) ? undefined : before };
-      });
-      return entries;
+      const made = entriesFor(records, plan, now);
+      replaced = replacedBy(records, made);
+      return made;
     });
     lastAction.announce({
       outcome: {
         kind: 'imported',
-        urges: written.filter(({ entry }) => entry.kind === 'urge').length,
+        urges: entries.filter(({ kind }) => kind === 'urge').length,
       },
-      stillHolds: () => written.some((one) => stillAsWritten(records, one)),
+      stillHolds: () => entries.some((entry) => stillAsWritten(records, entry)),
       undo: () =>
         act(async (undoneAt) => {
-          await records.apply(() => reversalOf(context, written, undoneAt));
+          await records.apply(() => reversalOf(context, { entries, replaced }, undoneAt));
           lastAction.announce({ outcome: { kind: 'importUndone' }, stillHolds: () => true });
         }),
     });
