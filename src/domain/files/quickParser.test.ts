@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+import * as z from 'zod';
 
 import { editsSchema } from '../../../shared/api/wire';
-import { urgeSchema } from '../../../shared/records/schemas';
+import { idSchema, timeSchema, urgeSchema } from '../../../shared/records/schemas';
 import { aHistory, anUrge } from '../../__fixtures__/records';
 import { START } from '../../__fixtures__/testDevice';
+import { typedUrgeName } from '../typedNames';
 import { quickParser } from './quickParser';
 
 const ID = '6ec2ca85-c683-469a-86ba-9ccfcf584266';
@@ -14,7 +16,17 @@ const LEFT_OUT = undefined;
 const VALUES = [
   ...[LEFT_OUT, null, true, false, [], {}, { other: 1 }, { '': 1 }, { other: 1.5 }],
   ...[0, -1, 1.5, 23, 24, 337, 1_000_000_001, 2 ** 53],
-  ...['', ' ', ' Lamp ', '5', 'a'.repeat(25), 'a'.repeat(81), 'a'.repeat(281), 'a'.repeat(9_000)],
+  ...[
+    '',
+    ' ',
+    '\u200b',
+    ' Lamp ',
+    '5',
+    'a'.repeat(25),
+    'a'.repeat(81),
+    'a'.repeat(281),
+    'a'.repeat(9_000),
+  ],
   ...[ID, ID.toUpperCase(), ID.slice(1), 'EUR', 'eur', 'kept', 'cooling'],
   ...[TIME, '2027-01-01T13:00:00+01:00', '2027-02-30T12:00:00.000Z', '2027-01-01'],
   ...['https://shop.example/p', 'ftp://shop.example'],
@@ -75,4 +87,16 @@ describe.each([
       { seed: 1, numRuns: 1_000 }
     );
   });
+});
+
+test.each([
+  ['an id', idSchema],
+  ['a time', timeSchema],
+  ['a typed name', typedUrgeName],
+  ['a transform', z.string().transform((text) => text.length)],
+  ['a default', z.object({ other: z.int().default(2) })],
+  ['a fallback', z.object({ other: z.int().catch(2) })],
+])('%s gets zod’s answer for any value', (_name, schema) => {
+  const answersOf = (parser) => VALUES.map((value) => outcomeOf(parser.safeParse(value)));
+  expect(answersOf(quickParser(schema))).toEqual(answersOf(schema));
 });

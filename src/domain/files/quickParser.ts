@@ -2,22 +2,20 @@ import * as z from 'zod';
 
 /** True only if the schema accepts the value and changes nothing in it. */
 type Test = (value: unknown) => boolean;
-type Step = (payload: z.core.ParsePayload<never>, context: { async: false }) => unknown;
-
-const SYNCHRONOUS = { async: false } as const;
 
 const isPlainObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && Object.getPrototypeOf(value) === Object.prototype;
 
-/** zod's steps report on a payload. It makes one for each value, where this uses one again. */
-function testOfSteps(hasType: Test, steps: Step[]): Test {
-  if (steps.length === 0) return hasType;
+/** zod's checks report on a payload. It makes one for each value, where this uses one again. */
+function withChecks(hasType: Test, checks: readonly z.core.$ZodCheck[]): Test {
+  if (checks.length === 0) return hasType;
+  const steps = checks.map(({ _zod }) => _zod.check);
   let payload: z.core.ParsePayload = { value: undefined, issues: [] };
   return (value) => {
     if (!hasType(value)) return false;
     payload.value = value;
     for (let index = 0; index < steps.length; index += 1) {
-      steps[index]!(payload as z.core.ParsePayload<never>, SYNCHRONOUS);
+      steps[index]!(payload as z.core.ParsePayload<never>);
       if (payload.issues.length === 0) continue;
       payload = { value: undefined, issues: [] };
       return false;
@@ -26,11 +24,14 @@ function testOfSteps(hasType: Test, steps: Step[]): Test {
   };
 }
 
+const mayBeLeftOut = ({ _zod }: z.core.$ZodType): boolean =>
+  _zod.optin === 'optional' && _zod.optout === 'optional';
+
 function testOfFields(shape: z.core.$ZodShape): Test {
   const fields = new Map(
     Object.entries(shape).map(([name, schema]) => [
       name,
-      { passes: testOf(schema), isRequired: schema._zod.optin !== 'optional' },
+      { passes: testOf(schema), isRequired: !mayBeLeftOut(schema) },
     ])
   );
   const required = [...fields.values()].filter(({ isRequired }) => isRequired).length;
@@ -55,29 +56,29 @@ function testOfEntries(keyPasses: Test, valuePasses: Test): Test {
   };
 }
 
-/** Without the schema's checks. Undefined for a type that zod tests as a whole. */
-function testOfType({ _zod: { def } }: z.core.$ZodTypes): Test | undefined {
+/** Without the schema's checks. Any type that is not named here is left to zod. */
+function testOfType({ _zod: { def, values } }: z.core.$ZodTypes): Test {
   if (def.type === 'string') return (value) => typeof value === 'string';
+  if (def.type === 'boolean') return (value) => typeof value === 'boolean';
   if (def.type === 'number') return Number.isFinite;
+  if (def.type === 'enum' || def.type === 'literal') {
+    const allowed = new Set<unknown>(values);
+    return (value) => allowed.has(value);
+  }
   if (def.type === 'object') return testOfFields(def.shape);
   // With a fixed set of keys, zod also wants each of them.
   if (def.type === 'record' && def.keyType._zod.def.type === 'string')
     return testOfEntries(testOf(def.keyType), testOf(def.valueType));
-  if (def.type !== 'optional' && def.type !== 'nullable') return undefined;
+  if (def.type !== 'optional' && def.type !== 'nullable') return () => false;
   const innerPasses = testOf(def.innerType);
   return def.type === 'nullable' ? (value) => value === null || innerPasses(value) : innerPasses;
 }
 
 function testOf(schema: z.core.$ZodType): Test {
-  const hasType = testOfType(schema as z.core.$ZodTypes);
-  if (!hasType) return testOfSteps(() => true, [schema._zod.run]);
   const { checks = [] } = schema._zod.def;
   // A format, such as `z.guid()`, is its own first check.
   const all = schema instanceof z.core.$ZodCheck ? [schema, ...checks] : checks;
-  return testOfSteps(
-    hasType,
-    all.map((check) => check._zod.check)
-  );
+  return withChecks(testOfType(schema as z.core.$ZodTypes), all);
 }
 
 export interface Parser<Output> {
