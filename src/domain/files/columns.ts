@@ -1,7 +1,7 @@
 import { findSigns } from '../money/currencySigns';
 import { readPrice } from '../money/readPrice';
 import { cleanLink } from '../shops/cleanLink';
-import { FIELDS, headingRank, mentions, type Field } from './tableWords';
+import { FIELDS, headingRanks, mentions, type Field } from './tableWords';
 
 /** Which column, counted from 0, holds each field. */
 export type Columns = Partial<Record<Field, number>>;
@@ -16,9 +16,10 @@ const isTaken = (columns: Columns, column: number): boolean =>
 
 export function columnsWithKnownHeadings(headings: readonly string[]): Columns {
   const columns: Columns = {};
+  const ranksByColumn = headings.map(headingRanks);
   for (const field of FIELDS) {
-    const ranks = headings.map((heading, column) =>
-      isTaken(columns, column) ? Infinity : headingRank(heading, field)
+    const ranks = ranksByColumn.map((byField, column) =>
+      isTaken(columns, column) ? Infinity : (byField[field] ?? Infinity)
     );
     const best = Math.min(...ranks);
     if (best < Infinity) columns[field] = ranks.indexOf(best);

@@ -28,10 +28,11 @@ function urgeWithHistory(details: NewUrge, history: ItemHistory, now: number): U
   if (status === 'kept' || status === 'bought') {
     const decidedAt = history.decidedAt ?? history.parkedAt ?? now;
     const parkedAt = history.parkedAt ?? decidedAt;
-    return Object.assign(park(details, parkedAt), decisionFields(status, decidedAt, decidedAt), {
+    const decision = decisionFields(status, decidedAt, decidedAt);
+    return Object.assign(park(details, parkedAt), decision, {
       neverParked: status === 'bought' && parkedAt === decidedAt,
       // Not now, so that a backup's later copy of this urge still wins.
-      updatedAt: toIso(decidedAt),
+      updatedAt: decision.decidedAt,
     });
   }
   const waited = status === 'ready' ? details.coolHours * millisecondsInHour : 0;
@@ -54,9 +55,12 @@ export function planItems(
   const plan = emptyPlan();
   const { defaultCoolHours } = settingsInEffect(held.settings, held.isPro);
   const categoryIds = new Map(held.categories.map(({ name, id }) => [nameKey(name), id]));
+  const keysByName = new Map<string, string>();
 
   function categoryIdFor(name: string): string | null {
-    const known = categoryIds.get(nameKey(name));
+    const key = keysByName.get(name) ?? nameKey(name);
+    keysByName.set(name, key);
+    const known = categoryIds.get(key);
     if (known) return known;
     if (!isAllowed({ to: 'addCategory', categoryCount: categoryIds.size }, held.isPro)) {
       plan.uncategorised += 1;
@@ -64,7 +68,7 @@ export function planItems(
     }
     const category = createCategory(newId(), { name, emoji: emojiFor(name), cleanSince: now }, now);
     plan.added.categories.push(category);
-    categoryIds.set(nameKey(name), category.id);
+    categoryIds.set(key, category.id);
     return category.id;
   }
 

@@ -5,6 +5,7 @@ import { isExists } from 'date-fns/isExists';
 import { timeSchema } from '../../../shared/records/schemas';
 import { toMillis } from '../../../shared/time';
 import { fold } from '../fold';
+import { quickParser } from './quickParser';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -22,6 +23,8 @@ const YEAR_LAST = /^(\d{1,2})([./-]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 const SERIAL = /^([3-6]\d{4})(?:[.,](\d+))?$/;
 const SERIAL_START = Date.UTC(1899, 11, 30);
 const MONTH_LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'sv'];
+
+const timeParser = quickParser(timeSchema);
 
 type Day = [year: number, month: number, day: number];
 
@@ -90,7 +93,7 @@ export function readDate(
   moment: 'first' | 'last'
 ): number | undefined {
   // A time as our export writes it needs none of the guesses below.
-  if (cell.endsWith('Z') && cell >= '1970' && timeSchema.safeParse(cell).success)
+  if (cell.endsWith('Z') && cell >= '1970' && timeParser.safeParse(cell).success)
     return toMillis(cell);
   const folded = fold(cell.slice(0, 80)).trim();
   const [, days, fraction] = SERIAL.exec(folded) ?? [];
@@ -115,10 +118,12 @@ export function findDateOrder(cells: readonly string[]): DateOrder | { ambiguous
   const orders = new Set<DateOrder>();
   let ambiguous: string | undefined;
   for (const cell of cells) {
-    const [date, first, second] = /^(\d{1,2})[/-] ?(\d{1,2})[/-] ?\d+/.exec(cell) ?? [];
+    const match = /^(\d{1,2})[/-] ?(\d{1,2})[/-] ?\d+/.exec(cell);
+    if (!match) continue;
+    const [date, first, second] = match;
     if (Number(first) > 12) orders.add('dayFirst');
     else if (Number(second) > 12) orders.add('monthFirst');
-    else if (date && Number(first) !== Number(second)) ambiguous ??= date;
+    else if (Number(first) !== Number(second)) ambiguous ??= date;
   }
   const [shown = 'dayFirst'] = orders;
   return orders.size === 1 || ambiguous === undefined ? shown : { ambiguous };

@@ -2,7 +2,7 @@ import type { PriceFormat } from '../money/readings';
 import { splitShared } from '../shops/splitShared';
 import { ensureWithinRecordLimit, type UnreadableRow } from './fileProblem';
 import type { Item } from './item';
-import { headingRank, isTotalLabel } from './tableWords';
+import { headingRanks, isTotalLabel } from './tableWords';
 
 export interface ListLine {
   row: number;
@@ -38,7 +38,7 @@ export function readLine(
   const { problem, ...item } = splitShared({ text: withoutMarkers(text) }, format);
   if (problem) return { row, cause: problem === 'tooLong' ? 'lineTooLong' : 'link', text };
   const isBare = item.link === null && item.price === null && item.choices.length === 0;
-  const isHeading = /^#+ |^```|:$/.test(text) || headingRank(text, 'name') < Infinity;
+  const isHeading = /^#+ |^```|:$/.test(text) || 'name' in headingRanks(text);
   if ((isBare && isHeading) || (item.link === null && isTotalLabel(item.name))) return null;
   return item.name === '' ? { row, cause: 'noName', text } : { row, ...item };
 }

@@ -13,23 +13,33 @@ import { cleanLink, extractLinks } from '../shops/cleanLink';
 import { cutToFit } from '../shops/itemName';
 import { splitShared } from '../shops/splitShared';
 import { typedUrgeName } from '../typedNames';
+import type { Columns } from './columns';
 import { splitNote, unescapeFormula } from './csvFormat';
 import type { RowCause, UnreadableRow } from './fileProblem';
 import type { Item, ItemHistory } from './item';
+import { quickParser } from './quickParser';
 import { readDate } from './readDate';
 import { withoutMarkers } from './readList';
 import type { Table, TableRow } from './readTable';
 import type { TableFormat } from './tableFormat';
-import { isTotalLabel, readStatus, type Field } from './tableWords';
+import { FIELDS, isTotalLabel, readStatus, type Field } from './tableWords';
+
+type RowPrice = Pick<Item, 'price' | 'choices' | 'priceText' | 'currency'>;
 
 export interface RowContext {
   table: Table;
   format: TableFormat;
   device: PriceFormat;
   now: number;
+  /** The prices read so far, by their text. A long table repeats most of them. */
+  prices: Map<string, RowPrice>;
 }
 
-type Cell = (field: Field) => string;
+/** A row's text for each field, which is empty where the table has no such column. */
+type Fields = Record<Field, string>;
+
+const idParser = quickParser(idSchema);
+const nameParser = quickParser(typedUrgeName);
 
 class BadCell extends Error {
   constructor(readonly fault: Omit<UnreadableRow, 'row'>) {
@@ -41,26 +51,30 @@ function check(condition: boolean, cause: RowCause, text: string): asserts condi
   if (!condition) throw new BadCell({ cause, text });
 }
 
-function readHistory(cell: Cell, { format, now }: RowContext): ItemHistory | undefined {
-  if (cell('status') === '') return undefined;
-  const status = readStatus(cell('status'));
-  check(status !== undefined, 'status', cell('status'));
+function timeIn(
+  cell: string,
+  moment: 'first' | 'last',
+  { format, now }: RowContext
+): number | undefined {
+  if (cell === '') return undefined;
+  const time = readDate(cell, format, moment);
+  check(time !== undefined, 'date', cell);
+  // A day ahead is today, or another device's clock or zone.
+  check(time <= now + millisecondsInDay, 'futureDate', cell);
+  return Math.min(time, now);
+}
 
-  function timeIn(field: Field, moment: 'first' | 'last'): number | undefined {
-    if (cell(field) === '') return undefined;
-    const time = readDate(cell(field), format, moment);
-    check(time !== undefined, 'date', cell(field));
-    // A day ahead is today, or another device's clock or zone.
-    check(time <= now + millisecondsInDay, 'futureDate', cell(field));
-    return Math.min(time, now);
-  }
-  const coolHours = cell('coolHours') ? Number(cell('coolHours').replace(',', '.')) : undefined;
-  check(coolHours === undefined || isCoolHours(coolHours), 'hours', cell('coolHours'));
+function readHistory(fields: Fields, context: RowContext): ItemHistory | undefined {
+  if (fields.status === '') return undefined;
+  const status = readStatus(fields.status);
+  check(status !== undefined, 'status', fields.status);
+  const coolHours = fields.coolHours ? Number(fields.coolHours.replace(',', '.')) : undefined;
+  check(coolHours === undefined || isCoolHours(coolHours), 'hours', fields.coolHours);
   return {
     status,
     coolHours,
-    parkedAt: timeIn('parkedAt', 'first'),
-    decidedAt: timeIn('decidedAt', 'last'),
+    parkedAt: timeIn(fields.parkedAt, 'first', context),
+    decidedAt: timeIn(fields.decidedAt, 'last', context),
   };
 }
 
@@ -72,10 +86,9 @@ function withoutExponent(cell: string): string {
 }
 
 function readRowPrice(
-  cell: Cell,
+  { price: priceText, currency: written }: Fields,
   { format, device }: RowContext
-): Pick<Item, 'price' | 'choices' | 'priceText' | 'currency'> {
-  const [priceText, written] = [cell('price'), cell('currency')];
+): RowPrice {
   const stated = written ? (findSigns(written)[0]?.currencies ?? []) : format.currencies;
   check(stated.length > 0, 'currency', written || priceText);
   const possible: readonly Currency[] = stated.includes(device.currency)
@@ -100,14 +113,22 @@ function readRowPrice(
     : { price: null, choices, priceText, currency: possible[0] };
 }
 
-function readLinkAndNote(cell: Cell, { table }: RowContext): Pick<Item, 'link' | 'note'> {
-  if (table.columns.link === undefined) return splitNote(cell('note'));
-  const written = cell('link');
+function priceIn(fields: Fields, context: RowContext): RowPrice {
+  // The length tells where the currency ends, whatever the two cells hold.
+  const key = `${fields.currency.length} ${fields.currency}${fields.price}`;
+  const price = context.prices.get(key) ?? readRowPrice(fields, context);
+  context.prices.set(key, price);
+  return price;
+}
+
+function readLinkAndNote(fields: Fields, { table }: RowContext): Pick<Item, 'link' | 'note'> {
+  if (table.columns.link === undefined) return splitNote(fields.note);
+  const written = fields.link;
   const link = cleanLink(written) ?? extractLinks(written).links[0];
   // People also write where they saw it, such as "in the shop on the corner".
-  if (link === undefined) return { link: null, note: [cell('note'), written].join(' ').trim() };
+  if (link === undefined) return { link: null, note: [fields.note, written].join(' ').trim() };
   check(isLink(link), 'link', written);
-  return { link, note: cell('note') };
+  return { link, note: fields.note };
 }
 
 /** As Park would have it: on one line, and cut at a word. */
@@ -122,30 +143,39 @@ function readName(
   return { name: name || splitShared({ url: found ?? '' }, device).name, link: found };
 }
 
+function fieldsIn(cells: readonly string[], columns: Columns): Fields {
+  const fields = {} as Fields;
+  for (const field of FIELDS) {
+    const column = columns[field];
+    fields[field] = column === undefined ? '' : unescapeFormula(cells[column] ?? '');
+  }
+  return fields;
+}
+
+function isLabelledAsTotal(name: string, cells: readonly string[]): boolean {
+  return name === '' ? cells.some(isTotalLabel) : isTotalLabel(name);
+}
+
 function readCells({ row, cells, hasBadQuotes }: TableRow, context: RowContext): Item | null {
   const { columns, width } = context.table;
-  const cell: Cell = (field) => unescapeFormula(cells[columns[field] ?? -1] ?? '');
   const firstText = cells.find(Boolean) ?? '';
   check(!hasBadQuotes, 'quotes', firstText);
   check(cells.length <= width, 'tooManyCells', firstText);
 
-  const id = idSchema.safeParse(cell('id')).data;
-  const { link, note = '' } = readLinkAndNote(cell, context);
-  const isLabelled =
-    isTotalLabel(cell('name')) || (cell('name') === '' && cells.some(isTotalLabel));
-  if (id === undefined && link === null && isLabelled) return null;
+  const fields = fieldsIn(cells, columns);
+  const id = fields.id ? idParser.safeParse(fields.id).data : undefined;
+  const { link, note = '' } = readLinkAndNote(fields, context);
+  if (id === undefined && link === null && isLabelledAsTotal(fields.name, cells)) return null;
 
   // A name that this app wrote comes back to the letter.
-  const isOurs = id !== undefined && typedUrgeName.safeParse(cell('name')).success;
-  const named = isOurs
-    ? { name: cell('name'), link }
-    : readName(cell('name'), link, context.device);
-  check(isOurs || typedUrgeName.safeParse(named.name).success, 'noName', firstText);
+  const isOurs = id !== undefined && nameParser.safeParse(fields.name).success;
+  const named = isOurs ? { name: fields.name, link } : readName(fields.name, link, context.device);
+  check(isOurs || nameParser.safeParse(named.name).success, 'noName', firstText);
   check(fitsLimit(note, NOTE_LIMIT), 'note', note);
-  const category = cell('category');
+  const { category } = fields;
   check(fitsLimit(category, CATEGORY_NAME_LIMIT), 'category', category);
-  const history = readHistory(cell, context);
-  return { row, id, ...named, note, category, history, ...readRowPrice(cell, context) };
+  const history = readHistory(fields, context);
+  return { row, id, ...named, note, category, history, ...priceIn(fields, context) };
 }
 
 /** Null for a row of totals. */

@@ -21,7 +21,9 @@ function cellsIn({ rows, columns }: Table, field: Field): string[] {
 
 /** One `12,50` settles what the file means by `1.299`. */
 function decimalMarkIn(prices: readonly string[]): string | undefined {
-  const marks = new Set(prices.flatMap((cell) => /\d([.,])\d\d?(?![\d.,])/.exec(cell)?.[1] ?? []));
+  const marks = new Set(
+    [...new Set(prices)].flatMap((cell) => /\d([.,])\d\d?(?![\d.,])/.exec(cell)?.[1] ?? [])
+  );
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
@@ -29,10 +31,9 @@ export function formatOfTable(table: Table, device: PriceFormat, chosen?: DateOr
   const { headings, columns } = table;
   // The dates of a row with no status are not used.
   const statuses = cellsIn(table, 'status');
-  const dates = (['parkedAt', 'decidedAt'] as const).flatMap((field) =>
-    cellsIn(table, field).filter((_, index) => statuses[index])
-  );
-  const found = findDateOrder(dates);
+  const datesIn = (field: Field): string[] =>
+    cellsIn(table, field).filter((_, index) => statuses[index]);
+  const found = findDateOrder(datesIn('parkedAt').concat(datesIn('decidedAt')));
   const isOurExport = headings[columns.parkedAt ?? -1]?.toLowerCase() === 'parkedat';
   return {
     order: typeof found === 'string' ? found : (chosen ?? 'dayFirst'),

@@ -53,11 +53,17 @@ function wordsIn(text: string): string[] {
 
 const keyOf = (text: string): string => wordsIn(text).join('');
 
-/** 0 for the likeliest heading of a field, and Infinity for one that is not its heading. */
-export function headingRank(heading: string, field: Field): number {
-  const known = listOf(HEADINGS[field]);
-  const exact = known.indexOf(keyOf(heading));
-  return exact < 0 || /\d/.test(heading) ? Infinity : exact;
+type Ranks = Partial<Record<Field, number>>;
+
+const RANKS_BY_WORD = new Map<string, Ranks>();
+for (const field of FIELDS) {
+  for (const [rank, word] of listOf(HEADINGS[field]).entries())
+    RANKS_BY_WORD.set(word, { [field]: rank, ...RANKS_BY_WORD.get(word) });
+}
+
+/** The fields that this is a heading of, with 0 where it is the likeliest one. */
+export function headingRanks(heading: string): Ranks {
+  return /\d/.test(heading) ? {} : (RANKS_BY_WORD.get(keyOf(heading)) ?? {});
 }
 
 /** For a heading of several words, such as `Unit price` or `Product link`. */

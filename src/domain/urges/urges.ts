@@ -37,13 +37,14 @@ function timer(
 }
 
 export function park(urge: NewUrge, now: number): Urge {
+  const wait = timer(now, urge.coolHours);
   return {
     deleted: false,
     ...urge,
-    ...timer(now, urge.coolHours),
+    ...wait,
     status: 'cooling',
     decidedAt: null,
-    updatedAt: toIso(now),
+    updatedAt: wait.parkedAt,
   };
 }
 
@@ -55,7 +56,9 @@ export function edit(urge: Urge, changes: Partial<UrgeDetails>, now: number): Ur
 
 /** Everything that a decision made at `decidedAt`, and entered now, sets on a parked urge. */
 export function decisionFields(status: Decision, decidedAt: number, now: number): Partial<Urge> {
-  return { status, decidedAt: toIso(decidedAt), decisionEnteredAt: toIso(now), neverParked: false };
+  const decided = toIso(decidedAt);
+  const entered = now === decidedAt ? decided : toIso(now);
+  return { status, decidedAt: decided, decisionEnteredAt: entered, neverParked: false };
 }
 
 /** Letting go is open at any time; buying only once the wait is over. */

@@ -6,7 +6,7 @@ import type { Item } from '../../domain/files/item';
 import type { DateOrder } from '../../domain/files/readDate';
 import { linesOf, readLine } from '../../domain/files/readList';
 import { readTable, type Table } from '../../domain/files/readTable';
-import { readTableRow } from '../../domain/files/readTableRow';
+import { readTableRow, type RowContext } from '../../domain/files/readTableRow';
 import { formatOfTable } from '../../domain/files/tableFormat';
 import type { PriceFormat } from '../../domain/money/readings';
 import { inSteps } from './inSteps';
@@ -55,7 +55,7 @@ export async function readTableContents(
 ): Promise<Contents> {
   const table = { ...found, columns };
   const format = formatOfTable(table, reader.device, dateOrder);
-  const context = { ...reader, table, format };
+  const context: RowContext = { ...reader, table, format, prices: new Map() };
   const read = await readEach(table.rows, (row) => readTableRow(row, context), reader);
   return { kind: 'table', ...read, table, ambiguousDate: format.ambiguousDate, dateOrder };
 }
