@@ -83,8 +83,10 @@ export function createApp(parts: AppParts): App {
   const firstSettings = untouchedSettings(parts.regionCurrency);
   const records: Records = new StoredRecords(
     storage,
-    (next, held) =>
-      trackChange(next, held, { deviceId: readSavedState(records).deviceId, now: clock.now() }),
+    () => {
+      const author = { deviceId: readSavedState(records).deviceId, now: clock.now() };
+      return (next, held) => trackChange(next, held, author);
+    },
     summarizeTotals
   );
   const ticker = createTicker(clock);

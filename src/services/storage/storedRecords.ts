@@ -25,7 +25,8 @@ export class StoredRecords extends RecordsInMemory implements Records {
 
   constructor(
     private readonly storage: KeyValueStore,
-    private readonly track: TrackChange = (next) => next,
+    /** Asked once for each action, however many records that changes. */
+    private readonly tracker: () => TrackChange = () => (next) => next,
     summarize: Summarize = () => null
   ) {
     super(new BucketReader(storage, summarize));
@@ -63,8 +64,9 @@ export class StoredRecords extends RecordsInMemory implements Records {
     return this.locked(async () => {
       for (;;) {
         const made = rule();
+        const track = this.tracker();
         const action = changesOf(
-          made.map((item) => ('removedId' in item ? item : this.track(item, this.get(idOf(item)))))
+          made.map((item) => ('removedId' in item ? item : track(item, this.get(idOf(item)))))
         );
         if ((await this.savePending(action)) !== 'overtaken') return made;
         this.publish();
