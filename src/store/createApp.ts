@@ -168,11 +168,7 @@ export function createApp(parts: AppParts): App {
     onReminderTap: followReminderTaps(notifier, recordsStore, urges),
     backup,
     openAccountPage: parts.openAccountPage,
-    files: createFiles(
-      { ...context, isSignedIn: () => backup.store.getState().account !== null },
-      safekeeping,
-      parts
-    ),
+    files: createFiles(context, safekeeping, parts),
     safekeeping,
     deleteAllData: () =>
       act(async () => {

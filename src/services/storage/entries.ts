@@ -22,6 +22,8 @@ export type Entry =
 /** Takes a record off the device and leaves no tombstone. */
 export interface Removal {
   removedId: string;
+  /** The entry that it had replaced, which returns with its time and marks as they were. */
+  leaves?: Entry;
 }
 
 /** State that stays on this device, such as the account and the sync cursor. */
@@ -59,7 +61,7 @@ export type Changes = ReadonlyMap<string, StoredEntry | null>;
 export function changesOf(items: readonly (StoredEntry | Removal)[]): Changes {
   const changes = new Map<string, StoredEntry | null>();
   for (const item of items) {
-    if ('removedId' in item) changes.set(item.removedId, null);
+    if ('removedId' in item) changes.set(item.removedId, item.leaves ?? null);
     else changes.set(idOf(item), item);
   }
   return changes;

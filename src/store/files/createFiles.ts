@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ensure } from '../../domain/refusal';
 import type { Clock } from '../../services/device/clock';
 import type { FileAccess } from '../../services/files/fileAccess';
-import type { ImportContext } from './applyImport';
+import type { ActionContext } from '../actions/actionContext';
 import type * as fileTasks from './fileTasks';
 import type { Importer, ImportState } from './importer';
 import type { Safekeeping } from './safekeeping';
@@ -24,7 +24,7 @@ export interface Files {
 }
 
 export function createFiles(
-  context: ImportContext,
+  context: ActionContext,
   safekeeping: Safekeeping,
   { files, clock, loadFileTasks }: FileParts
 ): Files {

@@ -9,7 +9,8 @@ import { planItems, type ItemAnswers } from '../../domain/files/planItems';
 import type { Money } from '../../domain/money/amounts';
 import { emojiForName } from '../../i18n/categoryEmoji';
 import type { Clock } from '../../services/device/clock';
-import { applyImport, type ImportContext } from './applyImport';
+import type { ActionContext } from '../actions/actionContext';
+import { applyImport } from './applyImport';
 import { heldRecords } from './heldRecords';
 import {
   readContents,
@@ -65,7 +66,7 @@ function isTimedFor({ contents, plannedAt }: Preview, now: number): boolean {
 const NO_ANSWERS: ItemAnswers = { prices: new Map(), hasWaited: false };
 
 export function createImporter(
-  context: ImportContext,
+  context: ActionContext,
   store: StoreApi<ImportState>,
   clock: Clock
 ): Importer {
