@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Urge } from '../../../shared/records';
+import type { Category, Settings, Urge } from '../../../shared/records';
 import type { Formats } from '../../domain/formats';
 import { useApp, useFormats } from '../../hooks/data/useApp';
 import { useBackup } from '../../hooks/data/useAppState';
@@ -29,6 +29,12 @@ function lostValues({ groups, values }: LostChangeNotice, formats: Formats): str
       return t('backup.lost.price', {
         value: formats.money({ minor: urge.priceMinor, currency: urge.currency }),
       });
+    if (group === 'cleanSince')
+      return t('categoryForm.startsOn', {
+        date: formats.time((values as Category).cleanSince, 'date'),
+      });
+    if (group === 'themeId')
+      return t('backup.lost.theme', { value: t(`themes.${(values as Settings).themeId}`) });
     const isText = group === 'name' || group === 'note' || group === 'currency';
     return isText && urge[group] ? t(`backup.lost.${group}`, { value: urge[group] }) : [];
   });

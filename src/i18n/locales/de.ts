@@ -142,6 +142,7 @@ export const app = {
       note: 'Deine Notiz: {{value}}',
       price: 'Dein Preis: {{value}}',
       currency: 'Deine Währung: {{value}}',
+      theme: 'Deine Farbe: {{value}}',
       putBack: 'Zurückholen',
       more_one:
         '{{count}} weitere Änderung wurde ersetzt. Sie erscheint, sobald du diese erledigt hast.',

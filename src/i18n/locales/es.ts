@@ -150,6 +150,7 @@ export const app = {
       note: 'Tu nota: {{value}}',
       price: 'Tu precio: {{value}}',
       currency: 'Tu moneda: {{value}}',
+      theme: 'Tu tema: {{value}}',
       putBack: 'Recuperar',
       more_one: 'Se sustituyó {{count}} cambio más. Aparecerá cuando resuelvas estos.',
       more_many:

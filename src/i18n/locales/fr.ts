@@ -153,6 +153,7 @@ export const app = {
       note: 'Ta note : {{value}}',
       price: 'Ton prix : {{value}}',
       currency: 'Ta devise : {{value}}',
+      theme: 'Le thème choisi : {{value}}',
       putBack: 'Rétablir',
       more_one:
         '{{count}} autre changement a été remplacé. Il s’affichera une fois ceux-ci réglés.',

@@ -153,6 +153,7 @@ export const app = {
       note: 'La tua nota: {{value}}',
       price: 'Il tuo prezzo: {{value}}',
       currency: 'La tua valuta: {{value}}',
+      theme: 'Il tuo tema: {{value}}',
       putBack: 'Recupera',
       more_one:
         'C’è ancora {{count}} modifica sostituita. Comparirà quando avrai sistemato queste.',

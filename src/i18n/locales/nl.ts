@@ -140,6 +140,7 @@ export const app = {
       note: 'Jouw notitie: {{value}}',
       price: 'Jouw prijs: {{value}}',
       currency: 'Jouw valuta: {{value}}',
+      theme: 'Jouw thema: {{value}}',
       putBack: 'Terugzetten',
       more_one:
         'Er is nog {{count}} wijziging vervangen. Die zie je zodra je deze hebt afgehandeld.',

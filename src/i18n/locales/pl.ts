@@ -159,6 +159,7 @@ export const app = {
       note: 'Twoja notatka: {{value}}',
       price: 'Twoja cena: {{value}}',
       currency: 'Twoja waluta: {{value}}',
+      theme: 'Twój motyw: {{value}}',
       putBack: 'Przywróć',
       more_one: 'Zastąpiona została jeszcze {{count}} zmiana. Pojawi się, gdy przejrzysz te.',
       more_few: 'Zastąpione zostały jeszcze {{count}} zmiany. Pojawią się, gdy przejrzysz te.',

@@ -136,6 +136,7 @@ export const app = {
       note: 'Din anteckning: {{value}}',
       price: 'Ditt pris: {{value}}',
       currency: 'Din valuta: {{value}}',
+      theme: 'Ditt tema: {{value}}',
       putBack: 'Återställ',
       more_one: 'Ytterligare {{count}} ändring ersattes. Den visas när du har gått igenom de här.',
       more_other: 'Ytterligare {{count}} ändringar ersattes. De visas medan du går igenom de här.',

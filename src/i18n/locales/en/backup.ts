@@ -112,6 +112,7 @@ export const backup = {
       note: 'Your note: {{value}}',
       price: 'Your price: {{value}}',
       currency: 'Your currency: {{value}}',
+      theme: 'Your theme: {{value}}',
       putBack: 'Put it back',
       more_one: '{{count}} more change was replaced. It shows once you have dealt with these.',
       more_other: '{{count}} more changes were replaced. They show as you deal with these.',
