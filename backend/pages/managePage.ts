@@ -76,10 +76,10 @@ export const managePage = compilePage<ManageView>(`{{#> page title=(t "manage.ti
               <strong>{{name}}</strong>
               <p class="small">{{lastSeen}}</p>
               {{#if signedIn}}<p class="small">{{signedIn}}</p>{{/if}}
-              {{#if isPlainClient}}<p class="small">{{t "manage.oldApp"}}</p>{{/if}}
             </div>
             <button name="device" value="{{id}}" class="quiet" id="sign-out-{{@index}}"
               aria-labelledby="sign-out-{{@index}} device-{{@index}}">{{t "manage.signOut"}}</button>
+            {{#if isPlainClient}}<p class="card notice small">{{t "manage.oldApp"}}</p>{{/if}}
           </li>
         {{/each}}
       </ul>

@@ -213,15 +213,12 @@ describe('managing an account', () => {
 
   test('says which device runs the old app, until it is updated', async () => {
     const headers = { authorization: `Bearer ${device.access_token}` };
-    const aboutDevice = async () => {
-      await post('/auth/account', { ...owner });
-      return devicesListed()[0]?.about;
-    };
+    const accountPage = async () => (await post('/auth/account', { ...owner })).text;
     await server.app.inject({ method: 'POST', url: '/sync', headers, body: { urges: [anUrge()] } });
-    expect(await aboutDevice()).toContain('An old version of the app');
+    expect(await accountPage()).toContain('An old version of the app');
 
     await server.app.inject({ url: '/sync?checkpoint=', headers });
-    expect(await aboutDevice()).not.toContain('An old version of the app');
+    expect(await accountPage()).not.toContain('An old version of the app');
   });
 
   test('cannot sign out another account’s device', async () => {
