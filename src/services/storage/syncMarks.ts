@@ -12,7 +12,7 @@ export interface LostChange {
   groups: string[];
   /** The values of those groups or, if the record was deleted, all of it. */
   values: Fields;
-  /** Those of the copy that was deleted. */
+  /** Those that set the values. */
   edits?: Edits;
   /** By when the last of them was set, on the server's clock. */
   at: number;

@@ -49,6 +49,18 @@ describe.each([
     expect(lostOn(a, b)).toEqual([]);
   });
 
+  test('nobody is told when both wait again', async () => {
+    const { a, b, urge } = await twoDevices();
+    home.pass(3 * DAY);
+    await a.app.urges.waitAgain(urge);
+    home.pass(HOUR);
+    const { endsAt } = await b.app.urges.waitAgain(b.urge(urge));
+
+    await syncBoth(a, b);
+
+    expect([a.urge(urge).endsAt, lostOn(a, b)]).toEqual([endsAt, []]);
+  });
+
   test('a price never takes the other device’s currency', async () => {
     const { a, b, urge } = await twoDevices();
     await a.app.urges.edit(urge, { currency: 'HUF' });
@@ -132,6 +144,25 @@ describe('no notice comes of', () => {
     expect([a.urgeNames, b.urgeNames, lostOn(a, b)]).toEqual([['Sneakers'], ['Sneakers'], []]);
   });
 });
+
+test.each(['a change', 'a deletion'])(
+  'a notice about %s goes once the other device has put it back, and changed it again',
+  async (winner) => {
+    const { a, b, urge } = await twoDevices();
+    await a.app.urges.edit(urge, { priceMinor: 5_000 });
+    home.pass(HOUR);
+    if (winner === 'a change') await b.app.urges.edit(b.urge(urge), { priceMinor: 1 });
+    else await b.app.urges.remove(b.urge(urge));
+    await home.sync(a, b, a);
+    expect(lostOn(a, b)).toHaveLength(2);
+
+    await b.app.backup.putBack(urge.id);
+    await b.app.urges.edit(urgesOf(b)[0]!, { priceMinor: 6_000 });
+    await home.sync(b, a);
+
+    expect([urgesOf(a), lostOn(a, b)]).toMatchObject([[{ priceMinor: 6_000 }], []]);
+  }
+);
 
 test('a dismissed notice takes the deleted urge’s text with it', async () => {
   const { a, b, urge } = await twoDevices();

@@ -9,6 +9,7 @@ import type { IsoTime } from '../../../../shared/records';
 import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { nextUpdatedAt, withFieldsLeftOut } from '../../../../shared/records/merge';
 import { toIso, toMillis } from '../../../../shared/time';
+import { firstParkedAt } from '../../../domain/urges/urges';
 import { liveUrge, type Entry } from '../../storage/entries';
 import type { LostChange, MadeAt } from '../../storage/syncMarks';
 import { backedUpAt, confirmed, isUnsent, onlyFor, withMarks } from '../marks';
@@ -29,8 +30,10 @@ const isSameEdit = (one?: Edit, other?: Edit): boolean =>
 /** Two taps on the same button agree, though their times differ. A day that was picked does not. */
 function isSameDecision(loser: Entry, winner: Entry): boolean {
   const [losing, winning] = [liveUrge(loser), liveUrge(winner)];
-  if (!losing?.decidedAt || losing.status !== winning?.status) return false;
-  return losing.decidedAt === (losing.decisionEnteredAt ?? losing.decidedAt);
+  if (!losing || losing.status !== winning?.status) return false;
+  if (losing.decidedAt) return losing.decidedAt === (losing.decisionEnteredAt ?? losing.decidedAt);
+  const bothWaitAgain = [losing, winning].every((urge) => firstParkedAt(urge) !== urge.parkedAt);
+  return bothWaitAgain && losing.coolHours === winning.coolHours;
 }
 
 /** Set if the device's values may come from a change that left no edit: the latest it can be. */
@@ -57,8 +60,8 @@ function judge(group: string, differs: boolean, held: Entry, incoming: Entry): V
     mine && mine.at > (theirs?.at ?? -Infinity)
       ? [held, mine, incoming, theirs]
       : [incoming, theirs, held, mine];
-  if (hasSeen(edit, other)) return { winner, edit, isConflict: differs && hasSeen(other, edit) };
   const agrees = !differs || (group === 'status' && isSameDecision(loser, winner));
+  if (hasSeen(edit, other)) return { winner, edit, isConflict: !agrees && hasSeen(other, edit) };
   const joint = agrees && other && editMadeByBoth(edit ?? other, other);
   return { winner, edit: joint || edit, isConflict: !agrees };
 }
@@ -70,9 +73,11 @@ function lostAlso(
   at: number
 ): LostChange | undefined {
   if (groups.length === 0) return earlier;
+  const others = earlier?.groups.filter((group) => !groups.includes(group)) ?? [];
   return {
-    groups: [...new Set([...(earlier?.groups ?? []), ...groups])],
+    groups: [...others, ...groups],
     values: withGroupsFrom(from.kind, earlier?.values ?? {}, from.record, groups),
+    edits: { ...onlyFor(others, earlier?.edits), ...onlyFor(groups, from.sync?.edits) },
     at: Math.max(earlier?.at ?? 0, at),
   };
 }
@@ -87,6 +92,14 @@ export function lostWith(
   return lostAlso(held.sync?.lost, held, groups, Math.min(backedUpBy, toMillis(serverNow)));
 }
 
+/** The groups that someone has changed who had seen their lost values, as after a put-back. */
+export function groupsChangedSince(lost: LostChange, { sync }: Entry): string[] {
+  return lost.groups.filter((group) => {
+    const [latest, edit] = [sync?.edits?.[group], lost.edits?.[group]];
+    return edit && hasSeen(latest, edit) && !hasSeen(edit, latest);
+  });
+}
+
 /** A lost change needs no notice once the record has its values again, which count as set here. */
 export function withLostChange(entry: Entry, lost: LostChange | undefined): Entry {
   if (!lost) return entry;
@@ -98,7 +111,10 @@ export function withLostChange(entry: Entry, lost: LostChange | undefined): Entr
   };
   return withMarks(entry, {
     own: onlyFor(Object.keys(own), own),
-    lost: lostApartFrom(withMarks(entry, { lost }), settled),
+    lost: lostApartFrom(withMarks(entry, { lost }), [
+      ...settled,
+      ...groupsChangedSince(lost, entry),
+    ]),
   });
 }
 

@@ -1,6 +1,6 @@
 import { hasSeen, type Deletion } from '../../../../shared/api/edits';
 import { UNTOUCHED, type IsoTime } from '../../../../shared/records';
-import { groupsThatDiffer } from '../../../../shared/records/fieldGroups';
+import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { toMillis } from '../../../../shared/time';
 import { revise } from '../../../domain/revisions';
 import { idOf, liveUrge, type Entry } from '../../storage/entries';
@@ -9,7 +9,7 @@ import { tombstonesFrom, underId, usableId, type Content } from '../bringBack';
 import { asDelivered, backedUpAt, isContent, isUnsent, withMarks } from '../marks';
 import { withOwnEdits, type Author } from '../trackChange';
 import type { Draft } from './draft';
-import { lostWith, mergeCopies } from './mergeCopies';
+import { groupsChangedSince, lostWith, mergeCopies } from './mergeCopies';
 
 export interface DeletionTerms extends Author {
   serverNow: IsoTime;
@@ -30,7 +30,11 @@ function lostTo(deletion: Deletion, held: Entry, terms: DeletionTerms): LostChan
     : unseenGroups(held, deletion);
   const lost = lostWith(held, groups, terms.serverNow);
   if (!lost || lost.at <= wipedAt) return undefined;
-  return { ...lost, values: { ...held.record, ...lost.values }, edits: held.sync?.edits };
+  return {
+    ...lost,
+    values: withGroupsFrom(held.kind, held.record, lost.values, lost.groups),
+    edits: { ...held.sync?.edits, ...lost.edits },
+  };
 }
 
 /**
@@ -49,15 +53,18 @@ export function deletionOver(tombstone: Entry, incoming: Entry, serverNow: IsoTi
 }
 
 /** A notice about a deleted record is needless once another device has put the change back. */
-export function settleNoticesAbout(draft: Draft, { kind, record, sync }: Entry): void {
+export function settleNoticesAbout(draft: Draft, entry: Entry): void {
+  const { kind, record, sync } = entry;
   if (!('originalId' in record) || typeof record.originalId !== 'string') return;
   for (const tombstone of tombstonesFrom(draft, record.originalId)) {
-    if (!tombstone.sync?.lost) continue;
-    const { groups, values, edits } = tombstone.sync.lost;
-    const differing = groupsThatDiffer(kind, record, values);
+    const lost = tombstone.sync?.lost;
+    if (!lost) continue;
+    const differing = groupsThatDiffer(kind, record, lost.values);
     const isBack = (group: string): boolean =>
-      !differing.includes(group) && hasSeen(sync?.edits?.[group], edits?.[group]);
-    if (groups.every(isBack)) draft.set(withMarks(tombstone, { lost: undefined }));
+      differing.includes(group)
+        ? groupsChangedSince(lost, entry).includes(group)
+        : hasSeen(sync?.edits?.[group], lost.edits?.[group]);
+    if (lost.groups.every(isBack)) draft.set(withMarks(tombstone, { lost: undefined }));
   }
 }
 

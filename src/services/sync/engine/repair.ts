@@ -14,7 +14,8 @@ function broughtIn(entry: Entry, { backupStorage, clock, firstSettings }: SyncRu
   const marked = withMarks({ ...entry, queued: true }, { broughtBack: true, rechecks: undefined });
   if (entry.kind !== 'settings' || entry.record.updatedAt === UNTOUCHED) return [marked];
   // All of them are this device's choice now, also those that came from another account.
-  const chosen = groupsThatDiffer('settings', entry.record, firstSettings);
+  const changed = groupsThatDiffer('settings', entry.record, firstSettings);
+  const chosen = [...changed, ...Object.keys(entry.sync?.own ?? {})];
   return [
     withOwnEdits(marked, chosen, { deviceId: backupStorage.read().deviceId, now: clock.now() }),
   ];

@@ -48,7 +48,9 @@ export class ChangeChecks {
   private replacedKnowingly = new Set<Change>();
   /** When the device first showed each change as backed up. */
   private backedUpAt = new Map<Change, number>();
-  /** Each value that has lost here and has yet to be announced, with the changes that it stood for. */
+  /** Each value that has lost here, with the changes that it stood for. */
+  private lost = new Map<string, readonly Change[]>();
+  /** Those that may still be announced, with the changes that the winner had not seen. */
   private conflicts = new Map<string, readonly Change[]>();
   /** Values in the backup that this device has just replaced, without its user having seen them. */
   private replacedUnseen: Choice[] = [];
@@ -100,8 +102,11 @@ export class ChangeChecks {
     this.sawChosen(copy, [...new Set([...differing, ...own])]);
   }
 
-  sawPutBack({ id, groups }: LostChangeNotice) {
-    const history = this.withOwn(this.lostToDeletion.get(id) ?? {}, [...groups]);
+  sawPutBack(notice: LostChangeNotice) {
+    const [seen, groups] = [{ ...this.lostToDeletion.get(notice.id) }, [...notice.groups]];
+    for (const choice of this.choicesIn(notice))
+      seen[choice.group] = this.lost.get(keyOf(choice)) ?? [];
+    const history = this.withOwn(seen, groups);
     this.bringsIn = () => ({ history, own: groups.flatMap((group) => history[group]!) });
   }
 
@@ -136,7 +141,8 @@ export class ChangeChecks {
         : mergedHistory([...pulled, ...held], version, this.referee.now());
       this.histories.set(version, history);
       const result = { kind: entry.kind, version, history };
-      for (const copy of held) this.sawReplaced(copy, result, false);
+      // A record that moves to this id meets the backup's copy that was already here.
+      for (const copy of held) this.sawReplaced(copy, result, held.length > 1 && copy === held[0]);
       for (const copy of pulled) if (!copy.version.deleted) this.sawReplaced(copy, result, true);
     }
   }
@@ -232,6 +238,7 @@ export class ChangeChecks {
       // A value that its user was offered back is theirs too, whoever has set it again.
       const isOwn =
         changes.some(({ maker }) => maker === this.maker) || this.everShown.has(keyOf(choice));
+      this.lost.set(keyOf(choice), changes);
       if (isOwn || isFromBackup) this.conflicts.set(keyOf(choice), unseen);
       // A device must not show what a wipe took, so there only the change's maker is told.
       const isWipe = result.version.deleted && this.wipedAt.has(result.version.id);

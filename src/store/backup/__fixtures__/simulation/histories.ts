@@ -39,17 +39,33 @@ export interface Copy {
   wipedAt?: string;
 }
 
-export const versionOf = (entry: Entry): Version => ({ id: idOf(entry), ...entry.record });
+// Both are asked of every record after every move.
+const versions = new WeakMap<Entry['record'], Version>();
+const contents = new WeakMap<Version, string>();
 
-export const valueOf = (kind: RecordKind, record: Fields, group: string) =>
-  JSON.stringify(fieldsIn(kind, group).map((field) => record[field] ?? null));
+export function versionOf(entry: Entry) {
+  if (!versions.has(entry.record)) versions.set(entry.record, { id: idOf(entry), ...entry.record });
+  return versions.get(entry.record)!;
+}
 
-export const contentOf = (version: Version) =>
-  JSON.stringify(
-    Object.entries(version.deleted ? { id: version.id } : version)
-      .filter(([name, value]) => name !== 'edits' && value != null)
-      .sort(([one], [other]) => (one < other ? -1 : 1))
+export function contentOf(version: Version) {
+  if (!contents.has(version)) {
+    const names = Object.keys(version).filter((name) => name !== 'edits' && version[name] != null);
+    const kept = version.deleted ? ['id'] : names.sort();
+    contents.set(version, JSON.stringify(kept.map((name) => [name, version[name]])));
+  }
+  return contents.get(version)!;
+}
+
+const waitsAgain = ({ firstParkedAt, parkedAt }: Fields) =>
+  (firstParkedAt ?? parkedAt) !== parkedAt;
+
+export function valueOf(kind: RecordKind, record: Fields, group: string) {
+  const fields = fieldsIn(kind, group).filter(
+    (name) => name !== 'firstParkedAt' || waitsAgain(record)
   );
+  return JSON.stringify(fields.map((field) => record[field] ?? null));
+}
 
 /** The history of each copy that one device or backup has held. */
 export class Histories {
@@ -75,8 +91,10 @@ export const hasSeen = (history: History, group: string, change: Change) =>
 /** Two taps on the same button are the same choice, whatever their times. */
 function saysTheSame({ kind, version }: Copy, result: Version, group: string) {
   const { status, decidedAt, decisionEnteredAt } = version;
-  const isTap = group === 'status' && decidedAt && decidedAt === (decisionEnteredAt ?? decidedAt);
-  return isTap
+  const isTap = decidedAt
+    ? decidedAt === (decisionEnteredAt ?? decidedAt)
+    : waitsAgain(version) && waitsAgain(result);
+  return group === 'status' && isTap
     ? status === result.status
     : valueOf(kind, version, group) === valueOf(kind, result, group);
 }

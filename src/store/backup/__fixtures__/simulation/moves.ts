@@ -66,6 +66,7 @@ const USING_THE_APP: Move[] = [
       return app.records.apply(() => [{ kind: 'urge', record, queued: true }]);
     }),
   },
+  { name: 'wait again', weight: 6, tap: onAnUrge(({ app }, urge) => app.urges.waitAgain(urge)) },
   { name: 'undo', weight: 5, tap: onAnUrge(({ app }, urge) => app.urges.undo(urge)) },
   {
     name: 'undo the last action',

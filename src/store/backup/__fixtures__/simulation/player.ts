@@ -111,7 +111,7 @@ export class Player extends FaultyDevice {
     if (answer === 'erase') {
       const origins = asked.map(versionOf).map(this.world.referee.originOf);
       this.changes.sawErased((origin) => origins.includes(origin));
-      this.recordChecks.sawErased(asked.map(idOf));
+      this.recordChecks.sawErased(origins);
     } else this.wants(asked.map(versionOf), true);
     return this.app.backup.answerAboutUnsent(answer);
   }

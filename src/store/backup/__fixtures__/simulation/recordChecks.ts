@@ -20,8 +20,8 @@ export class RecordChecks {
     this.unsavedBringingIn = [];
   }
 
-  sawErased(ids: string[]) {
-    this.held = this.held.filter(({ id }) => !ids.includes(id));
+  sawErased(origins: string[]) {
+    this.held = this.held.filter((version) => !origins.includes(this.referee.originOf(version)));
   }
 
   sawRestart(ids: string[]) {

@@ -36,7 +36,8 @@ function copiesOn(page: Page, histories: Histories): Copy[] {
   return [...versionsIn(page), ...removed].map((version) => {
     const kind = version.id === SETTINGS_ID ? 'settings' : 'emoji' in version ? 'category' : 'urge';
     const wipedAt = page.deletions?.[version.id]?.wipedAt;
-    return { kind, version, history: histories.of(version), wipedAt };
+    // A wipe goes by time, whatever its device had seen.
+    return { kind, version, history: wipedAt ? {} : histories.of(version), wipedAt };
   });
 }
 
