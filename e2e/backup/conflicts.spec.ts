@@ -64,3 +64,24 @@ test('an undo raises no notice, and a deletion that takes a decision does', asyn
   await expect(b.id('kept-total')).toHaveText('$89.99');
   await expect(b.id('backup-notice')).toHaveCount(0);
 });
+
+test('a notice gives the streak that Put it back would set', async ({ app: a, otherDevice: b }) => {
+  await shareAccount(a, b, { categories: [aCategory('Clothes', NOW - 5 * DAY)] });
+  for (const [device, days] of [
+    [a, '40'],
+    [b, '10'],
+  ] as const) {
+    await goOffline(device);
+    await device.tab('Categories');
+    await device.tap(/^Clothes/, 'Edit');
+    await device.field('Days since you started').fill(days);
+    await device.tap('Save', 'Back');
+    await b.page.clock.fastForward(600_000);
+  }
+  await sync(a, b);
+
+  await expect(notice(b, 'You changed Clothes')).toContainText('Clean since Dec 5, 2026');
+  await b.tap('Put it back, Clothes');
+  await b.tab('Categories');
+  await expect(b.id('streak-days')).toHaveText('40');
+});
