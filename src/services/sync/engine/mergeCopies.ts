@@ -8,12 +8,12 @@ import {
 import type { IsoTime } from '../../../../shared/records';
 import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { nextUpdatedAt, withFieldsLeftOut } from '../../../../shared/records/merge';
-import { toIso, toMillis } from '../../../../shared/time';
+import { toMillis } from '../../../../shared/time';
 import { firstParkedAt } from '../../../domain/urges/urges';
 import { liveUrge, type Entry } from '../../storage/entries';
-import type { LostChange, MadeAt } from '../../storage/syncMarks';
-import { backedUpAt, confirmed, isUnsent, onlyFor, withMarks } from '../marks';
-import { lostApartFrom } from '../trackChange';
+import type { MadeAt } from '../../storage/syncMarks';
+import { confirmed, isUnsent, onlyFor, withMarks } from '../marks';
+import { lostAlso, lostWith, withLostChange } from './lostChanges';
 
 /** What becomes of one group of fields. */
 interface Verdict {
@@ -64,58 +64,6 @@ function judge(group: string, differs: boolean, held: Entry, incoming: Entry): V
   if (hasSeen(edit, other)) return { winner, edit, isConflict: !agrees && hasSeen(other, edit) };
   const joint = agrees && other && editMadeByBoth(edit ?? other, other);
   return { winner, edit: joint || edit, isConflict: !agrees };
-}
-
-function lostAlso(
-  earlier: LostChange | undefined,
-  from: Entry,
-  groups: string[],
-  at: number
-): LostChange | undefined {
-  if (groups.length === 0) return earlier;
-  const others = earlier?.groups.filter((group) => !groups.includes(group)) ?? [];
-  return {
-    groups: [...others, ...groups],
-    values: withGroupsFrom(from.kind, earlier?.values ?? {}, from.record, groups),
-    edits: { ...onlyFor(others, earlier?.edits), ...onlyFor(groups, from.sync?.edits) },
-    at: Math.max(earlier?.at ?? 0, at),
-  };
-}
-
-/** The entry's earlier lost change, and now its values for `groups` too. */
-export function lostWith(
-  held: Entry,
-  groups: string[],
-  serverNow: IsoTime
-): LostChange | undefined {
-  const backedUpBy = Math.max(...groups.map((group) => backedUpAt(held, group)));
-  return lostAlso(held.sync?.lost, held, groups, Math.min(backedUpBy, toMillis(serverNow)));
-}
-
-/** The groups that someone has changed who had seen their lost values, as after a put-back. */
-export function groupsChangedSince(lost: LostChange, { sync }: Entry): string[] {
-  return lost.groups.filter((group) => {
-    const [latest, edit] = [sync?.edits?.[group], lost.edits?.[group]];
-    return edit && hasSeen(latest, edit) && !hasSeen(edit, latest);
-  });
-}
-
-/** A lost change needs no notice once the record has its values again, which count as set here. */
-export function withLostChange(entry: Entry, lost: LostChange | undefined): Entry {
-  if (!lost) return entry;
-  const differing = groupsThatDiffer(entry.kind, entry.record, lost.values);
-  const settled = lost.groups.filter((group) => !differing.includes(group));
-  const own = {
-    ...Object.fromEntries(settled.map((group) => [group, toIso(lost.at)])),
-    ...entry.sync?.own,
-  };
-  return withMarks(entry, {
-    own: onlyFor(Object.keys(own), own),
-    lost: lostApartFrom(withMarks(entry, { lost }), [
-      ...settled,
-      ...groupsChangedSince(lost, entry),
-    ]),
-  });
 }
 
 /**

@@ -5,11 +5,12 @@ import { toMillis } from '../../../../shared/time';
 import { revise } from '../../../domain/revisions';
 import { idOf, liveUrge, type Entry } from '../../storage/entries';
 import type { LostChange } from '../../storage/syncMarks';
-import { tombstonesFrom, underId, usableId, type Content } from '../bringBack';
+import { underId, usableId, type Content } from '../bringBack';
 import { asDelivered, backedUpAt, isContent, isUnsent, withMarks } from '../marks';
 import { withOwnEdits, type Author } from '../trackChange';
 import type { Draft } from './draft';
-import { groupsChangedSince, lostWith, mergeCopies } from './mergeCopies';
+import { lostWith } from './lostChanges';
+import { mergeCopies } from './mergeCopies';
 
 export interface DeletionTerms extends Author {
   serverNow: IsoTime;
@@ -50,22 +51,6 @@ export function deletionOver(tombstone: Entry, incoming: Entry, serverNow: IsoTi
   return withMarks(queued, {
     lost: { groups, values: incoming.record, edits, at: toMillis(serverNow) },
   });
-}
-
-/** A notice about a deleted record is needless once another device has put the change back. */
-export function settleNoticesAbout(draft: Draft, entry: Entry): void {
-  const { kind, record, sync } = entry;
-  if (!('originalId' in record) || typeof record.originalId !== 'string') return;
-  for (const tombstone of tombstonesFrom(draft, record.originalId)) {
-    const lost = tombstone.sync?.lost;
-    if (!lost) continue;
-    const differing = groupsThatDiffer(kind, record, lost.values);
-    const isBack = (group: string): boolean =>
-      differing.includes(group)
-        ? groupsChangedSince(lost, entry).includes(group)
-        : hasSeen(sync?.edits?.[group], lost.edits?.[group]);
-    if (lost.groups.every(isBack)) draft.set(withMarks(tombstone, { lost: undefined }));
-  }
 }
 
 function tombstoneFor(id: string, deletion: Deletion, held?: Entry, lost?: LostChange): Entry {

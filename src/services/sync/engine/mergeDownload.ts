@@ -6,13 +6,9 @@ import { isTombstone, withMarks } from '../marks';
 import { withOwnEdits } from '../trackChange';
 import type { Download } from './download';
 import type { Draft } from './draft';
-import { lostWith, mergeCopies, withLostChange } from './mergeCopies';
-import {
-  deletionOver,
-  mergeDeletions,
-  settleNoticesAbout,
-  type DeletionTerms,
-} from './mergeDeletions';
+import { lostWith, settleNoticesAbout, withLostChange } from './lostChanges';
+import { mergeCopies } from './mergeCopies';
+import { deletionOver, mergeDeletions, type DeletionTerms } from './mergeDeletions';
 
 /**
  * A device that joins a backup takes its settings, and says so if the user had chosen others. A

@@ -3,7 +3,7 @@ import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fie
 import { toIso, toMillis } from '../../../../shared/time';
 import type { Entry } from '../../storage/entries';
 import type { Draft } from '../engine/draft';
-import { lostWith, withLostChange } from '../engine/mergeCopies';
+import { lostWith, withLostChange } from '../engine/lostChanges';
 import { backedUpAt, isContent, onlyFor, withMarks } from '../marks';
 
 interface HeardWipe {
