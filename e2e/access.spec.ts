@@ -140,7 +140,11 @@ test('at 320 wide with 200% text, the largest amount and both buttons are reacha
     app.button(/^Let it go/),
     app.button(/^Buy it/),
   ]) {
-    await target.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await target.evaluate((element) => {
+      // Scrolling rounds to whole pixels, which could hide half of one.
+      element.style.scrollMarginTop = '1px';
+      element.scrollIntoView({ block: 'start' });
+    });
     await expect(target).toBeInViewport({ ratio: 0.99 });
     await target.click({ trial: true });
   }
