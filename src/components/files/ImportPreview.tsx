@@ -6,7 +6,7 @@ import { MAX_LINK_LENGTH, shopOf } from '../../../shared/links';
 import type { Urge } from '../../../shared/records';
 import type { UnreadableRow } from '../../domain/files/fileProblem';
 import { priceOf } from '../../domain/money/amounts';
-import { useFormats } from '../../hooks/data/useApp';
+import { useFormats, useLanguage } from '../../hooks/data/useApp';
 import { t } from '../../i18n';
 import type { Preview } from '../../store/files/importer';
 import { Text } from '../ui/Text';
@@ -57,6 +57,7 @@ export const ImportPreview = memo(function ImportPreview({
 }: {
   preview: Preview;
 }): ReactElement {
+  useLanguage();
   const { contents, plan, answers } = preview;
   const table = contents.kind === 'table' ? contents : undefined;
   return (
