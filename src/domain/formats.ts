@@ -1,5 +1,6 @@
 import { decimalPlaces, type Currency } from '../../shared/currencies';
 import { languageOf } from '../../shared/languageTags';
+import { cached } from './cached';
 import { toMajorText, type Money } from './money/amounts';
 
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
@@ -51,16 +52,6 @@ export interface Formats extends DeviceLocale {
   time(at: number | string, style: keyof typeof DATE_STYLES): string;
 }
 
-/** Making an `Intl` formatter costs far more than using one. */
-function cached<Formatter>(): (key: string, create: () => Formatter) => Formatter {
-  const formatters = new Map<string, Formatter>();
-  return (key, create) => {
-    const formatter = formatters.get(key) ?? create();
-    formatters.set(key, formatter);
-    return formatter;
-  };
-}
-
 function currencyOptions(currency: Currency): Intl.NumberFormatOptions {
   const places = decimalPlaces(currency);
   return {
@@ -89,6 +80,7 @@ function tagForDates({ languageTag, region }: DeviceLocale, language: string): s
 export function createFormats(locale: DeviceLocale, language = 'en'): Formats {
   const { languageTag, decimalMark, hourCycle } = locale;
   const dateTag = inGregorianCalendar(tagForDates(locale, language));
+  // Making an `Intl` formatter costs far more than using one.
   const numbers = cached<Intl.NumberFormat>();
   const dates = cached<Intl.DateTimeFormat>();
   return {

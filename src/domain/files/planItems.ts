@@ -2,6 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Urge } from '../../../shared/records';
 import { toIso } from '../../../shared/time';
+import { cached } from '../cached';
 import { createCategory, nameKey } from '../categories/categories';
 import type { Money } from '../money/amounts';
 import { isAllowed, settingsInEffect } from '../tiers';
@@ -55,11 +56,10 @@ export function planItems(
   const plan = emptyPlan();
   const { defaultCoolHours } = settingsInEffect(held.settings, held.isPro);
   const categoryIds = new Map(held.categories.map(({ name, id }) => [nameKey(name), id]));
-  const keysByName = new Map<string, string>();
+  const keysByName = cached<string>();
 
   function categoryIdFor(name: string): string | null {
-    const key = keysByName.get(name) ?? nameKey(name);
-    keysByName.set(name, key);
+    const key = keysByName(name, () => nameKey(name));
     const known = categoryIds.get(key);
     if (known) return known;
     if (!isAllowed({ to: 'addCategory', categoryCount: categoryIds.size }, held.isPro)) {

@@ -6,6 +6,7 @@ import { CATEGORY_NAME_LIMIT, isCoolHours, NOTE_LIMIT } from '../../../shared/li
 import { isLink } from '../../../shared/links';
 import { idSchema } from '../../../shared/records/schemas';
 import { fitsLimit } from '../../../shared/text';
+import type { Cache } from '../cached';
 import { findSigns } from '../money/currencySigns';
 import { choicesOf, type PriceFormat } from '../money/readings';
 import { readPrice } from '../money/readPrice';
@@ -32,7 +33,7 @@ export interface RowContext {
   device: PriceFormat;
   now: number;
   /** The prices read so far, by their text. A long table repeats most of them. */
-  prices: Map<string, RowPrice>;
+  prices: Cache<RowPrice>;
 }
 
 /** A row's text for each field, which is empty where the table has no such column. */
@@ -116,9 +117,7 @@ function readRowPrice(
 function priceIn(fields: Fields, context: RowContext): RowPrice {
   // The length tells where the currency ends, whatever the two cells hold.
   const key = `${fields.currency.length} ${fields.currency}${fields.price}`;
-  const price = context.prices.get(key) ?? readRowPrice(fields, context);
-  context.prices.set(key, price);
-  return price;
+  return context.prices(key, () => readRowPrice(fields, context));
 }
 
 function readLinkAndNote(fields: Fields, { table }: RowContext): Pick<Item, 'link' | 'note'> {

@@ -23,7 +23,7 @@ export class RecordsInMemory {
 
   get(id: string): Entry | undefined {
     const entry = this.entry(id);
-    return entry && isEntry(entry) ? entry : undefined;
+    return isEntry(entry) ? entry : undefined;
   }
 
   all(): Entry[] {
@@ -62,8 +62,7 @@ export class RecordsInMemory {
     const lost = new Set<string>();
     changes.forEach((next, id) => {
       const stored = this.reader.buckets.entries.get(id);
-      const base = this.bases.get(id);
-      if (stored === base || !isEntry(next) || isSameEntry(stored, base)) return;
+      if (!isEntry(next) || isSameEntry(stored, this.bases.get(id))) return;
       if (!isEntry(stored) || !supersedes(next.record, stored.record)) lost.add(id);
     });
     return lost.size === 0 ? changes : new Map([...changes].filter(([id]) => !lost.has(id)));

@@ -1,3 +1,4 @@
+import { cached } from '../../domain/cached';
 import { beginCheck } from '../../domain/files/checkCopy';
 import type { Columns } from '../../domain/files/columns';
 import { looksLikeJson, parseCopy, type Copy } from '../../domain/files/copyFormat';
@@ -55,7 +56,7 @@ export async function readTableContents(
 ): Promise<Contents> {
   const table = { ...found, columns };
   const format = formatOfTable(table, reader.device, dateOrder);
-  const context: RowContext = { ...reader, table, format, prices: new Map() };
+  const context: RowContext = { ...reader, table, format, prices: cached() };
   const read = await readEach(table.rows, (row) => readTableRow(row, context), reader);
   return { kind: 'table', ...read, table, ambiguousDate: format.ambiguousDate, dateOrder };
 }

@@ -9,7 +9,7 @@ import type { IsoTime } from '../../../../shared/records';
 import { groupsThatDiffer, withGroupsFrom } from '../../../../shared/records/fieldGroups';
 import { nextUpdatedAt, withFieldsLeftOut } from '../../../../shared/records/merge';
 import { toMillis } from '../../../../shared/time';
-import { firstParkedAt } from '../../../domain/urges/urges';
+import { decisionEnteredAt, firstParkedAt, isDecided } from '../../../domain/urges/urges';
 import { liveUrge, type Entry } from '../../storage/entries';
 import type { MadeAt } from '../../storage/syncMarks';
 import { confirmed, isUnsent, onlyFor, withMarks } from '../marks';
@@ -31,7 +31,7 @@ const isSameEdit = (one?: Edit, other?: Edit): boolean =>
 function isSameDecision(loser: Entry, winner: Entry): boolean {
   const [losing, winning] = [liveUrge(loser), liveUrge(winner)];
   if (!losing || losing.status !== winning?.status) return false;
-  if (losing.decidedAt) return losing.decidedAt === (losing.decisionEnteredAt ?? losing.decidedAt);
+  if (isDecided(losing)) return losing.decidedAt === decisionEnteredAt(losing);
   const bothWaitAgain = [losing, winning].every((urge) => firstParkedAt(urge) !== urge.parkedAt);
   return bothWaitAgain && losing.coolHours === winning.coolHours;
 }
